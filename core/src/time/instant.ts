@@ -1,0 +1,23 @@
+import type { Instant } from '../wire';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+
+export function toMillis(instant: Instant): number {
+  return Date.parse(instant);
+}
+
+export function toInstant(millis: number): Instant {
+  return new Date(millis).toISOString();
+}
+
+/** Cut a total once, after summing, so that seconds are not lost entry by entry. */
+export function wholeMinutes(millis: number): number {
+  return Math.floor(millis / MINUTE);
+}
+
+/** Orders by code unit, which is the same on every device and puts instants in time order. */
+export function compareText(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { assignmentPayloadSchema } from './outbox';
+import { daySchema, idSchema, instantSchema, quantitySchema } from './primitives';
+import { timeEntrySchema } from './records';
+
+export const clientSchema = z.object({
+  id: idSchema,
+  displayName: z.string(),
+  addressText: z.string(),
+  careNotes: z.string(),
+});
+export type Client = z.infer<typeof clientSchema>;
+
+export const catalogueItemSchema = z.object({
+  code: idSchema,
+  label: z.string(),
+  unit: z.enum(['minutes', 'count', 'flat']),
+  maxQuantity: quantitySchema,
+});
+export type ServiceCatalogItem = z.infer<typeof catalogueItemSchema>;
+
+export const plannedServiceSchema = z.object({ code: idSchema, quantity: quantitySchema });
+export type PlannedService = z.infer<typeof plannedServiceSchema>;
+
+export const tourSchema = z.object({
+  id: idSchema,
+  date: daySchema,
+  ownerEmployeeId: idSchema,
+  name: z.string(),
+  assignmentIds: z.array(idSchema),
+  version: z.int(),
+});
+export type Tour = z.infer<typeof tourSchema>;
+
+export const assignmentSchema = z.object({
+  id: idSchema,
+  tourId: idSchema.optional(),
+  clientId: idSchema,
+  ownerEmployeeId: idSchema,
+  date: daySchema.describe("Its tour's date, or else the date of plannedStart at the provider."),
+  plannedStart: instantSchema,
+  plannedEnd: instantSchema,
+  status: z.enum(['planned', 'in_progress', 'paused', 'ended', 'signed', 'transmitted']),
+  actualStart: instantSchema.optional(),
+  actualEnd: instantSchema.optional(),
+  version: z.int(),
+  client: clientSchema,
+  notes: z.string().optional(),
+  plannedServices: z.array(plannedServiceSchema),
+  record: assignmentPayloadSchema.optional().describe("The caller's last payload, less strokes."),
+});
+export type Assignment = z.infer<typeof assignmentSchema>;
+export type AssignmentStatus = Assignment['status'];
+
+export const dayPlanSchema = z.object({
+  date: daySchema,
+  tours: z.array(tourSchema),
+  assignments: z.array(assignmentSchema),
+  timeEntries: z.array(timeEntrySchema),
+  cancelledAssignmentIds: z
+    .array(idSchema)
+    .describe(
+      'Assignments of earlier days that the caller left unsigned and the office cancelled.',
+    ),
+});
+export type DayPlan = z.infer<typeof dayPlanSchema>;
+
+export const taskSchema = z.object({
+  id: idSchema,
+  employeeId: idSchema,
+  title: z.string(),
+  body: z.string(),
+  dueAt: instantSchema.optional(),
+  priority: z.enum(['low', 'normal', 'high']),
+  status: z.enum(['open', 'done']),
+  comment: z.string().optional(),
+});
+export type Task = z.infer<typeof taskSchema>;

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+
+/** An id that the back office chose. */
+export const idSchema = z.string().min(1).max(LIMITS.idLength);
+export const uuidSchema = z.guid();
+export const nameSchema = z.string().max(LIMITS.nameLength);
+export const textSchema = z.string().max(LIMITS.textLength);
+export const quantitySchema = z.number().positive().max(LIMITS.quantity);
+
+/** A calendar day, `YYYY-MM-DD`. */
+export const daySchema = z.iso.date();
+export type Day = string;
+
+/** Accepts any offset and yields UTC with milliseconds, so that instants compare as text. */
+export const instantSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite((text) => new Date(text).toISOString());
+export type Instant = string;
+
+export const errorReplySchema = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    details: z.array(z.object({ path: z.string(), message: z.string() })).optional(),
+    kept: z.boolean().optional().describe('The office has a copy of the refused outbox item.'),
+  }),
+});
+export type ErrorReply = z.infer<typeof errorReplySchema>;

@@ -1,0 +1,15 @@
+// Carers work in Germany, and several tests cross its clock changes.
+process.env.TZ = 'Europe/Berlin';
+
+const inNode = (displayName, folder) => ({
+  displayName,
+  testEnvironment: 'node',
+  roots: [`<rootDir>/${folder}`],
+  testMatch: ['**/*.test.ts'],
+  transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+});
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [inNode('core', 'core'), inNode('app', 'app'), inNode('gateway', 'server')],
+};
