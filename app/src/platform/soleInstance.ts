@@ -1,0 +1,4 @@
+/** Whether this copy of the app may write the storage. A phone runs only one. */
+export async function claimStorage(): Promise<boolean> {
+  return true;
+}
