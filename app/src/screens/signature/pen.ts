@@ -1,0 +1,60 @@
+import { distance, hasMoved, INK_BOX, type Point } from './ink';
+
+/** A long stroke is handed over in pieces, so that a frame never redraws more than this. */
+const POINTS_PER_PIECE = 64;
+const SHORTEST_STEP = 1;
+
+export interface PenListener {
+  /** The piece under the pen has changed. It is empty once the pen is lifted. */
+  onDraw(points: Point[]): void;
+  onPiece(points: Point[]): void;
+}
+
+export interface Pen {
+  press(touchId: string, point: Point): void;
+  move(touchId: string, point: Point): void;
+  lift(touchId: string): void;
+}
+
+/** Follows one touch at a time. Points are in the ink's box. */
+export function createPen({ onDraw, onPiece }: PenListener): Pen {
+  let stroke: { touchId: string; points: Point[]; writing: boolean } | undefined;
+
+  return {
+    press(touchId, point) {
+      // A resting hand gives way to the finger that writes, but never the other way round.
+      if (stroke?.writing || distance(point, clampToBox(point)) > 0) return;
+      stroke = { touchId, points: [point], writing: false };
+      onDraw(stroke.points);
+    },
+
+    move(touchId, target) {
+      if (stroke?.touchId !== touchId) return;
+      const point = clampToBox(target);
+      const previous = stroke.points[stroke.points.length - 1];
+      if (previous && distance(previous, point) < SHORTEST_STEP) return;
+
+      stroke.points = [...stroke.points, point];
+      stroke.writing ||= hasMoved(stroke.points);
+      if (stroke.points.length >= POINTS_PER_PIECE) {
+        onPiece(stroke.points);
+        stroke.points = [point];
+      }
+      onDraw(stroke.points);
+    },
+
+    lift(touchId) {
+      if (stroke?.touchId !== touchId) return;
+      onPiece(stroke.points);
+      stroke = undefined;
+      onDraw([]);
+    },
+  };
+}
+
+function clampToBox({ x, y }: Point): Point {
+  return {
+    x: Math.min(Math.max(x, 0), INK_BOX.width),
+    y: Math.min(Math.max(y, 0), INK_BOX.height),
+  };
+}
