@@ -1,3 +1,5 @@
+const { onPhone } = require('./app/jest/project');
+
 // Carers work in Germany, and several tests cross its clock changes.
 process.env.TZ = 'Europe/Berlin';
 
@@ -11,5 +13,11 @@ const inNode = (displayName, folder) => ({
 
 module.exports = {
   testTimeout: 30_000,
-  projects: [inNode('core', 'core'), inNode('app', 'app'), inNode('gateway', 'server')],
+  projects: [
+    inNode('core', 'core'),
+    inNode('app', 'app'),
+    inNode('gateway', 'server'),
+    onPhone('ios'),
+    onPhone('android'),
+  ],
 };
