@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+import type { Engine } from './engine';
+import { initial } from './migrations/initial';
+
+/** A database's format version is the number of these that it has had. Only ever append. */
+const MIGRATIONS = [initial];
+
+/** Runs in one locked transaction, so that of two processes the second finds the work done. */
+export async function migrate({ query, lock, dialect }: Engine): Promise<void> {
+  await query.transaction().execute(async (tx) => {
+    await lock(tx, 'migrations');
+    await sql`create table if not exists migrations (version integer primary key)`.execute(tx);
+    const applied = await tx.selectFrom('migrations').select('version').execute();
+    const current = Math.max(0, ...applied.map(({ version }) => version));
+    if (current > MIGRATIONS.length) {
+      throw new Error(
+        `The database has format ${current}, from a newer version of Social Care Shift. ` +
+          `This version reads up to format ${MIGRATIONS.length}: please update it.`,
+      );
+    }
+    for (const [index, migration] of MIGRATIONS.entries()) {
+      if (index < current) continue;
+      for (const statement of migration(dialect).split(';')) await sql.raw(statement).execute(tx);
+      await tx
+        .insertInto('migrations')
+        .values({ version: index + 1 })
+        .execute();
+    }
+  });
+}

@@ -1,0 +1,80 @@
+import { EventEmitter } from 'node:events';
+import { chmodSync, closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import { dirname } from 'node:path';
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteAdapter,
+  SqliteDriver,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type DatabaseConnection,
+  type SqliteDatabase,
+  type SqliteStatement,
+} from 'kysely';
+import Libsql from 'libsql';
+import type { Engine, Notice } from './engine';
+import type { Tables } from './tables';
+
+export const IN_MEMORY = ':memory:';
+const CACHED_STATEMENTS = 200;
+
+export function openSqlite(file: string): Engine {
+  if (file !== IN_MEMORY) createPrivately(file);
+  const connection = new Libsql(file);
+  connection.exec(`
+    pragma busy_timeout = 10000;
+    pragma journal_mode = wal;
+    pragma synchronous = full;
+    pragma foreign_keys = on;
+  `);
+  const notices = new EventEmitter<{ notice: [Notice] }>();
+  return {
+    dialect: 'sqlite',
+    query: new Kysely<Tables>({
+      dialect: {
+        createDriver: () => new WritingDriver({ database: withStatementCache(connection) }),
+        createAdapter: () => new SqliteAdapter(),
+        createQueryCompiler: () => new SqliteQueryCompiler(),
+        createIntrospector: (db) => new SqliteIntrospector(db),
+      },
+    }),
+    // A transaction already holds the whole file.
+    lock: async () => {},
+    // There is one connection, so a listener's query waits for the transaction to end.
+    announce: async (_tx, notice) => void notices.emit('notice', notice),
+    listen: async ({ onNotice }) => {
+      notices.on('notice', onNotice);
+      return async () => void notices.off('notice', onNotice);
+    },
+  };
+}
+
+/** SQLite gives its log files the permissions of the main file. */
+function createPrivately(file: string): void {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
+  chmodSync(file, 0o600);
+}
+
+/** Takes the write lock at the start: a later upgrade would fail at once if a command held it. */
+class WritingDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+function withStatementCache(connection: Libsql.Database): SqliteDatabase {
+  const statements = new Map<string, SqliteStatement>();
+  return {
+    close: () => connection.close(),
+    prepare(sql) {
+      const cached = statements.get(sql);
+      if (cached) return cached;
+      if (statements.size >= CACHED_STATEMENTS) statements.clear();
+      const statement = connection.prepare(sql);
+      statements.set(sql, statement);
+      return statement;
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { requireCarer, requireOffice } from './auth/guards';
+import { STANDARD_COST } from './auth/passwords';
+import type { Context } from './context';
+import type { LogStream } from './http/logging';
+import { serveOpenApi } from './http/openapi';
+import { createServer, type Server } from './http/server';
+import { statusRoutes } from './http/statusRoutes';
+import { OFFICE_ROUTES } from './office/routes';
+
+export interface GatewayOptions
+  extends Pick<Context, 'db' | 'settings'>, Partial<Pick<Context, 'now' | 'passwordCost'>> {
+  /** Standard output unless given. */
+  logStream?: LogStream;
+}
+
+/** The gateway, not yet listening. Closing it leaves the database open for whoever opened it. */
+export async function buildGateway(options: GatewayOptions): Promise<Server> {
+  const { db, settings, now = () => Date.now(), passwordCost = STANDARD_COST } = options;
+  const context: Context = { db, settings, now, passwordCost };
+  const app = await createServer(settings, options.logStream);
+  await serveOpenApi(app);
+
+  const mount = (...features: ((scope: Server, context: Context) => void)[]): void => {
+    void app.register(async (scope: Server) => {
+      scope.addHook('onRequest', (_request, reply, done) => {
+        reply.header('cache-control', 'no-store');
+        done();
+      });
+      for (const feature of features) feature(scope, context);
+    });
+  };
+  mount(statusRoutes);
+  mount(requireCarer);
+  mount(requireOffice, ...OFFICE_ROUTES);
+  return app;
+}

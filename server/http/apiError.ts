@@ -1,0 +1,33 @@
+import type { ErrorReply } from '@social-care-shift/core';
+
+export type Detail = NonNullable<ErrorReply['error']['details']>[number];
+
+/** A request that the gateway refuses. Throw it anywhere; it becomes the reply. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly details?: Detail[],
+  ) {
+    super(message);
+  }
+
+  toReply(): ErrorReply {
+    return { error: { code: this.code, message: this.message, details: this.details } };
+  }
+}
+
+/** Also the answer for what is somebody else's, so that nobody learns which ids exist. */
+export function notFound(thing: string): ApiError {
+  return new ApiError(404, 'not_found', `There is no such ${thing}.`);
+}
+
+/** The message names the first fault, so that it is of use where only one line is shown. */
+export function faulty(status: number, code: string, details: Detail[]): ApiError {
+  const [first = '', ...more] = details.map(({ path, message }) =>
+    path ? `${path}: ${message}` : message,
+  );
+  const message = more.length > 0 ? `${first} (and ${more.length} more)` : first;
+  return new ApiError(status, code, message, details);
+}

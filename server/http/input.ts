@@ -1,0 +1,47 @@
+import type { z } from 'zod';
+import { ApiError, faulty } from './apiError';
+
+/** Far below this, no route reads any more. */
+const MAX_DEPTH = 32;
+/** PostgreSQL cannot store NUL, and half a surrogate pair is not UTF-8. */
+const UNSTORABLE = /[\0\p{Surrogate}]/gu;
+
+export function parseJson(text: string): unknown {
+  try {
+    // Trimming also removes the byte order mark that Windows tools write.
+    return tidy(JSON.parse(text.trim()));
+  } catch (error) {
+    throw new ApiError(400, 'invalid_json', `This is not valid JSON: ${(error as Error).message}`);
+  }
+}
+
+/** Makes `null` mean absent, and all text storable. */
+export function tidy(value: unknown, depth = 0): unknown {
+  if (typeof value === 'string') return value.replace(UNSTORABLE, '\uFFFD');
+  if (value === null || depth > MAX_DEPTH) return undefined;
+  if (typeof value !== 'object') return value;
+  if (Array.isArray(value)) return value.map((element) => tidy(element, depth + 1));
+  const fields = value as Record<string, unknown>;
+  for (const key of Object.keys(fields)) fields[key] = tidy(fields[key], depth + 1);
+  return fields;
+}
+
+export function validate<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input, { error: explain });
+  if (result.success) return result.data;
+  throw faulty(
+    400,
+    'invalid_request',
+    result.error.issues.map(({ path, message }) => ({ path: path.join('.'), message })),
+  );
+}
+
+function explain(issue: z.core.$ZodRawIssue): string | undefined {
+  if (issue.input === undefined) return 'This is required.';
+  if (issue.code !== 'invalid_format') return undefined;
+  if (issue.format === 'date') return 'Expected a date that exists, written like 2027-01-31.';
+  if (issue.format !== 'datetime') return undefined;
+  return /^[\d-]{10}T[\d:.]+$/.test(String(issue.input))
+    ? 'This time has no offset, so it is ambiguous. Add one, as in 2027-01-31T07:30:00+01:00.'
+    : 'Expected a time that exists, written like 2027-01-31T07:30:00+01:00.';
+}

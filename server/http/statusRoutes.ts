@@ -1,0 +1,38 @@
+import { toInstant } from '@social-care-shift/core';
+import { instantSchema } from '@social-care-shift/core/wire';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { ApiError } from './apiError';
+import type { Server } from './server';
+
+export function statusRoutes(app: Server, { db, now }: Context): void {
+  app.get(
+    '/time',
+    {
+      schema: {
+        summary: "The gateway's clock",
+        response: { 200: z.object({ now: instantSchema }) },
+      },
+    },
+    () => ({ now: toInstant(now()) }),
+  );
+
+  app.get(
+    '/health',
+    {
+      schema: {
+        summary: 'Whether the gateway reaches its database',
+        response: { 200: z.object({ status: z.literal('ok') }) },
+      },
+    },
+    async (request) => {
+      try {
+        await db.query.selectFrom('migrations').select('version').execute();
+        return { status: 'ok' as const };
+      } catch (error) {
+        request.log.error({ err: error }, 'database unavailable');
+        throw new ApiError(503, 'database_unavailable', 'The gateway cannot reach its database.');
+      }
+    },
+  );
+}

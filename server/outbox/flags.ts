@@ -1,0 +1,14 @@
+/** Why the office should look at a record that was accepted. */
+export const FLAGS = [
+  'reassigned',
+  'cancelled',
+  'duplicate',
+  'catalogue_mismatch',
+  'clock_adjusted',
+  'overlong',
+] as const;
+export type Flag = (typeof FLAGS)[number];
+
+export function raisedFlags(checks: Partial<Record<Flag, boolean>>): Flag[] {
+  return FLAGS.filter((flag) => checks[flag]);
+}
