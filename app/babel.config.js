@@ -1,0 +1,8 @@
+module.exports = (api) => {
+  api.cache(true);
+  return {
+    presets: ['babel-preset-expo'],
+    // Leaves the Paper components that the app does not use out of the bundle.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
+};

@@ -1,0 +1,71 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useActiveTheme, useStyles, type Theme, type Tone } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  tone: Tone;
+  message: string;
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => unknown };
+  /** Read out as soon as it appears. */
+  urgent?: boolean;
+}
+
+export function Banner({ tone, message, icon, action, urgent }: Props): ReactNode {
+  const { washes } = useActiveTheme();
+  const styles = useStyles(stylesFor);
+  return (
+    <View style={[styles.banner, { backgroundColor: washes[tone] }]}>
+      <View style={styles.message}>
+        {icon && <Icon icon={icon} color={tone} size={18} />}
+        <Text
+          variant="label"
+          color={tone}
+          role={urgent ? 'alert' : undefined}
+          aria-live={urgent ? 'assertive' : undefined}
+        >
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="button" color={tone} style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const stylesFor = ({ radius, space, target }: Theme) =>
+  StyleSheet.create({
+    banner: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      borderRadius: radius.button,
+    },
+    message: {
+      flexGrow: 1,
+      flexBasis: 200,
+      flexDirection: 'row',
+      gap: space.sm,
+      paddingHorizontal: space.md,
+      paddingVertical: 9,
+    },
+    action: {
+      minHeight: target.min,
+      minWidth: target.min,
+      maxWidth: '100%',
+      justifyContent: 'center',
+      paddingHorizontal: space.md,
+      borderRadius: radius.button,
+    },
+    actionLabel: { textDecorationLine: 'underline' },
+  });

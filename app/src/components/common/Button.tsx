@@ -1,0 +1,98 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { useActiveTheme, useStyles, type TextColor, type Theme } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Kind = 'filled' | 'outlined' | 'plain' | 'danger';
+
+interface Props {
+  label: string;
+  /** A promise is not awaited: pass `busy` to show that it is under way. */
+  onPress: () => unknown;
+  kind?: Kind;
+  /** 56 high, for the next step. A filled button is large unless told otherwise. */
+  large?: boolean;
+  icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
+  disabled?: boolean;
+  busy?: boolean;
+  /** For a label that repeats on the screen. It should begin with the visible one. */
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+const LABEL_COLORS: Record<Kind, TextColor> = {
+  filled: 'onFill',
+  outlined: 'text',
+  plain: 'accent',
+  danger: 'red',
+};
+
+/** Paper's own button cuts its label to one line, which German and large type cannot afford. */
+export function Button({
+  label,
+  kind = 'filled',
+  large = kind === 'filled',
+  icon,
+  trailingIcon,
+  disabled = false,
+  busy = false,
+  style,
+  ...rest
+}: Props): ReactNode {
+  const { colors } = useActiveTheme();
+  const styles = useStyles(stylesFor);
+  const color = disabled ? 'muted' : LABEL_COLORS[kind];
+  return (
+    <Touchable
+      {...rest}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[
+        styles.button,
+        styles[kind],
+        large && styles.large,
+        disabled && (kind === 'filled' ? styles.unfilled : styles.faded),
+        style,
+      ]}
+    >
+      {busy && <ActivityIndicator aria-hidden size={18} color={colors[color]} />}
+      {!busy && icon && <Icon icon={icon} color={color} size={18} />}
+      <Text variant={large && kind === 'filled' ? 'action' : 'button'} color={color} centered>
+        {label}
+      </Text>
+      {trailingIcon && <Icon icon={trailingIcon} color={color} size={18} />}
+    </Touchable>
+  );
+}
+
+const stylesFor = ({ colors, washes, radius, space, target }: Theme) =>
+  StyleSheet.create({
+    button: {
+      minHeight: target.min,
+      maxWidth: '100%',
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: space.sm,
+      paddingHorizontal: space.md,
+      paddingVertical: space.xs,
+      borderRadius: radius.button,
+    },
+    large: { minHeight: target.main },
+    filled: { backgroundColor: colors.fill, paddingHorizontal: space.lg },
+    outlined: {
+      backgroundColor: colors.card,
+      borderWidth: 1,
+      borderColor: colors.border,
+      paddingHorizontal: space.sm,
+    },
+    plain: { paddingHorizontal: space.sm },
+    danger: { backgroundColor: washes.red },
+    unfilled: { backgroundColor: colors.raised },
+    faded: { opacity: 0.7 },
+  });

@@ -1,0 +1,63 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStyles, type TextColor, type Theme } from '../../theme';
+import { CountBadge } from './CountBadge';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: LucideIcon;
+  /** What a screen reader says. */
+  label: string;
+  hint?: string;
+  onPress: () => unknown;
+  kind?: 'outlined' | 'raised' | 'filled' | 'plain';
+  color?: TextColor;
+  badge?: number;
+  alarming?: boolean;
+  disabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  hint,
+  kind = 'outlined',
+  color = kind === 'filled' ? 'onFill' : 'text',
+  badge = 0,
+  alarming,
+  ...rest
+}: Props): ReactNode {
+  const styles = useStyles(stylesFor);
+  return (
+    <View>
+      <Touchable
+        {...rest}
+        aria-label={label}
+        accessibilityHint={hint}
+        style={[styles.button, styles[kind], rest.disabled && styles.disabled]}
+      >
+        <Icon icon={icon} color={color} size={22} />
+      </Touchable>
+      <CountBadge count={badge} alarming={alarming} style={styles.badge} />
+    </View>
+  );
+}
+
+const stylesFor = ({ colors, radius, target }: Theme) =>
+  StyleSheet.create({
+    button: {
+      width: target.min,
+      height: target.min,
+      borderRadius: radius.input,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+    outlined: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
+    raised: { backgroundColor: colors.raised },
+    filled: { backgroundColor: colors.fill },
+    plain: {},
+    disabled: { opacity: 0.4 },
+    badge: { position: 'absolute', top: -5, right: -5 },
+  });

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStyles, type Theme } from '../../theme';
+import { IconButton } from '../common/IconButton';
+import { Text } from '../common/Text';
+import { SyncButton } from './SyncButton';
+
+/** Headers never scroll away, so the largest type would leave no room for the content. */
+export const HEADER_SCALE = 1.3;
+
+interface TabHeaderProps {
+  title: string;
+  /** Replaces the plain title, for one that can be tapped. */
+  children?: ReactNode;
+}
+
+/** A tab's large title, with Sync status and Settings. */
+export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles(stylesFor);
+  return (
+    <View style={styles.header}>
+      <View style={styles.title}>
+        {children ?? (
+          <Text variant="title" role="heading" maxFontSizeMultiplier={HEADER_SCALE}>
+            {title}
+          </Text>
+        )}
+      </View>
+      <SyncButton />
+      <IconButton
+        icon={Settings}
+        label={t('common.settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </View>
+  );
+}
+
+interface BackHeaderProps {
+  title: string;
+  /** The button at the right: Sync status, unless another one or `null` is given. */
+  action?: ReactNode;
+}
+
+export function BackHeader({ title, action = <SyncButton /> }: BackHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles(stylesFor);
+  return (
+    <View style={styles.header}>
+      <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
+      <Text
+        variant="action"
+        role="heading"
+        centered
+        maxFontSizeMultiplier={HEADER_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <View style={styles.action}>{action}</View>
+    </View>
+  );
+}
+
+const stylesFor = ({ space, target }: Theme) =>
+  StyleSheet.create({
+    header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: 10 },
+    title: { flex: 1 },
+    action: { minWidth: target.min },
+  });

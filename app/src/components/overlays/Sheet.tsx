@@ -1,0 +1,130 @@
+import X from 'lucide-react-native/icons/x';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, PanResponder, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEntrance } from '../../hooks/useEntrance';
+import { useStyles, type Theme } from '../../theme';
+import { IconButton } from '../common/IconButton';
+import { Text } from '../common/Text';
+import { Overlay, OverlayPanel } from './Overlay';
+
+interface Props {
+  title: string;
+  onClose: () => unknown;
+  children: ReactNode;
+  /** Stays in view below the content, also above the keyboard. */
+  footer?: ReactNode;
+  /** Takes the full height and leaves scrolling to a list inside. */
+  tall?: boolean;
+}
+
+const DRAG_TO_CLOSE = 80;
+
+/** A bottom sheet, open for as long as it is rendered. */
+export function Sheet({ title, onClose, children, footer, tall }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(stylesFor);
+  const { bottom } = useSafeAreaInsets();
+  const { translateY, dragHandlers } = useSlide(onClose);
+  return (
+    <Overlay>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('common.back')}
+        style={styles.stage}
+        contentContainerStyle={[styles.frame, tall && styles.tall]}
+      >
+        <Animated.View style={[styles.sheet, tall && styles.tall, { transform: [{ translateY }] }]}>
+          <OverlayPanel
+            role="dialog"
+            label={title}
+            style={[tall && styles.tall, { paddingBottom: bottom }]}
+          >
+            <View {...dragHandlers} style={styles.header}>
+              <View style={styles.grabber} />
+              <Text variant="heading" role="heading" style={styles.tall}>
+                {title}
+              </Text>
+              <IconButton kind="plain" icon={X} label={t('common.close')} onPress={onClose} />
+            </View>
+            {tall ? (
+              <View style={[styles.content, styles.tall]}>{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer && <View style={styles.content}>{footer}</View>}
+          </OverlayPanel>
+        </Animated.View>
+      </Modal>
+    </Overlay>
+  );
+}
+
+/** Slides in from below, and follows a finger that pulls the header down. */
+function useSlide(onPulledDown: () => unknown) {
+  const entrance = useEntrance();
+  const [drag] = useState(() => new Animated.Value(0));
+  const translateY = useMemo(
+    () => Animated.add(drag, entrance.interpolate({ inputRange: [0, 1], outputRange: [120, 0] })),
+    [drag, entrance],
+  );
+  const responder = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponder: (_, { dy }) => dy > 4,
+        onPanResponderMove: (_, { dy }) => drag.setValue(Math.max(0, dy)),
+        onPanResponderTerminate: () => drag.setValue(0),
+        onPanResponderRelease: (_, { dy }) => {
+          drag.setValue(0);
+          if (dy > DRAG_TO_CLOSE) onPulledDown();
+        },
+      }),
+    [drag, onPulledDown],
+  );
+  return { translateY, dragHandlers: responder.panHandlers };
+}
+
+const stylesFor = ({ colors, radius, space, contentWidth }: Theme) =>
+  StyleSheet.create({
+    stage: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: space.xxl },
+    frame: {
+      flexShrink: 1,
+      width: '100%',
+      maxWidth: contentWidth,
+      alignSelf: 'center',
+      boxShadow: [],
+    },
+    sheet: {
+      flexShrink: 1,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colors.card,
+    },
+    tall: { flex: 1 },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingTop: space.lg,
+      paddingLeft: space.lg,
+      paddingRight: space.xs,
+    },
+    grabber: {
+      position: 'absolute',
+      top: 10,
+      left: '50%',
+      width: 40,
+      height: 4,
+      marginLeft: -10,
+      borderRadius: radius.round,
+      backgroundColor: colors.border,
+    },
+    content: { gap: 10, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  });

@@ -1,0 +1,115 @@
+import { createContext, useCallback, useContext, useRef, useState } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+import { useStyles, type Theme } from '../../theme';
+import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
+import { Text } from '../common/Text';
+import { Overlay, OverlayPanel } from './Overlay';
+
+export interface Question {
+  title: string;
+  message: string;
+  /** The button that says yes, named after what it does. */
+  confirm: string;
+  cancel?: string;
+  destructive?: boolean;
+}
+
+type Ask = (question: Question) => Promise<boolean>;
+
+const Asking = createContext<Ask>(() => Promise.reject(new Error('OverlayHost is missing.')));
+
+/** Asks in a two-button dialog, and resolves to true for yes. */
+export function useAsk(): Ask {
+  return useContext(Asking);
+}
+
+export function QuestionHost({ children }: PropsWithChildren): ReactNode {
+  const [question, setQuestion] = useState<Question>();
+  const resolve = useRef<(answer: boolean) => void>(undefined);
+
+  const ask = useCallback<Ask>((next) => {
+    // A double tap asks twice. Only the later question can be answered with yes.
+    resolve.current?.(false);
+    Keyboard.dismiss();
+    setQuestion(next);
+    return new Promise((settle) => (resolve.current = settle));
+  }, []);
+
+  function answer(yes: boolean) {
+    setQuestion(undefined);
+    resolve.current?.(yes);
+  }
+
+  return (
+    <Asking value={ask}>
+      {/* Inside this provider, so that a sheet can ask and its question lies above it. */}
+      <Portal.Host>
+        {children}
+        {question && <QuestionDialog question={question} onAnswer={answer} />}
+      </Portal.Host>
+    </Asking>
+  );
+}
+
+interface DialogProps {
+  question: Question;
+  onAnswer: (yes: boolean) => void;
+}
+
+function QuestionDialog({ question, onAnswer }: DialogProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(stylesFor);
+  return (
+    <Overlay>
+      <Dialog
+        visible
+        dismissable={false}
+        dismissableBackButton
+        onDismiss={() => onAnswer(false)}
+        style={styles.dialog}
+      >
+        <OverlayPanel role="alertdialog" label={question.title} style={styles.panel}>
+          <ScrollView contentContainerStyle={styles.texts}>
+            <Text variant="heading" role="heading">
+              {question.title}
+            </Text>
+            <Text color="muted">{question.message}</Text>
+          </ScrollView>
+          <ButtonRow>
+            <Button
+              kind="outlined"
+              label={question.cancel ?? t('common.cancel')}
+              onPress={() => onAnswer(false)}
+            />
+            <Button
+              kind={question.destructive ? 'danger' : 'filled'}
+              large={false}
+              label={question.confirm}
+              onPress={() => onAnswer(true)}
+            />
+          </ButtonRow>
+        </OverlayPanel>
+      </Dialog>
+    </Overlay>
+  );
+}
+
+const stylesFor = ({ colors, radius, space }: Theme) =>
+  StyleSheet.create({
+    dialog: {
+      width: '90%',
+      maxWidth: 420,
+      maxHeight: '90%',
+      alignSelf: 'center',
+      marginHorizontal: 0,
+      marginVertical: 0,
+      borderRadius: radius.sheet,
+      backgroundColor: colors.card,
+    },
+    panel: { gap: space.xl, padding: space.xl, marginTop: 0 },
+    texts: { gap: space.sm },
+  });

@@ -1,0 +1,26 @@
+import { HOUR, MINUTE, SECOND } from '@social-care-shift/core';
+import { i18n } from '.';
+import { formatClockOrDay, formatDay, formatDuration, formatQuantity, formatTimer } from './format';
+
+afterEach(() => i18n.changeLanguage('en'));
+
+test.each([
+  [59 * SECOND, '0 min', '00:59'],
+  [31 * MINUTE + 5 * SECOND, '31 min', '31:05'],
+  [5 * HOUR + 55 * MINUTE, '5 h 55 min', '5:55:00'],
+  [26 * HOUR, '26 h 0 min', '26:00:00'],
+])('%d ms read %s, and %s on a timer', (millis, duration, timer) => {
+  expect(formatDuration(millis)).toBe(duration);
+  expect(formatTimer(millis)).toBe(timer);
+});
+
+test('days and quantities follow the language', async () => {
+  expect([formatDay('2027-01-06'), formatQuantity(12.5)]).toEqual(['Wed, 6 January', '12.5']);
+  await i18n.changeLanguage('de');
+  expect([formatDay('2027-01-06'), formatQuantity(12.5)]).toEqual(['Mi, 6. Januar', '12,5']);
+});
+
+test('a time names its local day only when that is another one', () => {
+  expect(formatClockOrDay('2027-01-05T23:05:00.000Z', '2027-01-06')).toBe('00:05');
+  expect(formatClockOrDay('2027-01-05T22:55:00.000Z', '2027-01-06')).toBe('5 Jan, 23:55');
+});

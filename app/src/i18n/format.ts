@@ -1,0 +1,54 @@
+import { SECOND, wholeMinutes } from '@social-care-shift/core';
+import moment from 'moment';
+import 'moment/locale/de';
+import { i18n } from '.';
+
+// Importing a locale makes it the global one.
+moment.locale('en');
+
+/** An instant, a `YYYY-MM-DD` day or epoch milliseconds. */
+type When = string | number;
+type DayStyle = 'long' | 'short' | 'full' | 'weekday' | 'weekdayName';
+
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+/** "07:20", in the phone's time zone. */
+export function formatClock(when: When): string {
+  return moment(when).format('HH:mm');
+}
+
+/** "07:20 – 07:50" */
+export function formatClockRange(start: When, end: When): string {
+  return `${formatClock(start)} – ${formatClock(end)}`;
+}
+
+/** "Wed, 6 January" when long, "6 Jan" when short. */
+export function formatDay(when: When, style: DayStyle = 'long'): string {
+  return moment(when)
+    .locale(i18n.language)
+    .format(i18n.t(`common.dayPattern.${style}`));
+}
+
+/** "07:20" on the day of `reference`, and "5 Jan, 07:20" on any other. */
+export function formatClockOrDay(when: When, reference: When): string {
+  const clock = formatClock(when);
+  return moment(when).isSame(reference, 'day') ? clock : `${formatDay(when, 'short')}, ${clock}`;
+}
+
+/** "5 h 55 min", or "31 min" under an hour. */
+export function formatDuration(millis: number): string {
+  const minutes = wholeMinutes(millis);
+  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+}
+
+/** "04:12", or "1:04:12" from the first hour. */
+export function formatTimer(millis: number): string {
+  const minutes = wholeMinutes(millis);
+  const rest = `${twoDigits(minutes % 60)}:${twoDigits(Math.floor(millis / SECOND) % 60)}`;
+  return minutes < 60 ? rest : `${Math.floor(minutes / 60)}:${rest}`;
+}
+
+/** "12.5" or "12,5" */
+export function formatQuantity(quantity: number): string {
+  return String(quantity).replace('.', i18n.t('common.decimalMark'));
+}
