@@ -1,1 +1,9 @@
+export { assignment } from './assignment';
+export { chat } from './chat';
 export { common } from './common';
+export { refusal } from './refusal';
+export { signature } from './signature';
+export { takeover } from './takeover';
+export { tasks } from './tasks';
+export { timeEdit } from './timeEdit';
+export { workTime } from './workTime';

@@ -1,0 +1,38 @@
+import { bilingual } from '../bilingual';
+
+export const chat = bilingual(
+  {
+    offline: 'Chat needs a connection',
+    offlineHint: 'What you type is kept as a draft.',
+    failed: 'Chat could not be loaded',
+    empty: 'No conversations',
+    emptyHint: 'Conversations that the office opens for you appear here.',
+    noMessages: 'No messages yet',
+    earlier: 'Show earlier messages',
+    unread: '{{count}} unread',
+    draft: 'Draft: {{text}}',
+    you: 'You',
+    message: 'Message',
+    send: 'Send',
+    sending: 'Not sent yet',
+    tooLong: 'A message holds {{max}} characters at most. Please shorten it.',
+    refused: 'The server did not take your message. It is back in your draft.',
+  },
+  {
+    offline: 'Der Chat braucht eine Verbindung',
+    offlineHint: 'Was Sie schreiben, bleibt als Entwurf erhalten.',
+    failed: 'Der Chat konnte nicht geladen werden',
+    empty: 'Keine Unterhaltungen',
+    emptyHint: 'Unterhaltungen, die das Büro für Sie anlegt, erscheinen hier.',
+    noMessages: 'Noch keine Nachrichten',
+    earlier: 'Frühere Nachrichten anzeigen',
+    unread: '{{count}} ungelesen',
+    draft: 'Entwurf: {{text}}',
+    you: 'Sie',
+    message: 'Nachricht',
+    send: 'Senden',
+    sending: 'Noch nicht gesendet',
+    tooLong: 'Eine Nachricht fasst höchstens {{max}} Zeichen. Bitte kürzen Sie sie.',
+    refused: 'Der Server hat Ihre Nachricht nicht angenommen. Sie steht wieder im Entwurf.',
+  },
+);
