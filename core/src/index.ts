@@ -1,11 +1,21 @@
 export * from './assignment/contentHash';
+export * from './assignment/lifecycle';
 export * from './assignment/record';
+export * from './assignment/services';
+export * from './assignment/signing';
 export * from './assignment/strokesSvg';
 export * from './chatClose';
+export * from './handover';
 export * from './limits';
+export * from './notes';
 export * from './snapshotFaults';
 export * from './time/durations';
+export * from './time/editRange';
+export * from './time/edits';
+export * from './time/entries';
 export * from './time/instant';
+export * from './time/workTime';
 export * from './vocabulary';
+export * from './work';
 // Types only: the schemas would bring zod into the phone's bundle.
 export type * from './wire';

@@ -1,0 +1,38 @@
+import { LIMITS } from '../limits';
+import { toInstant } from '../time/instant';
+import type { Signature } from '../wire';
+import { recordOf, withRecord, type Rule, type ViolationCode } from '../work';
+import { isStrokesSvg } from './strokesSvg';
+
+export type Signing = Pick<Signature, 'status' | 'signerName' | 'signerRole' | 'strokesSvg'>;
+
+/** `contentHash` is the SHA-256 of `signedContent` for the record as it stands. */
+export function signAssignment(assignmentId: string, signing: Signing, contentHash: string): Rule {
+  return (work, stamp) => {
+    const record = recordOf(work, assignmentId);
+    if (record.status === 'signed') return work;
+    const violation = record.status === 'ended' ? signingViolation(signing) : 'not_ended';
+    if (violation) return { violation };
+    const signature: Signature = {
+      id: stamp.newId(),
+      assignmentId,
+      signerName: signing.signerName.trim(),
+      signerRole: signing.signerRole,
+      status: signing.status,
+      strokesSvg: signing.status === 'signed' ? signing.strokesSvg : undefined,
+      signedAt: toInstant(stamp.now),
+      contentHash,
+    };
+    return withRecord(work, assignmentId, { ...record, status: 'signed', signature });
+  };
+}
+
+function signingViolation(signing: Signing): ViolationCode | undefined {
+  const { status, strokesSvg = '' } = signing;
+  const name = signing.signerName.trim();
+  if (name.length > LIMITS.nameLength) return 'text_too_long';
+  if (status !== 'signed') return undefined;
+  if (!name) return 'missing_signer';
+  const isDrawn = strokesSvg.length <= LIMITS.strokesSvgLength && isStrokesSvg(strokesSvg);
+  return isDrawn ? undefined : 'missing_strokes';
+}

@@ -1,0 +1,36 @@
+import { withStretches } from '../assignment/record';
+import type { TimeEntry } from '../wire';
+import {
+  recordOf,
+  runningAssignmentId,
+  runningEntry,
+  withEntry,
+  withRecord,
+  type Work,
+} from '../work';
+import { closeEntry } from './entries';
+
+export function stopRunning(
+  work: Work,
+  kind: Exclude<TimeEntry['kind'], 'assignment'>,
+  now: number,
+): Work {
+  const entry = runningEntry(work, kind);
+  return entry ? withEntry(work, closeEntry(work, entry, now)) : work;
+}
+
+export function pauseRunningAssignment(work: Work, now: number): Work {
+  const id = runningAssignmentId(work);
+  if (id === undefined) return work;
+  const record = recordOf(work, id);
+  const stretches = record.timeEntries.map((stretch) =>
+    stretch.end ? stretch : closeEntry(work, stretch, now),
+  );
+  return withRecord(work, id, withStretches(record, 'paused', stretches));
+}
+
+/** A carer does one thing at a time: an assignment, an activity or a break. */
+export function stopCurrentOccupation(work: Work, now: number): Work {
+  const idle = stopRunning(stopRunning(work, 'break', now), 'activity', now);
+  return { ...pauseRunningAssignment(idle, now), pausedActivity: undefined };
+}
