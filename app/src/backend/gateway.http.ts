@@ -1,0 +1,71 @@
+import type {
+  Acknowledgement,
+  Assignment,
+  Instant,
+  LoginReply,
+  OpenTakeovers,
+} from '@social-care-shift/core';
+import type { AxiosAdapter } from 'axios';
+import type { Gateway, GatewayApi } from './gateway';
+import { createRequest, type Request } from './httpRequest';
+import { createHttpSession, hasTokens, type HttpSession } from './httpSession';
+
+export function createHttpGateway(baseUrl: string, adapter?: AxiosAdapter): Gateway {
+  const request = createRequest(baseUrl, adapter);
+  return {
+    login: (data) =>
+      request<LoginReply>({ method: 'post', url: '/auth/login', data, accepts: hasTokens }),
+    connect: (keeper) => createApi(baseUrl, request, createHttpSession(request, keeper)),
+  };
+}
+
+function createApi(baseUrl: string, anonymous: Request, session: HttpSession): GatewayApi {
+  const { request } = session;
+  const list = <Item>(url: string, params?: object): Promise<Item[]> =>
+    request<Item[]>({ url, params, accepts: Array.isArray });
+
+  return {
+    async checkHealth() {
+      await anonymous<{ status: string }>({ url: '/health', accepts: has('status') });
+    },
+    async getTime() {
+      const { now } = await anonymous<{ now: Instant }>({ url: '/time', accepts: has('now') });
+      return now;
+    },
+    getDay: (date) =>
+      request({ url: '/tours', params: { date }, accepts: (day) => day.date === date }),
+    getAssignment: (id) =>
+      request<Assignment>({
+        url: `/assignments/${encodeURIComponent(id)}`,
+        accepts: has('client'),
+      }),
+    getCatalogue: () => list('/catalogue'),
+    getTasks: () => list('/tasks'),
+    async send({ id, entity, entityId, createdAt, payload }, signal) {
+      await request<Acknowledgement>({
+        method: 'post',
+        url: '/outbox',
+        data: { id, entity, entityId, createdAt, payload },
+        signal,
+        accepts: (reply) => reply.id === id,
+      });
+    },
+    getOpenTakeovers: () =>
+      request<OpenTakeovers>({ url: '/takeovers/open', accepts: has('assignments') }),
+    takeOver: (data) =>
+      request({ method: 'post', url: '/takeovers', data, accepts: ({ id }) => id === data.id }),
+    getThreads: () => list('/chat/threads'),
+    getMessages: (threadId, before) =>
+      list(`/chat/threads/${encodeURIComponent(threadId)}/messages`, { before }),
+    chatUrl: () =>
+      `${baseUrl.replace(/^http/, 'ws')}/chat?token=${encodeURIComponent(session.accessToken())}`,
+    renewTokens: session.renew,
+    async logout() {
+      await request({ method: 'post', url: '/auth/logout', data: {}, accepts: () => true });
+    },
+  };
+}
+
+function has(field: string): (reply: object) => boolean {
+  return (reply) => field in reply;
+}

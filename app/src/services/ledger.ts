@@ -1,0 +1,100 @@
+import { SECOND, type Day } from '@social-care-shift/core';
+import { openAccountStorage } from '../storage/account.storage';
+import { createAccountStore, type AccountStore } from '../store/accountStore';
+import { cacheWindow, dayOf } from '../store/calendar';
+import { conditionsChanged, initialConditions } from '../store/conditions.slice';
+import type { Journal } from '../store/journal';
+import { journalActions, journalSlice, type JournalAction } from '../store/journal.slice';
+import { isUnanswered } from '../store/outbox';
+import { planActions } from '../store/plan.slice';
+import { leftAfterSignOut } from '../store/retention';
+import type { Device } from './device';
+import { createTurns, succeeds } from './promises';
+
+const RETRY_SAVE_AFTER = 5 * SECOND;
+
+/** More snapshots than a phone makes while its storage is failing. */
+const REVISION_GAP = 10_000;
+
+type Decide = (journal: Journal) => JournalAction[] | Promise<JournalAction[]>;
+
+/**
+ * The only way to change an employee's journal: one change at a time, written to storage first and
+ * dispatched after. So what screens and the sender find in the store is on disk, or `saveFailed` is set.
+ */
+export interface Ledger {
+  store: AccountStore;
+  /** `decide` sees every earlier change. Resolves to whether the result is on disk. */
+  commit(decide: Decide): Promise<boolean>;
+  purge(today: Day): Promise<void>;
+  /** Stops writing, unless some work is in memory only. Resolves to whether it did. */
+  close(): Promise<boolean>;
+  /** Removes the employee's data and closes, unless items are unanswered. Resolves to their count. */
+  erase(): Promise<number>;
+}
+
+export async function openLedger(device: Device, account: string): Promise<Ledger> {
+  const disk = await openAccountStorage(device.storage, account, device.newId);
+  // Snapshots sent from memory before a crash used revisions that storage has never seen.
+  const revision = Math.max(disk.stored.journal.revision + REVISION_GAP, device.now());
+  const store = createAccountStore({
+    ...disk.stored,
+    journal: { ...disk.stored.journal, revision },
+    conditions: initialConditions(dayOf(device.now())),
+  });
+  const inTurn = createTurns();
+  let isOpen = true;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  async function write(decide: Decide): Promise<boolean> {
+    if (!isOpen) return false;
+    const { journal, conditions } = store.getState();
+    const actions = await decide(journal);
+    if (actions.length === 0 && !conditions.saveFailed) return true;
+    const saved = await succeeds(disk.saveJournal(actions.reduce(journalSlice.reducer, journal)));
+    store.dispatch(conditionsChanged({ saveFailed: !saved }));
+    for (const action of actions) store.dispatch(action);
+    clearTimeout(retry);
+    if (!saved) retry = setTimeout(() => void commit(() => []), RETRY_SAVE_AFTER);
+    return saved;
+  }
+
+  const commit = (decide: Decide): Promise<boolean> => inTurn(() => write(decide));
+
+  // Plan and drafts follow the store instead. If their write fails, the next change repeats it.
+  let savedCaches = disk.stored;
+  function saveCaches(): Promise<void> {
+    return inTurn(async () => {
+      const state = store.getState();
+      if (isOpen && (await succeeds(disk.saveCaches(state)))) savedCaches = state;
+    });
+  }
+  store.subscribe(() => {
+    const { plan, drafts } = store.getState();
+    if (plan !== savedCaches.plan || drafts !== savedCaches.drafts) void saveCaches();
+  });
+
+  return {
+    store,
+    commit,
+    async purge(today) {
+      await commit(() => [journalActions.oldWorkPurged(today)]);
+      const window = cacheWindow(store.getState().journal.work, today);
+      store.dispatch(planActions.oldPlanPurged({ today, window }));
+    },
+    close: () =>
+      inTurn(async () => {
+        isOpen &&= !(await write(() => []));
+        return !isOpen;
+      }),
+    erase: () =>
+      inTurn(async () => {
+        const { journal } = store.getState();
+        const unanswered = journal.outbox.filter(isUnanswered).length;
+        if (unanswered > 0) return unanswered;
+        await disk.erase(leftAfterSignOut(journal));
+        isOpen = false;
+        return 0;
+      }),
+  };
+}

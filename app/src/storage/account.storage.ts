@@ -1,0 +1,75 @@
+import { NO_DRAFTS, type Drafts } from '../store/drafts.slice';
+import { emptyJournal, type Journal } from '../store/journal';
+import { EMPTY_PLAN, type PlanCache } from '../store/plan.slice';
+import { accountKeys, setAsideMarker } from './accountKeys';
+import { documentWriter, readDocument } from './document.storage';
+import { journalWriter } from './journal.storage';
+import type { KeyValueStorage } from './keyValue';
+import { joinJournal, type MainPart, type Seal } from './sealing';
+import { UnreadableError } from './unreadableError';
+
+export interface Caches {
+  plan: PlanCache;
+  drafts: Drafts;
+}
+
+export interface AccountStorage {
+  stored: Caches & { journal: Journal };
+  saveJournal(journal: Journal): Promise<void>;
+  saveCaches(caches: Caches): Promise<void>;
+  /** Removes everything but `left`, and that too if its outbox is empty. */
+  erase(left: Journal): Promise<void>;
+}
+
+/** There is no way to write without having read everything, so nothing unread is overwritten. */
+export async function openAccountStorage(
+  storage: KeyValueStorage,
+  account: string,
+  newDeviceId: () => string,
+): Promise<AccountStorage> {
+  const existing = new Set(await storage.getAllKeys());
+  const keys = accountKeys(account, existing);
+  const unreadable: string[] = [];
+  const read = async <Content>(key: string): Promise<Content | undefined> => {
+    try {
+      return existing.has(key) ? await readDocument<Content>(storage, key) : undefined;
+    } catch {
+      unreadable.push(key);
+      return undefined;
+    }
+  };
+  const [main, plan = EMPTY_PLAN, drafts = NO_DRAFTS, seals] = await Promise.all([
+    read<MainPart>(keys.journal),
+    read<PlanCache>(keys.plan),
+    read<Drafts>(keys.drafts),
+    Promise.all(keys.seals.map(read<Seal>)),
+  ]);
+  if (unreadable.length > 0) {
+    throw new UnreadableError(async () => {
+      for (const key of unreadable) {
+        const isCache = key === keys.plan || key === keys.drafts;
+        await (isCache ? storage.removeItem(key) : storage.setItem(setAsideMarker(key), 'true'));
+      }
+    });
+  }
+
+  const storedSeals = seals.flatMap((seal) => seal ?? []);
+  const mainPart = main ?? { ...emptyJournal(newDeviceId()), sealRefusals: {} };
+  const saveJournal = journalWriter(storage, { account, mainKey: keys.journal, storedSeals });
+  const writePlan = documentWriter<PlanCache>(storage, keys.plan);
+  const writeDrafts = documentWriter<Drafts>(storage, keys.drafts);
+  return {
+    stored: { journal: joinJournal(mainPart, storedSeals), plan, drafts },
+    saveJournal,
+    async saveCaches(caches) {
+      await writePlan(caches.plan);
+      await writeDrafts(caches.drafts);
+    },
+    async erase(left) {
+      await storage.removeItem(keys.plan);
+      await storage.removeItem(keys.drafts);
+      await saveJournal(left);
+      if (left.outbox.length === 0) await storage.removeItem(keys.journal);
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import { runningEntry, type Day, type Instant, type Work } from '@social-care-shift/core';
+import moment from 'moment';
+
+/** The calendar day on this phone. Formatted in English, whose digits are the wire's. */
+export function dayOf(time: Instant | number): Day {
+  return moment(time).locale('en').format('YYYY-MM-DD');
+}
+
+export function addDays(day: Day, days: number): Day {
+  return dayOf(moment(day).add(days, 'days').valueOf());
+}
+
+export function openShiftDay(work: Work): Day | undefined {
+  const shift = runningEntry(work, 'shift');
+  return shift && dayOf(shift.start);
+}
+
+/** The two days whose client data may be on the phone. */
+export function cacheWindow(work: Work, today: Day): [Day, Day] {
+  const yesterday = addDays(today, -1);
+  return openShiftDay(work) === yesterday ? [yesterday, today] : [today, addDays(today, 1)];
+}

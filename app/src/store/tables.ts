@@ -1,0 +1,6 @@
+export function keepWhere<Value>(
+  table: Record<string, Value>,
+  keep: (value: Value, id: string) => boolean,
+): Record<string, Value> {
+  return Object.fromEntries(Object.entries(table).filter(([id, value]) => keep(value, id)));
+}

@@ -1,0 +1,13 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { lookUp, type Task } from '@social-care-shift/core';
+import type { AccountState } from './accountStore';
+
+/** The office's tasks, with what was marked done on this phone laid over them. */
+export const selectTasks: (state: AccountState) => Task[] = createSelector(
+  [(state: AccountState) => state.plan.tasks, (state: AccountState) => state.journal.doneTasks],
+  (tasks, doneTasks) =>
+    tasks.map((task): Task => {
+      const done = lookUp(doneTasks, task.id);
+      return done ? { ...task, status: 'done', comment: done.comment } : task;
+    }),
+);
