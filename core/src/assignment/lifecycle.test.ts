@@ -1,0 +1,124 @@
+import {
+  endAssignment,
+  MINUTE,
+  noteAssignment,
+  pauseAssignment,
+  removeService,
+  setService,
+  startAssignment,
+  totalDuration,
+  undoStart,
+  editTime,
+} from '..';
+import { Carer, instant, millis, planFor, sign, SIGNING, WASH, INSULIN } from '../testing/carer';
+
+const wash = (id: string) => setService(planFor(id), WASH, 1);
+const ended = () =>
+  new Carer().at('07:17', startAssignment('A'), wash('A')).at('07:48', endAssignment('A'));
+
+test('a visit goes from planned through in progress and ended to signed', () => {
+  const carer = new Carer().at('07:17', startAssignment('A'));
+  expect(carer.record('A')).toMatchObject({ status: 'in_progress', actualStart: instant('07:17') });
+  carer.at('07:48', wash('A'), endAssignment('A'));
+  expect(carer.record('A')).toMatchObject({ status: 'ended', actualEnd: instant('07:48') });
+  carer.at('07:49', sign('A'));
+  expect(carer.record('A')).toMatchObject({
+    status: 'signed',
+    actualEnd: instant('07:48'),
+    signature: { signerName: 'Gisela Muster', signedAt: instant('07:49') },
+  });
+});
+
+test('End without a service is refused, and the visit keeps running', () => {
+  const carer = new Carer().at('07:17', startAssignment('A')).at('07:30');
+  expect(carer.tries(endAssignment('A'))).toBe('no_service');
+  expect(carer.record('A').status).toBe('in_progress');
+});
+
+test('A for 10 minutes, B for 15 and A for 5 more makes A 15 minutes, with no overlap', () => {
+  const carer = new Carer()
+    .at('08:00', startAssignment('A'), wash('A'))
+    .at('08:10', startAssignment('B'), wash('B'))
+    .at('08:25', endAssignment('B'), startAssignment('A'))
+    .at('08:30', endAssignment('A'));
+  const spans = (id: string) => carer.record(id).timeEntries.map(({ start, end }) => [start, end]);
+  expect(totalDuration(carer.record('A').timeEntries, carer.now)).toBe(15 * MINUTE);
+  expect(spans('A')).toEqual([['08:00', '08:10'].map(instant), ['08:25', '08:30'].map(instant)]);
+  expect(spans('B')).toEqual([['08:10', '08:25'].map(instant)]);
+});
+
+test('ending a paused visit ends it at the moment of the pause', () => {
+  const carer = new Carer()
+    .at('08:00', startAssignment('A'), wash('A'))
+    .at('08:10', pauseAssignment('A'))
+    .at('11:00', endAssignment('A'));
+  expect(carer.record('A').actualEnd).toBe(instant('08:10'));
+});
+
+test('a start can be undone until there is a service', () => {
+  const carer = new Carer().at('08:00', startAssignment('A'), undoStart('A'));
+  expect(carer.record('A')).toEqual({ status: 'planned', timeEntries: [], services: [] });
+  carer.at('08:05', startAssignment('A'), wash('A'));
+  expect(carer.tries(undoStart('A'))).toBe('has_services');
+});
+
+test('the hundredth stretch is the last, and the visit can still be ended', () => {
+  const carer = new Carer().at('08:00', startAssignment('A'), wash('A'));
+  for (let stretch = 2; stretch <= 100; stretch++) {
+    carer.now += MINUTE;
+    carer.tries(pauseAssignment('A'));
+    carer.tries(startAssignment('A'));
+  }
+  carer.at('10:00', pauseAssignment('A'));
+  expect(carer.tries(startAssignment('A'))).toBe('too_many_pauses');
+  expect(carer.at('10:01', endAssignment('A')).record('A').timeEntries).toHaveLength(100);
+});
+
+test('Confirm tapped three times makes one signature', () => {
+  const carer = ended().at('07:49', sign('A'));
+  const signed = carer.work;
+  expect(carer.at('07:49', sign('A'), sign('A')).work).toBe(signed);
+});
+
+test.each([
+  ['a service', setService(planFor('A'), INSULIN, 1)],
+  ['a removal', removeService('A', WASH.code)],
+  ['a note', noteAssignment('A', 'Late')],
+  ['an edit', editTime({ entity: 'assignment', entityId: 'A', edge: 'end' }, millis('07:50'))],
+  ['a start', startAssignment('A')],
+  ['an undo', undoStart('A')],
+])('after signing, %s is refused', (_, rule) => {
+  expect(ended().at('07:49', sign('A')).tries(rule)).toBe('read_only');
+});
+
+test('a signature needs an ended visit, a name and strokes', () => {
+  expect(new Carer().at('07:00', startAssignment('A')).tries(sign('A'))).toBe('not_ended');
+  expect(ended().tries(sign('A', { ...SIGNING, signerName: '  ' }))).toBe('missing_signer');
+  expect(ended().tries(sign('A', { ...SIGNING, strokesSvg: undefined }))).toBe('missing_strokes');
+});
+
+test.each(['refused', 'unable'] as const)(
+  '%s completes a visit without name or strokes',
+  (status) => {
+    const record = ended()
+      .at('07:49', sign('A', { ...SIGNING, status, signerName: '' }))
+      .record('A');
+    expect(record).toMatchObject({
+      status: 'signed',
+      signature: { status, strokesSvg: undefined },
+    });
+  },
+);
+
+test('a note is trimmed, can be removed, and has a limit', () => {
+  const carer = ended().at('07:49', noteAssignment('A', ' Arrived at 06:50 '));
+  expect(carer.record('A').note).toBe('Arrived at 06:50');
+  expect(carer.tries(noteAssignment('A', 'x'.repeat(4001)))).toBe('text_too_long');
+  expect(carer.at('07:50', noteAssignment('A', ' ')).record('A').note).toBeUndefined();
+});
+
+test('an assignment may be called "constructor"', () => {
+  expect(new Carer().at('08:00', startAssignment('constructor')).record('constructor').status).toBe(
+    'in_progress',
+  );
+});

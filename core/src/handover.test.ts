@@ -1,0 +1,51 @@
+import { settleHandover, startAssignment, startBreak, startShift, type Work } from '.';
+import { Carer, instant, millis } from './testing/carer';
+
+function adopt(own: Carer, other: Carer) {
+  const entries = Object.values(other.work.entries).map((entry) => ({
+    ...entry,
+    id: `other-${entry.kind}`,
+  }));
+  const adopted: Work = {
+    records: other.work.records,
+    entries: Object.fromEntries(entries.map((entry) => [entry.id, entry])),
+  };
+  const merged = {
+    records: { ...own.work.records, ...adopted.records },
+    entries: { ...own.work.entries, ...adopted.entries },
+  };
+  return settleHandover(merged, adopted, millis('11:00'));
+}
+
+test('on a fresh phone, running work keeps running', () => {
+  const work = adopt(new Carer(), new Carer().at('06:00', startShift, startAssignment('A')));
+  expect([work.entries['other-shift']!.end, work.records.A!.status]).toEqual([
+    undefined,
+    'in_progress',
+  ]);
+});
+
+test('what the old phone left running ends where the new one began, flagged', () => {
+  const old = new Carer().at('06:00', startShift).at('09:00', startAssignment('A'));
+  const work = adopt(new Carer().at('10:00', startShift).at('10:05', startAssignment('B')), old);
+  expect(work.entries['other-shift']).toMatchObject({ end: instant('10:00'), clockAdjusted: true });
+  expect(work.records.A).toMatchObject({
+    status: 'paused',
+    timeEntries: [{ end: instant('10:05') }],
+  });
+  expect(work.records.B!.status).toBe('in_progress');
+});
+
+test('a break ends with the shift that it was left running in', () => {
+  const old = new Carer().at('06:00', startShift).at('09:00', startBreak);
+  const work = adopt(new Carer().at('10:00', startShift), old);
+  expect(work.entries['other-break']!.end).toBe(instant('10:00'));
+});
+
+test('a shift begun elsewhere during the one running here is closed, and counts for a second', () => {
+  const work = adopt(new Carer().at('06:00', startShift), new Carer().at('08:00', startShift));
+  expect(work.entries['other-shift']).toMatchObject({
+    end: instant('08:00:01'),
+    clockAdjusted: true,
+  });
+});
