@@ -20,6 +20,8 @@ interface Props {
   trailingIcon?: LucideIcon;
   disabled?: boolean;
   busy?: boolean;
+  /** Takes no tap, but looks as usual. See `useJustChanged`. */
+  locked?: boolean;
   /** For a label that repeats on the screen. It should begin with the visible one. */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -41,6 +43,7 @@ export function Button({
   trailingIcon,
   disabled = false,
   busy = false,
+  locked = false,
   style,
   ...rest
 }: Props): ReactNode {
@@ -50,7 +53,7 @@ export function Button({
   return (
     <Touchable
       {...rest}
-      disabled={disabled || busy}
+      disabled={disabled || busy || locked}
       aria-busy={busy}
       style={[
         styles.button,

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStyles, type Theme } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
+import { SaveWarning } from './SaveWarning';
 import { SyncButton } from './SyncButton';
 
 /** Headers never scroll away, so the largest type would leave no room for the content. */
@@ -24,7 +25,7 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles(stylesFor);
   return (
-    <View style={styles.header}>
+    <HeaderRow>
       <View style={styles.title}>
         {children ?? (
           <Text variant="title" role="heading" maxFontSizeMultiplier={HEADER_SCALE}>
@@ -38,7 +39,7 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
         label={t('common.settings')}
         onPress={() => navigation.navigate('Settings')}
       />
-    </View>
+    </HeaderRow>
   );
 }
 
@@ -53,7 +54,7 @@ export function BackHeader({ title, action = <SyncButton /> }: BackHeaderProps):
   const navigation = useNavigation();
   const styles = useStyles(stylesFor);
   return (
-    <View style={styles.header}>
+    <HeaderRow>
       <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
       <Text
         variant="action"
@@ -65,7 +66,17 @@ export function BackHeader({ title, action = <SyncButton /> }: BackHeaderProps):
         {title}
       </Text>
       <View style={styles.action}>{action}</View>
-    </View>
+    </HeaderRow>
+  );
+}
+
+function HeaderRow({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles(stylesFor);
+  return (
+    <>
+      <View style={styles.header}>{children}</View>
+      <SaveWarning />
+    </>
   );
 }
 

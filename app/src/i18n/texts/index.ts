@@ -7,3 +7,4 @@ export { takeover } from './takeover';
 export { tasks } from './tasks';
 export { timeEdit } from './timeEdit';
 export { workTime } from './workTime';
+export { sync } from './sync';

@@ -1,0 +1,22 @@
+import moment from 'moment';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatClock } from '../../i18n/format';
+import { BrowserPicker } from './BrowserPicker';
+import type { ClockPickerProps } from './ClockPicker';
+
+export function ClockPicker({ value, onPick }: ClockPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const [clearedAt, setClearedAt] = useState<number>();
+  return (
+    <BrowserPicker
+      type="time"
+      label={t('common.picker.time')}
+      value={clearedAt === value ? '' : formatClock(value)}
+      onChange={(typed) => {
+        setClearedAt(typed ? undefined : value);
+        if (typed) onPick(moment.duration(typed).asMinutes());
+      }}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import { ACTIVITY_TYPES, durationOf, stopActivity } from '@social-care-shift/core';
+import type { ActivityType } from '@social-care-shift/core';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAccountSelector } from '../../hooks/account/useAccount';
+import { useJustChanged } from '../../hooks/useJustChanged';
+import { useRecording } from '../../hooks/useRecording';
+import { useStartActivity } from '../../hooks/useStart';
+import { formatTimer } from '../../i18n/format';
+import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
+import { Text } from '../common/Text';
+import { Ticking } from '../common/Ticking';
+import { Choice } from '../forms/Choice';
+import { Sheet } from '../overlays/Sheet';
+import { activityView } from './activity.view';
+import { ENTRY_ICONS } from './entryIcons';
+
+/** Chooses, starts and stops an activity. Closing the sheet leaves it running. */
+export function ActivitySheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { record } = useRecording();
+  const startActivity = useStartActivity();
+  const work = useAccountSelector((state) => state.journal.work);
+  const [choice, setChoice] = useState<ActivityType>();
+  const { running, chosen, caption, start, canStop } = activityView(work, choice, t);
+  const locked = useJustChanged(running?.id);
+
+  const buttons = (
+    <ButtonRow>
+      {canStop && (
+        <Button
+          large
+          kind={start ? 'outlined' : 'filled'}
+          icon={Square}
+          label={t('workTime.sheet.stop')}
+          locked={locked}
+          onPress={() => record(stopActivity)}
+        />
+      )}
+      {start && (
+        <Button
+          icon={Play}
+          label={t(`workTime.sheet.${start}`)}
+          locked={locked}
+          onPress={() => startActivity(chosen)}
+        />
+      )}
+    </ButtonRow>
+  );
+
+  return (
+    <Sheet title={t('workTime.kind.activity')} onClose={onClose} footer={buttons}>
+      <View style={styles.clock}>
+        <Text
+          role="timer"
+          variant="display"
+          color={running ? 'text' : 'muted'}
+          tabular
+          centered
+          maxFontSizeMultiplier={1.3}
+        >
+          <Ticking text={(now) => formatTimer(running ? durationOf(running, now) : 0)} />
+        </Text>
+        <Text variant="secondary" color="muted" centered>
+          {caption}
+        </Text>
+      </View>
+      <View role="radiogroup" aria-label={t('workTime.sheet.choose')} style={styles.choices}>
+        {ACTIVITY_TYPES.map((type) => (
+          <Choice
+            key={type}
+            icon={ENTRY_ICONS[type]}
+            label={t(`workTime.activity.${type}`)}
+            chosen={type === chosen}
+            onPress={() => setChoice(type)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ clock: { marginBottom: 6 }, choices: { gap: 10 } });

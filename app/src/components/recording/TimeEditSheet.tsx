@@ -1,0 +1,96 @@
+import { editRange, editTime, MINUTE, SECOND } from '@social-care-shift/core';
+import type { EditRange, EditTarget } from '@social-care-shift/core';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAccountSelector } from '../../hooks/account/useAccount';
+import { useNow } from '../../hooks/useNow';
+import { useRecording } from '../../hooks/useRecording';
+import { useStyles, type Theme } from '../../theme';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { IconButton } from '../common/IconButton';
+import { Text } from '../common/Text';
+import { ClockPicker } from '../forms/ClockPicker';
+import { Sheet } from '../overlays/Sheet';
+import { instantOfPick, timeEditView } from './timeEdit.view';
+
+interface Props {
+  target: EditTarget;
+  onClose: () => void;
+}
+
+/** Corrects the start or end of a time entry or an unsigned assignment. */
+export function TimeEditSheet({ target, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { record } = useRecording();
+  const work = useAccountSelector((state) => state.journal.work);
+  const range = editRange(work, target, useNow(10 * SECOND));
+
+  async function save(picked: number) {
+    if (await record(editTime(target, picked))) onClose();
+  }
+
+  return (
+    <Sheet title={t(`timeEdit.title.${target.edge}`)} onClose={onClose}>
+      {range ? <TimeForm range={range} onSave={save} /> : <Text>{t('refusal.no_such_time')}</Text>}
+    </Sheet>
+  );
+}
+
+interface FormProps {
+  range: EditRange;
+  onSave: (picked: number) => Promise<void>;
+}
+
+function TimeForm({ range, onSave }: FormProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(stylesFor);
+  const [picked, setPicked] = useState(range.current);
+  const view = timeEditView(range, picked, t);
+  return (
+    <>
+      <View style={styles.stepper}>
+        <IconButton
+          kind="raised"
+          icon={Minus}
+          label={t('timeEdit.earlier')}
+          disabled={!view.canGoEarlier}
+          onPress={() => setPicked(picked - MINUTE)}
+        />
+        <View style={styles.clock}>
+          <ClockPicker value={picked} onPick={(time) => setPicked(instantOfPick(range, time))} />
+        </View>
+        <IconButton
+          kind="raised"
+          icon={Plus}
+          label={t('timeEdit.later')}
+          disabled={!view.canGoLater}
+          onPress={() => setPicked(picked + MINUTE)}
+        />
+      </View>
+      <Text variant="label" centered>
+        {view.range}
+      </Text>
+      {view.refusal && <Banner urgent tone="red" icon={CircleAlert} message={view.refusal} />}
+      <Text variant="secondary" color="muted" centered style={styles.explanation}>
+        {[...view.limits, t('timeEdit.flagged'), t('timeEdit.beyond')].join(' ')}
+      </Text>
+      <Button
+        label={t('common.save')}
+        disabled={view.refusal !== undefined}
+        onPress={() => onSave(picked)}
+      />
+    </>
+  );
+}
+
+const stylesFor = ({ space }: Theme) =>
+  StyleSheet.create({
+    stepper: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginTop: space.xs },
+    clock: { flex: 1 },
+    explanation: { marginBottom: space.xs },
+  });

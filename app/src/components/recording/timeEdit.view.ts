@@ -1,0 +1,42 @@
+import { brokenBound, MINUTE, nearestTimeOfDay, type EditRange } from '@social-care-shift/core';
+import type { TFunction } from 'i18next';
+import { formatClock, formatClockRange } from '../../i18n/format';
+
+export interface TimeEditView {
+  range: string;
+  /** Why the range is narrower than 15 minutes each way. */
+  limits: string[];
+  refusal?: string;
+  canGoEarlier: boolean;
+  canGoLater: boolean;
+}
+
+export function timeEditView(range: EditRange, picked: number, t: TFunction): TimeEditView {
+  const explain = (side: 'earliest' | 'latest'): string =>
+    t(`timeEdit.${side}`, {
+      time: formatClock(range[side].at),
+      reason: t(`timeEdit.reason.${range[side].reason}`),
+    });
+  const sides = ['earliest', 'latest'] as const;
+  const broken = sides.find((side) => range[side] === brokenBound(range, picked));
+  return {
+    range: t('timeEdit.range', {
+      captured: formatClock(range.captured),
+      range: formatClockRange(range.earliest.at, range.latest.at),
+    }),
+    limits: sides
+      .filter((side) => side !== broken && range[side].reason !== 'tolerance')
+      .map(explain),
+    refusal: broken && explain(broken),
+    canGoEarlier: brokenBound(range, picked - MINUTE) !== range.earliest,
+    canGoLater: brokenBound(range, picked + MINUTE) !== range.latest,
+  };
+}
+
+/** The instant that a time of day on this phone's clock means for the time being edited. */
+export function instantOfPick(range: EditRange, timeOfDay: number): number {
+  return nearestTimeOfDay(timeOfDay, range.captured, (millis) => {
+    const local = new Date(millis);
+    return local.getHours() * 60 + local.getMinutes();
+  });
+}

@@ -1,0 +1,42 @@
+import { lookUp, runningAssignmentId, runningEntry } from '@social-care-shift/core';
+import type { TFunction } from 'i18next';
+import type { Question } from '../components/overlays/questions';
+import { formatClock, formatDay } from '../i18n/format';
+import type { AccountState } from '../store/accountStore';
+import { selectStartQuestions } from '../store/assignments.selectors';
+import type { AssignmentHeading } from '../store/journal';
+
+/** Undefined unless a break is running. */
+export function endBreakQuestion({ journal }: AccountState, t: TFunction): Question | undefined {
+  const rest = runningEntry(journal.work, 'break');
+  return (
+    rest && {
+      title: t('workTime.ask.breakTitle'),
+      message: t('workTime.ask.breakMessage', { time: formatClock(rest.start) }),
+      confirm: t('workTime.ask.breakConfirm'),
+    }
+  );
+}
+
+export function startQuestions(
+  state: AccountState,
+  assignment: AssignmentHeading,
+  t: TFunction,
+): Question[] {
+  const { work, headings } = state.journal;
+  const running = lookUp(headings, runningAssignmentId(work) ?? '');
+  const worded = {
+    other_day: {
+      title: t('workTime.ask.dayTitle'),
+      message: t('workTime.ask.dayMessage', { day: formatDay(assignment.date) }),
+      confirm: t('workTime.ask.dayConfirm'),
+    },
+    end_break: endBreakQuestion(state, t),
+    pause_running: running && {
+      title: t('workTime.ask.secondTitle'),
+      message: t('workTime.ask.secondMessage', { client: running.clientName }),
+      confirm: t('workTime.ask.secondConfirm'),
+    },
+  };
+  return selectStartQuestions(state, assignment).flatMap((question) => worded[question] ?? []);
+}

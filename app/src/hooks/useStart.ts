@@ -1,0 +1,32 @@
+import { startActivity, startAssignment, type ActivityType } from '@social-care-shift/core';
+import { useTranslation } from 'react-i18next';
+import { useAsk } from '../components/overlays/questions';
+import type { AssignmentHeading } from '../store/journal';
+import { useAccount } from './account/useAccount';
+import { endBreakQuestion, startQuestions } from './startQuestions.view';
+import { useRecording } from './useRecording';
+
+/** Starts or resumes, once the carer has agreed to what that stops. Resolves to whether it runs. */
+export function useStartAssignment(): (assignment: AssignmentHeading) => Promise<boolean> {
+  const { t } = useTranslation();
+  const { store } = useAccount();
+  const { record } = useRecording();
+  const ask = useAsk();
+  return async (assignment) => {
+    for (const question of startQuestions(store.getState(), assignment, t)) {
+      if (!(await ask(question))) return false;
+    }
+    return record(startAssignment(assignment.id), assignment);
+  };
+}
+
+export function useStartActivity(): (type: ActivityType) => Promise<boolean> {
+  const { t } = useTranslation();
+  const { store } = useAccount();
+  const { record } = useRecording();
+  const ask = useAsk();
+  return async (type) => {
+    const question = endBreakQuestion(store.getState(), t);
+    return (!question || (await ask(question))) && record(startActivity(type));
+  };
+}

@@ -1,0 +1,40 @@
+import { bilingual } from '../bilingual';
+
+export const timeEdit = bilingual(
+  {
+    title: { start: 'Edit start', end: 'Edit end' },
+    earlier: 'One minute earlier',
+    later: 'One minute later',
+    range: 'Recorded at {{captured}}. Allowed: {{range}}.',
+    flagged: 'You can move a time by up to 15 minutes; the office sees the change.',
+    beyond: 'For more, write a note to the office.',
+    earliest: 'Not before {{time}}: {{reason}}',
+    latest: 'Not after {{time}}: {{reason}}',
+    reason: {
+      tolerance: 'a time can move 15 minutes at most from the recorded one.',
+      order: 'the end must be after the start.',
+      overlap: 'it would overlap another entry.',
+      shift: 'a break must lie within its shift.',
+      break: 'the shift must include its breaks.',
+      future: 'that is still in the future.',
+    },
+  },
+  {
+    title: { start: 'Beginn ändern', end: 'Ende ändern' },
+    earlier: 'Eine Minute früher',
+    later: 'Eine Minute später',
+    range: 'Erfasst um {{captured}}. Erlaubt: {{range}}.',
+    flagged: 'Sie können eine Zeit um bis zu 15 Minuten ändern; das Büro sieht die Änderung.',
+    beyond: 'Für mehr schreiben Sie eine Notiz ans Büro.',
+    earliest: 'Nicht vor {{time}}: {{reason}}',
+    latest: 'Nicht nach {{time}}: {{reason}}',
+    reason: {
+      tolerance: 'Eine Zeit darf höchstens 15 Minuten von der erfassten abweichen.',
+      order: 'Das Ende muss nach dem Beginn liegen.',
+      overlap: 'Sie würde sich mit einem anderen Eintrag überschneiden.',
+      shift: 'Eine Pause muss innerhalb des Dienstes liegen.',
+      break: 'Der Dienst muss seine Pausen umfassen.',
+      future: 'Das liegt noch in der Zukunft.',
+    },
+  },
+);
