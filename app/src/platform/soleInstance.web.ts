@@ -6,8 +6,6 @@ let claimed = false;
 
 /** Two tabs would overwrite each other's outbox, so the first keeps a lock until it closes. */
 export async function claimStorage(): Promise<boolean> {
-  // Browsers offer locks on https and localhost only.
-  if (!isSecureContext) return true;
   claimed ||= await new Promise<boolean>((resolve) => {
     const keepForever = (): Promise<never> => new Promise(() => resolve(true));
     navigator.locks
