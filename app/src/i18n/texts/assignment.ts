@@ -7,7 +7,7 @@ export const assignment = bilingual(
     gone: 'This assignment is no longer in your plan',
     goneHint: 'The office may have cancelled it or given it to a colleague.',
     toToday: 'Back to Today',
-    rejected: 'This record has not reached the office. It is safe on this phone.',
+    rejected: 'Rejected: the office has not accepted this record yet.',
     showReason: 'Show reason',
     start: 'Start',
     pause: 'Pause for activity',
@@ -63,8 +63,7 @@ export const assignment = bilingual(
     gone: 'Dieser Einsatz steht nicht mehr in Ihrem Plan',
     goneHint: 'Das Büro hat ihn vielleicht abgesagt oder anders vergeben.',
     toToday: 'Zurück zu Heute',
-    rejected:
-      'Dieser Nachweis ist nicht im Büro angekommen. Er bleibt auf diesem Gerät gespeichert.',
+    rejected: 'Abgelehnt: Das Büro hat diesen Nachweis noch nicht angenommen.',
     showReason: 'Grund anzeigen',
     start: 'Beginnen',
     pause: 'Unterbrechen',

@@ -8,13 +8,13 @@ export const signature = bilingual(
     signerName: 'Signer name',
     signerRole: 'Who signs',
     role: { client: 'Client', representative: 'Representative' },
-    nameMissing: 'Enter the name of the person who signs.',
     clear: 'Clear',
     confirm: 'Confirm',
     outcome: { signed: 'Signed', refused: 'Signature refused', unable: 'Unable to sign' },
     without: {
       action: 'No signature…',
       title: 'Why is there no signature?',
+      confirm: 'Confirm without signature',
       hint: 'This completes the assignment. Only the office can change it afterwards.',
     },
     discard: {
@@ -31,7 +31,6 @@ export const signature = bilingual(
     signerName: 'Name',
     signerRole: 'Wer unterschreibt',
     role: { client: 'Klient', representative: 'Vertretung' },
-    nameMissing: 'Geben Sie an, wer unterschreibt.',
     clear: 'Löschen',
     confirm: 'Bestätigen',
     outcome: {
@@ -42,6 +41,7 @@ export const signature = bilingual(
     without: {
       action: 'Ohne Unterschrift…',
       title: 'Warum fehlt die Unterschrift?',
+      confirm: 'Ohne Unterschrift bestätigen',
       hint: 'Damit ist der Einsatz abgeschlossen. Danach kann ihn nur das Büro ändern.',
     },
     discard: {

@@ -6,23 +6,38 @@ export interface Point {
   y: number;
 }
 
-/** All that was drawn, as the data of one SVG path. Empty until there is a stroke. */
-export type Ink = string;
-export const NO_INK: Ink = '';
+export interface Size {
+  width: number;
+  height: number;
+}
 
-/** Ink lives in this box whatever the pad's size, so turning the phone changes nothing. */
-export const INK_BOX = { width: 600, height: 350 };
+/** All that was drawn. Its box is fixed by the first stroke, so turning the phone changes nothing. */
+export interface Ink {
+  box: Size;
+  path: string;
+}
 
+const BOX_WIDTH = 600;
+const BOX_HEIGHTS = { min: 240, max: 480 };
 const SHORTEST_STROKE = 8;
 const TOLERANCE = 0.7;
 const CORNER_RADIUS = 7;
-const CAPACITY = LIMITS.strokesSvgLength - toStrokesSvg(INK_BOX, NO_INK).length;
+
+/** The box for a blank pad: as near to the pad's shape as still prints well. */
+export function boxFor(pad: Size): Size {
+  const height = Math.round((BOX_WIDTH * pad.height) / pad.width);
+  return { width: BOX_WIDTH, height: Math.min(Math.max(height, BOX_HEIGHTS.min), BOX_HEIGHTS.max) };
+}
 
 /** Adds what the pen drew. A tap counts only beside a stroke, where it is the dot on an i. */
-export function addToInk(ink: Ink, points: Point[]): Ink {
-  if (ink === NO_INK && !hasMoved(points)) return ink;
-  const added = ink + toPath(points);
-  return added.length > CAPACITY ? ink : added;
+export function addToInk(ink: Ink | undefined, box: Size, points: Point[]): Ink | undefined {
+  if (!ink && !hasMoved(points)) return undefined;
+  const added = { box, path: (ink?.path ?? '') + toPath(points) };
+  return svgOf(added).length > LIMITS.strokesSvgLength ? ink : added;
+}
+
+export function svgOf({ box, path }: Ink): string {
+  return toStrokesSvg(box, path);
 }
 
 export function hasMoved(points: Point[]): boolean {

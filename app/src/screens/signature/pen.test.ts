@@ -1,20 +1,22 @@
-import { isStrokesSvg, LIMITS, toStrokesSvg } from '@social-care-shift/core';
+import { isStrokesSvg, LIMITS } from '@social-care-shift/core';
 import fc from 'fast-check';
-import { addToInk, distance, INK_BOX, NO_INK, toPath, type Point } from './ink';
+import { addToInk, boxFor, distance, svgOf, toPath, type Ink, type Point } from './ink';
 import { createPen } from './pen';
 
+const BOX = { width: 600, height: 350 };
+
 function paper() {
-  const sheet = { ink: NO_INK, mostRedrawn: 0 };
-  const pen = createPen({
+  const sheet: { ink?: Ink; mostRedrawn: number } = { mostRedrawn: 0 };
+  const pen = createPen(BOX, {
     onDraw: (points) => (sheet.mostRedrawn = Math.max(sheet.mostRedrawn, points.length)),
-    onPiece: (points) => (sheet.ink = addToInk(sheet.ink, points)),
+    onPiece: (points) => (sheet.ink = addToInk(sheet.ink, BOX, points)),
   });
   const draw = ([first, ...rest]: Point[]) => {
     pen.press('finger', first!);
     rest.forEach((point) => pen.move('finger', point));
     pen.lift('finger');
   };
-  return { sheet, pen, draw, svg: () => toStrokesSvg(INK_BOX, sheet.ink) };
+  return { sheet, pen, draw, svg: () => svgOf(sheet.ink!) };
 }
 
 const at = (x: number, y: number) => ({ x, y });
@@ -41,24 +43,29 @@ function trace(path: string) {
   });
 }
 
+test('a blank pad gets a box of its own shape, unless the keyboard has squeezed it', () => {
+  expect(boxFor({ width: 500, height: 300 })).toEqual({ width: 600, height: 360 });
+  expect(boxFor({ width: 500, height: 60 })).toEqual({ width: 600, height: 240 });
+});
+
 test('a tap, even a shaky one, is no stroke', () => {
   const { sheet, draw } = paper();
   draw([at(100, 100)]);
   draw([at(200, 100), at(202, 101), at(199, 103)]);
-  expect(sheet.ink).toBe(NO_INK);
+  expect(sheet.ink).toBeUndefined();
 });
 
 test('the dot on an i is kept once there is a stroke', () => {
   const { sheet, draw } = paper();
   draw([at(100, 100), at(100, 150)]);
   draw([at(100, 80)]);
-  expect(sheet.ink).toBe('M100 100l0 50M100 80l.1 0');
+  expect(sheet.ink?.path).toBe('M100 100l0 50M100 80l.1 0');
 });
 
 test('a pen that leaves the pad stays on its edge', () => {
   const { sheet, draw } = paper();
   draw([at(500, 100), at(900, 100)]);
-  expect(sheet.ink).toBe('M500 100l100 0');
+  expect(sheet.ink?.path).toBe('M500 100l100 0');
 });
 
 test('a resting hand neither draws nor interrupts the writing finger', () => {
@@ -71,7 +78,7 @@ test('a resting hand neither draws nor interrupts the writing finger', () => {
   pen.lift('hand');
   pen.move('finger', at(200, 100));
   pen.lift('finger');
-  expect(sheet.ink).toBe('M100 100l100 0');
+  expect(sheet.ink?.path).toBe('M100 100l100 0');
 });
 
 test('a sharp corner stays sharp', () => {
@@ -89,7 +96,7 @@ test('a signature of 2,000 points keeps its shape and redraws only a short piece
   const points = handwriting(2000, 14);
   draw(points);
 
-  const drawn = trace(sheet.ink);
+  const drawn = trace(sheet.ink!.path);
   const strays = drawn.filter((a) => points.every((b) => distance(a, b) > 3));
   expect(strays).toEqual([]);
   expect(distance(drawn.at(-1)!, points.at(-1)!)).toBeLessThan(1.5);

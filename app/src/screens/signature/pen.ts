@@ -1,4 +1,4 @@
-import { distance, hasMoved, INK_BOX, type Point } from './ink';
+import { distance, hasMoved, type Point, type Size } from './ink';
 
 /** A long stroke is handed over in pieces, so that a frame never redraws more than this. */
 const POINTS_PER_PIECE = 64;
@@ -16,21 +16,21 @@ export interface Pen {
   lift(touchId: string): void;
 }
 
-/** Follows one touch at a time. Points are in the ink's box. */
-export function createPen({ onDraw, onPiece }: PenListener): Pen {
+/** Follows one touch at a time. Points are in the coordinates of `box`. */
+export function createPen(box: Size, { onDraw, onPiece }: PenListener): Pen {
   let stroke: { touchId: string; points: Point[]; writing: boolean } | undefined;
 
   return {
     press(touchId, point) {
       // A resting hand gives way to the finger that writes, but never the other way round.
-      if (stroke?.writing || distance(point, clampToBox(point)) > 0) return;
+      if (stroke?.writing || distance(point, clampTo(box, point)) > 0) return;
       stroke = { touchId, points: [point], writing: false };
       onDraw(stroke.points);
     },
 
     move(touchId, target) {
       if (stroke?.touchId !== touchId) return;
-      const point = clampToBox(target);
+      const point = clampTo(box, target);
       const previous = stroke.points[stroke.points.length - 1];
       if (previous && distance(previous, point) < SHORTEST_STEP) return;
 
@@ -52,9 +52,9 @@ export function createPen({ onDraw, onPiece }: PenListener): Pen {
   };
 }
 
-function clampToBox({ x, y }: Point): Point {
+function clampTo(box: Size, { x, y }: Point): Point {
   return {
-    x: Math.min(Math.max(x, 0), INK_BOX.width),
-    y: Math.min(Math.max(y, 0), INK_BOX.height),
+    x: Math.min(Math.max(x, 0), box.width),
+    y: Math.min(Math.max(y, 0), box.height),
   };
 }

@@ -1,0 +1,137 @@
+import { useNavigation } from '@react-navigation/native';
+import { isUnfinished, noteAssignment, undoStart, type Signature } from '@social-care-shift/core';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import PenOff from 'lucide-react-native/icons/pen-off';
+import SignatureIcon from 'lucide-react-native/icons/signature';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BackHeader,
+  Banner,
+  BlankSlate,
+  Button,
+  Card,
+  NoteSheet,
+  Screen,
+  TileLine,
+  useAsk,
+} from '../../components';
+import { useAccountSelector } from '../../hooks/account/useAccount';
+import { useAssignment } from '../../hooks/account/useDay';
+import { useJustChanged } from '../../hooks/useJustChanged';
+import { useRecording } from '../../hooks/useRecording';
+import type { ScreenProps } from '../../navigation/routes';
+import type { CarerAssignment } from '../../store/assignments.selectors';
+import { canUndoStart, describeSignature, offersTravel, stageOf } from './assignment.view';
+import { ClientCard } from './ClientCard';
+import { NextStep } from './NextStep';
+import { NoteCard } from './NoteCard';
+import { ServicesCard } from './ServicesCard';
+import { TimesCard } from './TimesCard';
+
+export function AssignmentScreen({ route, navigation }: ScreenProps<'Assignment'>): ReactNode {
+  const { t } = useTranslation();
+  const assignment = useAssignment(route.params.assignmentId, route.params.date);
+  if (assignment) return <Visit assignment={assignment} />;
+  return (
+    <Screen header={<BackHeader title={t('assignment.title')} />}>
+      <BlankSlate icon={CalendarX} title={t('assignment.gone')} message={t('assignment.goneHint')}>
+        <Button kind="outlined" label={t('assignment.toToday')} onPress={navigation.goBack} />
+      </BlankSlate>
+    </Screen>
+  );
+}
+
+function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
+  const { t } = useTranslation();
+  const { record } = useRecording();
+  const [noteRequest, setNoteRequest] = useState<{ hint?: string }>();
+  const { id, date, rejection } = assignment;
+  const { note, signature, actualEnd } = assignment.record;
+  const stage = stageOf(assignment);
+  const locked = useJustChanged(stage);
+  const hasNextStep = useAccountSelector(
+    ({ journal }) => stage !== 'complete' || offersTravel(assignment.record, journal.work),
+  );
+
+  const nextStep = hasNextStep && (
+    <NextStep
+      assignment={assignment}
+      locked={locked}
+      onEndedOverlong={() => setNoteRequest({ hint: t('assignment.overlong') })}
+    />
+  );
+
+  return (
+    <Screen header={<BackHeader title={t('assignment.title')} />} footer={nextStep}>
+      {rejection && <RejectionBanner />}
+      <ClientCard assignment={assignment} />
+      {signature && <SignatureCard signature={signature} date={date} />}
+      {actualEnd && <TimesCard assignment={assignment} />}
+      <ServicesCard assignment={assignment} />
+      <NoteCard
+        note={note}
+        onEdit={isUnfinished(assignment.record) ? () => setNoteRequest({}) : undefined}
+      />
+      {!actualEnd && <TimesCard assignment={assignment} />}
+      {canUndoStart(assignment.record) && <UndoStartButton assignmentId={id} />}
+      {noteRequest && (
+        <NoteSheet
+          note={note}
+          hint={noteRequest.hint}
+          onSave={(text) => record(noteAssignment(id, text))}
+          onClose={() => setNoteRequest(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function RejectionBanner(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Banner
+      tone="red"
+      icon={CloudAlert}
+      message={t('assignment.rejected')}
+      action={{
+        label: t('assignment.showReason'),
+        onPress: () => navigation.navigate('SyncStatus'),
+      }}
+    />
+  );
+}
+
+function SignatureCard({ signature, date }: { signature: Signature; date: string }): ReactNode {
+  const isSigned = signature.status === 'signed';
+  return (
+    <Card>
+      <TileLine
+        icon={isSigned ? SignatureIcon : PenOff}
+        tone={isSigned ? 'green' : 'amber'}
+        {...describeSignature(signature, date)}
+      />
+    </Card>
+  );
+}
+
+function UndoStartButton({ assignmentId }: { assignmentId: string }): ReactNode {
+  const { t } = useTranslation();
+  const ask = useAsk();
+  const { record } = useRecording();
+
+  async function undo() {
+    const confirmed = await ask({
+      title: t('assignment.undo.title'),
+      message: t('assignment.undo.message'),
+      confirm: t('assignment.undo.action'),
+      destructive: true,
+    });
+    if (confirmed) await record(undoStart(assignmentId));
+  }
+
+  return <Button kind="plain" icon={Undo2} label={t('assignment.undo.action')} onPress={undo} />;
+}

@@ -1,0 +1,100 @@
+import type { ServiceCatalogItem } from '@social-care-shift/core';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { BlankSlate, Icon, Sheet, Text, TextField, ToneChip, Touchable } from '../../components';
+import { useStyles, type Theme } from '../../theme';
+import { searchCatalogue } from './catalogueSearch';
+import { describeItem } from './services.view';
+
+interface ListProps {
+  catalogue: readonly ServiceCatalogItem[];
+  recordedCodes: readonly string[];
+  onPick: (item: ServiceCatalogItem) => unknown;
+}
+
+export function CatalogueSheet({
+  onClose,
+  ...list
+}: ListProps & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet tall title={t('assignment.services.add')} onClose={onClose}>
+      <SearchableList {...list} />
+    </Sheet>
+  );
+}
+
+function SearchableList({ catalogue, recordedCodes, onPick }: ListProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(stylesFor);
+  const [query, setQuery] = useState('');
+  const blank = catalogue.length === 0 ? 'empty' : 'noMatch';
+
+  function renderItem({ item }: { item: ServiceCatalogItem }) {
+    const recorded = recordedCodes.includes(item.code);
+    return (
+      <Touchable disabled={recorded} onPress={() => onPick(item)} style={styles.row}>
+        <View style={styles.texts}>
+          <Text>{item.label}</Text>
+          <Text variant="secondary" color="muted">
+            {describeItem(item)}
+          </Text>
+        </View>
+        {recorded ? (
+          <ToneChip tone="green" label={t('assignment.catalogue.recorded')} />
+        ) : (
+          <Icon icon={Plus} color="accent" />
+        )}
+      </Touchable>
+    );
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('assignment.catalogue.search')}
+        placeholder={t('assignment.catalogue.search')}
+        labelHidden
+        icon={Search}
+        value={query}
+        onChangeText={setQuery}
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
+      <FlatList
+        data={searchCatalogue(catalogue, query)}
+        keyExtractor={({ code }) => code}
+        renderItem={renderItem}
+        initialNumToRender={14}
+        keyboardShouldPersistTaps="handled"
+        ItemSeparatorComponent={Hairline}
+        ListEmptyComponent={
+          <BlankSlate
+            icon={SearchX}
+            title={t(`assignment.catalogue.${blank}`)}
+            message={t(`assignment.catalogue.${blank}Hint`)}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const Hairline = (): ReactNode => <Divider bold />;
+
+const stylesFor = ({ space, target }: Theme) =>
+  StyleSheet.create({
+    row: {
+      minHeight: target.main,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.md,
+      paddingVertical: space.sm,
+    },
+    texts: { flex: 1 },
+  });

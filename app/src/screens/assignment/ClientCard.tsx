@@ -1,0 +1,74 @@
+import { totalDuration } from '@social-care-shift/core';
+import type { LucideIcon } from 'lucide-react-native';
+import Clock from 'lucide-react-native/icons/clock';
+import Info from 'lucide-react-native/icons/info';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner, Card, Icon, StatusChip, Text, Ticking } from '../../components';
+import { useAccountSelector } from '../../hooks/account/useAccount';
+import { formatTimer } from '../../i18n/format';
+import type { CarerAssignment } from '../../store/assignments.selectors';
+import { useStyles, type Theme } from '../../theme';
+import { describePlan } from './assignment.view';
+
+export function ClientCard({ assignment }: { assignment: CarerAssignment }): ReactNode {
+  const styles = useStyles(stylesFor);
+  const today = useAccountSelector((state) => state.conditions.today);
+  const { clientName, addressText, careNotes, notes, status, record } = assignment;
+  const isPaused = status === 'paused';
+  return (
+    <Card>
+      <View style={styles.facts}>
+        <View style={styles.line}>
+          <Text variant="name" role="heading">
+            {clientName}
+          </Text>
+          <StatusChip status={status} />
+        </View>
+        {addressText ? <Fact icon={MapPin} text={addressText} /> : null}
+        <View style={styles.line}>
+          <Fact icon={Clock} text={describePlan(assignment, today)} />
+          {(status === 'in_progress' || isPaused) && (
+            <Text role="timer" variant="heading" color={isPaused ? 'muted' : 'text'} tabular>
+              <Ticking text={(now) => formatTimer(totalDuration(record.timeEntries, now))} />
+            </Text>
+          )}
+        </View>
+      </View>
+      {careNotes ? <Banner tone="amber" icon={NotebookPen} message={careNotes} /> : null}
+      {notes ? <Banner tone="blue" icon={Info} message={notes} /> : null}
+    </Card>
+  );
+}
+
+function Fact({ icon, text }: { icon: LucideIcon; text: string }): ReactNode {
+  const styles = useStyles(stylesFor);
+  return (
+    <View style={styles.fact}>
+      <Icon icon={icon} color="muted" size={16} />
+      <Text color="muted">{text}</Text>
+    </View>
+  );
+}
+
+const stylesFor = ({ space }: Theme) =>
+  StyleSheet.create({
+    facts: { gap: space.xs },
+    line: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: space.sm,
+      rowGap: space.xs,
+    },
+    fact: {
+      flexShrink: 1,
+      minHeight: 24,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.sm,
+    },
+  });

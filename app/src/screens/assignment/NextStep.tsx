@@ -1,0 +1,75 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { endAssignment, isOverlongVisit, pauseAssignment } from '@social-care-shift/core';
+import Car from 'lucide-react-native/icons/car';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Signature from 'lucide-react-native/icons/signature';
+import Square from 'lucide-react-native/icons/square';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivitySheet, Button, ButtonRow } from '../../components';
+import { usePhone } from '../../hooks/account/usePhone';
+import { useRecording } from '../../hooks/useRecording';
+import { useStartActivity, useStartAssignment } from '../../hooks/useStart';
+import type { CarerAssignment } from '../../store/assignments.selectors';
+import { stageOf } from './assignment.view';
+
+interface Props {
+  assignment: CarerAssignment;
+  /** The stage has only just changed, so a tap is the second half of a double tap. */
+  locked: boolean;
+  onEndedOverlong: () => void;
+}
+
+/** The buttons at the bottom. */
+export function NextStep({ assignment, locked, onEndedOverlong }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { device } = usePhone();
+  const { record } = useRecording();
+  const startAssignment = useStartAssignment();
+  const startActivity = useStartActivity();
+  const [isChoosingActivity, setChoosingActivity] = useState(false);
+  const { id, date } = assignment;
+  const stage = stageOf(assignment);
+
+  async function pause() {
+    if (await record(pauseAssignment(id))) setChoosingActivity(true);
+  }
+
+  async function end() {
+    const isOverlong = isOverlongVisit(assignment.record.timeEntries, assignment, device.now());
+    if ((await record(endAssignment(id))) && isOverlong) onEndedOverlong();
+  }
+
+  async function travel() {
+    if (await startActivity('travel')) navigation.dispatch(StackActions.popTo('Tabs'));
+  }
+
+  const start = () => startAssignment(assignment);
+  const sign = () => navigation.navigate('Signature', { assignmentId: id, date });
+  const steps = {
+    planned: [{ name: 'start', icon: Play, kind: 'filled', onPress: start }],
+    in_progress: [
+      { name: 'pause', icon: Pause, kind: 'outlined', onPress: pause },
+      { name: 'end', icon: Square, kind: 'filled', onPress: end },
+    ],
+    paused: [
+      { name: 'resume', icon: Play, kind: 'filled', onPress: start },
+      { name: 'end', icon: Square, kind: 'outlined', onPress: end },
+    ],
+    ended: [{ name: 'sign', icon: Signature, kind: 'filled', onPress: sign }],
+    complete: [{ name: 'startTravel', icon: Car, kind: 'filled', onPress: travel }],
+  } as const;
+
+  return (
+    <>
+      <ButtonRow>
+        {steps[stage].map(({ name, ...step }) => (
+          <Button key={name} {...step} large locked={locked} label={t(`assignment.${name}`)} />
+        ))}
+      </ButtonRow>
+      {isChoosingActivity && <ActivitySheet onClose={() => setChoosingActivity(false)} />}
+    </>
+  );
+}

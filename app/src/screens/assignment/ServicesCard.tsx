@@ -1,0 +1,100 @@
+import {
+  isUnfinished,
+  recordAllAsPlanned,
+  removeService,
+  setService,
+  tickedQuantity,
+  type ServiceCatalogItem,
+} from '@social-care-shift/core';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Plus from 'lucide-react-native/icons/plus';
+import { Fragment, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { Button, Card, CardHeading, CardRow } from '../../components';
+import { useAccountSelector } from '../../hooks/account/useAccount';
+import { useRecording } from '../../hooks/useRecording';
+import type { CarerAssignment } from '../../store/assignments.selectors';
+import { CatalogueSheet } from './CatalogueSheet';
+import { MinutesSheet } from './MinutesSheet';
+import { ServiceRow } from './ServiceRow';
+import { serviceLines, type ServiceLine } from './services.view';
+
+export function ServicesCard({ assignment }: { assignment: CarerAssignment }): ReactNode {
+  const { t } = useTranslation();
+  const { record } = useRecording();
+  const catalogue = useAccountSelector((state) => state.plan.catalogue);
+  const [isAdding, setAdding] = useState(false);
+  const [typing, setTyping] = useState<ServiceLine>();
+  const { services } = assignment.record;
+  const lines = serviceLines(assignment.plannedServices, services, catalogue);
+  const editable = isUnfinished(assignment.record);
+
+  const set = (item: ServiceCatalogItem, quantity: number) =>
+    record(setService(assignment, item, quantity));
+
+  async function add(item: ServiceCatalogItem) {
+    const planned = lines.find((line) => line.item.code === item.code);
+    if (await set(item, planned?.whenTicked ?? tickedQuantity(item))) setAdding(false);
+  }
+
+  return (
+    <Card rows>
+      <CardHeading icon={ClipboardCheck} title={t('assignment.services.title')}>
+        {editable && lines.some(({ quantity }) => quantity === undefined) && (
+          <Button
+            kind="plain"
+            icon={CheckCheck}
+            label={t('assignment.services.all')}
+            onPress={() => record(recordAllAsPlanned(assignment, catalogue))}
+            style={styles.flush}
+          />
+        )}
+      </CardHeading>
+      {lines.length === 0 && <CardRow label={t('assignment.services.none')} />}
+      {lines.map((line) => (
+        <Fragment key={line.item.code}>
+          <Divider bold />
+          <ServiceRow
+            line={line}
+            editable={editable}
+            onSet={(quantity) => set(line.item, quantity)}
+            onRemove={() => record(removeService(assignment.id, line.item.code))}
+            onType={() => setTyping(line)}
+          />
+        </Fragment>
+      ))}
+      {editable && (
+        <>
+          <Divider bold />
+          <Button
+            kind="plain"
+            icon={Plus}
+            label={t('assignment.services.add')}
+            onPress={() => setAdding(true)}
+          />
+        </>
+      )}
+      {isAdding && (
+        <CatalogueSheet
+          catalogue={catalogue}
+          recordedCodes={services.map(({ code }) => code)}
+          onPick={add}
+          onClose={() => setAdding(false)}
+        />
+      )}
+      {typing && (
+        <MinutesSheet
+          item={typing.item}
+          minutes={typing.quantity ?? typing.whenTicked}
+          onSave={(minutes) => set(typing.item, minutes)}
+          onClose={() => setTyping(undefined)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ flush: { paddingHorizontal: 0 } });

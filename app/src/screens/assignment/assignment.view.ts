@@ -1,0 +1,77 @@
+import {
+  entriesOfKind,
+  isUnfinished,
+  toMillis,
+  totalDuration,
+  type AssignmentRecord,
+  type EditTarget,
+  type Signature,
+  type Work,
+} from '@social-care-shift/core';
+import { i18n } from '../../i18n';
+import { formatClockOrDay, formatClockRange, formatDay, formatDuration } from '../../i18n/format';
+import type { CarerAssignment } from '../../store/assignments.selectors';
+
+/** Where the visit stands, which decides the order of the cards and the buttons at the bottom. */
+export type Stage = 'planned' | 'in_progress' | 'paused' | 'ended' | 'complete';
+
+export function stageOf({ status }: Pick<CarerAssignment, 'status'>): Stage {
+  return status === 'signed' || status === 'transmitted' ? 'complete' : status;
+}
+
+export function canUndoStart(record: AssignmentRecord): boolean {
+  return isUnfinished(record) && record.services.length === 0;
+}
+
+/** Travel follows a signature. Once the carer has gone on to something else, it is not offered. */
+export function offersTravel({ signature }: AssignmentRecord, work: Work): boolean {
+  if (!signature) return false;
+  return (['assignment', 'activity', 'break'] as const)
+    .flatMap((kind) => entriesOfKind(work, kind))
+    .every(({ start, end }) => end !== undefined && start <= signature.signedAt);
+}
+
+/** "Planned 07:20 – 07:50", with the day if it is not today. */
+export function describePlan(
+  { date, plannedStart, plannedEnd }: Pick<CarerAssignment, 'date' | 'plannedStart' | 'plannedEnd'>,
+  today: string,
+): string {
+  const clock = formatClockRange(plannedStart, plannedEnd);
+  const window = date === today ? clock : `${formatDay(date, 'short')}, ${clock}`;
+  return i18n.t('assignment.planned', { window });
+}
+
+export interface TimeLine {
+  edge: EditTarget['edge'];
+  time: string;
+  edited: boolean;
+}
+
+/** A time on another day than the assignment's own names its day. */
+export function timeLines(record: AssignmentRecord, date: string): TimeLine[] {
+  const edges = [
+    { edge: 'start', at: record.actualStart, captured: 'capturedStart' },
+    { edge: 'end', at: record.actualEnd, captured: 'capturedEnd' },
+  ] as const;
+  return edges.flatMap(({ edge, at, captured }) => {
+    if (!at) return [];
+    const edited = record.timeEntries.some((stretch) => stretch[edge] === at && stretch[captured]);
+    return { edge, time: formatClockOrDay(at, date), edited };
+  });
+}
+
+/** The time spent with the client, without pauses. Undefined until the visit has ended. */
+export function describeDuration({ actualEnd, timeEntries }: AssignmentRecord): string | undefined {
+  return actualEnd && formatDuration(totalDuration(timeEntries, toMillis(actualEnd)));
+}
+
+export function describeSignature(
+  { status, signerName, signerRole, signedAt }: Signature,
+  date: string,
+): { title: string; detail: string } {
+  const signer = status === 'signed' ? [signerName, i18n.t(`signature.role.${signerRole}`)] : [];
+  return {
+    title: i18n.t(`signature.outcome.${status}`),
+    detail: [...signer, formatClockOrDay(signedAt, date)].join(' · '),
+  };
+}

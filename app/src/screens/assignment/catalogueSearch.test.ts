@@ -1,0 +1,26 @@
+import { searchCatalogue } from './catalogueSearch';
+
+const CATALOGUE = [
+  ['LK 2', 'Teilwaschung'],
+  ['LK 31', 'Große Grundpflege'],
+  ['032298', 'Kompressionsstrümpfe anziehen'],
+  ['032201', 'Blutzucker-Messung, aktuell'],
+].map(([code, label]) => ({ code: code!, label: label!, unit: 'flat' as const, maxQuantity: 1 }));
+
+test.each([
+  ['', ['LK 2', 'LK 31', '032298', '032201']],
+  ['  TEIL ', ['LK 2']],
+  ['lk2', ['LK 2']],
+  ['0322', ['032298', '032201']],
+  ['strümpfe', ['032298']],
+  ['struempfe', ['032298']],
+  ['STRUMPFE', ['032298']],
+  ['stru\u0308mpfe', ['032298']],
+  ['anziehen kompression', ['032298']],
+  ['grosse', ['LK 31']],
+  ['blutzuckermessung', ['032201']],
+  ['aktuell', ['032201']],
+  ['insulin', []],
+])('"%s" finds %j', (query, codes) => {
+  expect(searchCatalogue(CATALOGUE, query).map(({ code }) => code)).toEqual(codes);
+});

@@ -1,0 +1,56 @@
+import type { ServiceRecord } from '@social-care-shift/core';
+import { i18n } from '../../i18n';
+import { describeQuantity, hasStepper, serviceLines, stepsFrom } from './services.view';
+
+const WASH = { code: 'LK 2', label: 'Partial wash', unit: 'flat', maxQuantity: 1 } as const;
+const INSULIN = { code: '032301', label: 'Insulin', unit: 'count', maxQuantity: 3 } as const;
+const COMPANY = { code: 'LK 31', label: 'Company', unit: 'minutes', maxQuantity: 42 } as const;
+const CATALOGUE = [WASH, INSULIN, COMPANY];
+
+const recorded = (code: string, quantity: number) => ({ code, quantity }) as ServiceRecord;
+
+afterEach(() => i18n.changeLanguage('en'));
+
+test('planned services come first and unticked, and unplanned ones follow', () => {
+  const planned = [
+    { code: '032301', quantity: 1 },
+    { code: 'LK 31', quantity: 15 },
+  ];
+  expect(serviceLines(planned, [recorded('LK 2', 1), recorded('032301', 2)], CATALOGUE)).toEqual([
+    { item: INSULIN, detail: '032301 · max. 3', quantity: 2, whenTicked: 1 },
+    { item: COMPANY, detail: 'LK 31 · 15 min planned', quantity: undefined, whenTicked: 15 },
+    { item: WASH, detail: 'LK 2 · flat · unplanned', quantity: 1, whenTicked: 1 },
+  ]);
+});
+
+test('a code that the catalogue lacks is shown by its code', () => {
+  const [line] = serviceLines([{ code: 'LK 99', quantity: 2 }], [], CATALOGUE);
+  expect(line).toMatchObject({ item: { label: 'LK 99' }, whenTicked: 2 });
+});
+
+test('a code that is planned twice has one line', () => {
+  const twice = { code: 'LK 2', quantity: 1 };
+  expect(serviceLines([twice, twice], [], CATALOGUE)).toHaveLength(1);
+});
+
+test.each([
+  [INSULIN, 1, undefined, 2],
+  [INSULIN, 3, 2, undefined],
+  [INSULIN, 7, 3, undefined],
+  [COMPANY, 5, undefined, 10],
+  [COMPANY, 12.5, 10, 15],
+  [COMPANY, 40, 35, 42],
+  [COMPANY, 42, 40, undefined],
+])('%#: the stepper stays above 0 and within the maximum', (item, quantity, less, more) => {
+  expect(stepsFrom(item, quantity)).toEqual({ less, more });
+});
+
+test('only a quantity that can vary has a stepper', () => {
+  const items = [WASH, { ...INSULIN, maxQuantity: 1 }, INSULIN, COMPANY];
+  expect(items.map(hasStepper)).toEqual([false, false, true, true]);
+});
+
+test('German writes a decimal comma', async () => {
+  await i18n.changeLanguage('de');
+  expect(describeQuantity(COMPANY, 12.5)).toBe('12,5 min');
+});

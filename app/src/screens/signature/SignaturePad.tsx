@@ -1,0 +1,139 @@
+import { memo, useMemo, useRef, useState } from 'react';
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { HEADER_SCALE, Text } from '../../components';
+import { useStyles, type Theme } from '../../theme';
+import { addToInk, boxFor, toPath, type Ink, type Point, type Size } from './ink';
+import { createPen } from './pen';
+
+// Dark ink on white paper in both themes, as the office will print it.
+const PAPER = { ground: '#ffffff', ink: '#111111', line: '#cbd5e1', hint: '#475569' };
+
+interface Props {
+  ink?: Ink;
+  setInk: Dispatch<SetStateAction<Ink | undefined>>;
+}
+
+/** Fills the room that it is given with the largest paper of the ink's shape. */
+export function SignaturePad({ ink, setInk }: Props): ReactNode {
+  const styles = useStyles(stylesFor);
+  const [room, setRoom] = useState<Size>({ width: 1, height: 1 });
+  const box = ink?.box ?? boxFor(room);
+  const scale = Math.min(room.width / box.width, room.height / box.height);
+  return (
+    <View
+      style={styles.room}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)}
+    >
+      <Paper {...box} scale={scale} path={ink?.path ?? ''} setInk={setInk} />
+    </View>
+  );
+}
+
+type PaperProps = Size & Pick<Props, 'setInk'> & { scale: number; path: string };
+
+function Paper({ width, height, scale, path, setInk }: PaperProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(stylesFor);
+  const [livePath, setLivePath] = useState('');
+  const origin = useRef<Point>({ x: 0, y: 0 });
+  const pen = useMemo(() => {
+    const box = { width, height };
+    return createPen(box, {
+      onDraw: (points) => setLivePath(toPath(points)),
+      onPiece: (points) => setInk((ink) => addToInk(ink, box, points)),
+    });
+  }, [width, height, setInk]);
+
+  // `locationX` goes wrong once a touch leaves the view, so it only serves to find the corner.
+  function begin({ nativeEvent: { pageX, pageY, locationX, locationY } }: GestureResponderEvent) {
+    origin.current = { x: pageX - locationX, y: pageY - locationY };
+    // On Android, true keeps native views from taking the gesture.
+    return true;
+  }
+
+  function follow(action: 'press' | 'move' | 'lift', { nativeEvent }: GestureResponderEvent) {
+    for (const { identifier, pageX, pageY } of nativeEvent.changedTouches) {
+      const point = {
+        x: (pageX - origin.current.x) / scale,
+        y: (pageY - origin.current.y) / scale,
+      };
+      pen[action](identifier, point);
+    }
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('signature.pad')}
+      style={[styles.paper, { width: width * scale, height: height * scale }]}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={begin}
+      onResponderStart={(event) => follow('press', event)}
+      onResponderMove={(event) => follow('move', event)}
+      onResponderEnd={(event) => follow('lift', event)}
+      onResponderTerminate={(event) => follow('lift', event)}
+      onResponderRelease={Keyboard.dismiss}
+    >
+      <View style={styles.line}>
+        <Text variant="secondary" maxFontSizeMultiplier={HEADER_SCALE} style={styles.hint}>
+          {t('signature.signHere')}
+        </Text>
+      </View>
+      <InkLayer width={width} height={height} path={path} />
+      <InkLayer width={width} height={height} path={livePath} />
+    </View>
+  );
+}
+
+/** A phone redraws a whole Svg when any part changes, so the finished ink has one of its own. */
+const InkLayer = memo(function InkLayer({ width, height, path }: Size & { path: string }) {
+  const styles = useStyles(stylesFor);
+  return (
+    <View style={styles.layer}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+        <Path
+          d={path}
+          fill="none"
+          stroke={PAPER.ink}
+          strokeWidth={3}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+});
+
+// Without these, a browser scrolls or selects text under the pen.
+const NO_BROWSER_GESTURES: object = { touchAction: 'none', userSelect: 'none' };
+
+const stylesFor = ({ colors, radius, space }: Theme) =>
+  StyleSheet.create({
+    room: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+    paper: {
+      ...NO_BROWSER_GESTURES,
+      // Out of the flow, so that it never props up the room that it is measured from.
+      position: 'absolute',
+      overflow: 'hidden',
+      borderRadius: radius.card,
+      backgroundColor: PAPER.ground,
+      boxShadow: `inset 0 0 0 1px ${colors.border}`,
+    },
+    layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+    line: {
+      position: 'absolute',
+      top: '77%',
+      left: '8%',
+      right: '8%',
+      paddingTop: space.sm,
+      borderTopWidth: 1,
+      borderColor: PAPER.line,
+      pointerEvents: 'none',
+    },
+    hint: { color: PAPER.hint },
+  });

@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Signing } from '@social-care-shift/core';
+import Check from 'lucide-react-native/icons/check';
+import Eraser from 'lucide-react-native/icons/eraser';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button } from '../../components';
+import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
+import { useAssignment } from '../../hooks/account/useDay';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useRecording } from '../../hooks/useRecording';
+import type { ScreenProps } from '../../navigation/routes';
+import { holdOrientation } from '../../platform/orientation';
+import type { CarerAssignment } from '../../store/assignments.selectors';
+import { useStyles, type Theme } from '../../theme';
+import { svgOf, type Ink } from './ink';
+import { NoSignatureSheet } from './NoSignatureSheet';
+import { signingSummary } from './signature.view';
+import { SignaturePad } from './SignaturePad';
+import { SignerPanel } from './SignerPanel';
+import { useSignerForm } from './useSignerForm';
+
+export function SignatureScreen({ route, navigation }: ScreenProps<'Signature'>): ReactNode {
+  const assignment = useAssignment(route.params.assignmentId, route.params.date);
+  useEffect(() => {
+    holdOrientation('landscape');
+    return () => holdOrientation('portrait');
+  }, []);
+  // The office has withdrawn it meanwhile, which the screen beneath explains.
+  useEffect(() => {
+    if (!assignment) navigation.goBack();
+  }, [assignment, navigation]);
+  return assignment && <SigningDesk assignment={assignment} />;
+}
+
+function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles(stylesFor);
+  const { width, height } = useWindowDimensions();
+  const { recorder } = useAccount();
+  const { report } = useRecording();
+  const catalogue = useAccountSelector((state) => state.plan.catalogue);
+  const form = useSignerForm(assignment.clientName);
+  const [ink, setInk] = useState<Ink>();
+  const [isGivingReason, setGivingReason] = useState(false);
+  const leave = useLeaveGuard(ink !== undefined, {
+    title: t('signature.discard.title'),
+    message: t('signature.discard.message'),
+    confirm: t('signature.discard.confirm'),
+    cancel: t('signature.discard.cancel'),
+    destructive: true,
+  });
+
+  async function sign(outcome: Pick<Signing, 'status' | 'strokesSvg'>) {
+    if (await report(recorder.sign(assignment.id, { ...form.signer, ...outcome }))) leave();
+  }
+
+  const isLandscape = width > height;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <SafeAreaView style={[styles.desk, isLandscape && styles.sideBySide]}>
+        <View style={[styles.part, isLandscape ? styles.left : styles.top]}>
+          <SignerPanel
+            summary={signingSummary(assignment, catalogue)}
+            form={form}
+            onClose={navigation.goBack}
+          />
+        </View>
+        <View style={[styles.part, isLandscape ? styles.right : styles.bottom]}>
+          <View style={[styles.pad, !isLandscape && { flexBasis: width * PORTRAIT_PAD_HEIGHT }]}>
+            <SignaturePad ink={ink} setInk={setInk} />
+          </View>
+          <View style={styles.actions}>
+            <Button
+              large
+              kind="outlined"
+              icon={Eraser}
+              label={t('signature.clear')}
+              onPress={() => setInk(undefined)}
+              style={styles.action}
+            />
+            <Button
+              large
+              kind="outlined"
+              label={t('signature.without.action')}
+              onPress={() => setGivingReason(true)}
+              style={styles.action}
+            />
+            <Button
+              icon={Check}
+              label={t('signature.confirm')}
+              disabled={!ink || !form.isComplete}
+              onPress={() => ink && sign({ status: 'signed', strokesSvg: svgOf(ink) })}
+              style={styles.confirm}
+            />
+          </View>
+        </View>
+      </SafeAreaView>
+      {isGivingReason && (
+        <NoSignatureSheet
+          onConfirm={(status) => sign({ status })}
+          onClose={() => setGivingReason(false)}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** As a share of the screen's width. */
+const PORTRAIT_PAD_HEIGHT = 0.62;
+
+const stylesFor = ({ colors, space }: Theme) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.page },
+    desk: { flex: 1, gap: space.md, padding: space.md },
+    sideBySide: { flexDirection: 'row' },
+    part: { gap: space.sm },
+    left: { width: '35%', minWidth: 236 },
+    right: { flex: 1 },
+    top: { flex: 1, minHeight: 140 },
+    bottom: { flexShrink: 1 },
+    pad: { flexGrow: 1, flexShrink: 1 },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    action: { flexGrow: 1 },
+    confirm: { flexGrow: 8 },
+  });

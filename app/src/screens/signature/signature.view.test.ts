@@ -1,0 +1,26 @@
+import type { AssignmentRecord } from '@social-care-shift/core';
+import { todaysFixtures } from '../../services/testing/fixtures';
+import { signingSummary } from './signature.view';
+
+test('the signer sees the times and what was recorded, and no note', () => {
+  const record = {
+    actualStart: '2027-01-06T06:17:00.000Z',
+    actualEnd: '2027-01-06T06:48:00.000Z',
+    services: [
+      { code: '032301', quantity: 2 },
+      { code: 'LK31', quantity: 12.5 },
+    ],
+    note: 'For the office only',
+  } as AssignmentRecord;
+
+  expect(
+    signingSummary({ clientName: 'Gisela Muster', record }, todaysFixtures().catalogue),
+  ).toEqual({
+    clientName: 'Gisela Muster',
+    when: '6 Jan · 07:17 – 07:48',
+    services: [
+      { code: '032301', label: 'Insulin injection', quantity: '2 ×' },
+      { code: 'LK31', label: 'Companionship', quantity: '12.5 min' },
+    ],
+  });
+});

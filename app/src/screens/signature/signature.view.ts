@@ -1,0 +1,34 @@
+import { catalogueItemFor, type ServiceCatalogItem } from '@social-care-shift/core';
+import { formatClockRange, formatDay } from '../../i18n/format';
+import type { CarerAssignment } from '../../store/assignments.selectors';
+import { describeQuantity } from '../assignment/services.view';
+
+/** What the signer vouches for. It leaves out the carer's and the office's notes. */
+export interface SigningSummary {
+  clientName: string;
+  /** "6 Jan · 07:17 – 07:48" */
+  when: string;
+  services: { code: string; label: string; quantity: string }[];
+}
+
+export function signingSummary(
+  { clientName, record }: Pick<CarerAssignment, 'clientName' | 'record'>,
+  catalogue: readonly ServiceCatalogItem[],
+): SigningSummary {
+  const { actualStart, actualEnd, services } = record;
+  return {
+    clientName,
+    when:
+      actualStart && actualEnd
+        ? `${formatDay(actualStart, 'short')} · ${formatClockRange(actualStart, actualEnd)}`
+        : '',
+    services: services.map((service) => {
+      const item = catalogueItemFor(catalogue, service);
+      return {
+        code: item.code,
+        label: item.label,
+        quantity: describeQuantity(item, service.quantity),
+      };
+    }),
+  };
+}

@@ -1,0 +1,45 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { SIGNER_ROLES, type SignerRole } from '@social-care-shift/core';
+import { useRef } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+
+export interface Signer {
+  signerName: string;
+  signerRole: SignerRole;
+}
+
+export interface SignerForm {
+  control: Control<Signer>;
+  signer: Signer;
+  isComplete: boolean;
+  chooseRole(role: SignerRole): void;
+}
+
+/** Each role keeps its own name, so a wrong tap on the other role loses nothing that was typed. */
+export function useSignerForm(clientName: string): SignerForm {
+  const { t } = useTranslation();
+  const schema = object({
+    signerName: string().trim().required(t('refusal.missing_signer')),
+    signerRole: string().oneOf(SIGNER_ROLES).required(),
+  });
+  const { control, reset } = useForm<Signer>({
+    defaultValues: { signerName: clientName, signerRole: 'client' },
+    resolver: yupResolver(schema),
+    mode: 'onTouched',
+  });
+  const [signerName, signerRole] = useWatch({ control, name: ['signerName', 'signerRole'] });
+  const names = useRef<Record<SignerRole, string>>({ client: clientName, representative: '' });
+  const signer = { signerName, signerRole };
+
+  return {
+    control,
+    signer,
+    isComplete: schema.isValidSync(signer),
+    chooseRole(role) {
+      names.current[signerRole] = signerName;
+      reset({ signerRole: role, signerName: names.current[role] });
+    },
+  };
+}
