@@ -22,3 +22,7 @@ jest.mock('expo-crypto', () => {
     randomUUID,
   };
 });
+// Silent, unless a test hands it a FakeChat.
+jest.mock('../src/backend/chatSocket', () => ({
+  openChatSocket: jest.fn(() => ({ send() {}, close() {} })),
+}));

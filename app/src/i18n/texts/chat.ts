@@ -14,9 +14,9 @@ export const chat = bilingual(
     you: 'You',
     message: 'Message',
     send: 'Send',
-    sending: 'Not sent yet',
+    underWay: 'Not confirmed yet. It is sent as soon as there is a connection.',
     tooLong: 'A message holds {{max}} characters at most. Please shorten it.',
-    refused: 'The server did not take your message. It is back in your draft.',
+    refused: 'The server did not take your message. It is kept as a draft.',
   },
   {
     offline: 'Der Chat braucht eine Verbindung',
@@ -31,8 +31,8 @@ export const chat = bilingual(
     you: 'Sie',
     message: 'Nachricht',
     send: 'Senden',
-    sending: 'Noch nicht gesendet',
+    underWay: 'Noch nicht bestätigt. Wird gesendet, sobald eine Verbindung besteht.',
     tooLong: 'Eine Nachricht fasst höchstens {{max}} Zeichen. Bitte kürzen Sie sie.',
-    refused: 'Der Server hat Ihre Nachricht nicht angenommen. Sie steht wieder im Entwurf.',
+    refused: 'Der Server hat Ihre Nachricht nicht angenommen. Sie bleibt als Entwurf erhalten.',
   },
 );

@@ -1,0 +1,58 @@
+import { LIMITS, lookUp } from '@social-care-shift/core';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Text, TextField } from '../../components';
+import { useAccountSelector } from '../../hooks/account/useAccount';
+import { useStyles, type Theme } from '../../theme';
+import { useChat } from './ChatScope';
+
+export function Composer({ threadId, title }: { threadId: string; title: string }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(stylesFor);
+  const { chat, status } = useChat();
+  const draft = useAccountSelector((state) => lookUp(state.drafts.byThread, threadId));
+  const text = draft?.text ?? '';
+  const { length } = text.trim();
+  const isTooLong = length > LIMITS.textLength;
+  const isUnderWay = draft?.clientId !== undefined;
+  return (
+    <>
+      {isUnderWay && status !== 'open' && (
+        <Text variant="secondary" color="muted">
+          {t('chat.underWay')}
+        </Text>
+      )}
+      <View style={styles.row}>
+        <View style={styles.field}>
+          <TextField
+            label={t('chat.message')}
+            placeholder={t('chat.message')}
+            labelHidden
+            multiline
+            value={text}
+            onChangeText={(typed) => chat.type(threadId, title, typed)}
+            error={isTooLong ? t('chat.tooLong', { max: LIMITS.textLength }) : undefined}
+          />
+        </View>
+        <View style={styles.send}>
+          <IconButton
+            kind="filled"
+            icon={SendHorizontal}
+            label={t('chat.send')}
+            disabled={status !== 'open' || length === 0 || isTooLong || isUnderWay}
+            onPress={() => chat.send(threadId)}
+          />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const stylesFor = ({ space }: Theme) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+    field: { flex: 1 },
+    send: { paddingBottom: 2 },
+  });
