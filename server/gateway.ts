@@ -1,11 +1,18 @@
 import { requireCarer, requireOffice } from './auth/guards';
 import { STANDARD_COST } from './auth/passwords';
+import { signInRoutes, signOutRoute } from './auth/routes';
+import { chatRoutes } from './chat/routes';
+import { allowSockets, chatSocketRoute } from './chat/socket';
 import type { Context } from './context';
 import type { LogStream } from './http/logging';
 import { serveOpenApi } from './http/openapi';
 import { createServer, type Server } from './http/server';
 import { statusRoutes } from './http/statusRoutes';
 import { OFFICE_ROUTES } from './office/routes';
+import { outboxRoute } from './outbox/routes';
+import { planRoutes } from './plan/routes';
+import { takeoverRoutes } from './takeovers/routes';
+import { taskRoutes } from './tasks/routes';
 
 export interface GatewayOptions
   extends Pick<Context, 'db' | 'settings'>, Partial<Pick<Context, 'now' | 'passwordCost'>> {
@@ -18,6 +25,7 @@ export async function buildGateway(options: GatewayOptions): Promise<Server> {
   const { db, settings, now = () => Date.now(), passwordCost = STANDARD_COST } = options;
   const context: Context = { db, settings, now, passwordCost };
   const app = await createServer(settings, options.logStream);
+  await allowSockets(app);
   await serveOpenApi(app);
 
   const mount = (...features: ((scope: Server, context: Context) => void)[]): void => {
@@ -29,8 +37,16 @@ export async function buildGateway(options: GatewayOptions): Promise<Server> {
       for (const feature of features) feature(scope, context);
     });
   };
-  mount(statusRoutes);
-  mount(requireCarer);
+  mount(statusRoutes, signInRoutes, chatSocketRoute);
+  mount(
+    requireCarer,
+    signOutRoute,
+    planRoutes,
+    taskRoutes,
+    outboxRoute,
+    takeoverRoutes,
+    chatRoutes,
+  );
   mount(requireOffice, ...OFFICE_ROUTES);
   return app;
 }

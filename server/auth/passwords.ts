@@ -1,4 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
+import { nameSchema } from '@social-care-shift/core/wire';
+
+export const newPasswordSchema = nameSchema.min(10, 'A password needs at least 10 characters.');
 
 export interface PasswordCost {
   /** In KiB. */

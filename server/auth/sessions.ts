@@ -75,11 +75,11 @@ export async function endSessions(
   if (numDeletedRows) await db.announce(tx, { type: 'sessionsEnded', orgId });
 }
 
-export async function liveSessionIds({ db, now }: Context, orgId: string): Promise<Set<string>> {
+export async function liveSessionIds({ db, now }: Context, among: string[]): Promise<Set<string>> {
   const pairs = await db.query
     .selectFrom('tokenPairs')
     .select('sessionId')
-    .where('orgId', '=', orgId)
+    .where('sessionId', 'in', among)
     .where('refreshExpiresAt', '>', toInstant(now()))
     .execute();
   return new Set(pairs.map(({ sessionId }) => sessionId));

@@ -4,6 +4,10 @@ export type Detail = NonNullable<ErrorReply['error']['details']>[number];
 
 /** A request that the gateway refuses. Throw it anywhere; it becomes the reply. */
 export class ApiError extends Error {
+  readonly headers: Record<string, string> = {};
+  /** The office has a copy of the refused outbox item. */
+  kept?: true;
+
   constructor(
     readonly status: number,
     readonly code: string,
@@ -14,13 +18,18 @@ export class ApiError extends Error {
   }
 
   toReply(): ErrorReply {
-    return { error: { code: this.code, message: this.message, details: this.details } };
+    const { code, message, details, kept } = this;
+    return { error: { code, message, details, kept } };
   }
 }
 
 /** Also the answer for what is somebody else's, so that nobody learns which ids exist. */
 export function notFound(thing: string): ApiError {
   return new ApiError(404, 'not_found', `There is no such ${thing}.`);
+}
+
+export function idReused(): ApiError {
+  return new ApiError(409, 'id_reused', 'This id was already used for other content.');
 }
 
 /** The message names the first fault, so that it is of use where only one line is shown. */

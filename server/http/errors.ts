@@ -4,14 +4,19 @@ import { ApiError } from './apiError';
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = toApiError(error, request);
   if (refusal.status === 401) reply.header('www-authenticate', 'Bearer');
-  void reply.status(refusal.status).type('application/json').send(refusal.toReply());
+  void reply
+    .status(refusal.status)
+    .headers(refusal.headers)
+    .type('application/json')
+    .send(refusal.toReply());
 }
 
 export function toApiError(error: unknown, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   const { statusCode = 500, message } = error as FastifyError;
   if (statusCode === 413) {
-    const limit = `${request.routeOptions.bodyLimit / 1024} KB`;
+    const kilobytes = request.routeOptions.bodyLimit / 1024;
+    const limit = kilobytes < 1024 ? `${kilobytes} KB` : `${kilobytes / 1024} MB`;
     return new ApiError(413, 'too_large', `The request is larger than the limit of ${limit}.`);
   }
   if (statusCode === 415) {

@@ -1,8 +1,9 @@
 import type { z } from 'zod';
-import { ApiError, faulty } from './apiError';
+import { ApiError, faulty, type Detail } from './apiError';
 
-/** Far below this, no route reads any more. */
+/** No route reads this deep, and deeper values could overflow the stack. */
 const MAX_DEPTH = 32;
+const MAX_DETAILS = 100;
 /** PostgreSQL cannot store NUL, and half a surrogate pair is not UTF-8. */
 const UNSTORABLE = /[\0\p{Surrogate}]/gu;
 
@@ -27,13 +28,24 @@ export function tidy(value: unknown, depth = 0): unknown {
 }
 
 export function validate<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const { data, details } = check(schema, input);
+  if (details) throw faulty(400, 'invalid_request', details);
+  return data;
+}
+
+/** `at` is the path of `input` within the request. */
+export function check<Output>(
+  schema: z.ZodType<Output>,
+  input: unknown,
+  at: (string | number)[] = [],
+): { data: Output; details?: undefined } | { data?: undefined; details: Detail[] } {
   const result = schema.safeParse(input, { error: explain });
-  if (result.success) return result.data;
-  throw faulty(
-    400,
-    'invalid_request',
-    result.error.issues.map(({ path, message }) => ({ path: path.join('.'), message })),
-  );
+  if (result.success) return { data: result.data };
+  return {
+    details: result.error.issues
+      .slice(0, MAX_DETAILS)
+      .map(({ path, message }) => ({ path: [...at, ...path].join('.'), message })),
+  };
 }
 
 function explain(issue: z.core.$ZodRawIssue): string | undefined {

@@ -1,0 +1,80 @@
+import { inBatches } from '../../db/batches';
+import { toBit } from '../../db/tables';
+import { withFormerOwner } from '../../plan/ownership';
+import { saveChanged, type Import } from './save';
+import type { Item, Tally } from './schema';
+
+export function saveClients(job: Import): Promise<Tally> {
+  const orgId = job.organisation.id;
+  const rows = job.plan.clients.map(({ id, displayName, addressText, careNotes = '' }) => {
+    return { orgId, id, displayName, addressText, careNotes };
+  });
+  return saveChanged(job, 'clients', rows);
+}
+
+export function saveCatalogue(job: Import): Promise<Tally> {
+  const orgId = job.organisation.id;
+  const rows = job.plan.catalogue.map(({ code, label, unit, maxQuantity, active = true }) => {
+    return { orgId, code, label, unit, maxQuantity, active: toBit(active) };
+  });
+  return saveChanged(job, 'catalogue', rows);
+}
+
+export function saveTasks(job: Import): Promise<Tally> {
+  const orgId = job.organisation.id;
+  const rows = job.plan.tasks.map((task) => {
+    const { id, employeeId, title, body = '', dueAt = null, priority = 'normal' } = task;
+    const blank = { employeeId, formerOwnerIds: '[]', comment: null, doneAt: null };
+    const before = job.stored.tasks.get(id) ?? blank;
+    const formerOwnerIds =
+      before.employeeId === employeeId
+        ? before.formerOwnerIds
+        : withFormerOwner(before, before.employeeId);
+    return { ...before, orgId, id, employeeId, formerOwnerIds, title, body, dueAt, priority };
+  });
+  return saveChanged(job, 'tasks', rows);
+}
+
+export async function saveThreads(job: Import): Promise<Tally> {
+  const orgId = job.organisation.id;
+  const rows = job.plan.threads.map(({ id, title }) => {
+    return { orgId, id, title, position: job.stored.threads.get(id)?.position ?? 0 };
+  });
+  const tally = await saveChanged(job, 'threads', rows);
+  for (const thread of job.plan.threads) {
+    const membersChanged = await saveMembers(job, thread);
+    if (membersChanged && job.stored.threads.get(thread.id)?.title === thread.title) {
+      tally.changed += 1;
+      tally.unchanged -= 1;
+    }
+  }
+  return tally;
+}
+
+/** Those who stay keep their read mark. True if anybody joined or left. */
+async function saveMembers(
+  { tx, organisation: { id: orgId } }: Import,
+  { id: threadId, memberIds }: Item<'threads'>,
+): Promise<boolean> {
+  const members = await tx
+    .selectFrom('threadMembers')
+    .select('employeeId')
+    .where((eb) => eb.and({ orgId, threadId }))
+    .execute();
+  const joining = new Set(memberIds);
+  const leaving = members.map(({ employeeId }) => employeeId).filter((id) => !joining.delete(id));
+  await inBatches(leaving, (ids) =>
+    tx
+      .deleteFrom('threadMembers')
+      .where((eb) => eb.and({ orgId, threadId }))
+      .where('employeeId', 'in', ids)
+      .execute(),
+  );
+  await inBatches(joining, (ids) =>
+    tx
+      .insertInto('threadMembers')
+      .values(ids.map((employeeId) => ({ orgId, threadId, employeeId, readPosition: 0 })))
+      .execute(),
+  );
+  return joining.size + leaving.length > 0;
+}

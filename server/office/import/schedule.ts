@@ -1,0 +1,174 @@
+import { BLANK_RECORD } from '@social-care-shift/core';
+import { dayOf } from '../../days';
+import { inBatches } from '../../db/batches';
+import { toBit, type AssignmentRow, type TourRow } from '../../db/tables';
+import { movesWithTour, progressOf, withOwner } from '../../plan/ownership';
+import { differs, saveChanged, type Import } from './save';
+import type { ImportReply, Item } from './schema';
+
+// Offices resend their whole plan, and carers change owners and tours in between. So these two
+// fields are applied only when they differ from their last imported value, or with `reassign`.
+
+type Tours = Map<string, TourRow>;
+
+export async function saveSchedule(
+  job: Import,
+): Promise<Pick<ImportReply, 'tours' | 'assignments'>> {
+  const { plan, stored } = job;
+  const tours: Tours = new Map(stored.tours);
+  for (const tour of plan.tours) tours.set(tour.id, nextTour(job, tour));
+
+  const listed: AssignmentRow[] = [];
+  for (const item of plan.assignments) listed.push(await nextAssignment(job, tours, item));
+  const carried: AssignmentRow[] = [];
+  for (const before of await loadCarriedAlong(job, tours)) {
+    stored.assignments.set(before.id, before);
+    carried.push(await settle(job, tours, before, inheritedOwner(job, tours, before)));
+  }
+
+  const regrouped = regroupedTourIds(job, listed);
+  const named = new Set(plan.tours.map(({ id }) => id));
+  const tourRows = [...tours.values()].map((tour) =>
+    withVersion(tour, stored.tours.get(tour.id), regrouped.has(tour.id)),
+  );
+  await saveChanged(
+    job,
+    'tours',
+    tourRows.filter(({ id }) => !named.has(id)),
+  );
+  const tourTally = await saveChanged(
+    job,
+    'tours',
+    tourRows.filter(({ id }) => named.has(id)),
+  );
+  await saveChanged(job, 'assignments', carried);
+  return { tours: tourTally, assignments: await saveChanged(job, 'assignments', listed) };
+}
+
+function nextTour({ organisation, stored }: Import, item: Item<'tours'>): TourRow {
+  const before = stored.tours.get(item.id);
+  const keepsOwner = before?.importedOwnerId === item.ownerEmployeeId && !item.reassign;
+  return {
+    orgId: organisation.id,
+    id: item.id,
+    day: item.date,
+    name: item.name,
+    ownerEmployeeId: keepsOwner ? before.ownerEmployeeId : item.ownerEmployeeId,
+    importedOwnerId: item.ownerEmployeeId,
+    version: before?.version ?? 1,
+  };
+}
+
+function nextAssignment(
+  job: Import,
+  tours: Tours,
+  item: Item<'assignments'>,
+): Promise<AssignmentRow> {
+  const before = job.stored.assignments.get(item.id);
+  const { id, tourId = null, clientId, plannedStart, plannedEnd, notes = null } = item;
+  const keepsTour = before?.importedTourId === tourId && !item.reassign;
+  const planned = {
+    id,
+    tourId: keepsTour ? before.tourId : tourId,
+    importedTourId: tourId,
+    importedOwnerId: item.ownerEmployeeId,
+    clientId,
+    plannedStart,
+    plannedEnd,
+    plannedServices: JSON.stringify(item.plannedServices),
+    notes,
+    cancelled: toBit(item.cancelled),
+  };
+  const owner = item.reassign ? item.ownerEmployeeId : nextOwner(job, tours, planned, before);
+  const fresh = {
+    ...progressOf(BLANK_RECORD),
+    orgId: job.organisation.id,
+    day: '',
+    ownerEmployeeId: owner,
+    formerOwnerIds: '[]',
+    version: 1,
+  };
+  return settle(job, tours, { ...(before ?? fresh), ...planned }, owner);
+}
+
+function nextOwner(
+  job: Import,
+  tours: Tours,
+  { tourId, importedOwnerId }: Pick<AssignmentRow, 'tourId' | 'importedOwnerId'>,
+  before: AssignmentRow | undefined,
+): string {
+  const keepsOwner = before?.importedOwnerId === importedOwnerId;
+  if (before?.tourId === tourId) {
+    return keepsOwner ? inheritedOwner(job, tours, before) : importedOwnerId;
+  }
+  // It joins a tour. The office may not know yet that a colleague has taken that tour over.
+  const ownerEmployeeId = keepsOwner ? before.ownerEmployeeId : importedOwnerId;
+  const tour = tours.get(tourId ?? '');
+  if (!tour || tour.ownerEmployeeId === tour.importedOwnerId) return ownerEmployeeId;
+  const follows = !before || movesWithTour({ ...before, ownerEmployeeId }, tour.importedOwnerId);
+  return follows ? tour.ownerEmployeeId : ownerEmployeeId;
+}
+
+/** The owner of an assignment that stays in its tour, which this import may give to another. */
+function inheritedOwner({ stored }: Import, tours: Tours, assignment: AssignmentRow): string {
+  const before = stored.tours.get(assignment.tourId ?? '');
+  const after = tours.get(assignment.tourId ?? '');
+  const moves = before && after && movesWithTour(assignment, before.ownerEmployeeId);
+  return (moves ? after : assignment).ownerEmployeeId;
+}
+
+/** Gives the row its owner, its day and, if anything changed, its next version. */
+async function settle(
+  { tx, organisation, stored }: Import,
+  tours: Tours,
+  row: AssignmentRow,
+  owner: string,
+): Promise<AssignmentRow> {
+  const day = tours.get(row.tourId ?? '')?.day ?? dayOf(row.plannedStart, organisation.timeZone);
+  return withVersion(await withOwner(tx, { ...row, day }, owner), stored.assignments.get(row.id));
+}
+
+/** An import that only confirms a takeover changes nothing for carers, so it raises no version. */
+function withVersion<Row extends TourRow | AssignmentRow>(
+  next: Row,
+  before: Row | undefined,
+  regrouped = false,
+): Row {
+  if (!before) return next;
+  const seenByCarers = (row: Row): Row => ({ ...row, importedOwnerId: '', importedTourId: '' });
+  const changed = regrouped || differs(seenByCarers(next), seenByCarers(before));
+  return changed ? { ...next, version: before.version + 1 } : next;
+}
+
+/** The assignments that the plan leaves out, of the tours that it changes. */
+async function loadCarriedAlong(
+  { tx, organisation, stored }: Import,
+  tours: Tours,
+): Promise<AssignmentRow[]> {
+  const changed = [...stored.tours.values()].filter((tour) => differs(tour, tours.get(tour.id)));
+  const rows = await inBatches(changed, (batch) =>
+    tx
+      .selectFrom('assignments')
+      .selectAll()
+      .where('orgId', '=', organisation.id)
+      .where(
+        'tourId',
+        'in',
+        batch.map(({ id }) => id),
+      )
+      .execute(),
+  );
+  return rows.filter(({ id }) => !stored.assignments.has(id));
+}
+
+/** The tours that gain or lose an assignment. */
+function regroupedTourIds({ stored }: Import, assignments: AssignmentRow[]): Set<string | null> {
+  const tourOf = (row?: AssignmentRow): string | null =>
+    row && !row.cancelled ? row.tourId : null;
+  return new Set(
+    assignments.flatMap((row) => {
+      const [from, to] = [tourOf(stored.assignments.get(row.id)), tourOf(row)];
+      return from === to ? [] : [from, to];
+    }),
+  );
+}

@@ -1,0 +1,55 @@
+import type { Snapshot } from '@social-care-shift/core';
+import type { Carer } from '../auth/sessions';
+import type { Context } from '../context';
+import { sha256 } from '../hashing';
+import { idReused } from '../http/apiError';
+import { appendEvent, stampFor } from '../office/feed/events';
+import type { Arrival, Outcome } from './arrival';
+import { applyAssignment } from './assignment';
+import { applyTask } from './task';
+import { applyTimeEntry } from './timeEntry';
+
+/** Commits the receipt, the record and the feed event together, or throws and leaves none. */
+export function acceptSnapshot(context: Context, carer: Carer, snapshot: Snapshot): Promise<void> {
+  const fingerprint = sha256(JSON.stringify(snapshot));
+  return context.db.write(carer.orgId, async (tx) => {
+    const arrival = { tx, carer, stamp: stampFor(carer, context.now()) };
+    if (!(await issueReceipt(arrival, snapshot.id, fingerprint))) return;
+    const outcome = await apply(arrival, snapshot);
+    if (!outcome) return;
+    const { id: itemId, entity: type, entityId, payload: data } = snapshot;
+    await appendEvent(tx, arrival.stamp, { type, itemId, entityId, data, ...outcome });
+  });
+}
+
+/** False if this very item has one already. */
+async function issueReceipt(
+  { tx, stamp: { orgId, employeeId, day } }: Arrival,
+  itemId: string,
+  fingerprint: string,
+): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await tx
+    .insertInto('receipts')
+    .values({ orgId, employeeId, itemId, fingerprint, day })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  if (numInsertedOrUpdatedRows) return true;
+  const receipt = await tx
+    .selectFrom('receipts')
+    .select('fingerprint')
+    .where((eb) => eb.and({ orgId, employeeId, itemId }))
+    .executeTakeFirstOrThrow();
+  if (receipt.fingerprint !== fingerprint) throw idReused();
+  return false;
+}
+
+function apply(arrival: Arrival, snapshot: Snapshot): Promise<Outcome> {
+  switch (snapshot.entity) {
+    case 'assignment':
+      return applyAssignment(arrival, snapshot);
+    case 'timeEntry':
+      return applyTimeEntry(arrival, snapshot);
+    case 'task':
+      return applyTask(arrival, snapshot);
+  }
+}

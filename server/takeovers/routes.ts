@@ -1,0 +1,36 @@
+import {
+  openTakeoversSchema,
+  takeoverRequestSchema,
+  takeoverSchema,
+} from '@social-care-shift/core/wire';
+import type { Context } from '../context';
+import type { Server } from '../http/server';
+import { listOpen } from './listOpen';
+import { takeOver } from './takeOver';
+
+export function takeoverRoutes(app: Server, context: Context): void {
+  app.get(
+    '/takeovers/open',
+    {
+      schema: {
+        summary: "What the caller's team has planned for today and tomorrow",
+        response: { 200: openTakeoversSchema },
+      },
+    },
+    ({ carer }) => listOpen(context, carer),
+  );
+
+  app.post(
+    '/takeovers',
+    {
+      schema: {
+        summary: "Take over a colleague's tour or assignment",
+        description:
+          'Answers 409 if its owner or version has changed. The same id again is harmless.',
+        body: takeoverRequestSchema,
+        response: { 200: takeoverSchema },
+      },
+    },
+    ({ carer, body }) => takeOver(context, carer, body),
+  );
+}

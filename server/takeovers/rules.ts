@@ -1,0 +1,26 @@
+import type { Carer } from '../auth/sessions';
+import type { AssignmentRow, Queries } from '../db/tables';
+
+/** The names of the carer's team, by id and with their own. Those without a team form one. */
+export async function teamOf(
+  db: Queries,
+  { orgId, employeeId }: Carer,
+): Promise<Map<string, string>> {
+  const members = await db
+    .selectFrom('employees as self')
+    .innerJoin('employees as member', (join) =>
+      join
+        .onRef('member.orgId', '=', 'self.orgId')
+        .onRef('member.team', 'is not distinct from', 'self.team'),
+    )
+    .select(['member.id', 'member.displayName'])
+    .where('self.orgId', '=', orgId)
+    .where('self.id', '=', employeeId)
+    .execute();
+  return new Map(members.map(({ id, displayName }) => [id, displayName]));
+}
+
+/** Whether its owner is at a client's, so that the tour cannot be taken. */
+export function isUnderWay(assignment: Pick<AssignmentRow, 'status' | 'cancelled'>): boolean {
+  return assignment.status === 'in_progress' && !assignment.cancelled;
+}

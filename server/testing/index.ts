@@ -1,0 +1,6 @@
+export * from './cleanUp';
+export * from './client';
+export * from './gateway';
+export * from './items';
+export * from './plan';
+export * from './store';
