@@ -19,6 +19,7 @@ export { FormField } from './forms/FormField';
 export { NoteSheet } from './forms/NoteSheet';
 export { TextField } from './forms/TextField';
 export { BackHeader, HEADER_SCALE, TabHeader } from './layout/headers';
+export { OfflineBanner } from './layout/OfflineBanner';
 export { SaveWarning } from './layout/SaveWarning';
 export { Screen, useContentStyle } from './layout/Screen';
 export { OverlayHost } from './overlays/OverlayHost';

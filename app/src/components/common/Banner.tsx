@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useActiveTheme, useStyles, type Theme, type Tone } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -8,28 +8,35 @@ import { Touchable } from './Touchable';
 
 interface Props {
   tone: Tone;
-  message: string;
+  title?: string;
+  message: ReactNode;
   icon?: LucideIcon;
   action?: { label: string; onPress: () => unknown };
   /** Read out as soon as it appears. */
   urgent?: boolean;
 }
 
-export function Banner({ tone, message, icon, action, urgent }: Props): ReactNode {
+export function Banner({ tone, title, message, icon, action, urgent }: Props): ReactNode {
   const { washes } = useActiveTheme();
   const styles = useStyles(stylesFor);
+  const spoken = urgent && typeof message === 'string' && `${title ?? ''} ${message}`;
+  useEffect(() => {
+    if (spoken) AccessibilityInfo.announceForAccessibility(spoken);
+  }, [spoken]);
   return (
     <View style={[styles.banner, { backgroundColor: washes[tone] }]}>
       <View style={styles.message}>
         {icon && <Icon icon={icon} color={tone} size={18} />}
-        <Text
-          variant="label"
-          color={tone}
-          role={urgent ? 'alert' : undefined}
-          aria-live={urgent ? 'assertive' : undefined}
-        >
-          {message}
-        </Text>
+        <View role={urgent ? 'alert' : undefined} style={styles.texts}>
+          {title && (
+            <Text variant="button" color={tone}>
+              {title}
+            </Text>
+          )}
+          <Text variant="label" color={tone}>
+            {message}
+          </Text>
+        </View>
       </View>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
@@ -59,6 +66,7 @@ const stylesFor = ({ radius, space, target }: Theme) =>
       paddingHorizontal: space.md,
       paddingVertical: 9,
     },
+    texts: { flex: 1 },
     action: {
       minHeight: target.min,
       minWidth: target.min,

@@ -8,3 +8,5 @@ export { tasks } from './tasks';
 export { timeEdit } from './timeEdit';
 export { workTime } from './workTime';
 export { sync } from './sync';
+export { settings, signIn, startUp } from './session';
+export { today } from './today';

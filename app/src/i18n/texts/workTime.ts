@@ -49,7 +49,6 @@ export const workTime = bilingual(
       unsigned_other: '{{count}} assignments are not signed yet: {{clients}}',
       unsent_one: '{{count}} record is not sent yet. Nothing is sent while the app is closed.',
       unsent_other: '{{count}} records are not sent yet. Nothing is sent while the app is closed.',
-      allSent: 'Nothing is waiting to be sent.',
       done: 'Done',
       overlong: 'This shift lasted {{duration}}. Please tell the office when it really ended.',
     },
@@ -61,9 +60,7 @@ export const workTime = bilingual(
       end: 'End',
       running: 'running',
       clockAdjusted: 'Clock adjusted',
-      edit: '{{action}}: {{entry}}, {{time}}',
-      note: '{{action}}: {{entry}}',
-      readOnly: 'These times are with the office. Ask there for a correction.',
+      activities: 'Activities',
     },
   },
   {
@@ -116,7 +113,6 @@ export const workTime = bilingual(
       unsent_one: '{{count}} Eintrag ist noch nicht gesendet. Gesendet wird nur bei offener App.',
       unsent_other:
         '{{count}} Einträge sind noch nicht gesendet. Gesendet wird nur bei offener App.',
-      allSent: 'Nichts wartet mehr auf die Übertragung.',
       done: 'Fertig',
       overlong: 'Dieser Dienst dauerte {{duration}}. Bitte nennen Sie dem Büro das wirkliche Ende.',
     },
@@ -128,9 +124,7 @@ export const workTime = bilingual(
       end: 'Ende',
       running: 'läuft',
       clockAdjusted: 'Uhr verstellt',
-      edit: '{{action}}: {{entry}}, {{time}}',
-      note: '{{action}}: {{entry}}',
-      readOnly: 'Diese Zeiten liegen beim Büro. Bitten Sie dort um eine Korrektur.',
+      activities: 'Tätigkeiten',
     },
   },
 );

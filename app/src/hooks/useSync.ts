@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PLAN_QUERY_KEY } from '../backend/queries';
+import { useNotify } from '../components/overlays/toasts';
+import { isUnanswered } from '../store/outbox';
+import { useAccount, useAccountSelector } from './account/useAccount';
+
+/** How many records the app is still trying to send. */
+export function useUnansweredCount(): number {
+  return useAccountSelector((state) => state.journal.outbox.filter(isUnanswered).length);
+}
+
+/** "Sync now", which says so when the gateway is out of reach. */
+export function useSyncNow(): { syncNow: () => Promise<void>; isSyncing: boolean } {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const notify = useNotify();
+  const [isSyncing, setSyncing] = useState(false);
+
+  async function syncNow() {
+    setSyncing(true);
+    await account.syncNow();
+    setSyncing(false);
+    // Syncing also fetches the plan, and that fails whether or not there was anything to send.
+    const fetched = account.queryClient.getQueryState(PLAN_QUERY_KEY);
+    if (fetched?.status === 'error') notify(t('sync.unreachable'), 'error');
+  }
+
+  return { syncNow, isSyncing };
+}

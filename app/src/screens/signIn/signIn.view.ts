@@ -1,0 +1,21 @@
+import type { Credentials } from '@social-care-shift/core';
+import type { TFunction } from 'i18next';
+import { object, string, type ObjectSchema } from 'yup';
+import type { Session } from '../../store/session.slice';
+
+export function credentialsForm(t: TFunction): ObjectSchema<Credentials> {
+  return object({
+    orgCode: string().trim().required(t('signIn.missing.orgCode')),
+    username: string().trim().required(t('signIn.missing.username')),
+    password: string().required(t('signIn.missing.password')),
+  });
+}
+
+/** A login that is still remembered means that its session expired. */
+export function signInNotices({ login, waiting }: Session, t: TFunction): string[] {
+  const own = waiting.own > 0 ? ` ${t('signIn.own', { count: waiting.own })}` : '';
+  return [
+    ...(login ? [t('signIn.expired') + own] : []),
+    ...(waiting.others > 0 ? [t('signIn.others', { count: waiting.others })] : []),
+  ];
+}

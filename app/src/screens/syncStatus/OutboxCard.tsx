@@ -1,0 +1,57 @@
+import { SECOND } from '@social-care-shift/core';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Signature from 'lucide-react-native/icons/signature';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { Banner, Button, ButtonRow, Card, ENTRY_ICONS, Ticking, TileLine } from '../../components';
+import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
+import { isKeptByOffice, type OutboxItem } from '../../store/outbox';
+import { itemView, rejectionText } from './syncStatus.view';
+
+const ICONS = { ...ENTRY_ICONS, signature: Signature, task: ListChecks };
+
+interface Props {
+  item: OutboxItem;
+  /** Set on the item that the queue is waiting to send again. */
+  nextAttemptAt?: number;
+}
+
+export const OutboxCard = memo(function OutboxCard({ item, nextAttemptAt }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { sendAgain, dismiss } = useAccount();
+  const { symbol, title, detail } = useAccountSelector(
+    ({ journal, conditions }) => itemView(item, journal, conditions.today, t),
+    shallowEqual,
+  );
+
+  if (item.state === 'pending' || !item.error) {
+    const withWait = (now: number): string => {
+      const seconds = Math.ceil(((nextAttemptAt ?? now) - now) / SECOND);
+      return seconds > 0 ? `${detail} · ${t('sync.nextTry', { seconds })}` : detail;
+    };
+    return (
+      <Card>
+        <TileLine
+          icon={ICONS[symbol]}
+          tone="amber"
+          title={title}
+          detail={nextAttemptAt ? <Ticking text={withWait} /> : detail}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <TileLine icon={CloudOff} tone="red" title={title} detail={detail} />
+      <Banner tone="red" message={rejectionText(item.error, t)} />
+      <ButtonRow>
+        <Button kind="outlined" label={t('sync.sendAgain')} onPress={() => sendAgain(item.id)} />
+        {isKeptByOffice(item) && (
+          <Button kind="outlined" label={t('sync.dismiss')} onPress={() => dismiss(item.id)} />
+        )}
+      </ButtonRow>
+    </Card>
+  );
+});

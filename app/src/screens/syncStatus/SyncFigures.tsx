@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Text } from '../../components';
+import { useAccountSelector } from '../../hooks/account/useAccount';
+import { formatClock, formatDay } from '../../i18n/format';
+import { dayOf } from '../../store/calendar';
+import type { TextColor } from '../../theme';
+
+export function SyncFigures({
+  pending,
+  rejected,
+}: Record<'pending' | 'rejected', number>): ReactNode {
+  const { t } = useTranslation();
+  const at = useAccountSelector((state) => state.journal.lastSyncAt);
+  const today = useAccountSelector((state) => state.conditions.today);
+  const day = at && dayOf(at) !== today ? ` ${formatDay(at, 'short')}` : '';
+  return (
+    <View style={styles.row}>
+      <Figure value={pending} label={t('sync.pending')} color={pending > 0 ? 'amber' : 'text'} />
+      <Figure value={rejected} label={t('sync.rejected')} color={rejected > 0 ? 'red' : 'text'} />
+      <Figure value={at ? formatClock(at) : t('sync.never')} label={t('sync.lastSync') + day} />
+    </View>
+  );
+}
+
+interface FigureProps {
+  value: string | number;
+  label: string;
+  color?: TextColor;
+}
+
+/** One text in two lines, so that it is read out as "2 pending". */
+function Figure({ value, label, color }: FigureProps): ReactNode {
+  return (
+    <View style={styles.cell}>
+      <Card style={styles.figure}>
+        <Text variant="secondary" color="muted" centered>
+          <Text variant="name" color={color} tabular>
+            {value}
+          </Text>
+          {`\n${label}`}
+        </Text>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  cell: { flexGrow: 1, minWidth: '30%' },
+  figure: { paddingHorizontal: 4, paddingVertical: 10 },
+});

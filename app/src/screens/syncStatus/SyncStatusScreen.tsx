@@ -1,0 +1,76 @@
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { BackHeader, BlankSlate, Button, GroupLabel } from '../../components';
+import { OfflineBanner, Screen, useContentStyle } from '../../components';
+import { useAccountSelector } from '../../hooks/account/useAccount';
+import { useSyncNow } from '../../hooks/useSync';
+import { OutboxCard } from './OutboxCard';
+import { SyncFigures } from './SyncFigures';
+import { outboxSections } from './syncStatus.view';
+
+export function SyncStatusScreen(): ReactNode {
+  const { t } = useTranslation();
+  const contentStyle = useContentStyle();
+  const { syncNow, isSyncing } = useSyncNow();
+  const outbox = useAccountSelector((state) => state.journal.outbox);
+  const nextAttemptAt = useAccountSelector(({ conditions }) =>
+    conditions.online ? conditions.nextAttemptAt : undefined,
+  );
+  const sections = outboxSections(outbox);
+  const pending = sections.find(({ key }) => key === 'pending')?.data ?? [];
+
+  return (
+    <Screen
+      scrolls={false}
+      header={<BackHeader title={t('common.syncStatus')} action={null} />}
+      footer={
+        <Button icon={RefreshCw} label={t('sync.syncNow')} busy={isSyncing} onPress={syncNow} />
+      }
+    >
+      <SectionList
+        sections={sections}
+        contentContainerStyle={[contentStyle, styles.list]}
+        stickySectionHeadersEnabled={false}
+        windowSize={5}
+        tabIndex={0}
+        ListHeaderComponent={
+          <View style={styles.head}>
+            <SyncFigures pending={pending.length} rejected={outbox.length - pending.length} />
+            <OfflineBanner />
+          </View>
+        }
+        ListEmptyComponent={
+          <BlankSlate
+            icon={CloudCheck}
+            tone="green"
+            title={t('sync.allSent')}
+            message={t('sync.allSentHint')}
+          />
+        }
+        renderSectionHeader={({ section }) => (
+          <View style={styles.cell}>
+            <GroupLabel>{t(`sync.groups.${section.key}`)}</GroupLabel>
+          </View>
+        )}
+        renderItem={({ item }) => (
+          <View style={styles.cell}>
+            <OutboxCard
+              item={item}
+              nextAttemptAt={item === pending[0] ? nextAttemptAt : undefined}
+            />
+          </View>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The list measures its cells but not the gaps between them.
+  list: { gap: 0 },
+  cell: { paddingTop: 10 },
+  head: { gap: 10 },
+});

@@ -1,0 +1,79 @@
+import { lookUp, type ActivityType, type TimeEntry } from '@social-care-shift/core';
+import type { TFunction } from 'i18next';
+import { entryName } from '../../i18n/entryName';
+import { formatClockOrDay } from '../../i18n/format';
+import type { Journal } from '../../store/journal';
+import { MAX_ATTEMPTS, type OutboxItem, type Rejection } from '../../store/outbox';
+
+export interface ItemView {
+  symbol: TimeEntry['kind'] | ActivityType | 'signature' | 'task';
+  title: string;
+  detail: string;
+}
+
+const REFUSALS = {
+  already_signed: 'already_signed',
+  hash_mismatch: 'hash_mismatch',
+  too_large: 'too_large',
+  not_found: 'notYours',
+  forbidden: 'notYours',
+  end_not_after_start: 'times',
+  edit_out_of_range: 'times',
+  missing_time: 'times',
+  no_service: 'services',
+} as const;
+
+export function itemView(
+  item: OutboxItem,
+  { headings, doneTasks }: Pick<Journal, 'headings' | 'doneTasks'>,
+  today: string,
+  t: TFunction,
+): ItemView {
+  const at = (name: string | undefined, time: string): string =>
+    `${name ?? item.entityId} · ${formatClockOrDay(time, today)}`;
+  switch (item.entity) {
+    case 'assignment': {
+      const { status, actualStart } = item.payload;
+      const heading = lookUp(headings, item.entityId);
+      return {
+        symbol: status === 'signed' ? 'signature' : 'assignment',
+        title: at(heading?.clientName, actualStart ?? heading?.plannedStart ?? item.createdAt),
+        detail: t(`sync.what.${status}`),
+      };
+    }
+    case 'timeEntry': {
+      const { entry } = item.payload;
+      return {
+        symbol: entry.activityType ?? entry.kind,
+        title: at(entryName(entry, t), entry.start),
+        detail: t(`sync.what.${entry.kind}`),
+      };
+    }
+    case 'task': {
+      const title = at(lookUp(doneTasks, item.entityId)?.title, item.createdAt);
+      return { symbol: 'task', title, detail: t('sync.what.task') };
+    }
+  }
+}
+
+/** What happened, and where the record is now. */
+export function rejectionText(rejection: Rejection, t: TFunction): string {
+  if (rejection.cause === 'unreachable') return t('sync.gaveUp', { attempts: MAX_ATTEMPTS });
+  const known = lookUp(REFUSALS, rejection.code);
+  const reason = known
+    ? t(`sync.refused.${known}`)
+    : t('sync.refused.other', { message: rejection.message });
+  return `${reason} ${t(rejection.kept ? 'sync.kept' : 'sync.notKept')}`;
+}
+
+export interface OutboxSection {
+  key: OutboxItem['state'];
+  data: OutboxItem[];
+}
+
+/** Rejected items first, since they may need the carer. */
+export function outboxSections(outbox: OutboxItem[]): OutboxSection[] {
+  return (['rejected', 'pending'] as const)
+    .map((key) => ({ key, data: outbox.filter(({ state }) => state === key) }))
+    .filter(({ data }) => data.length > 0);
+}

@@ -1,0 +1,81 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, StatusChip, Text } from '../../components';
+import type { CarerAssignment } from '../../store/assignments.selectors';
+import { useStyles, type Theme } from '../../theme';
+import { rowView } from './today.view';
+
+interface Props {
+  assignment: CarerAssignment;
+  shownDay: string;
+  isNext: boolean;
+  onOpen: (assignment: CarerAssignment) => void;
+}
+
+export const AssignmentRow = memo(function AssignmentRow(props: Props): ReactNode {
+  const { assignment, shownDay, isNext, onOpen } = props;
+  const { t } = useTranslation();
+  const styles = useStyles(stylesFor);
+  const { start, end, detail } = rowView(assignment, shownDay);
+  const { clientName, status, rejection } = assignment;
+  const spoken = [
+    clientName,
+    `${start} – ${end}`,
+    detail,
+    t(`common.status.${status}`),
+    rejection && t('common.status.rejected'),
+  ];
+  return (
+    <Card
+      highlighted={isNext}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => onOpen(assignment)}
+      style={styles.row}
+    >
+      <View style={styles.gutter}>
+        <Text variant="button" tabular>
+          {start}
+        </Text>
+        <Text variant="secondary" color="muted" tabular>
+          {end}
+        </Text>
+      </View>
+      <View style={styles.body}>
+        <View style={styles.client}>
+          <Text variant="strong">{clientName}</Text>
+          {detail && (
+            <Text variant="secondary" color="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+        <View style={styles.chips}>
+          <StatusChip status={status} />
+          {rejection && <StatusChip status="rejected" />}
+        </View>
+      </View>
+    </Card>
+  );
+});
+
+const stylesFor = ({ colors, space }: Theme) =>
+  StyleSheet.create({
+    row: { minHeight: 66, flexDirection: 'row', paddingVertical: space.md },
+    gutter: {
+      justifyContent: 'center',
+      paddingRight: 10,
+      borderRightWidth: 1,
+      borderColor: colors.border,
+    },
+    body: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      alignContent: 'center',
+      gap: 6,
+    },
+    client: { flexGrow: 1, flexBasis: 112 },
+    chips: { maxWidth: '100%', alignItems: 'flex-end', gap: space.xs },
+  });

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { totalDuration } from '@social-care-shift/core';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Play from 'lucide-react-native/icons/play';
+import Signature from 'lucide-react-native/icons/signature';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, HEADER_SCALE, Text, Ticking } from '../../components';
+import { useAccountSelector } from '../../hooks/account/useAccount';
+import { useStartAssignment } from '../../hooks/useStart';
+import { formatClockOrDay, formatTimer } from '../../i18n/format';
+import { useStyles, type Theme } from '../../theme';
+import type { NextAssignment } from './today.view';
+
+const ICONS = { planned: Play, paused: Play, ended: Signature, in_progress: undefined };
+
+/** The next step of the tour, in one tap. */
+export function NextBar({ assignment }: { assignment: NextAssignment }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles(stylesFor);
+  const start = useStartAssignment();
+  const today = useAccountSelector((state) => state.conditions.today);
+  const { id: assignmentId, date, status, record } = assignment;
+
+  async function proceed() {
+    const needsStart = status === 'planned' || status === 'paused';
+    if (needsStart && !(await start(assignment))) return;
+    navigation.navigate('Assignment', { assignmentId, date });
+    // On top of its assignment, so that a client who confirms never sees the tour.
+    if (status === 'ended') navigation.navigate('Signature', { assignmentId, date });
+  }
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.texts}>
+        <Text variant="secondary" color="muted" tabular maxFontSizeMultiplier={HEADER_SCALE}>
+          {`${t(`today.bar.state.${status}`)} · `}
+          {status === 'in_progress' ? (
+            <Ticking text={(now) => formatTimer(totalDuration(record.timeEntries, now))} />
+          ) : (
+            formatClockOrDay(assignment.plannedStart, today)
+          )}
+        </Text>
+        <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={HEADER_SCALE}>
+          {assignment.clientName}
+        </Text>
+      </View>
+      <Button
+        icon={ICONS[status]}
+        trailingIcon={status === 'in_progress' ? ChevronRight : undefined}
+        label={t(`today.bar.action.${status}`)}
+        onPress={proceed}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const stylesFor = ({ space }: Theme) =>
+  StyleSheet.create({
+    bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+    texts: { flexGrow: 100, flexBasis: 110 },
+    button: { flexGrow: 1, minWidth: 140 },
+  });

@@ -1,0 +1,44 @@
+import { MINUTE } from '@social-care-shift/core';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, OfflineBanner } from '../../components';
+import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
+import { useNow } from '../../hooks/useNow';
+import { planActions } from '../../store/plan.slice';
+import { shiftHint, withdrawalsText } from './today.view';
+
+/** What the carer should know before going on. */
+export function TodayBanners({ isStale }: { isStale: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { store } = useAccount();
+  const now = useNow(MINUTE);
+  const today = useAccountSelector((state) => state.conditions.today);
+  const online = useAccountSelector((state) => state.conditions.online);
+  const clockSkewed = useAccountSelector((state) => state.conditions.clockSkewed);
+  const withdrawals = useAccountSelector((state) => state.plan.withdrawals);
+  const hint = useAccountSelector((state) => shiftHint(state.journal.work, now));
+  return (
+    <>
+      <OfflineBanner />
+      {isStale && online && <Banner tone="amber" icon={RefreshCwOff} message={t('today.stale')} />}
+      {clockSkewed && <Banner tone="red" icon={ClockAlert} message={t('today.clockSkewed')} />}
+      {withdrawals.length > 0 && (
+        <Banner
+          urgent
+          tone="blue"
+          icon={CalendarX}
+          message={withdrawalsText(withdrawals, today, t)}
+          action={{
+            label: t('today.understood'),
+            onPress: () => store.dispatch(planActions.withdrawalsSeen()),
+          }}
+        />
+      )}
+      {hint && <Banner tone="amber" icon={Timer} message={t(`today.${hint}`)} />}
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { MINUTE } from '@social-care-shift/core';
+import Clock from 'lucide-react-native/icons/clock';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { Button, Screen, useContentStyle } from '../../components';
+import { useAccountSelector } from '../../hooks/account/useAccount';
+import { useDay, type CarerDay } from '../../hooks/account/useDay';
+import { useNow } from '../../hooks/useNow';
+import { selectUnfinishedAssignments } from '../../store/assignments.selectors';
+import { useActiveTheme } from '../../theme';
+import { WorkCard } from '../workTime/WorkCard';
+import { AssignmentList } from './AssignmentList';
+import { NextBar } from './NextBar';
+import { PlanState } from './PlanState';
+import { needsAttention, nextAssignment, weekOf, workingDay } from './today.view';
+import { TodayBanners } from './TodayBanners';
+import { TodayHeader } from './TodayHeader';
+import { useRevealRow } from './useRevealRow';
+import { WeekStrip } from './WeekStrip';
+
+export function TodayScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { colors } = useActiveTheme();
+  const contentStyle = useContentStyle();
+  const now = useNow(MINUTE);
+  const today = useAccountSelector((state) => state.conditions.today);
+  const { date, pick } = useShownDay(now);
+  const day = useDay(date);
+  const { refresh, isRefreshing } = useOwnRefresh(day);
+  const unfinished = useAccountSelector(selectUnfinishedAssignments, shallowEqual);
+  const next = nextAssignment(day.assignments, unfinished);
+  // Before the first visit, the carer starts at the top: with the shift.
+  const isUnderWay = day.assignments.some(({ status }) => status !== 'planned');
+  const opensAtTop = useAccountSelector((state) => needsAttention(state, now)) || !isUnderWay;
+  const { scrollProps, contentRef, rowRef } = useRevealRow(opensAtTop ? 'top' : next?.id);
+
+  return (
+    <Screen
+      scrolls={false}
+      header={
+        <TodayHeader
+          date={date}
+          today={today}
+          onPick={pick}
+          onRefresh={refresh}
+          isRefreshing={isRefreshing}
+        />
+      }
+      footer={next && <NextBar assignment={next} />}
+    >
+      <ScrollView
+        {...scrollProps}
+        contentContainerStyle={styles.fill}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={() => void refresh()}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.card}
+          />
+        }
+      >
+        <View ref={contentRef} collapsable={false} style={contentStyle}>
+          <TodayBanners isStale={day.plan === 'known' && day.hasFailed} />
+          <WeekStrip date={date} today={today} onPick={pick} />
+          {!weekOf(date).includes(today) && (
+            <Button kind="plain" label={t('today.backToToday')} onPress={() => pick(today)} />
+          )}
+          <WorkCard />
+          <AssignmentList
+            date={date}
+            day={day}
+            unfinished={unfinished}
+            nextId={next?.id}
+            nextRef={rowRef}
+          />
+          <PlanState day={day} />
+          <Button
+            kind="plain"
+            icon={Clock}
+            label={t('workTime.entries.title')}
+            onPress={() => navigation.navigate('TimeEntries', { date })}
+          />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+/** A picked day holds until the working day changes, so that next morning opens on the new day. */
+function useShownDay(now: number) {
+  const home = useAccountSelector(({ journal, conditions }) =>
+    workingDay(journal.work, conditions.today, now),
+  );
+  const [picked, setPicked] = useState({ home, date: home });
+  const pick = useCallback((date: string) => setPicked({ home, date }), [home]);
+  return { date: picked.home === home ? picked.date : home, pick };
+}
+
+/** Spins only for a refresh that the carer asked for, not for those in the background. */
+function useOwnRefresh(day: CarerDay) {
+  const [isRefreshing, setRefreshing] = useState(false);
+  async function refresh() {
+    setRefreshing(true);
+    await day.refresh();
+    setRefreshing(false);
+  }
+  return { refresh, isRefreshing };
+}
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

@@ -1,0 +1,126 @@
+import { compareText, isForgottenShift, runningAssignmentId } from '@social-care-shift/core';
+import { runningEntry, type Day, type Tour, type Work } from '@social-care-shift/core';
+import type { TFunction } from 'i18next';
+import moment from 'moment';
+import { formatClock, formatClockOrDay, formatDay } from '../../i18n/format';
+import type { AccountState } from '../../store/accountStore';
+import type { CarerAssignment } from '../../store/assignments.selectors';
+import { addDays, dayOf } from '../../store/calendar';
+import type { Withdrawal } from '../../store/plan.slice';
+
+/** The day that Today opens on: after midnight in a night shift, still the shift's. */
+export function workingDay(work: Work, today: Day, now: number): Day {
+  const shift = runningEntry(work, 'shift');
+  const isNightShift =
+    shift && !isForgottenShift(shift, now) && dayOf(shift.start) === addDays(today, -1);
+  return isNightShift ? addDays(today, -1) : today;
+}
+
+/** Monday to Sunday. */
+export function weekOf(date: Day): Day[] {
+  const monday = addDays(date, 1 - moment(date).isoWeekday());
+  return Array.from({ length: 7 }, (_, index) => addDays(monday, index));
+}
+
+export function dayTitle(date: Day, today: Day, t: TFunction): string {
+  if (date === today) return t('today.days.today');
+  if (date === addDays(today, 1)) return t('today.days.tomorrow');
+  if (date === addDays(today, -1)) return t('today.days.yesterday');
+  return formatDay(date, 'short');
+}
+
+export interface AssignmentGroup {
+  key: string;
+  title: string;
+  progress?: string;
+  assignments: CarerAssignment[];
+}
+
+/** Tours in the order in which they begin. `assignments` is in planned order. */
+export function tourGroups(
+  assignments: CarerAssignment[],
+  tours: Tour[],
+  t: TFunction,
+): AssignmentGroup[] {
+  const tourOf = ({ tourId }: CarerAssignment) => tours.find(({ id }) => id === tourId);
+  const occupied = [...new Set(assignments.map(tourOf))];
+  return occupied.map((tour) => {
+    const members = assignments.filter((assignment) => tourOf(assignment) === tour);
+    return {
+      key: tour ? `tour ${tour.id}` : 'single',
+      title: tour?.name ?? t(occupied.length > 1 ? 'today.single' : 'today.assignments'),
+      progress: t('today.progress', { done: members.filter(isDone).length, total: members.length }),
+      assignments: members,
+    };
+  });
+}
+
+export type NextAssignment = CarerAssignment & {
+  status: 'planned' | 'in_progress' | 'paused' | 'ended';
+};
+
+/**
+ * What the bottom bar offers: the running assignment, else the latest unfinished one, else the
+ * first planned one after the last one worked. A skipped one comes round again at the end.
+ */
+export function nextAssignment(
+  ofTheDay: CarerAssignment[],
+  unfinished: CarerAssignment[],
+): NextAssignment | undefined {
+  const lastWorked = latestStarted(ofTheDay) ?? ofTheDay.filter(isDone).pop();
+  const later = ofTheDay.slice(lastWorked ? ofTheDay.indexOf(lastWorked) + 1 : 0);
+  const candidates = [
+    unfinished.find(({ status }) => status === 'in_progress'),
+    latestStarted(unfinished),
+    ...later,
+    ...ofTheDay,
+  ];
+  return candidates.find((one): one is NextAssignment => one !== undefined && !isDone(one));
+}
+
+function latestStarted(assignments: CarerAssignment[]): CarerAssignment | undefined {
+  const start = ({ record }: CarerAssignment) => record.actualStart ?? '';
+  return assignments
+    .filter(start)
+    .sort((a, b) => compareText(start(a), start(b)))
+    .pop();
+}
+
+function isDone({ status }: CarerAssignment): boolean {
+  return status === 'signed' || status === 'transmitted';
+}
+
+export interface RowView {
+  start: string;
+  end: string;
+  detail?: string;
+}
+
+/** A row from another day says which. */
+export function rowView(assignment: CarerAssignment, shownDay: Day): RowView {
+  const day = assignment.date === shownDay ? undefined : formatDay(assignment.date);
+  return {
+    start: formatClock(assignment.plannedStart),
+    end: formatClock(assignment.plannedEnd),
+    detail: [day, assignment.addressText].filter(Boolean).join(' · ') || undefined,
+  };
+}
+
+export function shiftHint(work: Work, now: number): 'forgottenShift' | 'noShift' | undefined {
+  const shift = runningEntry(work, 'shift');
+  if (shift) return isForgottenShift(shift, now) ? 'forgottenShift' : undefined;
+  return runningAssignmentId(work) === undefined ? undefined : 'noShift';
+}
+
+export function withdrawalsText(withdrawals: Withdrawal[], today: Day, t: TFunction): string {
+  const named = withdrawals.map(
+    ({ clientName, plannedStart }) => `${clientName} (${formatClockOrDay(plannedStart, today)})`,
+  );
+  return t('today.withdrawn', { assignments: named.join(', ') });
+}
+
+/** Whether a banner asks the carer to act, so that Today should open at its top. */
+export function needsAttention({ conditions, plan, journal }: AccountState, now: number): boolean {
+  const isShiftAmiss = shiftHint(journal.work, now) !== undefined;
+  return conditions.clockSkewed || plan.withdrawals.length > 0 || isShiftAmiss;
+}

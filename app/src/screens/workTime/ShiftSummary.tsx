@@ -1,0 +1,105 @@
+import { MINUTE, noteEntry, type TimeEntry } from '@social-care-shift/core';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Signature from 'lucide-react-native/icons/signature';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { Banner, Button, Card, CardRow, NoteSheet, Sheet, Text } from '../../components';
+import { useAccountSelector } from '../../hooks/account/useAccount';
+import { useNow } from '../../hooks/useNow';
+import { useRecording } from '../../hooks/useRecording';
+import { useSyncNow } from '../../hooks/useSync';
+import { selectUnfinishedAssignments } from '../../store/assignments.selectors';
+import { shiftSummaryView } from './workTime.view';
+
+interface Props {
+  shift: TimeEntry;
+  onClose: () => void;
+}
+
+/** Shown once the shift has ended, so none of its warnings can block that. */
+export function ShiftSummary({ shift, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { record } = useRecording();
+  const entries = useAccountSelector((state) => state.journal.work.entries);
+  const view = shiftSummaryView(shift, Object.values(entries), useNow(MINUTE), t);
+  const [wasAsked, setAsked] = useState(false);
+
+  if (view.overlong && !wasAsked) {
+    return (
+      <NoteSheet
+        note={shift.note}
+        hint={view.overlong}
+        onSave={(note) => record(noteEntry(shift.id, note))}
+        onClose={() => setAsked(true)}
+      />
+    );
+  }
+  return (
+    <Sheet
+      title={t('workTime.summary.title')}
+      onClose={onClose}
+      footer={<Button label={t('workTime.summary.done')} onPress={onClose} />}
+    >
+      <View accessible style={styles.worked}>
+        <Text variant="display" centered maxFontSizeMultiplier={1.2}>
+          {view.worked}
+        </Text>
+        <Text variant="secondary" color="muted" centered>
+          {t('workTime.summary.worked')}
+        </Text>
+      </View>
+      {view.warnings.map((warning) => (
+        <Banner
+          key={warning}
+          urgent
+          tone="amber"
+          icon={TriangleAlert}
+          message={t(`workTime.summary.${warning}`)}
+        />
+      ))}
+      <Card rows>
+        <CardRow first label={t('workTime.kind.shift')} value={view.period} />
+        <CardRow label={t('workTime.summary.breaks')} value={view.breaks} />
+        {view.workedThatDay && (
+          <CardRow label={t('workTime.summary.workedThatDay')} value={view.workedThatDay} />
+        )}
+      </Card>
+      <LooseEnds />
+    </Sheet>
+  );
+}
+
+function LooseEnds(): ReactNode {
+  const { t } = useTranslation();
+  const { syncNow } = useSyncNow();
+  const unsent = useAccountSelector((state) => state.journal.outbox.length);
+  const unsigned = useAccountSelector(selectUnfinishedAssignments, shallowEqual);
+  const clients = unsigned.map(({ clientName }) => clientName).join(', ');
+  return (
+    <>
+      {unsigned.length > 0 && (
+        <Banner
+          tone="amber"
+          icon={Signature}
+          message={t('workTime.summary.unsigned', { count: unsigned.length, clients })}
+        />
+      )}
+      {unsent > 0 ? (
+        <Banner
+          tone="amber"
+          icon={CloudUpload}
+          message={t('workTime.summary.unsent', { count: unsent })}
+          action={{ label: t('sync.syncNow'), onPress: syncNow }}
+        />
+      ) : (
+        <Banner tone="green" icon={CloudCheck} message={t('sync.allSent')} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ worked: { marginBottom: 6 } });

@@ -1,0 +1,88 @@
+import {
+  breakWarnings,
+  byStart,
+  durationOf,
+  isOverlongShift,
+  runningEntry,
+  workStatus,
+  workTotals,
+  type BreakWarning,
+  type TimeEntry,
+  type Work,
+  type WorkStatus,
+} from '@social-care-shift/core';
+import type { TFunction } from 'i18next';
+import { formatClockOrDay, formatDuration, formatTimer } from '../../i18n/format';
+import { dayOf } from '../../store/calendar';
+
+export interface WorkCardView {
+  status: WorkStatus;
+  detail: string;
+  /** The day whose time entries the card opens. */
+  date: string;
+  /** The worked time, or the length of the break. Absent before the day's first shift. */
+  figure?: (now: number) => string;
+}
+
+export function workCardView(work: Work, today: string, t: TFunction): WorkCardView {
+  const entries = Object.values(work.entries);
+  const status = workStatus(work);
+  const shift = runningEntry(work, 'shift');
+  const rest = runningEntry(work, 'break');
+  const worked = (shifts: TimeEntry[]) => (now: number) =>
+    formatDuration(workTotals(shifts, entries, now).workedMillis);
+
+  if (shift) {
+    return {
+      status,
+      date: dayOf(shift.start),
+      detail: t('workTime.since', { time: formatClockOrDay((rest ?? shift).start, today) }),
+      figure: rest ? (now) => formatTimer(durationOf(rest, now)) : worked([shift]),
+    };
+  }
+  const shifts = shiftsOf(entries, today);
+  const end = shifts[shifts.length - 1]?.end;
+  if (!end) return { status, date: today, detail: t('workTime.notStarted') };
+  const detail = t('workTime.until', { time: formatClockOrDay(end, today) });
+  return { status, date: today, detail, figure: worked(shifts) };
+}
+
+export interface ShiftSummaryView {
+  period: string;
+  worked: string;
+  breaks: string;
+  /** Only when the day had other shifts. */
+  workedThatDay?: string;
+  warnings: BreakWarning[];
+  /** Asks for the true end of a shift that ran too long to be believed. */
+  overlong?: string;
+}
+
+export function shiftSummaryView(
+  shift: TimeEntry,
+  entries: TimeEntry[],
+  now: number,
+  t: TFunction,
+): ShiftSummaryView {
+  const totals = workTotals([shift], entries, now);
+  const shifts = shiftsOf(entries, dayOf(shift.start));
+  const end = shift.end ?? now;
+  return {
+    period: `${formatClockOrDay(shift.start, end)} – ${formatClockOrDay(end, end)}`,
+    worked: formatDuration(totals.workedMillis),
+    breaks: formatDuration(totals.breakMillis),
+    workedThatDay:
+      shifts.length > 1 ? formatDuration(workTotals(shifts, entries, now).workedMillis) : undefined,
+    warnings: breakWarnings(totals),
+    overlong: isOverlongShift(shift, now)
+      ? t('workTime.summary.overlong', { duration: formatDuration(totals.shiftMillis) })
+      : undefined,
+  };
+}
+
+/** A shift belongs to the day on which it started. */
+export function shiftsOf(entries: TimeEntry[], date: string): TimeEntry[] {
+  return entries
+    .filter(({ kind, start }) => kind === 'shift' && dayOf(start) === date)
+    .sort(byStart);
+}
