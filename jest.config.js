@@ -17,6 +17,7 @@ module.exports = {
     inNode('core', 'core'),
     inNode('app', 'app'),
     inNode('gateway', 'server'),
+    inNode('simulation', 'simulation'),
     onPhone('ios'),
     onPhone('android'),
   ],

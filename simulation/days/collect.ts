@@ -1,0 +1,49 @@
+import { SECOND } from '@social-care-shift/core';
+import { isKeptByOffice } from '../../app/src/store/outbox';
+import { thingOf } from '../oracle/facts';
+import type { Carer } from '../rig/carer';
+import type { Rig } from '../rig/rig';
+import { sleep } from '../rig/time';
+import { calmDown } from './mishaps';
+
+/**
+ * With the faults over, every carer opens the app once more on each phone that they used, and taps
+ * nothing. Resolves to what is still stuck on a phone after that.
+ */
+export async function collect(rig: Rig, carers: Carer[], drawer: Carer[]): Promise<string[]> {
+  const stuck: string[] = [];
+  // Whoever is still signed in on a shared phone has to go first.
+  for (const carer of [...carers, ...carers]) stuck.push(...(await drain(carer)));
+  for (const carer of drawer) {
+    const { log } = carer.handset.link;
+    log.length = 0;
+    stuck.push(...(await drain(carer)));
+    for (const { item } of log) {
+      if (item) rig.oracle.stranded.add(thingOf(carer.id, item.entity, item.entityId));
+    }
+  }
+  for (const { id, handset } of [...carers, ...drawer]) {
+    const left = [...handset.disk.items.keys()].filter((key) => key.startsWith('account/'));
+    if (left.length > 0) stuck.push(`After signing out, ${id}'s phone holds ${left.join(', ')}`);
+  }
+  return stuck;
+}
+
+async function drain(carer: Carer): Promise<string[]> {
+  const { handset } = carer;
+  calmDown(handset);
+  await handset.launch();
+  // Long enough to learn that the session has ended.
+  await sleep(30 * SECOND);
+  if (!handset.phone?.account) await carer.signIn();
+  if (!carer.isSignedIn) return [];
+  await carer.waitUntilSent();
+  // Whether these refusals were right is for the audit to say.
+  for (const { id } of carer.outbox.filter(isKeptByOffice)) await carer.account.dismiss(id);
+  const stuck = carer.outbox.map(
+    ({ entity, entityId }) => `${thingOf(carer.id, entity, entityId)} is still in the outbox`,
+  );
+  await handset.phone?.signOut();
+  handset.kill();
+  return stuck;
+}

@@ -1,0 +1,59 @@
+import {
+  endShift,
+  isUnfinished,
+  MINUTE,
+  SECOND,
+  startShift,
+  workStatus,
+} from '@social-care-shift/core';
+import {
+  selectAssignmentsOn,
+  selectUnfinishedAssignments,
+  type CarerAssignment,
+} from '../../app/src/store/assignments.selectors';
+import type { Carer } from '../rig/carer';
+import type { CarerId } from '../rig/plan';
+import type { Rig } from '../rig/rig';
+import { sleep } from '../rig/time';
+import { nextMove } from './moves';
+
+/** Works until `end`, whatever happens to the phone, and then closes the app. */
+export async function workShift(rig: Rig, carer: Carer, end: number): Promise<void> {
+  const { dice } = rig;
+  while (Date.now() < end) {
+    if (!carer.isSignedIn) await getBackIn(rig, carer);
+    else if (workStatus(carer.state.journal.work) === 'off') await carer.tap(startShift);
+    else await nextMove(carer, currentVisit(carer), dice)();
+    await sleep(dice.chance(0.5) ? dice.between(100, 5 * SECOND) : dice.between(1, 10) * MINUTE);
+  }
+  if (!carer.isSignedIn) await getBackIn(rig, carer);
+  if (carer.isSignedIn && dice.chance(0.95)) await carer.tap(endShift);
+  await sleep(dice.between(0, MINUTE));
+  carer.handset.kill();
+}
+
+function currentVisit({ state }: Carer): CarerAssignment | undefined {
+  const planned = Object.entries(state.plan.days).flatMap(([date, day]) =>
+    selectAssignmentsOn(state, date, day),
+  );
+  return [...selectUnfinishedAssignments(state), ...planned].find(
+    ({ status, record }) => status === 'planned' || isUnfinished(record),
+  );
+}
+
+/** One step towards being signed in, on a phone that may be a colleague's. */
+async function getBackIn({ office }: Rig, carer: Carer): Promise<void> {
+  const { handset } = carer;
+  const { phone } = handset;
+  if (!phone) return handset.launch();
+  if (phone.session.getState().phase === 'unreadable') {
+    await handset.unlessKilled(phone.start());
+  } else if (!phone.account) {
+    await carer.signIn();
+  } else {
+    const colleague = phone.account.employee.id as CarerId;
+    const result = await handset.unlessKilled(phone.signOut());
+    // Blocked by the colleague's unsent records. The office frees the phone, and they stay on it.
+    if (typeof result === 'object') await office.endSessions(colleague);
+  }
+}

@@ -1,0 +1,96 @@
+import { HOUR, MINUTE } from '@social-care-shift/core';
+import type { FeedEvent } from '../../server/office/feed/schema';
+import type { Audit } from '../oracle/audit';
+import type { Oracle } from '../oracle/oracle';
+import type { Carer } from '../rig/carer';
+import { LONGEST_DETOUR } from '../rig/link';
+import { CARERS, type CarerId } from '../rig/plan';
+import { Rig } from '../rig/rig';
+import { sleep } from '../rig/time';
+import { collect } from './collect';
+import { networkWeather, officeMishaps, phoneMishaps, storageWeather, strike } from './mishaps';
+import { workShift } from './shift';
+
+const DAY = 24 * HOUR;
+const SHIFT_LENGTH = 7 * HOUR;
+
+/** After 06:00. Anna and Ben share a phone, and Dora works through midnight. */
+const SHIFT_STARTS: Record<CarerId, number> = {
+  anna: 0,
+  cem: HOUR,
+  ben: 8 * HOUR,
+  dora: 15 * HOUR,
+};
+
+/** Ordinary days, and the days before each of the year's clock changes. */
+const FIRST_MORNINGS = ['2027-01-11T05:00Z', '2027-03-27T05:00Z', '2027-10-30T04:00Z'];
+
+export interface Report extends Audit {
+  carerDays: number;
+  taps: Oracle['outcomes'];
+  feed: FeedEvent[];
+}
+
+/** Four carers work `days` days while everything goes wrong. Then it stops, and all is counted. */
+export async function simulate(seed: number, days: number): Promise<Report> {
+  const start = Date.parse(FIRST_MORNINGS[seed % FIRST_MORNINGS.length] ?? '');
+  const rig = await Rig.start({ seed, start });
+  try {
+    const shared = rig.newHandset();
+    const carers = [
+      rig.carer('anna', shared),
+      rig.carer('ben', shared),
+      rig.carer('cem'),
+      rig.carer('dora'),
+    ];
+    const drawer: Carer[] = [];
+    for (let day = 0; day < days; day++) await workDay(rig, carers, start + day * DAY, drawer);
+
+    await sleep(LONGEST_DETOUR);
+    const stuck = await collect(rig, carers, drawer);
+    const audit = await rig.audit();
+    return {
+      ...audit,
+      wrong: [...stuck, ...audit.wrong],
+      carerDays: days * CARERS.length,
+      taps: rig.oracle.outcomes,
+      feed: await rig.office.feed(),
+    };
+  } finally {
+    await rig.stop();
+  }
+}
+
+async function workDay(rig: Rig, carers: Carer[], morning: number, drawer: Carer[]): Promise<void> {
+  const { dice, office } = rig;
+  for (const id of CARERS) {
+    await office.plan(id, dice.between(9, 14), morning + SHIFT_STARTS[id]);
+    await office.assignTask(id);
+  }
+
+  /** The old phone keeps what it has not sent, and turns up again at the very end. */
+  async function replacePhone(carer: Carer): Promise<void> {
+    await sleep(dice.between(HOUR, SHIFT_LENGTH - HOUR));
+    carer.handset.kill();
+    drawer.push(rig.carer(carer.id, carer.handset));
+    carer.handset = rig.newHandset();
+  }
+
+  async function shiftOf(carer: Carer): Promise<void> {
+    await sleep(morning + SHIFT_STARTS[carer.id] - Date.now());
+    const end = Date.now() + SHIFT_LENGTH;
+    const isShared = carers.some((other) => other !== carer && other.handset === carer.handset);
+    await Promise.all([
+      workShift(rig, carer, end),
+      strike(dice, end, 40 * MINUTE, () => networkWeather(dice, carer.handset)),
+      strike(dice, end, 40 * MINUTE, () => storageWeather(dice, carer.handset)),
+      strike(dice, end, 40 * MINUTE, () => phoneMishaps(rig, carer)),
+      !isShared && dice.chance(0.2) && replacePhone(carer),
+    ]);
+  }
+
+  await Promise.all([
+    ...carers.map(shiftOf),
+    strike(dice, morning + DAY - HOUR, 2 * HOUR, () => officeMishaps(rig)),
+  ]);
+}

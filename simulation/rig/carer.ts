@@ -1,0 +1,126 @@
+import {
+  endAssignment,
+  isViolation,
+  MINUTE,
+  recordAllAsPlanned,
+  SECOND,
+  startAssignment,
+  type Rule,
+  type Signing,
+  type Task,
+} from '@social-care-shift/core';
+import type { Account } from '../../app/src/services/account';
+import type { TapResult } from '../../app/src/services/recorder';
+import type { AccountState } from '../../app/src/store/accountStore';
+import { selectAssignment, type CarerAssignment } from '../../app/src/store/assignments.selectors';
+import type { OutboxItem } from '../../app/src/store/outbox';
+import { changedFacts, signedFact, taskDoneFact, type Fact } from '../oracle/facts';
+import type { Oracle } from '../oracle/oracle';
+import type { Handset } from './handset';
+import { CATALOGUE, ORG_CODE, PASSWORD, type CarerId } from './plan';
+import { sleep } from './time';
+
+export type Outcome = TapResult | 'killed';
+
+/** Uses a phone as the screens do, and tells the oracle what each tap reported. */
+export class Carer {
+  constructor(
+    readonly id: CarerId,
+    public handset: Handset,
+    private readonly oracle: Oracle,
+    private readonly newSigning: () => Signing,
+  ) {}
+
+  get isSignedIn(): boolean {
+    return this.handset.phone?.account?.employee.id === this.id;
+  }
+
+  get account(): Account {
+    const account = this.handset.phone?.account;
+    if (!account || !this.isSignedIn) throw new Error(`${this.id} is not signed in`);
+    return account;
+  }
+
+  get state(): AccountState {
+    return this.account.store.getState();
+  }
+
+  get outbox(): OutboxItem[] {
+    return this.state.journal.outbox;
+  }
+
+  sees(visitId: string): CarerAssignment {
+    const visit = selectAssignment(this.state, visitId);
+    if (!visit) throw new Error(`${visitId} is not on ${this.id}'s phone`);
+    return visit;
+  }
+
+  /** Starts the app if need be, signs in, and waits for the plan. */
+  async signIn(): Promise<void> {
+    const { handset } = this;
+    if (!handset.phone) await handset.launch();
+    const credentials = { orgCode: ORG_CODE, username: this.id, password: PASSWORD };
+    if (handset.phone) await handset.unlessKilled(handset.phone.signIn(credentials));
+    if (this.isSignedIn) await this.refresh();
+  }
+
+  async refresh(): Promise<void> {
+    await this.handset.unlessKilled(this.account.refreshPlan());
+  }
+
+  tap(rule: Rule, visit?: CarerAssignment): Promise<Outcome> {
+    const facts: Fact[] = [];
+    const watched: Rule = (work, stamp) => {
+      const outcome = rule(work, stamp);
+      if (!isViolation(outcome)) facts.push(...changedFacts(this.id, work, outcome));
+      return outcome;
+    };
+    return this.report(this.account.recorder.apply(watched, visit), facts);
+  }
+
+  sign(visitId: string, signing = this.newSigning()): Promise<Outcome> {
+    const facts = [signedFact(this.id, visitId, signing)];
+    return this.report(this.account.recorder.sign(visitId, signing), facts);
+  }
+
+  completeTask(task: Task, comment: string): Promise<Outcome> {
+    const facts = [taskDoneFact(this.id, task.id, comment)];
+    return this.report(this.account.recorder.completeTask(task, comment), facts);
+  }
+
+  /** The four taps that record an ordinary visit. */
+  tapsFor(visitId: string): (() => Promise<Outcome>)[] {
+    return [
+      () => this.tap(startAssignment(visitId), this.sees(visitId)),
+      () => this.tap(recordAllAsPlanned(this.sees(visitId), CATALOGUE)),
+      () => this.tap(endAssignment(visitId)),
+      () => this.sign(visitId),
+    ];
+  }
+
+  /** Goes through the first `count` of those taps, or all of them. */
+  async visit(visitId: string, count?: number, pace = 10 * SECOND): Promise<Outcome[]> {
+    const outcomes: Outcome[] = [];
+    for (const tap of this.tapsFor(visitId).slice(0, count)) {
+      outcomes.push(await tap());
+      await sleep(pace);
+    }
+    return outcomes;
+  }
+
+  /** Waits, without a tap, until the gateway has answered every item. Gives up after a while. */
+  async waitUntilSent(): Promise<void> {
+    const isUnsent = ({ error }: OutboxItem): boolean => error?.cause !== 'refused';
+    const deadline = Date.now() + 10 * MINUTE;
+    while (this.isSignedIn && this.outbox.some(isUnsent) && Date.now() < deadline) {
+      await sleep(SECOND);
+    }
+  }
+
+  private async report(tap: Promise<TapResult>, facts: Fact[]): Promise<Outcome> {
+    const { handset, account } = this;
+    const outcome = await handset.unlessKilled(tap);
+    this.oracle.witness({ handset, session: account, facts, outcome });
+    return outcome;
+  }
+}

@@ -1,0 +1,34 @@
+import { MemoryStorage, type StorageOperation } from '../../app/src/services/testing/memoryStorage';
+import { never, sleep } from './time';
+
+/** What a phone keeps when the app dies. */
+export class Disk {
+  readonly items = new Map<string, string>();
+  /** In characters. A write that needs more fails. */
+  capacity = Infinity;
+  latency = (): number => 2;
+  /** Runs just before an operation takes effect. It may delay it, fail it or kill the app. */
+  before: (operation: StorageOperation, key: string, value?: string) => unknown = () => undefined;
+
+  get text(): string {
+    return [...this.items].flat().join('');
+  }
+
+  /** As one run of the app sees it. Once that has died, none of its calls takes effect or returns. */
+  mount(isAlive: () => boolean): MemoryStorage {
+    const storage = new MemoryStorage(this.items);
+    storage.before = async (operation, key, value) => {
+      await sleep(this.latency());
+      if (isAlive()) await this.before(operation, key, value);
+      if (!isAlive()) await never();
+      if (value !== undefined && !this.hasRoomFor(key, value)) throw new Error('Storage is full');
+    };
+    return storage;
+  }
+
+  private hasRoomFor(key: string, value: string): boolean {
+    if (this.capacity === Infinity) return true;
+    const growth = value.length - (this.items.get(key)?.length ?? -key.length);
+    return this.text.length + growth <= this.capacity;
+  }
+}

@@ -1,0 +1,99 @@
+import { createHttpGateway } from '../../app/src/backend/gateway.http';
+import { Phone } from '../../app/src/services/phone';
+import { TestDevice } from '../../app/src/services/testing/testDevice';
+import type { Dice } from './dice';
+import { Disk } from './disk';
+import type { GatewayProcess } from './gateway';
+import { Link } from './link';
+import { never } from './time';
+
+interface Run {
+  phone: Phone;
+  device: TestDevice;
+  onDeath: Set<() => void>;
+}
+
+/** A phone, on which the app's real services can be started and killed. */
+export class Handset {
+  readonly disk = new Disk();
+  readonly keychain = new Disk();
+  readonly link: Link;
+  /** How far its clock is ahead of the true time. */
+  clockOffset = 0;
+  private reportsOnline = true;
+  private run: Run | undefined;
+
+  constructor(
+    gateway: GatewayProcess,
+    private readonly dice: Dice,
+  ) {
+    this.link = new Link(gateway);
+  }
+
+  /** Unset while the app is not running. */
+  get phone(): Phone | undefined {
+    return this.run?.phone;
+  }
+
+  now = (): number => Date.now() + this.clockOffset;
+
+  /** Kills the app if it is running, and starts it from what is on disk. */
+  async launch(): Promise<void> {
+    this.kill();
+    const isAlive = (): boolean => this.run?.device === device;
+    const device: TestDevice = new TestDevice(
+      createHttpGateway('https://gateway.test', (config) =>
+        isAlive() ? this.link.adapter(config) : never(),
+      ),
+      this.disk.mount(isAlive),
+      this.keychain.mount(isAlive),
+    );
+    device.online = this.reportsOnline;
+    device.now = this.now;
+    device.newId = this.dice.uuid;
+    device.random = this.dice.fraction;
+    const phone = new Phone(device);
+    this.run = { phone, device, onDeath: new Set() };
+    await this.unlessKilled(phone.start());
+  }
+
+  kill(): void {
+    const { run } = this;
+    this.run = undefined;
+    // Only its timers are left to stop: it can no longer reach the disk or the network.
+    run?.phone.account?.stop();
+    for (const notify of run?.onDeath ?? []) notify();
+  }
+
+  /** Lets `count` more writes and removals land, and kills the app just before the next. */
+  killAfterWrites(count: number): void {
+    const { before } = this.disk;
+    this.disk.before = (operation, ...rest) => {
+      const isWrite = operation === 'write' || operation === 'remove';
+      if (!isWrite || count-- > 0) return before(operation, ...rest);
+      this.disk.before = before;
+      return this.kill();
+    };
+  }
+
+  unlessKilled<Result>(work: Promise<Result>): Promise<Result | 'killed'> {
+    const { run } = this;
+    if (!run) return Promise.resolve('killed');
+    return new Promise((resolve, reject) => {
+      const notify = (): void => resolve('killed');
+      run.onDeath.add(notify);
+      void work.then(resolve, reject).finally(() => run.onDeath.delete(notify));
+    });
+  }
+
+  /** `reported` is what the phone's system tells the app, which need not be true. */
+  setSignal(hasSignal: boolean, reported = hasSignal): void {
+    this.link.hasSignal = hasSignal;
+    this.reportsOnline = reported;
+    this.run?.device.setOnline(reported);
+  }
+
+  bringToForeground(): void {
+    this.run?.device.bringToForeground();
+  }
+}

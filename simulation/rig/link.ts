@@ -1,0 +1,117 @@
+import { MINUTE, SECOND, type Snapshot } from '@social-care-shift/core';
+import axios, { type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
+import type { InjectOptions } from 'light-my-request';
+import type { GatewayProcess, Reply } from './gateway';
+import { never, sleep } from './time';
+
+/** Answers that do not come from the gateway. */
+const STRANGERS = {
+  unavailable: { status: 503, body: '<html><h1>503 Service Unavailable</h1></html>' },
+  portal_200: { status: 200, body: '<html><h1>Welcome to our Wi-Fi</h1></html>' },
+  portal_403: { status: 403, body: '<html><h1>Accept the terms first</h1></html>' },
+  portal_json: { status: 200, body: '{"id":"hotspot-7","login":"required"}' },
+} satisfies Record<string, Reply>;
+
+/** What becomes of one request. */
+export type Fate =
+  | 'delivered'
+  | 'no_signal'
+  | 'request_lost'
+  | 'reply_lost'
+  | 'slow_reply'
+  | 'duplicated'
+  | 'arrives_late'
+  | 'corrupted'
+  | keyof typeof STRANGERS;
+
+export interface Call {
+  path: string;
+  /** Of a call to `/outbox`. */
+  item?: Snapshot;
+}
+
+export interface LoggedCall extends Call {
+  sentAt: number;
+  /** Unset if no answer came. */
+  status?: number;
+}
+
+export const LONGEST_DETOUR = 3 * MINUTE;
+
+/** The network between one phone and the gateway. */
+export class Link {
+  hasSignal = true;
+  fateOf: (call: Call) => Fate = () => 'delivered';
+  roundTrip = (): number => 150;
+  /** How long a late request, or the copy of a duplicated one, is under way. */
+  detour = (): number => LONGEST_DETOUR;
+  readonly log: LoggedCall[] = [];
+
+  constructor(private readonly gateway: GatewayProcess) {}
+
+  /** Timing out and aborting are an adapter's job. Neither calls back what is on the wire. */
+  readonly adapter: AxiosAdapter = (config) =>
+    new Promise((resolve, reject) => {
+      const timeout = setTimeout(() => reject(new Error('Timed out')), config.timeout);
+      config.signal?.addEventListener?.('abort', () => reject(new Error('Aborted')));
+      this.send(config)
+        .then(({ status, body }) =>
+          resolve({ status, statusText: '', data: body, headers: {}, config }),
+        )
+        .catch(reject)
+        .finally(() => clearTimeout(timeout));
+    });
+
+  callsTo(path: string): LoggedCall[] {
+    return this.log.filter((call) => call.path === path);
+  }
+
+  async carry(request: InjectOptions, fate: Fate): Promise<Reply> {
+    const oneWay = this.roundTrip() / 2;
+    const deliver = async (delay: number, payload = request.payload): Promise<Reply> => {
+      await sleep(delay);
+      const reply = this.gateway.isDown
+        ? STRANGERS.unavailable
+        : await this.gateway.answer({ ...request, payload });
+      await sleep(fate === 'slow_reply' ? 12 * SECOND : oneWay);
+      return reply;
+    };
+    switch (fate) {
+      case 'no_signal':
+        throw new Error('No route to the gateway');
+      case 'request_lost':
+        return never();
+      case 'delivered':
+      case 'slow_reply':
+        return deliver(oneWay);
+      case 'reply_lost':
+        return deliver(oneWay).then(never);
+      case 'arrives_late':
+        return deliver(this.detour()).then(never);
+      case 'duplicated':
+        void deliver(this.detour());
+        return deliver(oneWay);
+      case 'corrupted':
+        return deliver(oneWay, String(request.payload).replace('"quantity":1', '"quantity":2'));
+      default:
+        await sleep(oneWay);
+        return STRANGERS[fate];
+    }
+  }
+
+  private async send(config: InternalAxiosRequestConfig<string>): Promise<Reply> {
+    const { url: path = '', data } = config;
+    const item = path === '/outbox' && data ? (JSON.parse(data) as Snapshot) : undefined;
+    const call: LoggedCall = { path, item, sentAt: Date.now() };
+    this.log.push(call);
+    const request: InjectOptions = {
+      method: config.method === 'post' ? 'POST' : 'GET',
+      url: axios.getUri({ url: path, params: config.params as unknown }),
+      headers: config.headers.toJSON(true) as Record<string, string>,
+      payload: data,
+    };
+    const reply = await this.carry(request, this.hasSignal ? this.fateOf(call) : 'no_signal');
+    call.status = reply.status;
+    return reply;
+  }
+}
