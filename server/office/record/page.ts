@@ -30,7 +30,7 @@ export function recordPage(assignmentId: string, sheets: Sheet[], printing: Prin
 }
 
 function article(sheet: Sheet, t: Wording, { organisation, now }: Printing): Markup {
-  const { signature, note, actualStart = sheet.plannedStart } = sheet.record;
+  const { signature, note, actualStart = sheet.assignment.plannedStart } = sheet.payload;
   return html`<article>
     <header>
       <h1>${t.title}</h1>
@@ -54,17 +54,18 @@ function article(sheet: Sheet, t: Wording, { organisation, now }: Printing): Mar
   </article>`;
 }
 
-function alertsOf({ record, billable, verifies }: Sheet, t: Wording): string[] {
-  if (!record.signature) return [t.unsigned];
+function alertsOf({ payload, billable, verifies }: Sheet, t: Wording): string[] {
+  if (!payload.signature) return [t.unsigned];
   return [...(billable ? [] : [t.notBillable]), ...(verifies ? [] : [t.differs])];
 }
 
-function parties(sheet: Sheet, t: Wording): Markup {
-  const planned = `${t.momentOf(sheet.plannedStart)} – ${t.clockOf(sheet.plannedEnd)}`;
+function parties({ assignment, carer }: Sheet, t: Wording): Markup {
+  const { id, client, plannedStart, plannedEnd } = assignment;
+  const planned = `${t.momentOf(plannedStart)} – ${t.clockOf(plannedEnd)}`;
   return html`<dl>
-    ${fact(t.client, sheet.clientName, sheet.addressText, `${t.clientNo} ${sheet.clientId}`)}
-    ${fact(t.carer, sheet.carerName, `${t.personnelNo} ${sheet.personnelNo}`)}
-    ${fact(t.assignment, sheet.assignmentId, `${t.plannedFor}: ${planned}`)}
+    ${fact(t.client, client.displayName, client.addressText, `${t.clientNo} ${client.id}`)}
+    ${fact(t.carer, carer.displayName, `${t.personnelNo} ${carer.personnelNo}`)}
+    ${fact(t.assignment, id, `${t.plannedFor}: ${planned}`)}
   </dl>`;
 }
 

@@ -1,7 +1,7 @@
-import { idSchema } from '@social-care-shift/core/wire';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { ApiError } from '../../http/apiError';
+import { idParamsSchema } from '../../http/schemas';
 import type { Server } from '../../http/server';
 import { recordPage } from './page';
 import { sheetsOf } from './sheets';
@@ -14,7 +14,7 @@ export function recordRoutes(app: Server, { db, now }: Context): void {
     {
       schema: {
         summary: "An assignment's service record, as a page to print or file",
-        params: z.object({ id: idSchema }),
+        params: idParamsSchema,
         querystring: z.object({ lang: z.enum(['de', 'en']).default('de') }),
         response: { 200: { content: { 'text/html': { schema: z.string() } } } },
       },
@@ -22,11 +22,7 @@ export function recordRoutes(app: Server, { db, now }: Context): void {
     async ({ params: { id }, query, organisation }, reply) => {
       const sheets = await sheetsOf(db.query, organisation.id, id);
       if (sheets.length === 0) {
-        throw new ApiError(
-          404,
-          'not_found',
-          'There is no such assignment, or no record of it yet.',
-        );
+        throw new ApiError(404, 'not_recorded', 'Nobody has recorded this assignment yet.');
       }
       return reply
         .type('text/html; charset=utf-8')

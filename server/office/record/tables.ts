@@ -9,8 +9,8 @@ import { html, type Markup } from './html';
 import type { Sheet } from './sheets';
 import type { Wording } from './wording';
 
-export function timesTable({ record }: Sheet, t: Wording, now: number): Markup {
-  const closed = record.timeEntries.filter(({ end }) => end);
+export function timesTable({ payload }: Sheet, t: Wording, now: number): Markup {
+  const closed = payload.timeEntries.filter(({ end }) => end);
   return html`<h2>${t.times}</h2>
     <table>
       <thead>
@@ -21,7 +21,7 @@ export function timesTable({ record }: Sheet, t: Wording, now: number): Markup {
         </tr>
       </thead>
       <tbody>
-        ${record.timeEntries.map((stretch) => stretchRow(stretch, t, now))}
+        ${payload.timeEntries.map((stretch) => stretchRow(stretch, t, now))}
       </tbody>
       <tfoot>
         <tr>
@@ -50,7 +50,7 @@ function stretchRow(stretch: TimeEntry, t: Wording, now: number): Markup {
 }
 
 export function servicesTable(sheet: Sheet, t: Wording): Markup {
-  const { services } = sheet.record;
+  const { services } = sheet.payload;
   const table = html`<table>
     <thead>
       <tr>
