@@ -31,6 +31,6 @@ export function runExpo(args: string[], env: Record<string, string> = {}): Promi
 export function runScript(body: () => Promise<void>): void {
   body().catch((error: unknown) => {
     console.error(error instanceof Error ? error.message : error);
-    process.exitCode = 1;
+    process.exit(1);
   });
 }

@@ -22,10 +22,13 @@ async function buildIfChanged({ name, sources, build }: Part): Promise<void> {
 
   console.log(`Building ${folder}…`);
   // A failed build leaves the last good one in place.
-  const draft = `${folder}.draft`;
-  rmSync(draft, { recursive: true, force: true });
-  await build(draft);
-  rmSync(folder, { recursive: true, force: true });
-  renameSync(draft, folder);
+  const draft = `${folder}.${process.pid}`;
+  try {
+    await build(draft);
+    rmSync(folder, { recursive: true, force: true });
+    renameSync(draft, folder);
+  } finally {
+    rmSync(draft, { recursive: true, force: true });
+  }
   writeFileSync(stamp, current);
 }

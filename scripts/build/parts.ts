@@ -47,7 +47,7 @@ async function buildWebApp(folder: string): Promise<void> {
   await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*'],
-    // Replaces the default, which would skip fonts and icons under assets/**/node_modules.
+
     globIgnores: ['metadata.json'],
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     swDest: join(folder, 'sw.js'),
