@@ -5,8 +5,9 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import PenOff from 'lucide-react-native/icons/pen-off';
 import SignatureIcon from 'lucide-react-native/icons/signature';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import {
   BackHeader,
   Banner,
@@ -17,6 +18,7 @@ import {
   Screen,
   TileLine,
   useAsk,
+  useContentStyle,
 } from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useAssignment } from '../../hooks/account/useDay';
@@ -47,6 +49,7 @@ export function AssignmentScreen({ route, navigation }: ScreenProps<'Assignment'
 function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
   const { t } = useTranslation();
   const { record } = useRecording();
+  const contentStyle = useContentStyle();
   const [noteRequest, setNoteRequest] = useState<{ hint?: string }>();
   const { id, date, rejection } = assignment;
   const { note, signature, actualEnd } = assignment.record;
@@ -55,6 +58,12 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
   const hasNextStep = useAccountSelector(
     ({ journal }) => stage !== 'complete' || offersTravel(assignment.record, journal.work),
   );
+
+  // What a step changed is at the top: the status, the times, the signer.
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [stage]);
 
   const nextStep = hasNextStep && (
     <NextStep
@@ -65,18 +74,25 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
   );
 
   return (
-    <Screen header={<BackHeader title={t('assignment.title')} />} footer={nextStep}>
-      {rejection && <RejectionBanner />}
-      <ClientCard assignment={assignment} />
-      {signature && <SignatureCard signature={signature} date={date} />}
-      {actualEnd && <TimesCard assignment={assignment} />}
-      <ServicesCard assignment={assignment} />
-      <NoteCard
-        note={note}
-        onEdit={isUnfinished(assignment.record) ? () => setNoteRequest({}) : undefined}
-      />
-      {!actualEnd && <TimesCard assignment={assignment} />}
-      {canUndoStart(assignment.record) && <UndoStartButton assignmentId={id} />}
+    <Screen header={<BackHeader title={t('assignment.title')} />} footer={nextStep} scrolls={false}>
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyle}
+      >
+        {rejection && <RejectionBanner />}
+        <ClientCard assignment={assignment} />
+        {signature && <SignatureCard signature={signature} date={date} />}
+        {actualEnd && <TimesCard assignment={assignment} />}
+        <ServicesCard assignment={assignment} />
+        <NoteCard
+          note={note}
+          onEdit={isUnfinished(assignment.record) ? () => setNoteRequest({}) : undefined}
+        />
+        {!actualEnd && <TimesCard assignment={assignment} />}
+        {canUndoStart(assignment.record) && <UndoStartButton assignmentId={id} />}
+      </ScrollView>
       {noteRequest && (
         <NoteSheet
           note={note}

@@ -7,7 +7,8 @@ import Signature from 'lucide-react-native/icons/signature';
 import Square from 'lucide-react-native/icons/square';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivitySheet, Button, ButtonRow } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { ActivitySheet, Button } from '../../components';
 import { usePhone } from '../../hooks/account/usePhone';
 import { useRecording } from '../../hooks/useRecording';
 import { useStartActivity, useStartAssignment } from '../../hooks/useStart';
@@ -64,12 +65,25 @@ export function NextStep({ assignment, locked, onEndedOverlong }: Props): ReactN
 
   return (
     <>
-      <ButtonRow>
+      <View style={styles.row}>
         {steps[stage].map(({ name, ...step }) => (
-          <Button key={name} {...step} large locked={locked} label={t(`assignment.${name}`)} />
+          <Button
+            key={name}
+            {...step}
+            large
+            style={styles[step.kind]}
+            locked={locked}
+            label={t(`assignment.${name}`)}
+          />
         ))}
-      </ButtonRow>
+      </View>
       {isChoosingActivity && <ActivitySheet onClose={() => setChoosingActivity(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  outlined: { flexGrow: 1, minWidth: 110 },
+  filled: { flexGrow: 5 },
+});

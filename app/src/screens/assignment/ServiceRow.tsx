@@ -28,7 +28,7 @@ export function ServiceRow({ line, editable, onSet, onRemove, onType }: Props): 
         aria-checked={ticked}
         disabled={!editable}
         onPress={() => (ticked ? onRemove() : onSet(whenTicked))}
-        style={styles.toggle}
+        style={[styles.toggle, !editable && styles.besideQuantity]}
       >
         <View style={[styles.box, ticked && styles.ticked, !editable && styles.locked]}>
           {ticked && <Icon icon={Check} color="onFill" />}
@@ -105,15 +105,17 @@ const stylesFor = ({ colors, radius, space, target }: Theme) =>
       columnGap: space.sm,
       paddingVertical: 3,
     },
+    // Sized by its label, so the stepper moves below a long German word and does not break it.
     toggle: {
       flexGrow: 1,
-      flexBasis: 190,
+      maxWidth: '100%',
       minHeight: target.min,
       flexDirection: 'row',
       alignItems: 'center',
       gap: 10,
       paddingVertical: 3,
     },
+    besideQuantity: { flexBasis: 200 },
     box: {
       width: 28,
       height: 28,
@@ -125,7 +127,7 @@ const stylesFor = ({ colors, radius, space, target }: Theme) =>
     },
     ticked: { borderColor: colors.green, backgroundColor: colors.green },
     locked: { opacity: 0.5 },
-    texts: { flex: 1 },
+    texts: { flexShrink: 1 },
     stepper: { flexDirection: 'row', alignItems: 'center' },
     value: { minWidth: 32, paddingHorizontal: space.xs },
     typable: {

@@ -80,7 +80,12 @@ function Paper({ width, height, scale, path, setInk }: PaperProps): ReactNode {
       onResponderRelease={Keyboard.dismiss}
     >
       <View style={styles.line}>
-        <Text variant="secondary" maxFontSizeMultiplier={HEADER_SCALE} style={styles.hint}>
+        <Text
+          variant="secondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={HEADER_SCALE}
+          style={styles.hint}
+        >
           {t('signature.signHere')}
         </Text>
       </View>
@@ -127,7 +132,7 @@ const stylesFor = ({ colors, radius, space }: Theme) =>
     layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
     line: {
       position: 'absolute',
-      top: '77%',
+      bottom: '11%',
       left: '8%',
       right: '8%',
       paddingTop: space.sm,

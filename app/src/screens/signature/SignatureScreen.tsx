@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Signing } from '@social-care-shift/core';
-import Check from 'lucide-react-native/icons/check';
-import Eraser from 'lucide-react-native/icons/eraser';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Button } from '../../components';
 import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
 import { useAssignment } from '../../hooks/account/useDay';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -17,10 +14,15 @@ import type { CarerAssignment } from '../../store/assignments.selectors';
 import { useStyles, type Theme } from '../../theme';
 import { svgOf, type Ink } from './ink';
 import { NoSignatureSheet } from './NoSignatureSheet';
+import { PadActions } from './PadActions';
 import { signingSummary } from './signature.view';
 import { SignaturePad } from './SignaturePad';
 import { SignerPanel } from './SignerPanel';
 import { useSignerForm } from './useSignerForm';
+
+/** As a share of the screen's height. */
+const PORTRAIT_PAD_HEIGHT = 0.32;
+const ROOMY_WIDTH = 760;
 
 export function SignatureScreen({ route, navigation }: ScreenProps<'Signature'>): ReactNode {
   const assignment = useAssignment(route.params.assignmentId, route.params.date);
@@ -39,7 +41,7 @@ function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(stylesFor);
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { recorder } = useAccount();
   const { report } = useRecording();
   const catalogue = useAccountSelector((state) => state.plan.catalogue);
@@ -70,33 +72,16 @@ function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode
           />
         </View>
         <View style={[styles.part, isLandscape ? styles.right : styles.bottom]}>
-          <View style={[styles.pad, !isLandscape && { flexBasis: width * PORTRAIT_PAD_HEIGHT }]}>
+          <View style={[styles.pad, !isLandscape && { flexBasis: height * PORTRAIT_PAD_HEIGHT }]}>
             <SignaturePad ink={ink} setInk={setInk} />
           </View>
-          <View style={styles.actions}>
-            <Button
-              large
-              kind="outlined"
-              icon={Eraser}
-              label={t('signature.clear')}
-              onPress={() => setInk(undefined)}
-              style={styles.action}
-            />
-            <Button
-              large
-              kind="outlined"
-              label={t('signature.without.action')}
-              onPress={() => setGivingReason(true)}
-              style={styles.action}
-            />
-            <Button
-              icon={Check}
-              label={t('signature.confirm')}
-              disabled={!ink || !form.isComplete}
-              onPress={() => ink && sign({ status: 'signed', strokesSvg: svgOf(ink) })}
-              style={styles.confirm}
-            />
-          </View>
+          <PadActions
+            compact={width < ROOMY_WIDTH * fontScale}
+            canConfirm={ink !== undefined && form.isComplete}
+            onClear={() => setInk(undefined)}
+            onNoSignature={() => setGivingReason(true)}
+            onConfirm={() => ink && sign({ status: 'signed', strokesSvg: svgOf(ink) })}
+          />
         </View>
       </SafeAreaView>
       {isGivingReason && (
@@ -109,9 +94,6 @@ function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode
   );
 }
 
-/** As a share of the screen's width. */
-const PORTRAIT_PAD_HEIGHT = 0.62;
-
 const stylesFor = ({ colors, space }: Theme) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.page },
@@ -123,7 +105,4 @@ const stylesFor = ({ colors, space }: Theme) =>
     top: { flex: 1, minHeight: 140 },
     bottom: { flexShrink: 1 },
     pad: { flexGrow: 1, flexShrink: 1 },
-    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-    action: { flexGrow: 1 },
-    confirm: { flexGrow: 8 },
   });

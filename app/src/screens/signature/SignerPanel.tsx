@@ -76,8 +76,10 @@ function ServiceList({ services }: Pick<SigningSummary, 'services'>): ReactNode 
       >
         {services.map(({ code, label, quantity }) => (
           <View key={code} accessible role="listitem" style={styles.service}>
-            <Text style={styles.fill}>{label}</Text>
-            <Text variant="strong" tabular>
+            <Text variant="label" style={styles.fill}>
+              {label}
+            </Text>
+            <Text variant="button" tabular>
               {quantity}
             </Text>
           </View>

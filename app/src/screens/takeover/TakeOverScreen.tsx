@@ -66,6 +66,7 @@ export function TakeOverScreen(): ReactNode {
     >
       <SectionList
         sections={days}
+        tabIndex={0}
         stickySectionHeadersEnabled={false}
         initialNumToRender={30}
         contentContainerStyle={contentStyle}
