@@ -15,7 +15,7 @@
           <span class="logo"><i data-lucide="heart-handshake"></i></span>
           <div>
             <h1>Social Care Shift</h1>
-            <p>The real app on the real gateway. Everybody in it is fictional.</p>
+            <p>The real app and gateway, with fictional people.</p>
           </div>
         </header>
 

@@ -136,7 +136,7 @@ iframe {
 }
 
 main:has(#turn[aria-pressed='true']) {
-  grid-template: 'stage stage' 'guide office' / repeat(2, minmax(0, 416px));
+  grid-template: 'stage stage' 'guide office' / minmax(0, 416px) minmax(0, 416px);
   .stage {
     height: 474px;
   }
