@@ -59,7 +59,7 @@ test('marks an edited time with what the clock captured, and sums before it cuts
   ];
   const text = await (await afterSigning({ timeEntries })).read('?lang=en');
   expect(text).toContain('07:00 edited by hand, captured: 07:08');
-  expect(text).toMatch(/10 min .* 5 min Total 16 min/);
+  expect(text).toMatch(/10 min .* 5 min Whole assignment: 07:00 – 07:25 16 min/);
 });
 
 test.each([
@@ -80,7 +80,7 @@ test('warns when the stored record no longer has the signed hash', async () => {
   await db.query.updateTable('assignmentRecords').set({ payload: altered }).execute();
 
   const text = await read('?lang=en');
-  expect(text).toContain('does NOT match');
+  expect(text).toContain('do NOT match');
   expect(text).not.toContain('Verified');
 });
 

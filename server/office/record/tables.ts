@@ -10,6 +10,8 @@ import type { Sheet } from './sheets';
 import type { Wording } from './wording';
 
 export function timesTable({ payload }: Sheet, t: Wording, now: number): Markup {
+  // The hash covers these two, not the stretches.
+  const span = [payload.actualStart, payload.actualEnd].map((time) => time && t.clockOf(time));
   const closed = payload.timeEntries.filter(({ end }) => end);
   return html`<h2>${t.times}</h2>
     <table>
@@ -25,7 +27,7 @@ export function timesTable({ payload }: Sheet, t: Wording, now: number): Markup 
       </tbody>
       <tfoot>
         <tr>
-          <td colspan="2">${t.total}</td>
+          <td colspan="2">${t.total}: ${span.join(' – ')}</td>
           <td>${t.minutesOf(totalDuration(closed, now))}</td>
         </tr>
       </tfoot>
