@@ -15,6 +15,9 @@ export function useEntrance(): Animated.Value {
         useNativeDriver: Platform.OS !== 'web',
       }).start();
     });
+    // Animations follow the wall clock. If that is set back, the content must still appear.
+    const deadline = setTimeout(() => progress.setValue(1), 2 * motionMillis);
+    return () => clearTimeout(deadline);
   }, [progress, motionMillis]);
   return progress;
 }

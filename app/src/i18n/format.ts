@@ -8,7 +8,7 @@ moment.locale('en');
 
 /** An instant, a `YYYY-MM-DD` day or epoch milliseconds. */
 type When = string | number;
-type DayStyle = 'long' | 'short' | 'full' | 'weekday' | 'dayOfMonth';
+type DayStyle = 'long' | 'short' | 'full' | 'weekday' | 'weekdayName' | 'dayOfMonth';
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 

@@ -60,13 +60,13 @@ const stylesFor = ({ radius, space, target }: Theme) =>
     },
     message: {
       flexGrow: 1,
-      flexBasis: 200,
+      flexShrink: 1,
       flexDirection: 'row',
       gap: space.sm,
       paddingHorizontal: space.md,
       paddingVertical: 9,
     },
-    texts: { flex: 1 },
+    texts: { flexShrink: 1 },
     action: {
       minHeight: target.min,
       minWidth: target.min,

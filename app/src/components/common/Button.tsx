@@ -82,7 +82,7 @@ const stylesFor = ({ colors, washes, radius, space, target }: Theme) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: space.sm,
-      paddingHorizontal: space.sm,
+      paddingHorizontal: 6,
       paddingVertical: space.xs,
       borderRadius: radius.button,
     },

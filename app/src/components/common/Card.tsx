@@ -37,7 +37,7 @@ export function CardHeading({ icon, title, children }: HeadingProps): ReactNode 
   const styles = useStyles(stylesFor);
   return (
     <View style={styles.row}>
-      <View style={styles.group}>
+      <View style={[styles.group, styles.heading]}>
         <Icon icon={icon} color="accent" size={18} />
         <Text variant="strong" role="heading">
           {title}
@@ -98,5 +98,6 @@ const stylesFor = ({ colors, radius, space, target }: Theme) =>
       justifyContent: 'space-between',
       columnGap: space.md,
     },
+    heading: { paddingVertical: space.sm },
     group: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   });

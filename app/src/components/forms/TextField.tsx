@@ -50,12 +50,13 @@ export function TextField({
           secureTextEntry={secret && !revealed}
           keyboardAppearance={dark ? 'dark' : 'light'}
           outlineStyle={styles.outline}
-          contentStyle={[
+          // Flattened, or on the web Paper's inline padding would beat these classes.
+          contentStyle={StyleSheet.flatten([
             styles.input,
             icon && styles.afterIcon,
             secret && styles.beforeButton,
             input.multiline && !labelHidden && styles.tall,
-          ]}
+          ])}
         />
         {icon && (
           <View style={[styles.adornment, styles.icon]}>

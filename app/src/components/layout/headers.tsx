@@ -15,26 +15,29 @@ export const HEADER_SCALE = 1.3;
 
 interface TabHeaderProps {
   title: string;
-  /** One more button, before the two that every tab has. */
-  action?: ReactNode;
   /** A line below the title. */
   children?: ReactNode;
 }
 
 /** A tab's large title, with Sync status and Settings. */
-export function TabHeader({ title, action, children }: TabHeaderProps): ReactNode {
+export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(stylesFor);
   return (
     <HeaderRow>
       <View style={styles.title}>
-        <Text variant="title" role="heading" maxFontSizeMultiplier={HEADER_SCALE}>
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={HEADER_SCALE}
+        >
           {title}
         </Text>
         {children}
       </View>
-      {action}
       <SyncButton />
       <IconButton
         icon={Settings}

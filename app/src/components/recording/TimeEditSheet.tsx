@@ -1,6 +1,7 @@
 import { editRange, editTime, MINUTE, SECOND } from '@social-care-shift/core';
 import type { EditRange, EditTarget } from '@social-care-shift/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -76,8 +77,11 @@ function TimeForm({ range, onSave }: FormProps): ReactNode {
         {view.range}
       </Text>
       {view.refusal && <Banner urgent tone="red" icon={CircleAlert} message={view.refusal} />}
+      {view.limits.map((limit) => (
+        <Banner key={limit} tone="neutral" icon={Info} message={limit} />
+      ))}
       <Text variant="secondary" color="muted" centered style={styles.explanation}>
-        {[...view.limits, t('timeEdit.flagged'), t('timeEdit.beyond')].join(' ')}
+        {t('timeEdit.explanation')}
       </Text>
       <Button
         label={t('common.save')}

@@ -6,8 +6,7 @@ export const timeEdit = bilingual(
     earlier: 'One minute earlier',
     later: 'One minute later',
     range: 'Recorded at {{captured}}. Allowed: {{range}}.',
-    flagged: 'You can move a time by up to 15 minutes; the office sees the change.',
-    beyond: 'For more, write a note to the office.',
+    explanation: 'The office sees every edit. For more than 15 minutes, write a note instead.',
     earliest: 'Not before {{time}}: {{reason}}',
     latest: 'Not after {{time}}: {{reason}}',
     reason: {
@@ -24,8 +23,7 @@ export const timeEdit = bilingual(
     earlier: 'Eine Minute früher',
     later: 'Eine Minute später',
     range: 'Erfasst um {{captured}}. Erlaubt: {{range}}.',
-    flagged: 'Sie können eine Zeit um bis zu 15 Minuten ändern; das Büro sieht die Änderung.',
-    beyond: 'Für mehr schreiben Sie eine Notiz ans Büro.',
+    explanation: 'Das Büro sieht jede Änderung. Für mehr als 15 Minuten schreiben Sie eine Notiz.',
     earliest: 'Nicht vor {{time}}: {{reason}}',
     latest: 'Nicht nach {{time}}: {{reason}}',
     reason: {

@@ -3,8 +3,16 @@ import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BackHeader, ButtonRow, Card, CardHeading, CardRow } from '../../components';
-import { Choice, Screen, Text } from '../../components';
+import {
+  BackHeader,
+  ButtonRow,
+  Card,
+  CardHeading,
+  CardRow,
+  Choice,
+  Screen,
+  Text,
+} from '../../components';
 import { useAccount } from '../../hooks/account/useAccount';
 import { usePhone, useSession } from '../../hooks/account/usePhone';
 import { LANGUAGES } from '../../i18n';

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { useActiveTheme } from '../../theme';
 
-/** A warm and a cool light in opposite corners, behind the form. */
+/** Two soft lights in opposite corners, behind the form. */
 export function Glows(): ReactNode {
   const { colors, dark } = useActiveTheme();
   const strength = dark ? 0.24 : 0.13;
   const glows = [
-    { id: 'warm', cx: '95%', cy: '8%', color: colors.fill },
-    { id: 'cool', cx: '0%', cy: '80%', color: '#3b6fe0' },
+    { id: 'upper', cx: '95%', cy: '8%', color: colors.fill },
+    { id: 'lower', cx: '0%', cy: '80%', color: dark ? '#3b6fe0' : '#f59e0b' },
   ];
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>

@@ -3,8 +3,15 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
-import { BackHeader, BlankSlate, Button, GroupLabel } from '../../components';
-import { OfflineBanner, Screen, useContentStyle } from '../../components';
+import {
+  BackHeader,
+  BlankSlate,
+  Button,
+  GroupLabel,
+  OfflineBanner,
+  Screen,
+  useContentStyle,
+} from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useSyncNow } from '../../hooks/useSync';
 import { OutboxCard } from './OutboxCard';

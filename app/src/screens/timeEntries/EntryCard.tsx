@@ -12,8 +12,11 @@ import {
   CardRow,
   ENTRY_ICONS,
   IconButton,
+  NoteSheet,
+  TileLine,
+  TimeEditSheet,
+  ToneChip,
 } from '../../components';
-import { NoteSheet, TileLine, TimeEditSheet, ToneChip } from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useRecording } from '../../hooks/useRecording';
 import { entryView } from './timeEntries.view';

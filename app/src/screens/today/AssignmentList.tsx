@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { Fragment, useCallback, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { Button, IconButton } from '../../components';
 import type { CarerDay } from '../../hooks/account/useDay';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { AssignmentRow } from './AssignmentRow';
@@ -11,16 +14,15 @@ import { tourGroups } from './today.view';
 interface Props {
   date: string;
   day: CarerDay;
-  unfinished: CarerAssignment[];
+  leftOver: CarerAssignment[];
   nextId?: string;
   nextRef: Ref<View>;
 }
 
 /** What is left over from other days, then the day's tours. */
-export function AssignmentList({ date, day, unfinished, nextId, nextRef }: Props): ReactNode {
+export function AssignmentList({ date, day, leftOver, nextId, nextRef }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const leftOver = unfinished.filter((assignment) => assignment.date !== date);
   const groups = tourGroups(day.assignments, day.tours, t);
 
   const open = useCallback(
@@ -37,14 +39,38 @@ export function AssignmentList({ date, day, unfinished, nextId, nextRef }: Props
     );
   };
 
+  const actions = (
+    <>
+      {/* A browser has no pull to refresh. */}
+      {Platform.OS === 'web' && (
+        <IconButton
+          kind="plain"
+          color="accent"
+          icon={RefreshCw}
+          label={t('common.refresh')}
+          disabled={day.isRefreshing}
+          onPress={day.refresh}
+        />
+      )}
+      <Button
+        kind="plain"
+        icon={ArrowLeftRight}
+        label={t('today.takeOver')}
+        onPress={() => navigation.navigate('TakeOver')}
+      />
+    </>
+  );
+
   return (
     <>
       {leftOver.length > 0 && <GroupHeading title={t('today.unfinished')} />}
       {leftOver.map(row)}
-      {groups.length === 0 && <GroupHeading title={t('today.assignments')} withTakeOver />}
+      {groups.length === 0 && <GroupHeading title={t('today.assignments')}>{actions}</GroupHeading>}
       {groups.map(({ key, title, progress, assignments }, index) => (
         <Fragment key={key}>
-          <GroupHeading title={title} progress={progress} withTakeOver={index === 0} />
+          <GroupHeading title={title} progress={progress}>
+            {index === 0 && actions}
+          </GroupHeading>
           {assignments.map(row)}
         </Fragment>
       ))}

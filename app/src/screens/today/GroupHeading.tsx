@@ -1,20 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Text } from '../../components';
+import { Text } from '../../components';
 import { useStyles, type Theme } from '../../theme';
 
 interface Props {
   title: string;
   progress?: string;
-  withTakeOver?: boolean;
+  /** Buttons at the right. */
+  children?: ReactNode;
 }
 
-export function GroupHeading({ title, progress, withTakeOver }: Props): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
+export function GroupHeading({ title, progress, children }: Props): ReactNode {
   const styles = useStyles(stylesFor);
   return (
     <View style={styles.heading}>
@@ -28,15 +24,7 @@ export function GroupHeading({ title, progress, withTakeOver }: Props): ReactNod
           </Text>
         )}
       </View>
-      {withTakeOver && (
-        <Button
-          kind="plain"
-          icon={ArrowLeftRight}
-          label={t('today.takeOver')}
-          onPress={() => navigation.navigate('TakeOver')}
-          style={styles.takeOver}
-        />
-      )}
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -53,11 +41,11 @@ const stylesFor = ({ space, target }: Theme) =>
     },
     texts: {
       flexGrow: 1,
-      flexBasis: 140,
+      flexBasis: 110,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'baseline',
       columnGap: space.sm,
     },
-    takeOver: { marginRight: -space.sm },
+    actions: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', marginRight: -6 },
   });

@@ -62,5 +62,5 @@ const stylesFor = ({ space }: Theme) =>
   StyleSheet.create({
     bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
     texts: { flexGrow: 100, flexBasis: 110 },
-    button: { flexGrow: 1, minWidth: 140 },
+    button: { flexGrow: 1, minWidth: '39%' },
   });

@@ -1,10 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
-import { DayPicker, HEADER_SCALE, Icon, IconButton } from '../../components';
-import { TabHeader, Text, Touchable } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { DayPicker, HEADER_SCALE, Icon, TabHeader, Text, Touchable } from '../../components';
 import { formatDay } from '../../i18n/format';
 import { dayTitle } from './today.view';
 
@@ -12,25 +10,14 @@ interface Props {
   date: string;
   today: string;
   onPick: (date: string) => void;
-  onRefresh: () => unknown;
-  isRefreshing: boolean;
 }
 
-export function TodayHeader({ date, today, onPick, onRefresh, isRefreshing }: Props): ReactNode {
+export function TodayHeader({ date, today, onPick }: Props): ReactNode {
   const { t } = useTranslation();
   const [isPicking, setPicking] = useState(false);
-  // A browser has no pull to refresh.
-  const refreshButton = Platform.OS === 'web' && (
-    <IconButton
-      icon={RefreshCw}
-      label={t('common.refresh')}
-      disabled={isRefreshing}
-      onPress={onRefresh}
-    />
-  );
   return (
     <>
-      <TabHeader title={dayTitle(date, today, t)} action={refreshButton}>
+      <TabHeader title={dayTitle(date, today, t)}>
         <Touchable
           aria-label={`${formatDay(date)}, ${t('common.picker.title')}`}
           onPress={() => setPicking(true)}

@@ -28,9 +28,8 @@ export function TodayScreen(): ReactNode {
   const contentStyle = useContentStyle();
   const now = useNow(MINUTE);
   const today = useAccountSelector((state) => state.conditions.today);
-  const { date, pick } = useShownDay(now);
-  const day = useDay(date);
-  const { refresh, isRefreshing } = useOwnRefresh(day);
+  const { date, isHome, pick } = useShownDay(now);
+  const day = useOwnRefresh(useDay(date));
   const unfinished = useAccountSelector(selectUnfinishedAssignments, shallowEqual);
   const next = nextAssignment(day.assignments, unfinished);
   // Before the first visit, the carer starts at the top: with the shift.
@@ -41,15 +40,7 @@ export function TodayScreen(): ReactNode {
   return (
     <Screen
       scrolls={false}
-      header={
-        <TodayHeader
-          date={date}
-          today={today}
-          onPick={pick}
-          onRefresh={refresh}
-          isRefreshing={isRefreshing}
-        />
-      }
+      header={<TodayHeader date={date} today={today} onPick={pick} />}
       footer={next && <NextBar assignment={next} />}
     >
       <ScrollView
@@ -57,8 +48,8 @@ export function TodayScreen(): ReactNode {
         contentContainerStyle={styles.fill}
         refreshControl={
           <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={() => void refresh()}
+            refreshing={day.isRefreshing}
+            onRefresh={() => void day.refresh()}
             tintColor={colors.accent}
             colors={[colors.accent]}
             progressBackgroundColor={colors.card}
@@ -75,7 +66,7 @@ export function TodayScreen(): ReactNode {
           <AssignmentList
             date={date}
             day={day}
-            unfinished={unfinished}
+            leftOver={isHome ? unfinished.filter((one) => one.date !== date) : []}
             nextId={next?.id}
             nextRef={rowRef}
           />
@@ -99,18 +90,19 @@ function useShownDay(now: number) {
   );
   const [picked, setPicked] = useState({ home, date: home });
   const pick = useCallback((date: string) => setPicked({ home, date }), [home]);
-  return { date: picked.home === home ? picked.date : home, pick };
+  const date = picked.home === home ? picked.date : home;
+  return { date, isHome: date === home, pick };
 }
 
 /** Spins only for a refresh that the carer asked for, not for those in the background. */
-function useOwnRefresh(day: CarerDay) {
+function useOwnRefresh(day: CarerDay): CarerDay {
   const [isRefreshing, setRefreshing] = useState(false);
   async function refresh() {
     setRefreshing(true);
     await day.refresh();
     setRefreshing(false);
   }
-  return { refresh, isRefreshing };
+  return { ...day, refresh, isRefreshing };
 }
 
 const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

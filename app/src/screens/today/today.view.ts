@@ -26,7 +26,7 @@ export function dayTitle(date: Day, today: Day, t: TFunction): string {
   if (date === today) return t('today.days.today');
   if (date === addDays(today, 1)) return t('today.days.tomorrow');
   if (date === addDays(today, -1)) return t('today.days.yesterday');
-  return formatDay(date, 'short');
+  return formatDay(date, 'weekdayName');
 }
 
 export interface AssignmentGroup {
@@ -102,7 +102,7 @@ export function rowView(assignment: CarerAssignment, shownDay: Day): RowView {
   return {
     start: formatClock(assignment.plannedStart),
     end: formatClock(assignment.plannedEnd),
-    detail: [day, assignment.addressText].filter(Boolean).join(' · ') || undefined,
+    detail: [day, assignment.addressText].filter(Boolean).join('\n') || undefined,
   };
 }
 

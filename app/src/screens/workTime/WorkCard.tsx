@@ -8,8 +8,19 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivitySheet, Banner, Button, ButtonRow, Card, ENTRY_ICONS } from '../../components';
-import { Icon, Text, Ticking, TileLine, Touchable } from '../../components';
+import {
+  ActivitySheet,
+  Banner,
+  Button,
+  ButtonRow,
+  Card,
+  ENTRY_ICONS,
+  Icon,
+  Text,
+  Ticking,
+  TileLine,
+  Touchable,
+} from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useJustChanged } from '../../hooks/useJustChanged';
 import { useRecording } from '../../hooks/useRecording';
@@ -50,16 +61,16 @@ export function WorkCard(): ReactNode {
         onPress={() => navigation.navigate('TimeEntries', { date })}
         style={styles.status}
       >
-        <TileLine {...LOOKS[status]} title={t(`workTime.status.${status}`)} detail={detail}>
-          <View style={styles.figure}>
+        <View style={styles.line}>
+          <TileLine {...LOOKS[status]} title={t(`workTime.status.${status}`)} detail={detail}>
             {figure && (
               <Text variant="heading" tabular>
                 <Ticking text={figure} />
               </Text>
             )}
-            <Icon icon={ChevronRight} color="muted" size={18} />
-          </View>
-        </TileLine>
+          </TileLine>
+        </View>
+        <Icon icon={ChevronRight} color="muted" size={18} />
       </Touchable>
       {activity && <RunningActivity activity={activity} onStop={() => record(stopActivity)} />}
       <ButtonRow>
@@ -109,6 +120,13 @@ function RunningActivity({ activity, onStop }: { activity: TimeEntry; onStop: ()
 
 const styles = StyleSheet.create({
   // Reaches into the card's padding, for a target of full height.
-  status: { margin: -6, padding: 6, borderRadius: 12 },
-  figure: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 2, marginRight: -4 },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    margin: -6,
+    padding: 6,
+    borderRadius: 12,
+  },
+  line: { flex: 1 },
 });
