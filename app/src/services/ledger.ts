@@ -1,5 +1,5 @@
 import { SECOND, type Day } from '@social-care-shift/core';
-import { openAccountStorage } from '../storage/account.storage';
+import { openAccountStorage, type AccountStorage } from '../storage/account.storage';
 import { createAccountStore, type AccountStore } from '../store/accountStore';
 import { cacheWindow, dayOf } from '../store/calendar';
 import { conditionsChanged, initialConditions } from '../store/conditions.slice';
@@ -35,11 +35,9 @@ export interface Ledger {
 
 export async function openLedger(device: Device, account: string): Promise<Ledger> {
   const disk = await openAccountStorage(device.storage, account, device.newId);
-  // Snapshots sent from memory before a crash used revisions that storage has never seen.
-  const revision = Math.max(disk.stored.journal.revision + REVISION_GAP, device.now());
   const store = createAccountStore({
     ...disk.stored,
-    journal: { ...disk.stored.journal, revision },
+    journal: await withFreshRevisions(disk, device),
     conditions: initialConditions(dayOf(device.now())),
   });
   const inTurn = createTurns();
@@ -97,4 +95,15 @@ export async function openLedger(device: Device, account: string): Promise<Ledge
         return 0;
       }),
   };
+}
+
+/**
+ * Snapshots sent from memory before a crash used revisions that storage never saw, and the gateway
+ * would ignore lower ones. So each run first stores a leap past them. One that cannot even do that
+ * counts under a new `deviceId`, which no other run has used.
+ */
+async function withFreshRevisions(disk: AccountStorage, device: Device): Promise<Journal> {
+  const { journal } = disk.stored;
+  const leapt = { ...journal, revision: journal.revision + REVISION_GAP };
+  return (await succeeds(disk.saveJournal(leapt))) ? leapt : { ...leapt, deviceId: device.newId() };
 }
