@@ -10,6 +10,10 @@ export function addDays(day: Day, days: number): Day {
   return dayOf(moment(day).add(days, 'days').valueOf());
 }
 
+export function startOfDay(day: Day): Instant {
+  return moment(day).toISOString();
+}
+
 export function openShiftDay(work: Work): Day | undefined {
   const shift = runningEntry(work, 'shift');
   return shift && dayOf(shift.start);

@@ -5,7 +5,7 @@ import {
   startsWithin,
   type Day,
 } from '@social-care-shift/core';
-import { addDays, cacheWindow, dayOf } from './calendar';
+import { addDays, cacheWindow, startOfDay } from './calendar';
 import type { Journal } from './journal';
 import { idsInOutbox, isKeptByOffice } from './outbox';
 import { keepWhere } from './tables';
@@ -16,10 +16,11 @@ export function withoutOldWork(journal: Journal, today: Day): Journal {
   const { records, entries } = journal.work;
   const unsentRecords = idsInOutbox(journal.outbox, 'assignment');
   const unsentEntries = idsInOutbox(journal.outbox, 'timeEntry');
-  const isRecent = (time: string | undefined): boolean => !time || dayOf(time) >= firstDay;
+  const windowStart = startOfDay(firstDay);
+  const isRecent = (time: string | undefined): boolean => !time || time >= windowStart;
   const recentShifts = entriesOfKind(journal.work, 'shift').filter(({ end }) => isRecent(end));
   // As long as a cached task list may still show it as open.
-  const firstTaskDay = addDays(today, -1);
+  const tasksSince = startOfDay(addDays(today, -1));
 
   return keepOnly(journal, {
     record(id) {
@@ -35,7 +36,7 @@ export function withoutOldWork(journal: Journal, today: Day): Journal {
     },
     task(id) {
       const sentAt = lookUp(journal.doneTasks, id)?.sentAt;
-      return !sentAt || dayOf(sentAt) >= firstTaskDay;
+      return !sentAt || sentAt >= tasksSince;
     },
   });
 }
