@@ -1,0 +1,77 @@
+import { endShift, HOUR, startActivity, startShift } from '@social-care-shift/core';
+import { selectTasks } from '../app/src/store/tasks.selectors';
+import type { Carer } from './rig/carer';
+import { CLIENTS } from './rig/plan';
+import { sleep } from './rig/time';
+import { billableVisits, withRig } from './testing/withRig';
+
+const DAY = 24 * HOUR;
+
+function clientDataOn({ handset }: Carer) {
+  return [...new Set(CLIENTS.flatMap((client) => Object.values(client)))].filter((text) =>
+    handset.disk.text.includes(text),
+  );
+}
+
+test(
+  'storage does not grow in ninety days of ordinary work',
+  withRig(async (rig) => {
+    const anna = rig.carer('anna');
+    const firstMorning = Date.now();
+    const sizes: number[] = [];
+    for (let day = 1; day <= 90; day++) {
+      const visits = await rig.office.plan('anna', 2);
+      await rig.office.assignTask('anna');
+      await (day === 1 ? anna.signIn() : anna.handset.launch());
+      await anna.refresh();
+      await anna.tap(startShift);
+      for (const id of visits) {
+        await anna.tap(startActivity('travel'));
+        await anna.visit(id);
+      }
+      const task = selectTasks(anna.state).find(({ status }) => status === 'open');
+      await anna.completeTask(task!, 'Done');
+      await anna.tap(endShift);
+      await anna.waitUntilSent();
+      anna.handset.kill();
+      sizes.push(anna.handset.disk.text.length);
+      await sleep(firstMorning + day * DAY - Date.now());
+    }
+
+    expect(await billableVisits(rig)).toHaveLength(180);
+    // Only ids get longer.
+    expect(Math.max(...sizes)).toBeLessThan(sizes[19]! * 1.02);
+  }),
+);
+
+test(
+  'signing out leaves no client data',
+  withRig(async (rig) => {
+    const anna = await rig.carerWithVisits('anna', 3);
+    await anna.visit('visit-1');
+    await anna.visit('visit-2', 2);
+    expect(clientDataOn(anna)).toContain('Gartenstraße 3');
+
+    expect(await anna.handset.phone?.signOut()).toBe('signed_out');
+    await sleep(HOUR);
+    expect([...anna.handset.disk.items.keys()]).toEqual(['device']);
+    expect(clientDataOn(anna)).toEqual([]);
+  }),
+);
+
+test(
+  'two days on, only the names on unfinished and unsent records are left of the clients',
+  withRig(async (rig) => {
+    const anna = await rig.carerWithVisits('anna', 4);
+    await anna.visit('visit-1');
+    await anna.visit('visit-2', 3);
+    anna.handset.setSignal(false);
+    await anna.visit('visit-3');
+    anna.handset.kill();
+
+    await sleep(2 * DAY);
+    await anna.handset.launch();
+    await sleep(HOUR);
+    expect(clientDataOn(anna)).toEqual(['Client No. 2.', 'Client No. 3.']);
+  }),
+);
