@@ -20,10 +20,10 @@ export function answerFrames(
   const { socket } = connection;
   let last = Promise.resolve();
 
-  async function answer(text: string): Promise<void> {
+  async function answer(bytes: Buffer): Promise<void> {
     let input: unknown;
     try {
-      input = parseJson(text);
+      input = parseJson(bytes);
       const [signedIn] = await hub.keepSignedIn([connection]);
       if (signedIn) await obey(context, connection, input);
     } catch (error) {
@@ -32,11 +32,11 @@ export function answerFrames(
     }
   }
 
-  socket.on('message', (data) => {
+  socket.on('message', (bytes: Buffer) => {
     // Reading waits for the answers, so that a fast sender cannot fill the memory.
     socket.pause();
     const current = last.then(async () => {
-      await answer(String(data));
+      await answer(bytes);
       if (last === current) socket.resume();
     });
     last = current;

@@ -33,7 +33,7 @@ export function openSqlite(file: string): Engine {
     dialect: 'sqlite',
     query: new Kysely<Tables>({
       dialect: {
-        createDriver: () => new WritingDriver({ database: withStatementCache(connection) }),
+        createDriver: () => new LibsqlDriver(connection),
         createAdapter: () => new SqliteAdapter(),
         createQueryCompiler: () => new SqliteQueryCompiler(),
         createIntrospector: (db) => new SqliteIntrospector(db),
@@ -57,10 +57,19 @@ function createPrivately(file: string): void {
   chmodSync(file, 0o600);
 }
 
-/** Takes the write lock at the start: a later upgrade would fail at once if a command held it. */
-class WritingDriver extends SqliteDriver {
+class LibsqlDriver extends SqliteDriver {
+  constructor(private readonly libsql: Libsql.Database) {
+    super({ database: withStatementCache(libsql) });
+  }
+
+  /** Takes the write lock at the start: a later upgrade fails at once if a command holds it. */
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  /** On a full disk SQLite rolls back by itself, and a second rollback would hide the cause. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.libsql.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 

@@ -7,12 +7,18 @@ const MAX_DETAILS = 100;
 /** PostgreSQL cannot store NUL, and half a surrogate pair is not UTF-8. */
 const UNSTORABLE = /[\0\p{Surrogate}]/gu;
 
-export function parseJson(text: string): unknown {
+const utf8 = new TextDecoder('utf-8', { fatal: true });
+
+/** The decoder drops the byte order mark that Windows tools write. */
+export function parseJson(bytes: Buffer): unknown {
   try {
-    // Trimming also removes the byte order mark that Windows tools write.
-    return tidy(JSON.parse(text.trim()));
+    return tidy(JSON.parse(utf8.decode(bytes)));
   } catch (error) {
-    throw new ApiError(400, 'invalid_json', `This is not valid JSON: ${(error as Error).message}`);
+    throw new ApiError(
+      400,
+      'invalid_json',
+      `This is not valid JSON in UTF-8: ${(error as Error).message}`,
+    );
   }
 }
 

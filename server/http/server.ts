@@ -42,8 +42,9 @@ export async function createServer(settings: Settings, logStream?: LogStream): P
   app.removeAllContentTypeParsers();
   app.addContentTypeParser(
     'application/json',
-    { parseAs: 'string' },
-    async (_request: FastifyRequest, text: string) => (text ? parseJson(text) : undefined),
+    { parseAs: 'buffer' },
+    async (_request: FastifyRequest, bytes: Buffer) =>
+      bytes.length > 0 ? parseJson(bytes) : undefined,
   );
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input: unknown) => {
     try {

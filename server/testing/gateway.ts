@@ -1,3 +1,4 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { toMillis, type LoginReply } from '@social-care-shift/core';
 import type { RouteOptions } from 'fastify';
 import type { z } from 'zod';
@@ -11,7 +12,7 @@ import { readSettings } from '../settings';
 import { cleanUp } from './cleanUp';
 import { Client } from './client';
 import { at, PASSWORD, PLAN } from './plan';
-import { createStore, type Store } from './store';
+import { createStore, ON_POSTGRES, type Store } from './store';
 
 export interface Instance {
   app: Server;
@@ -43,6 +44,11 @@ export async function startGateway(plan: object = PLAN): Promise<TestGateway> {
   return { ...instance, office, feed };
 }
 
+/** Another gateway on the same PostgreSQL database. SQLite is served by one, so there it is that. */
+export async function secondProcess(first: Instance): Promise<Instance> {
+  return ON_POSTGRES ? startInstance(first.environment) : first;
+}
+
 export async function emptyStore(): Promise<Store['environment']> {
   const store = await createStore();
   cleanUp(store.remove);
@@ -58,10 +64,9 @@ export async function startInstance(environment: Store['environment']): Promise<
   const logs: string[] = [];
   const logStream = { write: (line: string) => void logs.push(line) };
   const now = (): number => clock.now;
+  const routes = watchRoutes();
   const app = await buildGateway({ db, settings, now, passwordCost: LOWEST_COST, logStream });
   cleanUp(() => app.close());
-  const routes: RouteOptions[] = [];
-  app.addHook('onRoute', (route) => void routes.push(route));
   holdRepliesToSchemas(app);
   await app.ready();
 
@@ -84,6 +89,16 @@ export async function startInstance(environment: Store['environment']): Promise<
       return office;
     },
   };
+}
+
+/** Collects the routes of the next server that is created. */
+function watchRoutes(): RouteOptions[] {
+  const routes: RouteOptions[] = [];
+  subscribe('fastify.initialization', function watch(message) {
+    unsubscribe('fastify.initialization', watch);
+    (message as { fastify: Server }).fastify.addHook('onRoute', (route) => void routes.push(route));
+  });
+  return routes;
 }
 
 /** Fails a request whose reply lacks a field of its schema, or leaks one that is not in it. */

@@ -4,3 +4,5 @@ export * from './gateway';
 export * from './items';
 export * from './plan';
 export * from './store';
+export * from './socket';
+export * from './takeover';

@@ -1,0 +1,212 @@
+import { HOUR, MINUTE } from '@social-care-shift/core';
+import { employee, PASSWORD, PLAN, refusal, secondProcess, startGateway } from '../testing';
+import { createOrganisation, rotateOfficeKey } from './organisations';
+
+let gateway;
+beforeEach(async () => {
+  gateway = await startGateway();
+});
+
+const login = (fields = {}, instance = gateway) =>
+  instance
+    .as()
+    .post('/auth/login', { orgCode: 'north', username: 'anna', password: PASSWORD, ...fields });
+const refresh = ({ refreshToken }) => gateway.as().post('/auth/refresh', { refreshToken });
+const works = async ({ accessToken }) =>
+  (await gateway.as(accessToken).get('/catalogue')).status === 200;
+const importAnna = (fields) =>
+  gateway.office.send('/office/import', { employees: [employee('anna', fields)] });
+
+describe('sign-in', () => {
+  it.each([{}, { orgCode: ' North ', username: 'ANNA ' }, { username: 'Anna@Example.org' }])(
+    'accepts %j',
+    async (fields) => {
+      const { body } = await login(fields);
+      expect(body.employee).toEqual({
+        id: 'anna',
+        orgId: 'north',
+        displayName: 'ANNA',
+        personnelNo: 'P-anna',
+      });
+      expect(await works(body)).toBe(true);
+    },
+  );
+
+  it('gives one answer for every wrong part', async () => {
+    await gateway.office.send('/office/import', {
+      employees: [employee('ben', { active: false }), employee('new', { password: null })],
+    });
+    for (const fields of [
+      { orgCode: 'south' },
+      { username: 'nobody' },
+      { username: 'a\0' },
+      { password: 'wrong' },
+      { username: 'ben' },
+      { username: 'new', password: '' },
+    ]) {
+      const { status, body } = await login(fields);
+      expect([status, body]).toEqual([
+        401,
+        { error: { code: 'invalid_credentials', message: 'Sign-in failed' } },
+      ]);
+    }
+  });
+
+  it('accepts an umlaut in either of its encodings', async () => {
+    await importAnna({ password: 'gr\u00fcne Wiese' });
+    expect((await login({ password: 'gru\u0308ne Wiese' })).status).toBe(200);
+  });
+
+  it('stores no password, token or key', async () => {
+    const { body } = await login();
+    const rows = [];
+    for (const table of ['employees', 'tokenPairs', 'organisations']) {
+      rows.push(await gateway.db.query.selectFrom(table).selectAll().execute());
+    }
+    for (const secret of [PASSWORD, body.accessToken, body.refreshToken, gateway.office.token]) {
+      expect(JSON.stringify(rows)).not.toContain(secret);
+    }
+    expect(rows[0][0].passwordHash).toMatch(/^\$argon2id\$/);
+  });
+});
+
+describe('guessing passwords', () => {
+  const guess = async (count, fields = {}, instance = gateway) => {
+    const guesses = Array.from({ length: count }, () =>
+      login({ password: 'guess', ...fields }, instance),
+    );
+    return (await Promise.all(guesses)).map(({ status }) => status);
+  };
+
+  it('shuts that account for 15 minutes in every process, but not its station', async () => {
+    const other = await secondProcess(gateway);
+    await guess(5);
+    await guess(5, { username: 'anna@example.org' }, other);
+    expect(await login()).toMatchObject({
+      ...refusal(429, 'too_many_attempts'),
+      headers: { 'retry-after': '900' },
+    });
+    expect((await login({}, other)).status).toBe(429);
+    expect((await login({ username: 'ben' })).status).toBe(200);
+    gateway.clock.now += 15 * MINUTE;
+    expect(await guess(1)).toEqual([401]);
+    expect((await login()).status).toBe(200);
+  });
+
+  it.each(['anna', 'nobody'])('judges only ten of 30 guesses at once for %s', async (username) => {
+    const statuses = await guess(30, { username });
+    expect(statuses.sort()).toEqual([...Array(10).fill(401), ...Array(20).fill(429)]);
+  });
+
+  it('starts counting anew after a sign-in', async () => {
+    await guess(9);
+    await login();
+    await guess(9);
+    expect((await login()).status).toBe(200);
+  });
+
+  it('leaves sessions alone, and ends with a new password', async () => {
+    const { body } = await login();
+    await guess(10);
+    expect(await works(body)).toBe(true);
+    await importAnna({ password: 'a new password' });
+    expect((await login({ password: 'a new password' })).status).toBe(200);
+  });
+});
+
+describe('a session', () => {
+  let first;
+  beforeEach(async () => {
+    first = (await login()).body;
+  });
+
+  it('needs a refresh after 15 minutes', async () => {
+    gateway.clock.now += 15 * MINUTE;
+    expect(await works(first)).toBe(false);
+    expect(await works((await refresh(first)).body)).toBe(true);
+  });
+
+  it.each([0, 1])('survives a lost refresh reply, whichever of two arrives (%i)', async (index) => {
+    const pairs = [(await refresh(first)).body, (await refresh(first)).body];
+    expect(await works(first)).toBe(true);
+    expect(await Promise.all([works(pairs[index]), works(pairs[index])])).toEqual([true, true]);
+    expect(await refresh(first)).toMatchObject(refusal(401, 'unauthorized'));
+    expect(await works(pairs[1 - index])).toBe(false);
+  });
+
+  it('retires the old pair also when the new refresh token is used first', async () => {
+    await refresh((await refresh(first)).body);
+    expect((await refresh(first)).status).toBe(401);
+  });
+
+  it('lasts while it is used, and ends after 14 days unused', async () => {
+    gateway.clock.now += 13 * 24 * HOUR;
+    const second = (await refresh(first)).body;
+    gateway.clock.now += 13 * 24 * HOUR;
+    const third = await refresh(second);
+    gateway.clock.now += 14 * 24 * HOUR;
+    expect([third.status, (await refresh(third.body)).status]).toEqual([200, 401]);
+  });
+
+  it('ends at sign-out, on that phone only', async () => {
+    const otherPhone = (await login()).body;
+    const pending = (await refresh(first)).body;
+    await gateway.as(first.accessToken).send('/auth/logout');
+    expect([await works(first), await works(pending), await works(otherPhone)]).toEqual([
+      false,
+      false,
+      true,
+    ]);
+    expect((await refresh(first)).status).toBe(401);
+  });
+
+  it('outlives a resent plan with the same passwords, or with none', async () => {
+    await gateway.office.send('/office/import', PLAN);
+    await importAnna({ password: undefined, displayName: 'Anna B.' });
+    expect([await works(first), (await login()).status]).toEqual([true, 200]);
+  });
+
+  it.each([{ password: 'a new password' }, { active: false }])('ends with %j', async (change) => {
+    await importAnna(change);
+    expect([await works(first), (await refresh(first)).status, (await login()).status]).toEqual([
+      false,
+      401,
+      401,
+    ]);
+  });
+
+  it('stays shut for a leaver until the office says otherwise', async () => {
+    await importAnna({ active: false });
+    await gateway.office.send('/office/import', PLAN);
+    expect((await login()).status).toBe(401);
+    await importAnna({ active: true });
+    expect([(await login()).status, await works(first)]).toEqual([200, false]);
+  });
+
+  it('ends with a password from the office, which a resent plan does not undo', async () => {
+    await gateway.office.send('/office/employees/anna/password', { password: 'a new password' });
+    await gateway.office.send('/office/import', PLAN);
+    expect([await works(first), (await login()).status]).toEqual([false, 401]);
+    expect((await login({ password: 'a new password' })).status).toBe(200);
+  });
+});
+
+describe('an organisation', () => {
+  it.each([
+    [{ code: ' NORTH ' }, 'already exists'],
+    [{ code: 'two words' }, 'An organisation code is'],
+    [{ name: ' ' }, 'needs a name'],
+    [{ timeZone: 'Berlin' }, 'not a time zone'],
+  ])('is not created from %j', async (fields, cause) => {
+    await expect(
+      createOrganisation(gateway.db, { code: 'west', name: 'West', ...fields }),
+    ).rejects.toThrow(cause);
+  });
+
+  it('has only its newest office key', async () => {
+    const { officeKey } = await rotateOfficeKey(gateway.db, 'North');
+    expect((await gateway.office.get('/office/feed')).status).toBe(401);
+    expect((await gateway.as(officeKey).get('/office/feed')).status).toBe(200);
+    await expect(rotateOfficeKey(gateway.db, 'west')).rejects.toThrow('no organisation');
+  });
+});

@@ -1,0 +1,80 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { readSettings } from '../settings';
+import {
+  cleanUp,
+  emptyStore,
+  ON_POSTGRES,
+  signedVisit,
+  startGateway,
+  startInstance,
+  TODAY,
+} from '../testing';
+import { openDatabase } from './database';
+
+const onSqlite = ON_POSTGRES ? it.skip : it;
+
+it('is created once when four processes start at the same moment', async () => {
+  const environment = await emptyStore();
+  const options = {
+    execArgv: ['--import', 'tsx'],
+    env: { ...process.env, DATABASE_URL: '', ...environment },
+  };
+  const children = Array.from({ length: 4 }, () =>
+    fork(join(__dirname, '../testing/openDatabase.ts'), options),
+  );
+  cleanUp(() => children.forEach((child) => child.kill()));
+  await Promise.all(children.map((child) => once(child, 'message')));
+  for (const child of children) child.send('go');
+  const exits = await Promise.all(children.map((child) => once(child, 'exit')));
+  expect(exits.map(([code]) => code)).toEqual([0, 0, 0, 0]);
+
+  const { db } = await startInstance(environment);
+  expect(await db.query.selectFrom('migrations').selectAll().execute()).toEqual([{ version: 1 }]);
+}, 60_000);
+
+it('is refused when a newer version has written it', async () => {
+  const { db, environment } = await startGateway();
+  await db.query.insertInto('migrations').values({ version: 99 }).execute();
+  await expect(openDatabase(readSettings(environment))).rejects.toThrow(
+    /format 99, from a newer version/,
+  );
+});
+
+it('rolls a failed transaction back, and can run its statements again', async () => {
+  const { db } = await startGateway();
+  const add = (tx, version) =>
+    tx.insertInto('migrations').values({ version }).returningAll().execute();
+  await expect(db.write('north', (tx) => add(tx, 2).then(() => add(tx, 1)))).rejects.toThrow(
+    /unique/i,
+  );
+  expect(await db.write('north', (tx) => add(tx, 2))).toEqual([{ version: 2 }]);
+});
+
+onSqlite('syncs every commit to disk, in files that only their owner can read', async () => {
+  const { db, environment } = await startGateway();
+  const { rows } = await sql`select * from pragma_journal_mode, pragma_synchronous`.execute(
+    db.query,
+  );
+  expect(rows).toEqual([{ journal_mode: 'wal', synchronous: 2 }]);
+
+  const modeOf = (name) => statSync(join(environment.DATA_DIR, name)).mode & 0o777;
+  expect(['.', ...readdirSync(environment.DATA_DIR)].map(modeOf)).toEqual([
+    0o700, 0o600, 0o600, 0o600,
+  ]);
+});
+
+onSqlite('reports a full disk as such, and writes again once there is room', async () => {
+  const { db, signIn, feed, logs } = await startGateway();
+  const anna = await signIn('anna');
+  const visit = signedVisit('a1', { note: 'ü'.repeat(4000) });
+  await sql`pragma max_page_count = 1`.execute(db.query);
+  expect((await anna.post('/outbox', visit)).status).toBe(500);
+  expect(logs.join()).toContain('disk is full');
+  await sql`pragma max_page_count = 100000`.execute(db.query);
+  await anna.send('/outbox', visit);
+  expect(await feed()).toMatchObject([{ itemId: visit.id, billable: true }]);
+});
