@@ -26,3 +26,10 @@ jest.mock('expo-crypto', () => {
 jest.mock('../src/backend/chatSocket', () => ({
   openChatSocket: jest.fn(() => ({ send() {}, close() {} })),
 }));
+// Android's pickers are native modules, which the library demands as soon as it is imported.
+for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({
+    __esModule: true,
+    default: { open: jest.fn(), dismiss: jest.fn() },
+  }));
+}

@@ -26,7 +26,9 @@ export const openChatSocket: OpenChatSocket = (url, listener) => {
       if (socket.readyState === WebSocket.OPEN) socket.send(JSON.stringify(frame));
     },
     close() {
-      socket.onopen = socket.onmessage = socket.onclose = null;
+      socket.onmessage = socket.onclose = null;
+      // Android ignores a close during the handshake, and opens the socket all the same.
+      socket.onopen = () => socket.close();
       socket.close();
     },
   };

@@ -28,7 +28,7 @@ export function serviceLines(
 ): ServiceLine[] {
   const services = [...planned, ...recorded];
   return services
-    .filter((service) => service === services.find(({ code }) => code === service.code))
+    .filter((service, index) => index === services.findIndex(({ code }) => code === service.code))
     .map((service) => {
       const item = catalogueItemFor(catalogue, service);
       const plannedQuantity = planned.includes(service) ? service.quantity : undefined;

@@ -27,7 +27,7 @@ export function SignaturePad({ ink, setInk }: Props): ReactNode {
       style={styles.room}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)}
     >
-      <Paper {...box} scale={scale} path={ink?.path ?? ''} setInk={setInk} />
+      <Paper key={box.height} {...box} scale={scale} path={ink?.path ?? ''} setInk={setInk} />
     </View>
   );
 }
@@ -76,7 +76,7 @@ function Paper({ width, height, scale, path, setInk }: PaperProps): ReactNode {
       onResponderStart={(event) => follow('press', event)}
       onResponderMove={(event) => follow('move', event)}
       onResponderEnd={(event) => follow('lift', event)}
-      onResponderTerminate={(event) => follow('lift', event)}
+      onResponderTerminate={() => pen.lift()}
       onResponderRelease={Keyboard.dismiss}
     >
       <View style={styles.line}>

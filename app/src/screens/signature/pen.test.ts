@@ -81,6 +81,15 @@ test('a resting hand neither draws nor interrupts the writing finger', () => {
   expect(sheet.ink?.path).toBe('M100 100l100 0');
 });
 
+test('an interrupted stroke is kept, and the pen writes again afterwards', () => {
+  const { sheet, pen, draw } = paper();
+  pen.press('interrupted', at(100, 100));
+  pen.move('interrupted', at(150, 100));
+  pen.lift();
+  draw([at(200, 100), at(200, 150)]);
+  expect(sheet.ink?.path).toBe('M100 100l50 0M200 100l0 50');
+});
+
 test('a sharp corner stays sharp', () => {
   expect(toPath([at(0, 0), at(100, 0), at(100, 100)])).toBe('M0 0l93 0q7 0 7 7l0 93');
 });

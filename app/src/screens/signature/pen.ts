@@ -13,7 +13,8 @@ export interface PenListener {
 export interface Pen {
   press(touchId: string, point: Point): void;
   move(touchId: string, point: Point): void;
-  lift(touchId: string): void;
+  /** Without a touch, whichever is down: the system has taken the gesture away. */
+  lift(touchId?: string): void;
 }
 
 /** Follows one touch at a time. Points are in the coordinates of `box`. */
@@ -43,8 +44,8 @@ export function createPen(box: Size, { onDraw, onPiece }: PenListener): Pen {
       onDraw(stroke.points);
     },
 
-    lift(touchId) {
-      if (stroke?.touchId !== touchId) return;
+    lift(touchId = stroke?.touchId) {
+      if (!stroke || stroke.touchId !== touchId) return;
       onPiece(stroke.points);
       stroke = undefined;
       onDraw([]);
