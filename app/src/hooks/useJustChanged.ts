@@ -3,14 +3,14 @@ import { useEffect, useState } from 'react';
 const DOUBLE_TAP_MILLIS = 350;
 
 /**
- * True for a moment after `value` changes. A button that takes another's place is locked for that
- * long, so that the second half of a double tap on "Start break" cannot hit "End break".
+ * True for a moment after the first render, and after `value` changes. A button that takes another's
+ * place is locked that long, so that a double tap on "Start break" cannot also hit "End break".
  */
-export function useJustChanged(value: unknown): boolean {
-  const [settled, setSettled] = useState(value);
+export function useJustChanged(value?: unknown): boolean {
+  const [settled, setSettled] = useState<{ value: unknown }>();
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), DOUBLE_TAP_MILLIS);
+    const timer = setTimeout(() => setSettled({ value }), DOUBLE_TAP_MILLIS);
     return () => clearTimeout(timer);
   }, [value]);
-  return settled !== value;
+  return !settled || settled.value !== value;
 }

@@ -34,7 +34,11 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             role="tab"
             aria-selected={active}
             aria-label={count > 0 ? `${label}, ${count}` : label}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => {
+              // Lets a tab that is already open scroll to its top.
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              navigation.navigate(name);
+            }}
             style={styles.tab}
           >
             <View style={[styles.tile, active && styles.activeTile]}>

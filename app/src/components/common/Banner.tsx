@@ -1,8 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useActiveTheme, useStyles, type Theme, type Tone } from '../../theme';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -12,11 +15,13 @@ interface Props {
   message: ReactNode;
   icon?: LucideIcon;
   action?: { label: string; onPress: () => unknown };
+  onClose?: () => unknown;
   /** Read out as soon as it appears. */
   urgent?: boolean;
 }
 
-export function Banner({ tone, title, message, icon, action, urgent }: Props): ReactNode {
+export function Banner({ tone, title, message, icon, action, onClose, urgent }: Props): ReactNode {
+  const { t } = useTranslation();
   const { washes } = useActiveTheme();
   const styles = useStyles(stylesFor);
   const spoken = urgent && typeof message === 'string' && `${title ?? ''} ${message}`;
@@ -24,7 +29,7 @@ export function Banner({ tone, title, message, icon, action, urgent }: Props): R
     if (spoken) AccessibilityInfo.announceForAccessibility(spoken);
   }, [spoken]);
   return (
-    <View style={[styles.banner, { backgroundColor: washes[tone] }]}>
+    <View style={[styles.banner, onClose && styles.closable, { backgroundColor: washes[tone] }]}>
       <View style={styles.message}>
         {icon && <Icon icon={icon} color={tone} size={18} />}
         <View role={urgent ? 'alert' : undefined} style={styles.texts}>
@@ -38,6 +43,15 @@ export function Banner({ tone, title, message, icon, action, urgent }: Props): R
           </Text>
         </View>
       </View>
+      {onClose && (
+        <IconButton
+          kind="plain"
+          icon={X}
+          color={tone}
+          label={t('common.close')}
+          onPress={onClose}
+        />
+      )}
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
           <Text variant="button" color={tone} style={styles.actionLabel}>
@@ -58,6 +72,7 @@ const stylesFor = ({ radius, space, target }: Theme) =>
       justifyContent: 'flex-end',
       borderRadius: radius.button,
     },
+    closable: { flexWrap: 'nowrap' },
     message: {
       flexGrow: 1,
       flexShrink: 1,

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import type { AccessibilityProps, StyleProp, ViewProps, ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  type AccessibilityProps,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useActiveTheme } from '../../theme';
 
@@ -11,13 +17,20 @@ interface Props extends AccessibilityProps, Pick<ViewProps, 'onLayout' | 'hitSlo
 }
 
 /** Whatever can be tapped: a button to screen readers unless told otherwise, and visibly pressed. */
-export function Touchable({ children, role = 'button', onPress, ...rest }: Props): ReactNode {
+export function Touchable({
+  children,
+  role = 'button',
+  onPress,
+  style,
+  ...rest
+}: Props): ReactNode {
   const { colors } = useActiveTheme();
   return (
     <TouchableRipple
       {...rest}
       role={role}
       onPress={() => onPress()}
+      style={[styles.touchable, style]}
       borderless
       rippleColor={colors.pressed}
       underlayColor={colors.pressed}
@@ -26,3 +39,5 @@ export function Touchable({ children, role = 'button', onPress, ...rest }: Props
     </TouchableRipple>
   );
 }
+
+const styles = StyleSheet.create({ touchable: { userSelect: 'none' } });

@@ -5,6 +5,7 @@ import { Animated, PanResponder, ScrollView, StyleSheet, View } from 'react-nati
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../hooks/useEntrance';
+import { useJustChanged } from '../../hooks/useJustChanged';
 import { useStyles, type Theme } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
@@ -26,15 +27,18 @@ const DRAG_TO_CLOSE = 80;
 export function Sheet({ title, onClose, children, footer, tall }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(stylesFor);
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
   const { translateY, dragHandlers } = useSlide(onClose);
+  const isOpening = useJustChanged();
   return (
     <Overlay>
       <Modal
         visible
+        dismissable={!isOpening}
+        dismissableBackButton
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.back')}
-        style={styles.stage}
+        style={[styles.stage, { marginLeft: left, marginRight: right }]}
         contentContainerStyle={[styles.frame, tall && styles.tall]}
       >
         <Animated.View style={[styles.sheet, tall && styles.tall, { transform: [{ translateY }] }]}>

@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../hooks/useEntrance';
 import { useActiveTheme, useStyles, type Theme } from '../../theme';
@@ -26,12 +26,13 @@ type Notify = (message: string, kind?: Notice['kind']) => void;
 
 const Notifying = createContext<Notify>(() => undefined);
 
-/** Shows a toast at the top for a few seconds. */
+/** Shows a toast at the top for a few seconds, or until the next touch. */
 export function useNotify(): Notify {
   return useContext(Notifying);
 }
 
 export function ToastHost({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles(stylesFor);
   const [notice, setNotice] = useState<Notice>();
   const notify = useCallback<Notify>((message, kind = 'success') => {
     setNotice({ message, kind });
@@ -44,9 +45,17 @@ export function ToastHost({ children }: PropsWithChildren): ReactNode {
     return () => clearTimeout(timer);
   }, [notice]);
 
+  // Sees every touch without taking it. Whoever taps on has read the toast, or dealt with it.
+  function dismiss(): boolean {
+    setNotice(undefined);
+    return false;
+  }
+
   return (
     <Notifying value={notify}>
-      {children}
+      <View onStartShouldSetResponderCapture={dismiss} style={styles.below}>
+        {children}
+      </View>
       {notice && <ToastCard key={notice.message} {...notice} />}
     </Notifying>
   );
@@ -68,6 +77,7 @@ function ToastCard({ message, kind }: Notice): ReactNode {
 
 const stylesFor = ({ colors, radius, space, target }: Theme) =>
   StyleSheet.create({
+    below: { flex: 1 },
     toast: {
       position: 'absolute',
       alignSelf: 'center',

@@ -44,7 +44,7 @@ export const signIn = bilingual(
     failed: 'Sign-in failed',
     cause: {
       wrong_credentials: 'Check all three entries. The office can give you a new password.',
-      throttled: 'Too many attempts. Wait a few minutes, then try again.',
+      throttled: 'Too many attempts. Wait up to 15 minutes, then try again.',
       unreachable: 'The server cannot be reached. Signing in needs a connection.',
     },
     expired: 'Your session has expired. Please sign in again.',
@@ -68,7 +68,7 @@ export const signIn = bilingual(
     failed: 'Anmeldung fehlgeschlagen',
     cause: {
       wrong_credentials: 'Prüfen Sie alle drei Angaben. Ein neues Passwort gibt Ihnen das Büro.',
-      throttled: 'Zu viele Versuche. Warten Sie einige Minuten und versuchen Sie es erneut.',
+      throttled: 'Zu viele Versuche. Warten Sie bis zu 15 Minuten und versuchen Sie es erneut.',
       unreachable: 'Der Server ist nicht erreichbar. Zum Anmelden brauchen Sie eine Verbindung.',
     },
     expired: 'Ihre Sitzung ist abgelaufen. Bitte melden Sie sich erneut an.',

@@ -86,7 +86,7 @@ export const sync = bilingual(
       services: 'Der Server hat die Leistungen nicht angenommen.',
       other: 'Der Server hat diesen Eintrag abgelehnt. Seine Meldung: {{message}}',
     },
-    kept: 'Das Büro hat eine Kopie und kann ihn korrigieren.',
-    notKept: 'Er bleibt auf diesem Handy. Bitte sagen Sie dem Büro Bescheid.',
+    kept: 'Das Büro hat eine Kopie und kann den Eintrag korrigieren.',
+    notKept: 'Der Eintrag bleibt auf diesem Handy. Bitte sagen Sie dem Büro Bescheid.',
   },
 );

@@ -20,7 +20,6 @@ export const today = bilingual(
     clockSkewed:
       'This phone’s clock differs from the server’s by more than 5 minutes. Set date and time to automatic.',
     withdrawn: 'The office cancelled or moved: {{assignments}}',
-    understood: 'OK',
     forgottenShift:
       'Your shift has been open for over 12 hours. If you forgot to end it, end it now.',
     noShift: 'You are working without an open shift. Start it, so that your time counts.',
@@ -53,7 +52,6 @@ export const today = bilingual(
     clockSkewed:
       'Die Uhr dieses Handys weicht über 5 Minuten vom Server ab. Stellen Sie Datum und Uhrzeit auf automatisch.',
     withdrawn: 'Vom Büro abgesagt oder verlegt: {{assignments}}',
-    understood: 'OK',
     forgottenShift:
       'Ihr Dienst läuft seit über 12 Stunden. Falls Sie das Dienstende vergessen haben, beenden Sie ihn jetzt.',
     noShift: 'Sie arbeiten ohne laufenden Dienst. Beginnen Sie ihn, damit Ihre Zeit zählt.',

@@ -1,7 +1,7 @@
 import { noteEntry, type EditTarget, type TimeEntry } from '@social-care-shift/core';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -29,7 +29,7 @@ interface Props {
   now: number;
 }
 
-export const EntryCard = memo(function EntryCard({ entry, date, now }: Props): ReactNode {
+export function EntryCard({ entry, date, now }: Props): ReactNode {
   const { t } = useTranslation();
   const { record } = useRecording();
   const isEditable = useAccountSelector((state) => entry.id in state.journal.work.entries);
@@ -99,7 +99,7 @@ export const EntryCard = memo(function EntryCard({ entry, date, now }: Props): R
       )}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', marginVertical: -4, marginRight: -6 },

@@ -32,10 +32,7 @@ export function TodayBanners({ isStale }: { isStale: boolean }): ReactNode {
           tone="blue"
           icon={CalendarX}
           message={withdrawalsText(withdrawals, today, t)}
-          action={{
-            label: t('today.understood'),
-            onPress: () => store.dispatch(planActions.withdrawalsSeen()),
-          }}
+          onClose={() => store.dispatch(planActions.withdrawalsSeen())}
         />
       )}
       {hint && <Banner tone="amber" icon={Timer} message={t(`today.${hint}`)} />}

@@ -32,10 +32,10 @@ export function TodayScreen(): ReactNode {
   const day = useOwnRefresh(useDay(date));
   const unfinished = useAccountSelector(selectUnfinishedAssignments, shallowEqual);
   const next = nextAssignment(day.assignments, unfinished);
-  // Before the first visit, the carer starts at the top: with the shift.
+  // Before the first visit and after the last, the shift's buttons at the top come next.
   const isUnderWay = day.assignments.some(({ status }) => status !== 'planned');
   const opensAtTop = useAccountSelector((state) => needsAttention(state, now)) || !isUnderWay;
-  const { scrollProps, contentRef, rowRef } = useRevealRow(opensAtTop ? 'top' : next?.id);
+  const { scrollProps, contentRef, rowRef } = useRevealRow(opensAtTop ? undefined : next?.id);
 
   return (
     <Screen

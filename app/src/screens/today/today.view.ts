@@ -1,5 +1,13 @@
-import { compareText, isForgottenShift, runningAssignmentId } from '@social-care-shift/core';
-import { runningEntry, type Day, type Tour, type Work } from '@social-care-shift/core';
+import {
+  compareText,
+  isForgottenShift,
+  runningAssignmentId,
+  runningEntry,
+  workStatus,
+  type Day,
+  type Tour,
+  type Work,
+} from '@social-care-shift/core';
 import type { TFunction } from 'i18next';
 import moment from 'moment';
 import { formatClock, formatClockOrDay, formatDay } from '../../i18n/format';
@@ -119,8 +127,12 @@ export function withdrawalsText(withdrawals: Withdrawal[], today: Day, t: TFunct
   return t('today.withdrawn', { assignments: named.join(', ') });
 }
 
-/** Whether a banner asks the carer to act, so that Today should open at its top. */
+/** Whether the next step is above the tour: in a banner, or ending a break. */
 export function needsAttention({ conditions, plan, journal }: AccountState, now: number): boolean {
-  const isShiftAmiss = shiftHint(journal.work, now) !== undefined;
-  return conditions.clockSkewed || plan.withdrawals.length > 0 || isShiftAmiss;
+  return (
+    conditions.clockSkewed ||
+    plan.withdrawals.length > 0 ||
+    shiftHint(journal.work, now) !== undefined ||
+    workStatus(journal.work) === 'on_break'
+  );
 }

@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
 
@@ -11,19 +11,19 @@ interface Reveal {
   rowRef: RefObject<View | null>;
 }
 
-/** Brings a row into view whenever the screen is shown or `target` changes. "top" goes there. */
-export function useRevealRow(target: string | undefined): Reveal {
+/** Brings a row into view, or else the top, whenever the screen is shown or the row changes. */
+export function useRevealRow(rowId: string | undefined): Reveal {
   const ref = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const rowRef = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
 
+  useScrollToTop(ref);
   useFocusEffect(
     useCallback(() => {
-      if (target === undefined) return;
       const scrollTo = (y: number) => ref.current?.scrollTo({ y, animated: false });
       const reveal = () => {
-        if (target === 'top' || !contentRef.current) return scrollTo(0);
+        if (rowId === undefined || !contentRef.current) return scrollTo(0);
         rowRef.current?.measureLayout(contentRef.current, (_x, y, _width, height) => {
           const { top, height: visible } = viewport.current;
           if (y < top || y + height > top + visible)
@@ -33,7 +33,7 @@ export function useRevealRow(target: string | undefined): Reveal {
       // The rows, and the bar that shortens the list, must be laid out first.
       const timer = setTimeout(reveal, 50);
       return () => clearTimeout(timer);
-    }, [target]),
+    }, [rowId]),
   );
 
   const scrollProps: Reveal['scrollProps'] = {

@@ -1,6 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { durationOf, endBreak, endShift, runningEntry } from '@social-care-shift/core';
-import { startBreak, startShift, stopActivity, type TimeEntry } from '@social-care-shift/core';
+import {
+  durationOf,
+  endBreak,
+  endShift,
+  runningEntry,
+  startBreak,
+  startShift,
+  stopActivity,
+  type TimeEntry,
+} from '@social-care-shift/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Timer from 'lucide-react-native/icons/timer';

@@ -1,0 +1,24 @@
+import { i18n } from '../../i18n';
+import { emptyJournal } from '../../store/journal';
+import { entry, workOf } from '../../testing/timeEntries';
+import { initialsOf, signOutQuestions } from './settings.view';
+
+test.each([
+  ['Anna Berger', 'AB'],
+  [' Maria-Theresia von Özdemir ', 'MÖ'],
+  ['Berger,Anna', 'BA'],
+  ['anna', 'A'],
+  ['', ''],
+])('the initials of "%s" are "%s"', (name, initials) => {
+  expect(initialsOf(name)).toBe(initials);
+});
+
+test('signing out asks first only while the shift is open', () => {
+  const titles = (end?: string) =>
+    signOutQuestions(
+      { ...emptyJournal('d'), work: workOf(entry('shift', '06:00', end)) },
+      i18n.t,
+    ).map(({ title }) => title);
+  expect(titles()).toEqual(['Sign out with unfinished work?']);
+  expect(titles('12:00')).toEqual([]);
+});

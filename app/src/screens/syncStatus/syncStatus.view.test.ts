@@ -1,0 +1,51 @@
+import { i18n } from '../../i18n';
+import { emptyJournal } from '../../store/journal';
+import type { OutboxItem } from '../../store/outbox';
+import { entry } from '../../testing/timeEntries';
+import { itemView, outboxSections, rejectionText } from './syncStatus.view';
+
+function travel(start: string, state: OutboxItem['state'] = 'pending'): OutboxItem {
+  const payload = { entry: entry('activity', start), deviceId: 'd', revision: 1 };
+  return {
+    id: start,
+    entity: 'timeEntry',
+    entityId: start,
+    createdAt: '',
+    payload,
+    attempts: 0,
+    state,
+  };
+}
+
+const refused = (code: string, kept: boolean) =>
+  rejectionText({ cause: 'refused', code, message: 'Some detail.', kept }, i18n.t);
+
+afterEach(() => i18n.changeLanguage('en'));
+
+test('an item is named by what and when, with the day if that is not today', () => {
+  const titleOn = (today: string) =>
+    itemView(travel('07:49'), emptyJournal('d'), today, i18n.t).title;
+  expect([titleOn('2027-01-06'), titleOn('2027-01-07')]).toEqual([
+    'Travel · 07:49',
+    'Travel · 6 Jan, 07:49',
+  ]);
+});
+
+test('rejected items come first, and an empty group is left out', () => {
+  const keys = (...items: OutboxItem[]) => outboxSections(items).map(({ key }) => key);
+  expect(keys(travel('07:00'), travel('08:00', 'rejected'))).toEqual(['rejected', 'pending']);
+  expect(keys(travel('07:00'))).toEqual(['pending']);
+});
+
+test('a refusal gives its reason in the carer’s language, and says where the record is', async () => {
+  await i18n.changeLanguage('de');
+  expect(refused('hash_mismatch', true)).toBe(
+    'Die Unterschrift passt nicht zu den Leistungen und Zeiten. Das Büro hat eine Kopie und kann den Eintrag korrigieren.',
+  );
+});
+
+test('a reason that the app does not know is passed on as the gateway gave it', () => {
+  expect(refused('constructor', false)).toBe(
+    'The server refused this record: Some detail. It stays on this phone. Please tell the office.',
+  );
+});

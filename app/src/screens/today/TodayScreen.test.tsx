@@ -1,0 +1,93 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform, RefreshControl } from 'react-native';
+import { plannedAssignment } from '../../services/testing/fixtures';
+import { pass, renderApp, tap } from '../../testing/renderApp';
+import * as view from './today.view';
+
+async function pullToRefresh() {
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await pass(0);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a pull shows what the office added, and tells of what it withdrew', async () => {
+  const { gateway } = await renderApp();
+  gateway.fixtures.assignments[1] = plannedAssignment('a-3', 'Waltraud Neumann', '09:00');
+  await pullToRefresh();
+  expect(screen.getByLabelText(/^Waltraud Neumann, 09:00.*Planned$/)).toBeOnTheScreen();
+  expect(screen.getByText('The office cancelled or moved: Otto Normal (08:00)')).toBeOnTheScreen();
+});
+
+test('offline, only a day that is stored is called empty', async () => {
+  const { setOnline } = await renderApp();
+  await setOnline(false);
+  await tap(/^Thursday/, 'radio');
+  expect(screen.getByText('No assignments planned for this day.')).toBeOnTheScreen();
+  await tap(/^Friday/, 'radio');
+  expect(screen.getByText('This day is not stored on this phone.')).toBeOnTheScreen();
+  expect(screen.queryByText('No assignments planned for this day.')).toBeNull();
+});
+
+test('the platform’s calendar chooses a day', async () => {
+  const picked = new Date('2027-02-01T00:00');
+  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => undefined);
+  await renderApp();
+  await tap(/Choose a day$/);
+  if (Platform.OS === 'android') {
+    act(() => open.mock.lastCall![0].onValueChange!({} as never, picked));
+  } else {
+    fireEvent(screen.UNSAFE_getByProps({ display: 'inline' }), 'valueChange', {}, picked);
+    await tap('Show day');
+  }
+  expect(await screen.findByText('Mon, 1 February')).toBeOnTheScreen();
+  await tap('Back to today');
+  expect(screen.getByText('Wed, 6 January')).toBeOnTheScreen();
+});
+
+test('a second assignment asks to pause the first', async () => {
+  await renderApp();
+  await tap('Start');
+  await tap('Back');
+  expect(screen.getByText(/without an open shift/)).toBeOnTheScreen();
+  await tap(/^Otto Normal/);
+  await tap('Start');
+  await tap('Pause and start');
+  await tap('Back');
+  expect(screen.getByLabelText(/^Gisela Muster.*Paused$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Otto Normal.*In progress$/)).toBeOnTheScreen();
+});
+
+test('yesterday’s unfinished visit stays on Today', async () => {
+  const { device } = await renderApp();
+  await tap('Start');
+  await tap('Back');
+  jest.setSystemTime(new Date('2027-01-07T06:00'));
+  act(() => device.bringToForeground());
+  await pass(0);
+  expect(screen.getByText('Thu, 7 January')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Gisela Muster.*Wed, 6 January/)).toBeOnTheScreen();
+});
+
+test('a failed save is shown, and never beside the claim that all is saved', async () => {
+  const { device, setOnline } = await renderApp();
+  await setOnline(false);
+  device.storage.before = (operation) => operation === 'write' && Promise.reject(new Error('full'));
+  await tap('Start shift');
+  expect(screen.getByText(/^Not saved on this phone/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Your work is saved/)).toBeNull();
+});
+
+test('a tap redraws only the row that it changes, and a timer redraws none', async () => {
+  await renderApp();
+  const drawn = jest.spyOn(view, 'rowView');
+  await tap('Start');
+  await tap('Back');
+  expect(new Set(drawn.mock.calls.map(([{ id }]) => id))).toEqual(new Set(['a-1']));
+
+  drawn.mockClear();
+  await pass(5000);
+  expect(screen.getByText(/^Running · 00:0[5-7]$/)).toBeOnTheScreen();
+  expect(drawn).not.toHaveBeenCalled();
+});

@@ -1,0 +1,74 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pass, renderApp, tap, type } from '../../testing/renderApp';
+import { local } from '../../testing/timeEntries';
+
+async function tapAt(time: string, button: string) {
+  jest.setSystemTime(local(time));
+  await tap(button);
+}
+
+test('a shift with two breaks ends in a summary of the worked time, without a warning', async () => {
+  await renderApp();
+  await tapAt('08:00', 'Start shift');
+  await tapAt('10:00', 'Start break');
+  expect(screen.getByText('On break')).toBeOnTheScreen();
+  await tapAt('10:20', 'End break');
+  await tapAt('12:00', 'Start break');
+  await tapAt('12:15', 'End break');
+  await tapAt('14:30:30', 'End shift');
+
+  expect(screen.getByText('5 h 55 min')).toBeOnTheScreen();
+  expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
+  expect(screen.queryByText(/Break warning/)).toBeNull();
+});
+
+test('too little rest and loose ends are named, and the shift ends all the same', async () => {
+  const { setOnline } = await renderApp();
+  await setOnline(false);
+  await tapAt('08:00', 'Start shift');
+  await tap('Start');
+  await tap('Back');
+  await tapAt('14:30', 'End shift');
+
+  expect(screen.getByText(/Break warning/)).toBeOnTheScreen();
+  expect(screen.getByText('1 assignment is not signed yet: Gisela Muster')).toBeOnTheScreen();
+  expect(screen.getByText(/^2 records are not sent yet/)).toBeOnTheScreen();
+  await tap('Done');
+  expect(screen.getByText('Off duty')).toBeOnTheScreen();
+});
+
+test('the second half of a double tap does not end the break that the first began', async () => {
+  await renderApp();
+  await tap('Start shift');
+  fireEvent.press(screen.getByText('Start break'));
+  await pass(0);
+  await pass(150);
+  fireEvent.press(screen.getByText('End break'));
+  await pass(500);
+  expect(screen.getByText('On break')).toBeOnTheScreen();
+});
+
+test('ending an overlong shift asks for a note, which reaches the office', async () => {
+  const { gateway } = await renderApp();
+  await tapAt('08:00', 'Start shift');
+  await tapAt('23:00', 'End shift');
+  await type('Note', 'Left at 14:00');
+  await tap('Save');
+
+  expect(screen.getByText('Shift ended')).toBeOnTheScreen();
+  expect(gateway.received.at(-1)).toMatchObject({ payload: { entry: { note: 'Left at 14:00' } } });
+});
+
+test('an activity that a break paused is resumed from the sheet, after a question', async () => {
+  await renderApp();
+  await tap('Start shift');
+  await tap('Activity');
+  await tap('Documentation', 'radio');
+  await tap('Start');
+  await tap('Close');
+  await tap('Start break');
+  await tap('Activity');
+  await tap('Resume');
+  await tap('End break and start');
+  expect(screen.getByText('Documentation · since 07:15')).toBeOnTheScreen();
+});
