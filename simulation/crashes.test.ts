@@ -70,7 +70,7 @@ describe.each([
         await sleep(5 * SECOND);
         wasKilled = !handset.phone;
 
-        handset.disk.before = () => undefined;
+        handset.disk.fuse = undefined;
         handset.setSignal(false);
         await handset.launch();
         // The tap that the kill cut off is there in full, or not at all.

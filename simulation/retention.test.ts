@@ -1,4 +1,4 @@
-import { endShift, HOUR, startActivity, startShift } from '@social-care-shift/core';
+import { endShift, HOUR, SECOND, startActivity, startShift } from '@social-care-shift/core';
 import { selectTasks } from '../app/src/store/tasks.selectors';
 import type { Carer } from './rig/carer';
 import { CLIENTS } from './rig/plan';
@@ -6,6 +6,8 @@ import { sleep } from './rig/time';
 import { billableVisits, withRig } from './testing/withRig';
 
 const DAY = 24 * HOUR;
+
+jest.setTimeout(120_000);
 
 function clientDataOn({ handset }: Carer) {
   return [...new Set(CLIENTS.flatMap((client) => Object.values(client)))].filter((text) =>
@@ -23,7 +25,8 @@ test(
       const visits = await rig.office.plan('anna', 2);
       await rig.office.assignTask('anna');
       await (day === 1 ? anna.signIn() : anna.handset.launch());
-      await anna.refresh();
+      await sleep(5 * SECOND);
+      anna.handset.setSignal(false);
       await anna.tap(startShift);
       for (const id of visits) {
         await anna.tap(startActivity('travel'));
@@ -32,6 +35,7 @@ test(
       const task = selectTasks(anna.state).find(({ status }) => status === 'open');
       await anna.completeTask(task!, 'Done');
       await anna.tap(endShift);
+      anna.handset.setSignal(true);
       await anna.waitUntilSent();
       anna.handset.kill();
       sizes.push(anna.handset.disk.text.length);

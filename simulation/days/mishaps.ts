@@ -72,7 +72,7 @@ export function phoneMishaps({ dice, office }: Rig, { id, handset }: Carer): Odd
   const jump = dice.pick([5 * MINUTE, HOUR, 24 * HOUR, 7 * 24 * HOUR]);
   return [
     [6, () => handset.kill()],
-    [12, () => handset.killAfterWrites(dice.between(0, 6))],
+    [4, () => handset.killAfterWrites(dice.between(0, 6))],
     [1, () => (handset.clockOffset = dice.pick([-jump, jump]))],
     [4, () => (handset.clockOffset = 0)],
     [1, () => office.endSessions(id)],
@@ -97,5 +97,6 @@ export function calmDown(handset: Handset): void {
   handset.setSignal(true);
   handset.clockOffset = 0;
   handset.disk.capacity = Infinity;
+  handset.disk.fuse = undefined;
   handset.disk.before = handset.keychain.before = () => undefined;
 }

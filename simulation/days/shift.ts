@@ -12,6 +12,7 @@ import {
   type CarerAssignment,
 } from '../../app/src/store/assignments.selectors';
 import type { Carer } from '../rig/carer';
+import type { Dice } from '../rig/dice';
 import type { CarerId } from '../rig/plan';
 import type { Rig } from '../rig/rig';
 import { sleep } from '../rig/time';
@@ -23,13 +24,21 @@ export async function workShift(rig: Rig, carer: Carer, end: number): Promise<vo
   while (Date.now() < end) {
     if (!carer.isSignedIn) await getBackIn(rig, carer);
     else if (workStatus(carer.state.journal.work) === 'off') await carer.tap(startShift);
-    else await nextMove(carer, currentVisit(carer), dice)();
+    else await carryOn(carer, dice);
     await sleep(dice.chance(0.5) ? dice.between(100, 5 * SECOND) : dice.between(1, 10) * MINUTE);
   }
   if (!carer.isSignedIn) await getBackIn(rig, carer);
   if (carer.isSignedIn && dice.chance(0.95)) await carer.tap(endShift);
   await sleep(dice.between(0, MINUTE));
   carer.handset.kill();
+}
+
+/** Kills are aimed at the writes of a tap, and most of all at those of a signing. */
+async function carryOn(carer: Carer, dice: Dice): Promise<void> {
+  const visit = currentVisit(carer);
+  const risk = visit?.status === 'ended' ? 0.25 : 0.02;
+  if (dice.chance(risk)) carer.handset.killAfterWrites(dice.between(0, 3));
+  await nextMove(carer, visit, dice)();
 }
 
 function currentVisit({ state }: Carer): CarerAssignment | undefined {

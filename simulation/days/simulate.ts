@@ -12,7 +12,6 @@ import { networkWeather, officeMishaps, phoneMishaps, storageWeather, strike } f
 import { workShift } from './shift';
 
 const DAY = 24 * HOUR;
-const SHIFT_LENGTH = 7 * HOUR;
 
 /** After 06:00. Anna and Ben share a phone, and Dora works through midnight. */
 const SHIFT_STARTS: Record<CarerId, number> = {
@@ -25,6 +24,13 @@ const SHIFT_STARTS: Record<CarerId, number> = {
 /** Ordinary days, and the days before each of the year's clock changes. */
 const FIRST_MORNINGS = ['2027-01-11T05:00Z', '2027-03-27T05:00Z', '2027-10-30T04:00Z'];
 
+interface Team {
+  carers: Carer[];
+  /** Phones that were replaced, each with the carer whose it was. */
+  drawer: Carer[];
+  shiftLength: number;
+}
+
 export interface Report extends Audit {
   carerDays: number;
   taps: Oracle['outcomes'];
@@ -32,7 +38,11 @@ export interface Report extends Audit {
 }
 
 /** Four carers work `days` days while everything goes wrong. Then it stops, and all is counted. */
-export async function simulate(seed: number, days: number): Promise<Report> {
+export async function simulate(
+  seed: number,
+  days: number,
+  shiftLength = 7 * HOUR,
+): Promise<Report> {
   const start = Date.parse(FIRST_MORNINGS[seed % FIRST_MORNINGS.length] ?? '');
   const rig = await Rig.start({ seed, start });
   try {
@@ -44,7 +54,9 @@ export async function simulate(seed: number, days: number): Promise<Report> {
       rig.carer('dora'),
     ];
     const drawer: Carer[] = [];
-    for (let day = 0; day < days; day++) await workDay(rig, carers, start + day * DAY, drawer);
+    for (let day = 0; day < days; day++) {
+      await workDay(rig, { carers, drawer, shiftLength }, start + day * DAY);
+    }
 
     await sleep(LONGEST_DETOUR);
     const stuck = await collect(rig, carers, drawer);
@@ -61,7 +73,8 @@ export async function simulate(seed: number, days: number): Promise<Report> {
   }
 }
 
-async function workDay(rig: Rig, carers: Carer[], morning: number, drawer: Carer[]): Promise<void> {
+async function workDay(rig: Rig, team: Team, morning: number): Promise<void> {
+  const { carers, drawer, shiftLength } = team;
   const { dice, office } = rig;
   for (const id of CARERS) {
     await office.plan(id, dice.between(9, 14), morning + SHIFT_STARTS[id]);
@@ -70,7 +83,7 @@ async function workDay(rig: Rig, carers: Carer[], morning: number, drawer: Carer
 
   /** The old phone keeps what it has not sent, and turns up again at the very end. */
   async function replacePhone(carer: Carer): Promise<void> {
-    await sleep(dice.between(HOUR, SHIFT_LENGTH - HOUR));
+    await sleep(dice.between(MINUTE, shiftLength - MINUTE));
     carer.handset.kill();
     drawer.push(rig.carer(carer.id, carer.handset));
     carer.handset = rig.newHandset();
@@ -78,7 +91,7 @@ async function workDay(rig: Rig, carers: Carer[], morning: number, drawer: Carer
 
   async function shiftOf(carer: Carer): Promise<void> {
     await sleep(morning + SHIFT_STARTS[carer.id] - Date.now());
-    const end = Date.now() + SHIFT_LENGTH;
+    const end = Date.now() + shiftLength;
     const isShared = carers.some((other) => other !== carer && other.handset === carer.handset);
     await Promise.all([
       workShift(rig, carer, end),

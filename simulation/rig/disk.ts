@@ -7,8 +7,10 @@ export class Disk {
   /** In characters. A write that needs more fails. */
   capacity = Infinity;
   latency = (): number => 2;
-  /** Runs just before an operation takes effect. It may delay it, fail it or kill the app. */
+  /** Runs just before an operation takes effect. It may delay it or make it fail. */
   before: (operation: StorageOperation, key: string, value?: string) => unknown = () => undefined;
+  /** Goes off once this many more writes and removals have landed, just before the next. */
+  fuse: { writes: number; blow: () => void } | undefined;
 
   get text(): string {
     return [...this.items].flat().join('');
@@ -19,11 +21,19 @@ export class Disk {
     const storage = new MemoryStorage(this.items);
     storage.before = async (operation, key, value) => {
       await sleep(this.latency());
+      if (isAlive() && (operation === 'write' || operation === 'remove')) this.burnFuse();
       if (isAlive()) await this.before(operation, key, value);
       if (!isAlive()) await never();
       if (value !== undefined && !this.hasRoomFor(key, value)) throw new Error('Storage is full');
     };
     return storage;
+  }
+
+  private burnFuse(): void {
+    const { fuse } = this;
+    if (!fuse || fuse.writes-- > 0) return;
+    this.fuse = undefined;
+    fuse.blow();
   }
 
   private hasRoomFor(key: string, value: string): boolean {

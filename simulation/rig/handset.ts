@@ -65,15 +65,8 @@ export class Handset {
     for (const notify of run?.onDeath ?? []) notify();
   }
 
-  /** Lets `count` more writes and removals land, and kills the app just before the next. */
-  killAfterWrites(count: number): void {
-    const { before } = this.disk;
-    this.disk.before = (operation, ...rest) => {
-      const isWrite = operation === 'write' || operation === 'remove';
-      if (!isWrite || count-- > 0) return before(operation, ...rest);
-      this.disk.before = before;
-      return this.kill();
-    };
+  killAfterWrites(writes: number): void {
+    this.disk.fuse = { writes, blow: () => this.kill() };
   }
 
   unlessKilled<Result>(work: Promise<Result>): Promise<Result | 'killed'> {
