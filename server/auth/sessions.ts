@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { SECOND, toInstant, type Tokens } from '@social-care-shift/core';
+import { SECOND, toInstant, type Instant, type Tokens } from '@social-care-shift/core';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { prepared } from '../db/prepared';
 import type { Queries, TokenPairRow } from '../db/tables';
 import { newSecret, sha256 } from '../hashing';
 import { ApiError } from '../http/apiError';
@@ -13,7 +14,16 @@ export interface Carer extends Session {
   timeZone: string;
 }
 
-export function sessionExpired(): ApiError {
+const selectLivePair = prepared((db, { accessHash, now }: { accessHash: string; now: Instant }) =>
+  db
+    .selectFrom('tokenPairs')
+    .innerJoin('organisations', 'organisations.id', 'orgId')
+    .select(['sessionId', 'orgId', 'employeeId', 'timeZone', 'used'])
+    .where('accessHash', '=', accessHash)
+    .where('accessExpiresAt', '>', now),
+);
+
+function sessionExpired(): ApiError {
   return new ApiError(401, 'unauthorized', 'The token is missing, unknown or expired.');
 }
 
@@ -47,13 +57,7 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
 
 export async function authenticate({ db, now }: Context, accessToken: string): Promise<Carer> {
   const accessHash = sha256(accessToken);
-  const pair = await db.query
-    .selectFrom('tokenPairs')
-    .innerJoin('organisations', 'organisations.id', 'orgId')
-    .select(['sessionId', 'orgId', 'employeeId', 'timeZone', 'used'])
-    .where('accessHash', '=', accessHash)
-    .where('accessExpiresAt', '>', toInstant(now()))
-    .executeTakeFirst();
+  const [pair] = (await selectLivePair(db.query, { accessHash, now: toInstant(now()) })).rows;
   if (!pair) throw sessionExpired();
   const { used, ...carer } = pair;
   if (!used) await db.write(carer.orgId, (tx) => claimPair(tx, accessHash, carer));

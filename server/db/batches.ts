@@ -1,8 +1,11 @@
-import { sql, type Kysely } from 'kysely';
+import { sql, type Compilable, type Kysely } from 'kysely';
 import type { Queries, Tables } from './tables';
 
 /** Well inside both databases' limits on the parameters of one statement. */
 const BATCH_SIZE = 250;
+
+type Key<Table extends keyof Tables> = (keyof Tables[Table] & string)[];
+type AnyTables = Record<string, Record<string, unknown>>;
 
 export async function inBatches<Element, Result>(
   elements: Iterable<Element>,
@@ -21,22 +24,31 @@ export async function inBatches<Element, Result>(
 export async function upsert<Table extends keyof Tables>(
   tx: Queries,
   table: Table,
-  key: (keyof Tables[Table] & string)[],
+  key: Key<Table>,
   rows: Tables[Table][],
 ): Promise<void> {
+  await inBatches(
+    rows,
+    async (batch) => (await tx.executeQuery(upsertQuery(tx, table, key, batch))).rows,
+  );
+}
+
+export function upsertQuery<Table extends keyof Tables>(
+  db: Queries,
+  table: Table,
+  key: Key<Table>,
+  rows: Tables[Table][],
+): Compilable {
   const changing = Object.keys(rows[0] ?? {}).filter(
     (column) => !key.some((part) => part === column),
   );
   const update = Object.fromEntries(
     changing.map((column) => [column, sql.ref(`excluded.${column}`)]),
   );
-  await inBatches(rows, (batch) =>
-    (tx as unknown as Kysely<Record<string, Record<string, unknown>>>)
-      .insertInto<string>(table)
-      .values(batch as object[])
-      .onConflict((conflict) => conflict.columns(key).doUpdateSet(update))
-      .execute(),
-  );
+  return (db as unknown as Kysely<AnyTables>)
+    .insertInto<string>(table)
+    .values(rows as object[])
+    .onConflict((conflict) => conflict.columns(key).doUpdateSet(update));
 }
 
 export function byId<Row extends { id: string }>(rows: Row[]): Map<string, Row> {

@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { readSettings } from '../settings';
@@ -11,7 +11,6 @@ import {
   signedVisit,
   startGateway,
   startInstance,
-  TODAY,
 } from '../testing';
 import { openDatabase } from './database';
 

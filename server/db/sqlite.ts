@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { chmodSync, closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import {
   CompiledQuery,
   Kysely,
@@ -21,19 +22,12 @@ const CACHED_STATEMENTS = 200;
 
 export function openSqlite(file: string): Engine {
   if (file !== IN_MEMORY) createPrivately(file);
-  const connection = new Libsql(file);
-  connection.exec(`
-    pragma busy_timeout = 10000;
-    pragma journal_mode = wal;
-    pragma synchronous = full;
-    pragma foreign_keys = on;
-  `);
   const notices = new EventEmitter<{ notice: [Notice] }>();
   return {
     dialect: 'sqlite',
     query: new Kysely<Tables>({
       dialect: {
-        createDriver: () => new LibsqlDriver(connection),
+        createDriver: () => new LibsqlDriver(new Libsql(file)),
         createAdapter: () => new SqliteAdapter(),
         createQueryCompiler: () => new SqliteQueryCompiler(),
         createIntrospector: (db) => new SqliteIntrospector(db),
@@ -57,9 +51,27 @@ function createPrivately(file: string): void {
   chmodSync(file, 0o600);
 }
 
+/** When two processes do this to a new file at once, SQLite fails one of them without waiting. */
+async function switchToWal(connection: Libsql.Database, attempts = 20): Promise<void> {
+  try {
+    connection.exec('pragma journal_mode = wal');
+  } catch (error) {
+    if (attempts === 1 || (error as { code?: string }).code !== 'SQLITE_BUSY') throw error;
+    await setTimeout(20);
+    await switchToWal(connection, attempts - 1);
+  }
+}
+
 class LibsqlDriver extends SqliteDriver {
   constructor(private readonly libsql: Libsql.Database) {
     super({ database: withStatementCache(libsql) });
+  }
+
+  override async init(): Promise<void> {
+    this.libsql.exec('pragma busy_timeout = 10000');
+    await switchToWal(this.libsql);
+    this.libsql.exec('pragma synchronous = full; pragma foreign_keys = on');
+    await super.init();
   }
 
   /** Takes the write lock at the start: a later upgrade fails at once if a command holds it. */
@@ -81,7 +93,11 @@ function withStatementCache(connection: Libsql.Database): SqliteDatabase {
       const cached = statements.get(sql);
       if (cached) return cached;
       if (statements.size >= CACHED_STATEMENTS) statements.clear();
-      const statement = connection.prepare(sql);
+      const native = connection.prepare(sql);
+      // The library works `reader` out anew each time it is read.
+      const statement = Object.create(native, {
+        reader: { value: native.reader },
+      }) as SqliteStatement;
       statements.set(sql, statement);
       return statement;
     },

@@ -3,12 +3,17 @@ import {
   type AssignmentPayload,
   type ServiceRecord,
 } from '@social-care-shift/core';
-import { upsert } from '../db/batches';
 import { toBit, type AssignmentRecordRow, type AssignmentRow } from '../db/tables';
 import { ApiError, notFound } from '../http/apiError';
-import { selectActiveCatalogue } from '../plan/catalogue';
 import { progressOf, wasOwner } from '../plan/ownership';
 import { assertSound, isStale, type Arrival, type Outcome, type SnapshotOf } from './arrival';
+import {
+  saveProgress,
+  saveRecord,
+  selectAssignment,
+  selectCatalogueItem,
+  selectRecords,
+} from './assignment.queries';
 import { raisedFlags, type Flag } from './flags';
 
 export async function applyAssignment(
@@ -20,7 +25,7 @@ export async function applyAssignment(
   const assignment = await findOwnAssignment(arrival, assignmentId);
   assertSound(snapshot, arrival.carer);
 
-  const records = await findRecords(arrival, assignmentId);
+  const { rows: records } = await selectRecords(arrival.tx, { orgId, id: assignmentId });
   const own = records.find((record) => record.employeeId === employeeId);
   if (own && !replaces(payload, own)) return undefined;
 
@@ -28,49 +33,28 @@ export async function applyAssignment(
   const flags = await flagsFor(arrival, payload, assignment, others);
   const billable = payload.status === 'signed' && assignment.status !== 'signed';
   const { status, deviceId, revision } = payload;
-  await upsert(
-    arrival.tx,
-    'assignmentRecords',
-    ['orgId', 'assignmentId', 'employeeId'],
-    [
-      {
-        orgId,
-        assignmentId,
-        employeeId,
-        day: assignment.day,
-        status,
-        billable: toBit(billable),
-        deviceId,
-        revision,
-        flags: JSON.stringify(flags),
-        payload: JSON.stringify(payload),
-      },
-    ],
-  );
+  await saveRecord(arrival.tx, {
+    orgId,
+    assignmentId,
+    employeeId,
+    day: assignment.day,
+    status,
+    billable: toBit(billable),
+    deviceId,
+    revision,
+    flags: JSON.stringify(flags),
+    payload: JSON.stringify(payload),
+  });
   const leads = assignment.status !== 'signed' && assignment.ownerEmployeeId === employeeId;
   if (billable || leads) await followRecord(arrival, assignment, payload);
   return { flags, billable, clientId: assignment.clientId };
 }
 
 async function findOwnAssignment({ tx, carer }: Arrival, id: string): Promise<AssignmentRow> {
-  const assignment = await tx
-    .selectFrom('assignments')
-    .selectAll()
-    .where('orgId', '=', carer.orgId)
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const [assignment] = (await selectAssignment(tx, { orgId: carer.orgId, id })).rows;
   if (assignment?.ownerEmployeeId === carer.employeeId) return assignment;
   if (assignment && wasOwner(assignment, carer.employeeId)) return assignment;
   throw notFound('assignment');
-}
-
-function findRecords({ tx, carer }: Arrival, assignmentId: string): Promise<AssignmentRecordRow[]> {
-  return tx
-    .selectFrom('assignmentRecords')
-    .selectAll()
-    .where('orgId', '=', carer.orgId)
-    .where('assignmentId', '=', assignmentId)
-    .execute();
 }
 
 /** A signature is applied whatever its revision, and is final. */
@@ -102,12 +86,11 @@ async function flagsFor(
 }
 
 async function fitsCatalogue({ tx, carer }: Arrival, services: ServiceRecord[]): Promise<boolean> {
-  if (services.length === 0) return true;
-  const codes = services.map(({ code }) => code);
-  const items = await selectActiveCatalogue(tx, carer.orgId).where('code', 'in', codes).execute();
-  return services.every(({ code, quantity }) =>
-    items.some((item) => item.code === code && quantity <= item.maxQuantity),
-  );
+  for (const { code, quantity } of services) {
+    const [item] = (await selectCatalogueItem(tx, { orgId: carer.orgId, code })).rows;
+    if (!item || quantity > item.maxQuantity) return false;
+  }
+  return true;
 }
 
 async function followRecord(
@@ -116,10 +99,10 @@ async function followRecord(
   record: AssignmentPayload,
 ): Promise<void> {
   const starts = status === 'planned' && record.status !== 'planned';
-  await tx
-    .updateTable('assignments')
-    .set({ ...progressOf(record), version: starts ? version + 1 : version })
-    .where('orgId', '=', orgId)
-    .where('id', '=', id)
-    .execute();
+  await saveProgress(tx, {
+    orgId,
+    id,
+    ...progressOf(record),
+    version: starts ? version + 1 : version,
+  });
 }

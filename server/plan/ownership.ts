@@ -2,7 +2,7 @@ import { BLANK_RECORD, type AssignmentRecord } from '@social-care-shift/core';
 import type { AssignmentRow, Queries } from '../db/tables';
 
 type Owned = Pick<AssignmentRow, 'formerOwnerIds'>;
-type Progress = Pick<AssignmentRow, 'status' | 'actualStart' | 'actualEnd'>;
+export type Progress = Pick<AssignmentRow, 'status' | 'actualStart' | 'actualEnd'>;
 
 /** A former owner may have done the work without signal, so their records are still accepted. */
 export function wasOwner(thing: Owned, employeeId: string): boolean {

@@ -1,0 +1,38 @@
+import { upsertQuery } from '../db/batches';
+import { prepared } from '../db/prepared';
+import type { AssignmentRecordRow, AssignmentRow } from '../db/tables';
+import { selectActiveCatalogue } from '../plan/catalogue';
+import type { Progress } from '../plan/ownership';
+
+type Key = Pick<AssignmentRow, 'orgId' | 'id'>;
+
+export const selectAssignment = prepared((db, key: Key) =>
+  db
+    .selectFrom('assignments')
+    .selectAll()
+    .where((eb) => eb.and(key)),
+);
+
+export const selectRecords = prepared((db, { orgId, id }: Key) =>
+  db
+    .selectFrom('assignmentRecords')
+    .selectAll()
+    .where((eb) => eb.and({ orgId, assignmentId: id })),
+);
+
+export const selectCatalogueItem = prepared(
+  (db, { orgId, code }: { orgId: string; code: string }) =>
+    selectActiveCatalogue(db, orgId).where('code', '=', code),
+);
+
+export const saveRecord = prepared((db, record: AssignmentRecordRow) =>
+  upsertQuery(db, 'assignmentRecords', ['orgId', 'assignmentId', 'employeeId'], [record]),
+);
+
+export const saveProgress = prepared(
+  (db, { orgId, id, ...progress }: Key & Progress & { version: number }) =>
+    db
+      .updateTable('assignments')
+      .set(progress)
+      .where((eb) => eb.and({ orgId, id })),
+);
