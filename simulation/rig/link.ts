@@ -50,7 +50,7 @@ export class Link {
   constructor(private readonly gateway: GatewayProcess) {}
 
   /** Timing out and aborting are an adapter's job. Neither calls back what is on the wire. */
-  readonly adapter: AxiosAdapter = (config) =>
+  readonly adapter: AxiosAdapter = (config: InternalAxiosRequestConfig<string>) =>
     new Promise((resolve, reject) => {
       const timeout = setTimeout(() => reject(new Error('Timed out')), config.timeout);
       config.signal?.addEventListener?.('abort', () => reject(new Error('Aborted')));
