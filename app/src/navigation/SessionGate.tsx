@@ -10,7 +10,7 @@ import { LoadingScreen } from '../screens/startUp/LoadingScreen';
 import { OpenElsewhereScreen } from '../screens/startUp/OpenElsewhereScreen';
 import { UnreadableScreen } from '../screens/startUp/UnreadableScreen';
 import { navigationThemeOf, useActiveTheme } from '../theme';
-import { AccountNavigator } from './AccountNavigator';
+import { CarerNavigator } from './CarerNavigator';
 
 const KEEP_PAGE_TITLE = { enabled: false };
 
@@ -27,7 +27,7 @@ export function SessionGate(): ReactNode {
       <AccountScope account={account}>
         <NavigationContainer theme={navigationTheme} documentTitle={KEEP_PAGE_TITLE}>
           <OverlayHost>
-            <AccountNavigator />
+            <CarerNavigator />
           </OverlayHost>
         </NavigationContainer>
       </AccountScope>

@@ -18,7 +18,7 @@ export function BrowserPicker({ type, label, value, onChange }: Props): ReactNod
     boxSizing: 'border-box',
     width: '100%',
     minHeight: target.main,
-    padding: `0 ${space.md}px`,
+    padding: `0 ${space.xs}px`,
     border: `1px solid ${colors.border}`,
     borderRadius: radius.input,
     background: colors.page,

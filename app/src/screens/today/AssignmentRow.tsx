@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, StatusChip, Text } from '../../components';
+import { Card, AssignmentChip, Text } from '../../components';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { useStyles, type Theme } from '../../theme';
 import { rowView } from './today.view';
@@ -51,8 +51,8 @@ export const AssignmentRow = memo(function AssignmentRow(props: Props): ReactNod
           )}
         </View>
         <View style={styles.chips}>
-          <StatusChip status={status} />
-          {rejection && <StatusChip status="rejected" />}
+          <AssignmentChip status={status} />
+          {rejection && <AssignmentChip status="rejected" />}
         </View>
       </View>
     </Card>

@@ -47,6 +47,13 @@ export function TodayHeader({ date, today, onPick }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   // The target reaches up over the title, since the date line alone is too low for a thumb.
-  picker: { marginTop: -34, paddingTop: 32, borderRadius: 8 },
+  picker: {
+    alignSelf: 'flex-start',
+    marginTop: -34,
+    marginLeft: -6,
+    paddingTop: 32,
+    paddingHorizontal: 6,
+    borderRadius: 12,
+  },
   dateLine: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -19,7 +19,7 @@ import { needsAttention, nextAssignment, weekOf, workingDay } from './today.view
 import { TodayBanners } from './TodayBanners';
 import { TodayHeader } from './TodayHeader';
 import { useRevealRow } from './useRevealRow';
-import { WeekStrip } from './WeekStrip';
+import { DaysOfWeek } from './DaysOfWeek';
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
@@ -58,7 +58,7 @@ export function TodayScreen(): ReactNode {
       >
         <View ref={contentRef} collapsable={false} style={contentStyle}>
           <TodayBanners isStale={day.plan === 'known' && day.hasFailed} />
-          <WeekStrip date={date} today={today} onPick={pick} />
+          <DaysOfWeek date={date} today={today} onPick={pick} />
           {!weekOf(date).includes(today) && (
             <Button kind="plain" label={t('today.backToToday')} onPress={() => pick(today)} />
           )}

@@ -15,7 +15,7 @@ interface Props {
 /** Seven cells in a row cannot grow further. */
 const CELL_SCALE = 1.2;
 
-export const WeekStrip = memo(function WeekStrip({ date, today, onPick }: Props): ReactNode {
+export const DaysOfWeek = memo(function DaysOfWeek({ date, today, onPick }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   return (

@@ -25,7 +25,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const NO_BACK_SWIPE = { gestureEnabled: false };
 
 /** Every screen of a signed-in carer. Each draws its own header. */
-export function AccountNavigator(): ReactNode {
+export function CarerNavigator(): ReactNode {
   return (
     <ChatScope>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

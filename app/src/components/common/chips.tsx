@@ -17,7 +17,7 @@ const TONES: Record<Status, Tone> = {
   rejected: 'red',
 };
 
-export function StatusChip({ status }: { status: Status }): ReactNode {
+export function AssignmentChip({ status }: { status: Status }): ReactNode {
   const { t } = useTranslation();
   return <ToneChip tone={TONES[status]} label={t(`common.status.${status}`)} />;
 }
