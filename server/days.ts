@@ -1,10 +1,12 @@
-import type { Day, Instant } from '@social-care-shift/core';
+import { MINUTE, toInstant, type Day, type Instant } from '@social-care-shift/core';
 import moment from 'moment-timezone';
 
 const DAY_FORMAT = 'YYYY-MM-DD';
 
 export function dayOf(time: Instant | number, timeZone: string): Day {
-  return moment.tz(new Date(time), timeZone).format(DAY_FORMAT);
+  const millis = new Date(time).getTime();
+  const minutesBehindUtc = moment.tz.zone(timeZone)?.utcOffset(millis) ?? 0;
+  return toInstant(millis - minutesBehindUtc * MINUTE).slice(0, DAY_FORMAT.length);
 }
 
 export function addDays(day: Day, count: number): Day {

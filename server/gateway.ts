@@ -24,7 +24,7 @@ export interface GatewayOptions
 export async function buildGateway(options: GatewayOptions): Promise<Server> {
   const { db, settings, now = () => Date.now(), passwordCost = STANDARD_COST } = options;
   const context: Context = { db, settings, now, passwordCost };
-  const app = await createServer(settings, options.logStream);
+  const app = createServer(settings, options.logStream);
   await allowSockets(app);
   await serveOpenApi(app);
 

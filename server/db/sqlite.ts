@@ -68,7 +68,14 @@ class LibsqlDriver extends SqliteDriver {
   }
 
   override async init(): Promise<void> {
-    this.libsql.exec('pragma busy_timeout = 10000');
+    // A visit changes a little in each of a dozen pages, so small pages and rare checkpoints
+    // leave less to write. Neither affects durability.
+    this.libsql.exec(`
+      pragma busy_timeout = 10000;
+      pragma page_size = 2048;
+      pragma wal_autocheckpoint = 8000;
+      pragma temp_store = memory;
+    `);
     await switchToWal(this.libsql);
     this.libsql.exec('pragma synchronous = full; pragma foreign_keys = on');
     await super.init();

@@ -69,7 +69,7 @@ export interface ClientRow extends InOrganisation {
   careNotes: string;
 }
 
-export interface CatalogueRow extends InOrganisation, ServiceCatalogItem {
+interface CatalogueRow extends InOrganisation, ServiceCatalogItem {
   active: Bit;
 }
 
@@ -147,7 +147,7 @@ export interface TaskRow extends InOrganisation {
   doneAt: Instant | null;
 }
 
-export interface TaskRecordRow extends InOrganisation, Origin {
+interface TaskRecordRow extends InOrganisation, Origin {
   taskId: string;
   employeeId: string;
 }
@@ -161,7 +161,7 @@ export interface ReceiptRow extends InOrganisation {
 }
 
 /** An outbox item that was refused. Its content is in the feed. */
-export interface RefusalRow extends InOrganisation {
+interface RefusalRow extends InOrganisation {
   employeeId: string;
   fingerprint: string;
   day: Day;
@@ -183,7 +183,7 @@ export interface TakeoverRow extends InOrganisation {
   requestedAt: Instant;
 }
 
-export interface ThreadRow extends InOrganisation {
+interface ThreadRow extends InOrganisation {
   id: string;
   title: string;
   /** The position of its newest message. */

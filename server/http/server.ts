@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import { LIMITS } from '@social-care-shift/core';
 import Fastify, {
   LogController,
@@ -16,6 +15,7 @@ import { notFound } from './apiError';
 import { sendError } from './errors';
 import { parseJson, tidy, validate } from './input';
 import { loggerOptions, logRequests, type LogStream } from './logging';
+import { sendSecurityHeaders } from './securityHeaders';
 
 /** A Fastify instance whose route schemas are zod's. */
 export type Server = FastifyInstance<
@@ -27,7 +27,7 @@ export type Server = FastifyInstance<
 >;
 
 /** A server without routes: parsing, validation, errors, headers and logs. */
-export async function createServer(settings: Settings, logStream?: LogStream): Promise<Server> {
+export function createServer(settings: Settings, logStream?: LogStream): Server {
   const app = Fastify({
     logger: loggerOptions(settings, logStream),
     logController: new LogController({ disableRequestLogging: true }),
@@ -60,11 +60,6 @@ export async function createServer(settings: Settings, logStream?: LogStream): P
     throw notFound('route');
   });
   logRequests(app);
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-    },
-  });
+  sendSecurityHeaders(app);
   return app;
 }

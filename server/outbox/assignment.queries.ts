@@ -6,10 +6,23 @@ import type { Progress } from '../plan/ownership';
 
 type Key = Pick<AssignmentRow, 'orgId' | 'id'>;
 
+const JUDGED_BY = [
+  'day',
+  'clientId',
+  'ownerEmployeeId',
+  'formerOwnerIds',
+  'plannedStart',
+  'plannedEnd',
+  'cancelled',
+  'status',
+  'version',
+] as const;
+export type Planned = Pick<AssignmentRow, (typeof JUDGED_BY)[number]>;
+
 export const selectAssignment = prepared((db, key: Key) =>
   db
     .selectFrom('assignments')
-    .selectAll()
+    .select(JUDGED_BY)
     .where((eb) => eb.and(key)),
 );
 

@@ -3,7 +3,7 @@ import {
   type AssignmentPayload,
   type ServiceRecord,
 } from '@social-care-shift/core';
-import { toBit, type AssignmentRecordRow, type AssignmentRow } from '../db/tables';
+import { toBit, type AssignmentRecordRow } from '../db/tables';
 import { ApiError, notFound } from '../http/apiError';
 import { progressOf, wasOwner } from '../plan/ownership';
 import { assertSound, isStale, type Arrival, type Outcome, type SnapshotOf } from './arrival';
@@ -13,6 +13,7 @@ import {
   selectAssignment,
   selectCatalogueItem,
   selectRecords,
+  type Planned,
 } from './assignment.queries';
 import { raisedFlags, type Flag } from './flags';
 
@@ -46,11 +47,11 @@ export async function applyAssignment(
     payload: JSON.stringify(payload),
   });
   const leads = assignment.status !== 'signed' && assignment.ownerEmployeeId === employeeId;
-  if (billable || leads) await followRecord(arrival, assignment, payload);
+  if (billable || leads) await followRecord(arrival, assignmentId, assignment, payload);
   return { flags, billable, clientId: assignment.clientId };
 }
 
-async function findOwnAssignment({ tx, carer }: Arrival, id: string): Promise<AssignmentRow> {
+async function findOwnAssignment({ tx, carer }: Arrival, id: string): Promise<Planned> {
   const [assignment] = (await selectAssignment(tx, { orgId: carer.orgId, id })).rows;
   if (assignment?.ownerEmployeeId === carer.employeeId) return assignment;
   if (assignment && wasOwner(assignment, carer.employeeId)) return assignment;
@@ -71,7 +72,7 @@ function replaces(payload: AssignmentPayload, stored: AssignmentRecordRow): bool
 async function flagsFor(
   arrival: Arrival,
   { status, services, timeEntries }: AssignmentPayload,
-  assignment: AssignmentRow,
+  assignment: Planned,
   others: AssignmentRecordRow[],
 ): Promise<Flag[]> {
   const closed = timeEntries.filter(({ end }) => end);
@@ -94,8 +95,9 @@ async function fitsCatalogue({ tx, carer }: Arrival, services: ServiceRecord[]):
 }
 
 async function followRecord(
-  { tx }: Arrival,
-  { orgId, id, status, version }: AssignmentRow,
+  { tx, carer: { orgId } }: Arrival,
+  id: string,
+  { status, version }: Planned,
   record: AssignmentPayload,
 ): Promise<void> {
   const starts = status === 'planned' && record.status !== 'planned';

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { doneTask, entry, entryItem, refusal, secondProcess, startGateway } from '../../testing';
 
 const UNKNOWN = refusal(409, 'unknown_cursor');
@@ -35,6 +36,8 @@ it('skips nothing for a reader who follows while two processes commit', async ()
 
   const seen = [];
   for (let cursor = '', done = false; !done;) {
+    // An injected GET on SQLite never yields, so without this the writers would not get a turn.
+    await setImmediate();
     const finished = !writing;
     const reply = await page(cursor, 7);
     seen.push(...idsOf(reply));

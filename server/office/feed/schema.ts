@@ -2,7 +2,7 @@ import { idSchema, instantSchema } from '@social-care-shift/core/wire';
 import { z } from 'zod';
 import { FLAGS } from '../../outbox/flags';
 
-export const MAX_FEED_PAGE = 1000;
+const MAX_FEED_PAGE = 1000;
 
 export const feedQuerySchema = z.object({
   after: z.string().trim().optional().describe('The cursor of the last reply. Omit it to start.'),

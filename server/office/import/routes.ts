@@ -4,7 +4,7 @@ import type { Server } from '../../http/server';
 import { importPlan } from './importPlan';
 import { importReplySchema, planSchema } from './schema';
 
-export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
+const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
 
 export function importRoute(app: Server, context: Context): void {
   app.post(

@@ -72,7 +72,7 @@ export const ITEM_SCHEMAS = {
 
 export type List = keyof typeof ITEM_SCHEMAS;
 export type Item<Name extends List> = z.infer<(typeof ITEM_SCHEMAS)[Name]>;
-export const LISTS = Object.keys(ITEM_SCHEMAS) as List[];
+const LISTS = Object.keys(ITEM_SCHEMAS) as List[];
 
 export function perList<Value>(valueFor: (list: List) => Value): Record<List, Value> {
   return Object.fromEntries(LISTS.map((list) => [list, valueFor(list)])) as Record<List, Value>;
