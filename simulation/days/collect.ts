@@ -40,6 +40,8 @@ async function drain(carer: Carer): Promise<string[]> {
   await carer.waitUntilSent();
   // Whether these refusals were right is for the audit to say.
   for (const { id } of carer.outbox.filter(isKeptByOffice)) await carer.account.dismiss(id);
+  // A refresh may just have ended something that another phone left running.
+  await carer.waitUntilSent();
   const stuck = carer.outbox.map(
     ({ entity, entityId }) => `${thingOf(carer.id, entity, entityId)} is still in the outbox`,
   );
