@@ -4,7 +4,7 @@ import compress from '@fastify/compress';
 import serveStatic from '@fastify/static';
 import type { Server } from '../http/server';
 
-/** No upgrade-insecure-requests: the demo also runs on plain http in a local network. */
+/** No upgrade-insecure-requests: the demo runs on plain http. */
 export const PAGE_POLICY = [
   "default-src 'self'",
   // react-native-web writes its styles into the page.
