@@ -1,5 +1,5 @@
-import { memo, useMemo, useRef, useState } from 'react';
-import type { Dispatch, ReactNode, SetStateAction } from 'react';
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import type { Dispatch, PropsWithChildren, ReactNode, Ref, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -9,7 +9,16 @@ import { addToInk, boxFor, toPath, type Ink, type Point, type Size } from './ink
 import { createPen } from './pen';
 
 // Dark ink on white paper in both themes, as the office will print it.
-const PAPER = { ground: '#ffffff', ink: '#111111', line: '#cbd5e1', hint: '#475569' };
+const PAPER = { ground: '#ffffff', line: '#cbd5e1', hint: '#475569' };
+const PEN = {
+  fill: 'none',
+  stroke: '#111111',
+  strokeWidth: 3,
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+} as const;
+// The keyboard can squeeze the paper until the hint would cover the ink.
+const SMALLEST_WITH_HINT = 0.35;
 
 interface Props {
   ink?: Ink;
@@ -37,15 +46,15 @@ type PaperProps = Size & Pick<Props, 'setInk'> & { scale: number; path: string }
 function Paper({ width, height, scale, path, setInk }: PaperProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(stylesFor);
-  const [livePath, setLivePath] = useState('');
+  const [live, setLive] = useState<LiveInk | null>(null);
   const origin = useRef<Point>({ x: 0, y: 0 });
   const pen = useMemo(() => {
     const box = { width, height };
     return createPen(box, {
-      onDraw: (points) => setLivePath(toPath(points)),
+      onDraw: (points) => live?.show(toPath(points)),
       onPiece: (points) => setInk((ink) => addToInk(ink, box, points)),
     });
-  }, [width, height, setInk]);
+  }, [width, height, live, setInk]);
 
   // `locationX` goes wrong once a touch leaves the view, so it only serves to find the corner.
   function begin({ nativeEvent: { pageX, pageY, locationX, locationY } }: GestureResponderEvent) {
@@ -79,43 +88,55 @@ function Paper({ width, height, scale, path, setInk }: PaperProps): ReactNode {
       onResponderTerminate={() => pen.lift()}
       onResponderRelease={Keyboard.dismiss}
     >
-      <View style={styles.line}>
-        <Text
-          variant="secondary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={HEADER_SCALE}
-          style={styles.hint}
-        >
-          {t('signature.signHere')}
-        </Text>
-      </View>
-      <InkLayer width={width} height={height} path={path} />
-      <InkLayer width={width} height={height} path={livePath} />
+      {scale >= SMALLEST_WITH_HINT && (
+        <View style={styles.line}>
+          <Text
+            variant="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={HEADER_SCALE}
+            style={styles.hint}
+          >
+            {t('signature.signHere')}
+          </Text>
+        </View>
+      )}
+      <InkLayer width={width} height={height}>
+        <Path d={path} {...PEN} />
+      </InkLayer>
+      <InkLayer width={width} height={height}>
+        <LivePath ref={setLive} />
+      </InkLayer>
     </View>
   );
 }
 
 /** A phone redraws a whole Svg when any part changes, so the finished ink has one of its own. */
-const InkLayer = memo(function InkLayer({ width, height, path }: Size & { path: string }) {
+function InkLayer({ width, height, children }: PropsWithChildren<Size>): ReactNode {
   const styles = useStyles(stylesFor);
   return (
     <View style={styles.layer}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-        <Path
-          d={path}
-          fill="none"
-          stroke={PAPER.ink}
-          strokeWidth={3}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
+        {children}
       </Svg>
     </View>
   );
-});
+}
+
+interface LiveInk {
+  show(path: string): void;
+}
+
+/** Holds the piece under the pen, so that a move renders this one path and nothing else. */
+function LivePath({ ref }: { ref: Ref<LiveInk> }): ReactNode {
+  const [path, setPath] = useState('');
+  useImperativeHandle(ref, () => ({ show: setPath }), []);
+  return <Path d={path} {...PEN} />;
+}
 
 // Without these, a browser scrolls or selects text under the pen.
 const NO_BROWSER_GESTURES: object = { touchAction: 'none', userSelect: 'none' };
+// Spares a browser from laying out and painting the page behind each move.
+const OWN_BROWSER_LAYER: object = { contain: 'strict', willChange: 'transform' };
 
 const stylesFor = ({ colors, radius, space }: Theme) =>
   StyleSheet.create({
@@ -129,7 +150,7 @@ const stylesFor = ({ colors, radius, space }: Theme) =>
       backgroundColor: PAPER.ground,
       boxShadow: `inset 0 0 0 1px ${colors.border}`,
     },
-    layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+    layer: { ...OWN_BROWSER_LAYER, position: 'absolute', inset: 0, pointerEvents: 'none' },
     line: {
       position: 'absolute',
       bottom: '11%',

@@ -102,7 +102,7 @@ const stylesFor = ({ colors, space }: Theme) =>
     part: { gap: space.sm },
     left: { width: '35%', minWidth: 236 },
     right: { flex: 1 },
-    top: { flex: 1, minHeight: 140 },
+    top: { flexGrow: 1, flexShrink: 1, flexBasis: 330, minHeight: 140 },
     bottom: { flexShrink: 1 },
     pad: { flexGrow: 1, flexShrink: 1 },
   });
