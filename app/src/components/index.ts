@@ -8,7 +8,7 @@ export { GroupLabel } from './common/GroupLabel';
 export { Icon, IconTile } from './common/Icon';
 export { IconButton } from './common/IconButton';
 export { SkeletonRows } from './common/SkeletonRows';
-export { AssignmentChip, AssignmentChip as StatusChip, ToneChip } from './common/chips';
+export { AssignmentChip, ToneChip } from './common/chips';
 export { Text } from './common/Text';
 export { Ticking } from './common/Ticking';
 export { TileLine } from './common/TileLine';

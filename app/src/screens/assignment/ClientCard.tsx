@@ -6,7 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Card, Icon, StatusChip, Text, Ticking } from '../../components';
+import { Banner, Card, Icon, AssignmentChip, Text, Ticking } from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
 import { formatTimer } from '../../i18n/format';
 import type { CarerAssignment } from '../../store/assignments.selectors';
@@ -25,7 +25,7 @@ export function ClientCard({ assignment }: { assignment: CarerAssignment }): Rea
           <Text variant="name" role="heading">
             {clientName}
           </Text>
-          <StatusChip status={status} />
+          <AssignmentChip status={status} />
         </View>
         {addressText ? <Fact icon={MapPin} text={addressText} /> : null}
         <View style={styles.line}>

@@ -19,17 +19,17 @@ import { useRecording } from '../../hooks/useRecording';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { CatalogueSheet } from './CatalogueSheet';
 import { MinutesSheet } from './MinutesSheet';
-import { ServiceRow } from './ServiceRow';
-import { serviceLines, type ServiceLine } from './services.view';
+import { ChecklistRow } from './ChecklistRow';
+import { checklistLines, type ChecklistLine } from './services.view';
 
 export function ServicesCard({ assignment }: { assignment: CarerAssignment }): ReactNode {
   const { t } = useTranslation();
   const { record } = useRecording();
   const catalogue = useAccountSelector((state) => state.plan.catalogue);
   const [isAdding, setAdding] = useState(false);
-  const [typing, setTyping] = useState<ServiceLine>();
+  const [typing, setTyping] = useState<ChecklistLine>();
   const { services } = assignment.record;
-  const lines = serviceLines(assignment.plannedServices, services, catalogue);
+  const lines = checklistLines(assignment.plannedServices, services, catalogue);
   const editable = isUnfinished(assignment.record);
 
   const set = (item: ServiceCatalogItem, quantity: number) =>
@@ -57,7 +57,7 @@ export function ServicesCard({ assignment }: { assignment: CarerAssignment }): R
       {lines.map((line) => (
         <Fragment key={line.item.code}>
           <Divider bold />
-          <ServiceRow
+          <ChecklistRow
             line={line}
             editable={editable}
             onSet={(quantity) => set(line.item, quantity)}

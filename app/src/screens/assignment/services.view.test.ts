@@ -1,6 +1,6 @@
 import type { ServiceRecord } from '@social-care-shift/core';
 import { i18n } from '../../i18n';
-import { describeQuantity, hasStepper, serviceLines, stepsFrom } from './services.view';
+import { describeQuantity, hasStepper, checklistLines, stepsFrom } from './services.view';
 
 const WASH = { code: 'LK 2', label: 'Partial wash', unit: 'flat', maxQuantity: 1 } as const;
 const INSULIN = { code: '032301', label: 'Insulin', unit: 'count', maxQuantity: 3 } as const;
@@ -16,7 +16,7 @@ test('planned services come first and unticked, and unplanned ones follow', () =
     { code: '032301', quantity: 1 },
     { code: 'LK 31', quantity: 15 },
   ];
-  expect(serviceLines(planned, [recorded('LK 2', 1), recorded('032301', 2)], CATALOGUE)).toEqual([
+  expect(checklistLines(planned, [recorded('LK 2', 1), recorded('032301', 2)], CATALOGUE)).toEqual([
     { item: INSULIN, detail: '032301 · max. 3', quantity: 2, whenTicked: 1 },
     { item: COMPANY, detail: 'LK 31 · 15 min planned', quantity: undefined, whenTicked: 15 },
     { item: WASH, detail: 'LK 2 · flat · unplanned', quantity: 1, whenTicked: 1 },
@@ -24,13 +24,13 @@ test('planned services come first and unticked, and unplanned ones follow', () =
 });
 
 test('a code that the catalogue lacks is shown by its code', () => {
-  const [line] = serviceLines([{ code: 'LK 99', quantity: 2 }], [], CATALOGUE);
+  const [line] = checklistLines([{ code: 'LK 99', quantity: 2 }], [], CATALOGUE);
   expect(line).toMatchObject({ item: { label: 'LK 99' }, whenTicked: 2 });
 });
 
 test('a code that is planned twice has one line', () => {
   const twice = { code: 'LK 2', quantity: 1 };
-  expect(serviceLines([twice, twice], [], CATALOGUE)).toHaveLength(1);
+  expect(checklistLines([twice, twice], [], CATALOGUE)).toHaveLength(1);
 });
 
 test.each([

@@ -10,7 +10,7 @@ import { formatQuantity } from '../../i18n/format';
 
 const MINUTES_PER_STEP = 5;
 
-export interface ServiceLine {
+export interface ChecklistLine {
   item: ServiceCatalogItem;
   /** "032301 · max. 3" */
   detail: string;
@@ -21,11 +21,11 @@ export interface ServiceLine {
 }
 
 /** The planned services in the office's order, then the unplanned ones in the carer's. */
-export function serviceLines(
+export function checklistLines(
   planned: readonly PlannedService[],
   recorded: readonly ServiceRecord[],
   catalogue: readonly ServiceCatalogItem[],
-): ServiceLine[] {
+): ChecklistLine[] {
   const services = [...planned, ...recorded];
   return services
     .filter((service, index) => index === services.findIndex(({ code }) => code === service.code))

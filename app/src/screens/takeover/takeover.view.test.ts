@@ -35,7 +35,7 @@ test('each day lists a tour with its assignments, and then the others', () => {
 
 test('a line names the owner unless its tour does, and carries the version it shows', () => {
   const [tour, inTour, , alone] = DAYS[0]!.data;
-  expect(tour?.detail).toBe('Ben Roth · 2 assignments');
+  expect(tour?.detail).toBe('Ben Roth\n2 assignments');
   expect(inTour?.detail).toBe('08:00 – 08:15\nLindenweg 4');
   expect(alone?.detail).toBe('07:00 – 07:15\nLindenweg 4\nBen Roth');
   expect(tour?.target).toEqual({

@@ -48,7 +48,7 @@ function tourLine(tour: OpenTour, count: number): TakeoverLine {
   return {
     ...identify('tour', tour),
     name: tour.name,
-    detail: `${tour.ownerName} · ${i18n.t('takeover.assignments', { count })}`,
+    detail: `${tour.ownerName}\n${i18n.t('takeover.assignments', { count })}`,
     isInTour: false,
   };
 }

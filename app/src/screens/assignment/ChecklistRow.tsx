@@ -7,17 +7,17 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Text, Touchable } from '../../components';
 import { formatQuantity } from '../../i18n/format';
 import { useStyles, type Theme } from '../../theme';
-import { describeQuantity, hasStepper, stepsFrom, type ServiceLine } from './services.view';
+import { describeQuantity, hasStepper, stepsFrom, type ChecklistLine } from './services.view';
 
 interface Props {
-  line: ServiceLine;
+  line: ChecklistLine;
   editable: boolean;
   onSet: (quantity: number) => unknown;
   onRemove: () => unknown;
   onType: () => void;
 }
 
-export function ServiceRow({ line, editable, onSet, onRemove, onType }: Props): ReactNode {
+export function ChecklistRow({ line, editable, onSet, onRemove, onType }: Props): ReactNode {
   const styles = useStyles(stylesFor);
   const { item, detail, quantity, whenTicked } = line;
   const ticked = quantity !== undefined;
