@@ -52,12 +52,10 @@ test("yesterday's unfinished visit stays, by name alone, until the office cancel
   ]);
 
   const { getDay } = gateway.connect({} as never);
-  jest
-    .spyOn(account.api, 'getDay')
-    .mockImplementation(async (date) => ({
-      ...(await getDay(date)),
-      cancelledAssignmentIds: ['a-1'],
-    }));
+  jest.spyOn(account.api, 'getDay').mockImplementation(async (date) => ({
+    ...(await getDay(date)),
+    cancelledAssignmentIds: ['a-1'],
+  }));
   await account.refreshPlan();
   expect(selectUnfinishedAssignments(account.store.getState())).toEqual([]);
   expect(account.store.getState().plan.withdrawals).toMatchObject([{ id: 'a-1' }]);
