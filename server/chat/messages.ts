@@ -27,7 +27,8 @@ export function postAsCarer(context: Context, carer: Carer, draft: Draft): Promi
     const { displayName: senderName } = await findMembership(tx, carer, draft.threadId);
     const posted = await post(context, tx, { ...draft, orgId, senderId, senderName }, timeZone);
     if (!posted.repeated) {
-      const event = { type: 'message', entityId: posted.message.id, data: posted.message } as const;
+      const data = JSON.stringify(posted.message);
+      const event = { type: 'message', entityId: posted.message.id, data } as const;
       await appendEvent(tx, stampFor(carer, context.now()), event);
     }
     return posted;

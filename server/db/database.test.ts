@@ -15,6 +15,7 @@ import {
 import { openDatabase } from './database';
 
 const onSqlite = ON_POSTGRES ? it.skip : it;
+const onPostgres = ON_POSTGRES ? it : it.skip;
 
 it('is created once when four processes start at the same moment', async () => {
   const environment = await emptyStore();
@@ -51,6 +52,28 @@ it('rolls a failed transaction back, and can run its statements again', async ()
     /unique/i,
   );
   expect(await db.write('north', (tx) => add(tx, 2))).toEqual([{ version: 2 }]);
+});
+
+it('lets a reader in between two of many waiting writers', async () => {
+  const { db } = await startGateway();
+  const versions = Array.from({ length: 30 }, (_, index) => index + 2);
+  const writes = versions.map((version) =>
+    db.write('north', (tx) => tx.insertInto('migrations').values({ version }).execute()),
+  );
+  await writes[0];
+  const seen = await db.query.selectFrom('migrations').selectAll().execute();
+  await Promise.all(writes);
+  expect(seen.length).toBeLessThan(15);
+});
+
+onPostgres("keeps one organisation's waiting writers from holding up another's", async () => {
+  const { db } = await startGateway();
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const stuck = Array.from({ length: 30 }, () => db.write('north', () => released));
+  expect(await db.write('south', async () => 'written')).toBe('written');
+  release();
+  await Promise.all(stuck);
 });
 
 onSqlite('syncs every commit to disk, in files that only their owner can read', async () => {

@@ -41,13 +41,17 @@ async function prepare(engine: Engine): Promise<Database> {
     await close();
     throw error;
   }
-  return {
-    ...shared,
-    close,
-    write: (orgId, work) =>
+  // Writers wait here and not at the lock, where each would keep a connection from the readers.
+  const lastWrites = new Map<string, Promise<unknown>>();
+  const write: Database['write'] = (orgId, work) => {
+    const run = (): ReturnType<typeof work> =>
       engine.query.transaction().execute(async (tx) => {
         await lock(tx, `organisation ${orgId}`);
         return work(tx);
-      }),
+      });
+    const result = Promise.resolve(lastWrites.get(orgId)).then(run, run);
+    lastWrites.set(orgId, result);
+    return result;
   };
+  return { ...shared, close, write };
 }

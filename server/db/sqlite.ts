@@ -14,6 +14,7 @@ import {
   type SqliteStatement,
 } from 'kysely';
 import Libsql from 'libsql';
+import AsyncLibsql from 'libsql/promise';
 import type { Engine, Notice } from './engine';
 import type { Tables } from './tables';
 
@@ -84,6 +85,15 @@ class LibsqlDriver extends SqliteDriver {
   /** Takes the write lock at the start: a later upgrade fails at once if a command holds it. */
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  /**
+   * Waits for the disk on another thread, so that the next requests are read and checked meanwhile.
+   * Both of the library's classes wrap the same handle, and no other call is worth the detour.
+   */
+  override async commitTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.libsql.memory) return super.commitTransaction(connection);
+    await AsyncLibsql.prototype.exec.call(this.libsql, 'commit');
   }
 
   /** On a full disk SQLite rolls back by itself, and a second rollback would hide the cause. */

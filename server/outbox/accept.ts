@@ -1,4 +1,4 @@
-import type { Snapshot } from '@social-care-shift/core';
+import { findFaults, type Snapshot } from '@social-care-shift/core';
 import type { Carer } from '../auth/sessions';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
@@ -20,14 +20,17 @@ const insertReceipt = prepared((db, receipt: ReceiptRow) =>
 
 /** Commits the receipt, the record and the feed event together, or throws and leaves none. */
 export function acceptSnapshot(context: Context, carer: Carer, snapshot: Snapshot): Promise<void> {
+  // All that needs no table is done first, while another item is being committed.
+  const faults = findFaults(snapshot, { employeeId: carer.employeeId, sha256 });
   const fingerprint = sha256(JSON.stringify(snapshot));
+  const payloadJson = JSON.stringify(snapshot.payload);
   return context.db.write(carer.orgId, async (tx) => {
-    const arrival = { tx, carer, stamp: stampFor(carer, context.now()) };
+    const arrival = { tx, carer, stamp: stampFor(carer, context.now()), payloadJson, faults };
     if (!(await issueReceipt(arrival, snapshot.id, fingerprint))) return;
     const outcome = await apply(arrival, snapshot);
     if (!outcome) return;
-    const { id: itemId, entity: type, entityId, payload: data } = snapshot;
-    await appendEvent(tx, arrival.stamp, { type, itemId, entityId, data, ...outcome });
+    const { id: itemId, entity: type, entityId } = snapshot;
+    await appendEvent(tx, arrival.stamp, { type, itemId, entityId, data: payloadJson, ...outcome });
   });
 }
 

@@ -1,7 +1,6 @@
-import { findFaults, type Snapshot } from '@social-care-shift/core';
+import type { Fault, Snapshot } from '@social-care-shift/core';
 import type { Carer } from '../auth/sessions';
 import type { Origin, Queries } from '../db/tables';
-import { sha256 } from '../hashing';
 import { faulty } from '../http/apiError';
 import type { NewEvent, Stamp } from '../office/feed/events';
 
@@ -10,6 +9,10 @@ export interface Arrival {
   tx: Queries;
   carer: Carer;
   stamp: Stamp;
+  /** For the record and for the feed. */
+  payloadJson: string;
+  /** The rules that it breaks. They are told only to somebody whose thing it is. */
+  faults: Fault[];
 }
 
 export type SnapshotOf<Entity> = Extract<Snapshot, { entity: Entity }>;
@@ -17,8 +20,7 @@ export type SnapshotOf<Entity> = Extract<Snapshot, { entity: Entity }>;
 /** What the feed says about a snapshot that was applied. Nothing, if it changed nothing. */
 export type Outcome = Pick<NewEvent, 'flags' | 'clientId' | 'billable'> | undefined;
 
-export function assertSound(snapshot: Snapshot, { employeeId }: Carer): void {
-  const faults = findFaults(snapshot, { employeeId, sha256 });
+export function assertSound({ faults }: Arrival): void {
   const details = faults.map(({ path, message }) => ({ path, message }));
   if (faults[0]) throw faulty(422, faults[0].code, details);
 }

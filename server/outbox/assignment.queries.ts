@@ -7,35 +7,45 @@ import type { Progress } from '../plan/ownership';
 type Key = Pick<AssignmentRow, 'orgId' | 'id'>;
 
 const JUDGED_BY = [
-  'day',
+  'assignments.day',
   'clientId',
   'ownerEmployeeId',
   'formerOwnerIds',
   'plannedStart',
   'plannedEnd',
   'cancelled',
-  'status',
+  'assignments.status',
   'version',
 ] as const;
-export type Planned = Pick<AssignmentRow, (typeof JUDGED_BY)[number]>;
 
-export const selectAssignment = prepared((db, key: Key) =>
-  db
-    .selectFrom('assignments')
-    .select(JUDGED_BY)
-    .where((eb) => eb.and(key)),
+/** An assignment, with the sender's stored payload and one other employee who has worked on it. */
+export const selectStanding = prepared(
+  (db, { orgId, id, employeeId }: Key & { employeeId: string }) =>
+    db
+      .selectFrom('assignments')
+      .leftJoin('assignmentRecords as own', (join) =>
+        join.on((eb) => eb.and({ 'own.orgId': orgId, assignmentId: id, employeeId })),
+      )
+      .select([...JUDGED_BY, 'own.payload as ownPayload'])
+      .select(
+        db
+          .selectFrom('assignmentRecords')
+          .select('employeeId')
+          .where((eb) => eb.and({ orgId, assignmentId: id }))
+          .where('employeeId', '!=', employeeId)
+          .where('status', '!=', 'planned')
+          .limit(1)
+          .as('rivalId'),
+      )
+      .where((eb) => eb.and({ 'assignments.orgId': orgId, id })),
 );
+export type Standing = Awaited<ReturnType<typeof selectStanding>>['rows'][number];
 
-export const selectRecords = prepared((db, { orgId, id }: Key) =>
-  db
-    .selectFrom('assignmentRecords')
-    .selectAll()
-    .where((eb) => eb.and({ orgId, assignmentId: id })),
-);
-
-export const selectCatalogueItem = prepared(
-  (db, { orgId, code }: { orgId: string; code: string }) =>
-    selectActiveCatalogue(db, orgId).where('code', '=', code),
+export const selectMaxima = prepared((db, { orgId, codes }: { orgId: string; codes: string[] }) =>
+  selectActiveCatalogue(db, orgId)
+    .clearSelect()
+    .select(['code', 'maxQuantity'])
+    .where('code', 'in', codes),
 );
 
 export const saveRecord = prepared((db, record: AssignmentRecordRow) =>

@@ -3,17 +3,16 @@ import {
   type AssignmentPayload,
   type ServiceRecord,
 } from '@social-care-shift/core';
-import { toBit, type AssignmentRecordRow } from '../db/tables';
+import { toBit } from '../db/tables';
 import { ApiError, notFound } from '../http/apiError';
 import { progressOf, wasOwner } from '../plan/ownership';
 import { assertSound, isStale, type Arrival, type Outcome, type SnapshotOf } from './arrival';
 import {
   saveProgress,
   saveRecord,
-  selectAssignment,
-  selectCatalogueItem,
-  selectRecords,
-  type Planned,
+  selectMaxima,
+  selectStanding,
+  type Standing,
 } from './assignment.queries';
 import { raisedFlags, type Flag } from './flags';
 
@@ -24,14 +23,12 @@ export async function applyAssignment(
   const { orgId, employeeId } = arrival.carer;
   const { entityId: assignmentId, payload } = snapshot;
   const assignment = await findOwnAssignment(arrival, assignmentId);
-  assertSound(snapshot, arrival.carer);
+  assertSound(arrival);
 
-  const { rows: records } = await selectRecords(arrival.tx, { orgId, id: assignmentId });
-  const own = records.find((record) => record.employeeId === employeeId);
+  const own = assignment.ownPayload && (JSON.parse(assignment.ownPayload) as AssignmentPayload);
   if (own && !replaces(payload, own)) return undefined;
 
-  const others = records.filter((record) => record !== own);
-  const flags = await flagsFor(arrival, payload, assignment, others);
+  const flags = await flagsFor(arrival, payload, assignment);
   const billable = payload.status === 'signed' && assignment.status !== 'signed';
   const { status, deviceId, revision } = payload;
   await saveRecord(arrival.tx, {
@@ -44,25 +41,26 @@ export async function applyAssignment(
     deviceId,
     revision,
     flags: JSON.stringify(flags),
-    payload: JSON.stringify(payload),
+    payload: arrival.payloadJson,
   });
   const leads = assignment.status !== 'signed' && assignment.ownerEmployeeId === employeeId;
   if (billable || leads) await followRecord(arrival, assignmentId, assignment, payload);
   return { flags, billable, clientId: assignment.clientId };
 }
 
-async function findOwnAssignment({ tx, carer }: Arrival, id: string): Promise<Planned> {
-  const [assignment] = (await selectAssignment(tx, { orgId: carer.orgId, id })).rows;
-  if (assignment?.ownerEmployeeId === carer.employeeId) return assignment;
-  if (assignment && wasOwner(assignment, carer.employeeId)) return assignment;
+async function findOwnAssignment({ tx, carer }: Arrival, id: string): Promise<Standing> {
+  const { orgId, employeeId } = carer;
+  const [assignment] = (await selectStanding(tx, { orgId, id, employeeId })).rows;
+  if (assignment?.ownerEmployeeId === employeeId) return assignment;
+  if (assignment && wasOwner(assignment, employeeId)) return assignment;
   throw notFound('assignment');
 }
 
 /** A signature is applied whatever its revision, and is final. */
-function replaces(payload: AssignmentPayload, stored: AssignmentRecordRow): boolean {
+function replaces(payload: AssignmentPayload, stored: AssignmentPayload): boolean {
   const { signature } = payload;
   if (stored.status !== 'signed') return !!signature || !isStale(payload, stored);
-  const first = (JSON.parse(stored.payload) as AssignmentPayload).signature;
+  const first = stored.signature;
   if (signature && (signature.id !== first?.id || signature.contentHash !== first.contentHash)) {
     throw new ApiError(409, 'already_signed', 'This assignment already has another signature.');
   }
@@ -72,14 +70,13 @@ function replaces(payload: AssignmentPayload, stored: AssignmentRecordRow): bool
 async function flagsFor(
   arrival: Arrival,
   { status, services, timeEntries }: AssignmentPayload,
-  assignment: Planned,
-  others: AssignmentRecordRow[],
+  assignment: Standing,
 ): Promise<Flag[]> {
   const closed = timeEntries.filter(({ end }) => end);
   return raisedFlags({
     reassigned: assignment.ownerEmployeeId !== arrival.carer.employeeId,
     cancelled: !!assignment.cancelled,
-    duplicate: status !== 'planned' && others.some((other) => other.status !== 'planned'),
+    duplicate: status !== 'planned' && assignment.rivalId !== null,
     catalogue_mismatch: !(await fitsCatalogue(arrival, services)),
     clock_adjusted: timeEntries.some(({ clockAdjusted }) => clockAdjusted),
     overlong: isOverlongVisit(closed, assignment, arrival.stamp.millis),
@@ -87,17 +84,17 @@ async function flagsFor(
 }
 
 async function fitsCatalogue({ tx, carer }: Arrival, services: ServiceRecord[]): Promise<boolean> {
-  for (const { code, quantity } of services) {
-    const [item] = (await selectCatalogueItem(tx, { orgId: carer.orgId, code })).rows;
-    if (!item || quantity > item.maxQuantity) return false;
-  }
-  return true;
+  if (services.length === 0) return true;
+  const codes = services.map(({ code }) => code);
+  const { rows } = await selectMaxima(tx, { orgId: carer.orgId, codes });
+  const maxima = new Map(rows.map(({ code, maxQuantity }) => [code, maxQuantity]));
+  return services.every(({ code, quantity }) => quantity <= (maxima.get(code) ?? 0));
 }
 
 async function followRecord(
   { tx, carer: { orgId } }: Arrival,
   id: string,
-  { status, version }: Planned,
+  { status, version }: Standing,
   record: AssignmentPayload,
 ): Promise<void> {
   const starts = status === 'planned' && record.status !== 'planned';

@@ -30,7 +30,7 @@ export function keepRefused(
       .onConflict((conflict) => conflict.doNothing())
       .executeTakeFirst();
     if (!numInsertedOrUpdatedRows) return;
-    const data = { ...refusal.toReply(), item };
+    const data = JSON.stringify({ ...refusal.toReply(), item });
     await appendEvent(tx, stamp, { type: 'refused', itemId: id || undefined, entityId, data });
   });
 }

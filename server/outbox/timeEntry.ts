@@ -7,15 +7,16 @@ import { assertSound, isStale, type Arrival, type Outcome, type SnapshotOf } fro
 import { raisedFlags } from './flags';
 
 export async function applyTimeEntry(
-  { tx, carer, stamp }: Arrival,
+  arrival: Arrival,
   snapshot: SnapshotOf<'timeEntry'>,
 ): Promise<Outcome> {
+  const { tx, carer, stamp } = arrival;
   const { orgId, employeeId, timeZone } = carer;
   const { entry, deviceId, revision } = snapshot.payload;
   if (entry.employeeId !== employeeId) {
     throw new ApiError(403, 'forbidden', "This time entry is another employee's.");
   }
-  assertSound(snapshot, carer);
+  assertSound(arrival);
 
   const { id, kind, start, end = null } = entry;
   const stored = await tx

@@ -30,7 +30,7 @@ export function takeOver(
     const row = { orgId, id, targetType, targetId, fromEmployeeId, toEmployeeId, ...when };
     await tx.insertInto('takeovers').values(row).execute();
     const assignmentIds = released.map((assignment) => assignment.id);
-    const data = { ...toTakeover(row), assignmentIds };
+    const data = JSON.stringify({ ...toTakeover(row), assignmentIds });
     await appendEvent(tx, stamp, { type: 'takeover', entityId: targetId, data });
     return toTakeover(row);
   });

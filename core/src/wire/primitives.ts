@@ -12,10 +12,12 @@ export const quantitySchema = z.number().positive().max(LIMITS.quantity);
 export const daySchema = z.iso.date();
 export type Day = string;
 
+const IN_UTC_MILLIS = /:\d\d\.\d{3}Z$/;
+
 /** Accepts any offset and yields UTC with milliseconds, so that instants compare as text. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((text) => new Date(text).toISOString());
+  .overwrite((text) => (IN_UTC_MILLIS.test(text) ? text : new Date(text).toISOString()));
 export type Instant = string;
 
 export const errorReplySchema = z.object({

@@ -14,8 +14,7 @@ export interface Stamp {
   day: Day;
 }
 
-export interface NewEvent extends Pick<FeedEventRow, 'type' | 'entityId'> {
-  data: unknown;
+export interface NewEvent extends Pick<FeedEventRow, 'type' | 'entityId' | 'data'> {
   itemId?: string;
   clientId?: string;
   flags?: Flag[];
@@ -57,6 +56,6 @@ export async function appendEvent(tx: Queries, stamp: Stamp, event: NewEvent): P
     clientId: event.clientId ?? null,
     billable: toBit(event.billable),
     flags: JSON.stringify(event.flags ?? []),
-    data: JSON.stringify(event.data),
+    data: event.data,
   });
 }
