@@ -89,6 +89,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // React Compiler silently skips a component whose syntax it does not support.
+  { files: ['app/**/*.{ts,tsx}'], rules: { 'react-hooks/todo': 'error' } },
   forbid(['app/App.tsx', 'app/src/**/*.{ts,tsx}'], [...APP_BANS, NO_AXIOS]),
   forbid(['app/src/backend/**/*.ts'], APP_BANS),
 ]);

@@ -16,6 +16,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   // The app holds portrait itself. Were it declared here, Signature could not turn.
   orientation: 'default',
+  experiments: { reactCompiler: true },
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APP_ID,

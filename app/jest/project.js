@@ -9,6 +9,9 @@ const SHIPPED_AS_MODULES = ['immer', '@reduxjs', 'react-redux'].join('|');
 function onPhone(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [untransformed, ...otherUntransformed] = preset.transformIgnorePatterns;
+  const [, babel] = preset.transform[BABEL];
+  // As in the app's own build, or a text that the compiler memoises wrongly would go unseen.
+  const caller = { ...babel.caller, supportsReactCompiler: true };
   return {
     ...preset,
     displayName: platform,
@@ -16,7 +19,7 @@ function onPhone(platform) {
     testMatch: ['**/*.test.tsx'],
     transform: {
       ...preset.transform,
-      [BABEL]: ['babel-jest', { ...preset.transform[BABEL][1], presets: ['babel-preset-expo'] }],
+      [BABEL]: ['babel-jest', { ...babel, caller, presets: ['babel-preset-expo'] }],
     },
     transformIgnorePatterns: [
       untransformed.replace('(?!(', `(?!(${SHIPPED_AS_MODULES}|`),

@@ -22,6 +22,12 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, as on a phone, so that going back is quick. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+        z-index: -1;
+      }
       textarea {
         field-sizing: content;
       }

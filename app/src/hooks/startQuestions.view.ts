@@ -1,13 +1,13 @@
 import { lookUp, runningAssignmentId, runningEntry } from '@social-care-shift/core';
-import type { TFunction } from 'i18next';
 import type { Question } from '../components/overlays/questions';
+import { t } from '../i18n';
 import { formatClock, formatDay } from '../i18n/format';
 import type { AccountState } from '../store/accountStore';
 import { selectStartQuestions } from '../store/assignments.selectors';
 import type { AssignmentHeading } from '../store/journal';
 
 /** Undefined unless a break is running. */
-export function endBreakQuestion({ journal }: AccountState, t: TFunction): Question | undefined {
+export function endBreakQuestion({ journal }: AccountState): Question | undefined {
   const rest = runningEntry(journal.work, 'break');
   return (
     rest && {
@@ -18,11 +18,7 @@ export function endBreakQuestion({ journal }: AccountState, t: TFunction): Quest
   );
 }
 
-export function startQuestions(
-  state: AccountState,
-  assignment: AssignmentHeading,
-  t: TFunction,
-): Question[] {
+export function startQuestions(state: AccountState, assignment: AssignmentHeading): Question[] {
   const { work, headings } = state.journal;
   const running = lookUp(headings, runningAssignmentId(work) ?? '');
   const worded = {
@@ -31,7 +27,7 @@ export function startQuestions(
       message: t('workTime.ask.dayMessage', { day: formatDay(assignment.date) }),
       confirm: t('workTime.ask.dayConfirm'),
     },
-    end_break: endBreakQuestion(state, t),
+    end_break: endBreakQuestion(state),
     pause_running: running && {
       title: t('workTime.ask.secondTitle'),
       message: t('workTime.ask.secondMessage', { client: running.clientName }),

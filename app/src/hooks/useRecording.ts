@@ -1,7 +1,7 @@
 import type { Rule } from '@social-care-shift/core';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNotify } from '../components/overlays/toasts';
+import { t } from '../i18n';
 import type { TapResult } from '../services/recorder';
 import type { AssignmentHeading } from '../store/journal';
 import { useAccount } from './account/useAccount';
@@ -14,7 +14,6 @@ export interface Recording {
 }
 
 export function useRecording(): Recording {
-  const { t } = useTranslation();
   const { recorder } = useAccount();
   const notify = useNotify();
   return useMemo(() => {
@@ -26,5 +25,5 @@ export function useRecording(): Recording {
       return false;
     }
     return { report, record: (rule, assignment) => report(recorder.apply(rule, assignment)) };
-  }, [recorder, notify, t]);
+  }, [recorder, notify]);
 }

@@ -1,5 +1,4 @@
 import { startActivity, startAssignment, type ActivityType } from '@social-care-shift/core';
-import { useTranslation } from 'react-i18next';
 import { useAsk } from '../components/overlays/questions';
 import type { AssignmentHeading } from '../store/journal';
 import { useAccount } from './account/useAccount';
@@ -8,12 +7,11 @@ import { useRecording } from './useRecording';
 
 /** Starts or resumes, once the carer has agreed to what that stops. Resolves to whether it runs. */
 export function useStartAssignment(): (assignment: AssignmentHeading) => Promise<boolean> {
-  const { t } = useTranslation();
   const { store } = useAccount();
   const { record } = useRecording();
   const ask = useAsk();
   return async (assignment) => {
-    for (const question of startQuestions(store.getState(), assignment, t)) {
+    for (const question of startQuestions(store.getState(), assignment)) {
       if (!(await ask(question))) return false;
     }
     return record(startAssignment(assignment.id), assignment);
@@ -21,12 +19,11 @@ export function useStartAssignment(): (assignment: AssignmentHeading) => Promise
 }
 
 export function useStartActivity(): (type: ActivityType) => Promise<boolean> {
-  const { t } = useTranslation();
   const { store } = useAccount();
   const { record } = useRecording();
   const ask = useAsk();
   return async (type) => {
-    const question = endBreakQuestion(store.getState(), t);
+    const question = endBreakQuestion(store.getState());
     return (!question || (await ask(question))) && record(startActivity(type));
   };
 }

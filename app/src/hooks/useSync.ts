@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PLAN_QUERY_KEY } from '../backend/queries';
 import { useNotify } from '../components/overlays/toasts';
+import { t } from '../i18n';
 import { isUnanswered } from '../store/outbox';
 import { useAccount, useAccountSelector } from './account/useAccount';
 
@@ -12,7 +12,6 @@ export function useUnansweredCount(): number {
 
 /** "Sync now", which says so when the gateway is out of reach. */
 export function useSyncNow(): { syncNow: () => Promise<void>; isSyncing: boolean } {
-  const { t } = useTranslation();
   const account = useAccount();
   const notify = useNotify();
   const [isSyncing, setSyncing] = useState(false);

@@ -1,7 +1,7 @@
 import { SECOND, wholeMinutes } from '@social-care-shift/core';
 import moment from 'moment';
 import 'moment/locale/de';
-import { i18n } from '.';
+import { i18n, t } from '.';
 
 // Importing a locale makes it the global one.
 moment.locale('en');
@@ -13,8 +13,8 @@ type DayStyle = 'long' | 'short' | 'full' | 'weekday' | 'weekdayName' | 'dayOfMo
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** "07:20", in the phone's time zone. */
-export function formatClock(when: When): string {
-  return moment(when).format('HH:mm');
+export function formatClock(time: string | number): string {
+  return moment(new Date(time)).format('HH:mm');
 }
 
 /** "07:20 – 07:50" */
@@ -26,7 +26,7 @@ export function formatClockRange(start: When, end: When): string {
 export function formatDay(when: When, style: DayStyle = 'long'): string {
   return moment(when)
     .locale(i18n.language)
-    .format(i18n.t(`common.dayPattern.${style}`));
+    .format(t(`common.dayPattern.${style}`));
 }
 
 /** "07:20" on the day of `reference`, and "5 Jan, 07:20" on any other. */
@@ -50,5 +50,5 @@ export function formatTimer(millis: number): string {
 
 /** "12.5" or "12,5" */
 export function formatQuantity(quantity: number): string {
-  return String(quantity).replace('.', i18n.t('common.decimalMark'));
+  return String(quantity).replace('.', t('common.decimalMark'));
 }

@@ -1,7 +1,6 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import type { Language } from './bilingual';
 import * as groups from './texts';
 
@@ -20,12 +19,15 @@ function textsIn(language: Language) {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: 'en',
   resources: { de: textsIn('de'), en: textsIn('en') },
   initAsync: false,
   // React draws a text as text.
   interpolation: { escapeValue: false },
 });
+
+/** In the current language. Screens are drawn anew when that changes: see `InCurrentLanguage`. */
+export const { t } = i18n;
 
 export { LANGUAGES, type Language } from './bilingual';

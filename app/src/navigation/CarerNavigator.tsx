@@ -15,6 +15,7 @@ import { TasksScreen } from '../screens/tasks/TasksScreen';
 import { useOpenTaskCount } from '../screens/tasks/useOpenTaskCount';
 import { TimeEntriesScreen } from '../screens/timeEntries/TimeEntriesScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
+import { InCurrentLanguage } from './InCurrentLanguage';
 import type { StackRoutes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -28,7 +29,10 @@ const NO_BACK_SWIPE = { gestureEnabled: false };
 export function CarerNavigator(): ReactNode {
   return (
     <ChatScope>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <InCurrentLanguage>{children}</InCurrentLanguage>}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Assignment" component={AssignmentScreen} />
         <Stack.Screen name="Signature" component={SignatureScreen} options={NO_BACK_SWIPE} />

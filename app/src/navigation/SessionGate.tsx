@@ -11,6 +11,7 @@ import { OpenElsewhereScreen } from '../screens/startUp/OpenElsewhereScreen';
 import { UnreadableScreen } from '../screens/startUp/UnreadableScreen';
 import { navigationThemeOf, useActiveTheme } from '../theme';
 import { CarerNavigator } from './CarerNavigator';
+import { InCurrentLanguage } from './InCurrentLanguage';
 
 const KEEP_PAGE_TITLE = { enabled: false };
 
@@ -35,10 +36,12 @@ export function SessionGate(): ReactNode {
   }
   return (
     <OverlayHost>
-      {phase === 'starting' && <LoadingScreen />}
-      {phase === 'open_elsewhere' && <OpenElsewhereScreen onRetry={retry} />}
-      {phase === 'unreadable' && <UnreadableScreen />}
-      {phase === 'signed_out' && <SignInScreen />}
+      <InCurrentLanguage>
+        {phase === 'starting' && <LoadingScreen />}
+        {phase === 'open_elsewhere' && <OpenElsewhereScreen onRetry={retry} />}
+        {phase === 'unreadable' && <UnreadableScreen />}
+        {phase === 'signed_out' && <SignInScreen />}
+      </InCurrentLanguage>{' '}
     </OverlayHost>
   );
 }

@@ -4,9 +4,9 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge, HEADER_SCALE, Icon, Text, Touchable } from '../components';
+import { t } from '../i18n';
 import { useStyles, type Theme } from '../theme';
 import type { TabRoutes } from './routes';
 
@@ -18,7 +18,6 @@ const ICONS: Record<keyof TabRoutes, LucideIcon> = {
 
 /** Unlike the stock bar, this one grows with large type. A tab's `tabBarBadge` is its count. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -1,14 +1,16 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { runningEntry, type Day, type Instant, type Work } from '@social-care-shift/core';
 import moment from 'moment';
 
 /** The calendar day on this phone. Formatted in English, whose digits are the wire's. */
 export function dayOf(time: Instant | number): Day {
-  return moment(time).locale('en').format('YYYY-MM-DD');
+  return moment(new Date(time)).locale('en').format('YYYY-MM-DD');
 }
 
-export function addDays(day: Day, days: number): Day {
-  return dayOf(moment(day).add(days, 'days').valueOf());
-}
+/** Selectors ask for the same few days after every change, and moment is slow to read one. */
+export const addDays: (day: Day, days: number) => Day = weakMapMemoize((day: Day, days: number) =>
+  dayOf(moment(day).add(days, 'days').valueOf()),
+);
 
 export function startOfDay(day: Day): Instant {
   return moment(day).toISOString();

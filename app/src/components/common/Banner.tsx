@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
 import { useActiveTheme, useStyles, type Theme, type Tone } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -21,7 +21,6 @@ interface Props {
 }
 
 export function Banner({ tone, title, message, icon, action, onClose, urgent }: Props): ReactNode {
-  const { t } = useTranslation();
   const { washes } = useActiveTheme();
   const styles = useStyles(stylesFor);
   const spoken = urgent && typeof message === 'string' && `${title ?? ''} ${message}`;

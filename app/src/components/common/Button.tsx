@@ -38,7 +38,7 @@ const LABEL_COLORS: Record<Kind, TextColor> = {
 export function Button({
   label,
   kind = 'filled',
-  large = kind === 'filled',
+  large,
   icon,
   trailingIcon,
   disabled = false,
@@ -49,6 +49,7 @@ export function Button({
 }: Props): ReactNode {
   const { colors } = useActiveTheme();
   const styles = useStyles(stylesFor);
+  const isLarge = large ?? kind === 'filled';
   const color = disabled ? 'muted' : LABEL_COLORS[kind];
   return (
     <Touchable
@@ -58,14 +59,14 @@ export function Button({
       style={[
         styles.button,
         styles[kind],
-        large && styles.large,
+        isLarge && styles.large,
         disabled && (kind === 'filled' ? styles.unfilled : styles.faded),
         style,
       ]}
     >
       {busy && <ActivityIndicator aria-hidden size={18} color={colors[color]} />}
       {!busy && icon && <Icon icon={icon} color={color} size={18} />}
-      <Text variant={large && kind === 'filled' ? 'action' : 'button'} color={color} centered>
+      <Text variant={isLarge && kind === 'filled' ? 'action' : 'button'} color={color} centered>
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} color={color} size={18} />}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Divider, Surface } from 'react-native-paper';
+import { Divider } from 'react-native-paper';
 import { useStyles, type Theme } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -23,7 +23,7 @@ export function Card({ onPress, highlighted, rows, style, ...rest }: Props): Rea
   const styles = useStyles(stylesFor);
   const look = [styles.card, rows && styles.rows, highlighted && styles.highlighted, style];
   if (onPress) return <Touchable {...rest} onPress={onPress} style={look} />;
-  return <Surface {...rest} elevation={0} style={look} />;
+  return <View {...rest} style={look} />;
 }
 
 interface HeadingProps {

@@ -12,11 +12,8 @@ interface Props {
 /** Decoration: the text beside it, or its button's label, carries the meaning. */
 export function Icon({ icon: Glyph, color = 'text', size = 20 }: Props): ReactNode {
   const { colors } = useActiveTheme();
-  return (
-    <View aria-hidden>
-      <Glyph color={colors[color]} size={size} />
-    </View>
-  );
+  const styles = useStyles(stylesFor);
+  return <Glyph aria-hidden color={colors[color]} size={size} style={styles.icon} />;
 }
 
 export function IconTile({ icon, tone }: { icon: LucideIcon; tone: Tone }): ReactNode {
@@ -31,6 +28,7 @@ export function IconTile({ icon, tone }: { icon: LucideIcon; tone: Tone }): Reac
 
 const stylesFor = ({ radius }: Theme) =>
   StyleSheet.create({
+    icon: { flexShrink: 0 },
     tile: {
       width: 40,
       height: 40,

@@ -24,7 +24,7 @@ export function IconButton({
   label,
   hint,
   kind = 'outlined',
-  color = kind === 'filled' ? 'onFill' : 'text',
+  color,
   badge = 0,
   alarming,
   ...rest
@@ -38,7 +38,7 @@ export function IconButton({
         accessibilityHint={hint}
         style={[styles.button, styles[kind], rest.disabled && styles.disabled]}
       >
-        <Icon icon={icon} color={color} size={22} />
+        <Icon icon={icon} color={color ?? (kind === 'filled' ? 'onFill' : 'text')} size={22} />
       </Touchable>
       <CountBadge count={badge} alarming={alarming} style={styles.badge} />
     </View>

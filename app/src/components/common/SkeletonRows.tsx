@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import { Card } from './Card';
 
 /** The outline of a list that is still loading. */
 export function SkeletonRows({ count = 4 }: { count?: number }): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>

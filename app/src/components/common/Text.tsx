@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type TextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
-import { TYPE_SCALE, useActiveTheme, type TextColor, type TextVariant } from '../../theme';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { TYPE_SCALE, useStyles, type TextColor, type TextVariant, type Theme } from '../../theme';
 
 interface Props extends TextProps {
   children: ReactNode;
@@ -12,6 +11,7 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
+/** Every style comes from a sheet. Paper's text would build its own on each render. */
 export function Text({
   variant = 'body',
   color = 'text',
@@ -20,14 +20,14 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
-  const { colors } = useActiveTheme();
+  const inks = useStyles(inksFor);
   return (
-    <PaperText
+    <NativeText
       {...rest}
       style={[
         styles.text,
-        TYPE_SCALE[variant],
-        { color: colors[color] },
+        styles[variant],
+        inks[color],
         tabular && styles.tabular,
         centered && styles.centered,
         style,
@@ -36,7 +36,13 @@ export function Text({
   );
 }
 
+const inksFor = ({ colors }: Theme): Record<string, TextStyle> =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+  );
+
 const styles = StyleSheet.create({
+  ...TYPE_SCALE,
   text: { flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },

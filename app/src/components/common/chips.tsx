@@ -1,8 +1,8 @@
 import type { AssignmentStatus } from '@social-care-shift/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from 'react-native-paper';
+import { t } from '../../i18n';
 import { TYPE_SCALE, useActiveTheme, useStyles, type Theme, type Tone } from '../../theme';
 
 type Status = AssignmentStatus | 'rejected';
@@ -18,7 +18,6 @@ const TONES: Record<Status, Tone> = {
 };
 
 export function AssignmentChip({ status }: { status: Status }): ReactNode {
-  const { t } = useTranslation();
   return <ToneChip tone={TONES[status]} label={t(`common.status.${status}`)} />;
 }
 

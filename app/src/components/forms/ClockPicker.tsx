@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
+import { t } from '../../i18n';
 import { formatClock } from '../../i18n/format';
 import { useActiveTheme } from '../../theme';
 import { Text } from '../common/Text';
@@ -15,7 +15,6 @@ export interface ClockPickerProps {
 
 /** Shows a time, and opens the platform's time picker when tapped. */
 export function ClockPicker({ value, onPick }: ClockPickerProps): ReactNode {
-  const { t } = useTranslation();
   const { colors, dark } = useActiveTheme();
   const picker = {
     mode: 'time' as const,

@@ -1,12 +1,11 @@
 import moment from 'moment';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '../../i18n';
 import { formatClock } from '../../i18n/format';
 import { BrowserPicker } from './BrowserPicker';
 import type { ClockPickerProps } from './ClockPicker';
 
 export function ClockPicker({ value, onPick }: ClockPickerProps): ReactNode {
-  const { t } = useTranslation();
   const [clearedAt, setClearedAt] = useState<number>();
   return (
     <BrowserPicker

@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
+import { i18n, t } from '../../i18n';
 import { useActiveTheme } from '../../theme';
 import { Button } from '../common/Button';
 import { Sheet } from '../overlays/Sheet';
@@ -36,7 +36,6 @@ function CalendarDialog({ day, onPick, onClose }: DayPickerProps): ReactNode {
 
 /** iOS also reports a change when the month wheel turns, so the choice needs its own button. */
 function CalendarSheet({ day, onPick, onClose }: DayPickerProps): ReactNode {
-  const { t, i18n } = useTranslation();
   const { colors, dark } = useActiveTheme();
   const [date, setDate] = useState(() => moment(day).toDate());
   return (

@@ -1,13 +1,12 @@
 import moment from 'moment';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '../../i18n';
 import { Button } from '../common/Button';
 import { Sheet } from '../overlays/Sheet';
 import { BrowserPicker } from './BrowserPicker';
 import type { DayPickerProps } from './DayPicker';
 
 export function DayPicker({ onClose, ...rest }: DayPickerProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Sheet title={t('common.picker.title')} onClose={onClose}>
       <DayForm {...rest} />
@@ -16,7 +15,6 @@ export function DayPicker({ onClose, ...rest }: DayPickerProps): ReactNode {
 }
 
 function DayForm({ day, onPick }: Omit<DayPickerProps, 'onClose'>): ReactNode {
-  const { t } = useTranslation();
   const [typed, setTyped] = useState(day);
   return (
     <>

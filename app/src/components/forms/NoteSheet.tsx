@@ -2,8 +2,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { LIMITS } from '@social-care-shift/core';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
+import { t } from '../../i18n';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { useAsk } from '../overlays/questions';
@@ -21,7 +21,6 @@ interface Props {
 
 /** A note to the office. Typed text is never dropped without a question. */
 export function NoteSheet({ note = '', hint, onSave, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
   const ask = useAsk();
   const max = LIMITS.textLength;
   const schema = object({

@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { t } from '../../i18n';
 import { TYPE_SCALE, useActiveTheme, useStyles, type Theme } from '../../theme';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -32,7 +32,6 @@ export function TextField({
   secret,
   ...input
 }: TextFieldProps): ReactNode {
-  const { t } = useTranslation();
   const { dark } = useActiveTheme();
   const styles = useStyles(stylesFor);
   const [revealed, setRevealed] = useState(false);

@@ -1,13 +1,12 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccountSelector } from '../../hooks/account/useAccount';
+import { t } from '../../i18n';
 import { Banner } from '../common/Banner';
 
 /** Stays under the header for as long as some work exists in memory only. */
 export function SaveWarning(): ReactNode {
-  const { t } = useTranslation();
   const saveFailed = useAccountSelector((state) => state.conditions.saveFailed);
   if (!saveFailed) return null;
   return (

@@ -4,12 +4,11 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountSelector } from '../../hooks/account/useAccount';
+import { t } from '../../i18n';
 import { IconButton } from '../common/IconButton';
 
 export function SyncButton(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useAccountSelector((state) => state.conditions.online);
   const count = useAccountSelector((state) => state.journal.outbox.length);

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Settings from 'lucide-react-native/icons/settings';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
@@ -21,7 +21,6 @@ interface TabHeaderProps {
 
 /** A tab's large title, with Sync status and Settings. */
 export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(stylesFor);
   return (
@@ -54,8 +53,7 @@ interface BackHeaderProps {
   action?: ReactNode;
 }
 
-export function BackHeader({ title, action = <SyncButton /> }: BackHeaderProps): ReactNode {
-  const { t } = useTranslation();
+export function BackHeader({ title, action }: BackHeaderProps): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles(stylesFor);
   return (
@@ -70,7 +68,7 @@ export function BackHeader({ title, action = <SyncButton /> }: BackHeaderProps):
       >
         {title}
       </Text>
-      <View style={styles.action}>{action}</View>
+      <View style={styles.action}>{action === undefined ? <SyncButton /> : action}</View>
     </HeaderRow>
   );
 }

@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, PanResponder, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../hooks/useEntrance';
 import { useJustChanged } from '../../hooks/useJustChanged';
+import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
@@ -25,7 +25,6 @@ const DRAG_TO_CLOSE = 80;
 
 /** A bottom sheet, open for as long as it is rendered. */
 export function Sheet({ title, onClose, children, footer, tall }: Props): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   const { bottom, left, right } = useSafeAreaInsets();
   const { translateY, dragHandlers } = useSlide(onClose);

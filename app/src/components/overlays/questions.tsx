@@ -1,8 +1,8 @@
 import { createContext, useCallback, useContext, useRef, useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -61,7 +61,6 @@ interface DialogProps {
 }
 
 function QuestionDialog({ question, onAnswer }: DialogProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   return (
     <Overlay>

@@ -3,12 +3,12 @@ import type { ActivityType } from '@social-care-shift/core';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useJustChanged } from '../../hooks/useJustChanged';
 import { useRecording } from '../../hooks/useRecording';
 import { useStartActivity } from '../../hooks/useStart';
+import { t } from '../../i18n';
 import { formatTimer } from '../../i18n/format';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -21,12 +21,11 @@ import { ENTRY_ICONS } from './entryIcons';
 
 /** Chooses, starts and stops an activity. Closing the sheet leaves it running. */
 export function ActivitySheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
   const { record } = useRecording();
   const startActivity = useStartActivity();
   const work = useAccountSelector((state) => state.journal.work);
   const [choice, setChoice] = useState<ActivityType>();
-  const { running, chosen, caption, start, canStop } = activityView(work, choice, t);
+  const { running, chosen, caption, start, canStop } = activityView(work, choice);
   const locked = useJustChanged(running?.id);
 
   const buttons = (

@@ -5,11 +5,11 @@ import Info from 'lucide-react-native/icons/info';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useNow } from '../../hooks/useNow';
 import { useRecording } from '../../hooks/useRecording';
+import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -26,7 +26,6 @@ interface Props {
 
 /** Corrects the start or end of a time entry or an unsigned assignment. */
 export function TimeEditSheet({ target, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
   const { record } = useRecording();
   const work = useAccountSelector((state) => state.journal.work);
   const range = editRange(work, target, useNow(10 * SECOND));
@@ -48,10 +47,9 @@ interface FormProps {
 }
 
 function TimeForm({ range, onSave }: FormProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   const [picked, setPicked] = useState(range.current);
-  const view = timeEditView(range, picked, t);
+  const view = timeEditView(range, picked);
   return (
     <>
       <View style={styles.stepper}>

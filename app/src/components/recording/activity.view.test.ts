@@ -1,5 +1,4 @@
 import { NO_WORK } from '@social-care-shift/core';
-import { i18n } from '../../i18n';
 import { entry, workOf } from '../../testing/timeEntries';
 import { activityView } from './activity.view';
 
@@ -15,7 +14,7 @@ test.each([
 ] as const)(
   'the sheet offers what fits the running activity and the choice (%#)',
   (work, choice, expected) => {
-    const { chosen, caption, start, canStop } = activityView(work, choice, i18n.t);
+    const { chosen, caption, start, canStop } = activityView(work, choice);
     expect([chosen, caption, start, canStop]).toEqual(expected);
   },
 );

@@ -1,6 +1,6 @@
 import { runningAssignmentId, runningEntry } from '@social-care-shift/core';
 import type { ActivityType, TimeEntry, Work } from '@social-care-shift/core';
-import type { TFunction } from 'i18next';
+import { t } from '../../i18n';
 import { formatClock } from '../../i18n/format';
 
 export interface ActivityView {
@@ -12,11 +12,7 @@ export interface ActivityView {
   canStop: boolean;
 }
 
-export function activityView(
-  work: Work,
-  choice: ActivityType | undefined,
-  t: TFunction,
-): ActivityView {
+export function activityView(work: Work, choice: ActivityType | undefined): ActivityView {
   const running = runningEntry(work, 'activity');
   const current = running?.activityType ?? work.pausedActivity;
   const chosen = choice ?? current ?? 'travel';

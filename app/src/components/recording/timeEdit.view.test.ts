@@ -1,5 +1,4 @@
 import { editRange, type TimeEntry } from '@social-care-shift/core';
-import { i18n } from '../../i18n';
 import { entry, local, workOf } from '../../testing/timeEntries';
 import { instantOfPick, timeEditView } from './timeEdit.view';
 
@@ -13,7 +12,7 @@ const endOf = (edited: TimeEntry, ...others: TimeEntry[]) =>
 const range = endOf(entry('activity', '07:00', '07:30'), entry('activity', '07:35', '08:00'));
 
 test('names the allowed range, and why it is narrower than usual', () => {
-  expect(timeEditView(range, local('07:35'), i18n.t)).toEqual({
+  expect(timeEditView(range, local('07:35'))).toEqual({
     range: 'Recorded at 07:30. Allowed: 07:15 – 07:35.',
     limits: ['Not after 07:35: it would overlap another entry.'],
     canGoEarlier: true,
@@ -22,7 +21,7 @@ test('names the allowed range, and why it is narrower than usual', () => {
 });
 
 test('refuses a time outside with its reason, and lets the carer step back towards the range', () => {
-  expect(timeEditView(range, local('07:00'), i18n.t)).toMatchObject({
+  expect(timeEditView(range, local('07:00'))).toMatchObject({
     refusal: 'Not before 07:15: a time can move 15 minutes at most from the recorded one.',
     canGoEarlier: false,
     canGoLater: true,

@@ -1,5 +1,5 @@
 import { brokenBound, MINUTE, nearestTimeOfDay, type EditRange } from '@social-care-shift/core';
-import type { TFunction } from 'i18next';
+import { t } from '../../i18n';
 import { formatClock, formatClockRange } from '../../i18n/format';
 
 export interface TimeEditView {
@@ -11,7 +11,7 @@ export interface TimeEditView {
   canGoLater: boolean;
 }
 
-export function timeEditView(range: EditRange, picked: number, t: TFunction): TimeEditView {
+export function timeEditView(range: EditRange, picked: number): TimeEditView {
   const explain = (side: 'earliest' | 'latest'): string =>
     t(`timeEdit.${side}`, {
       time: formatClock(range[side].at),

@@ -6,7 +6,6 @@ import PenOff from 'lucide-react-native/icons/pen-off';
 import SignatureIcon from 'lucide-react-native/icons/signature';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import {
   BackHeader,
@@ -24,6 +23,7 @@ import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useAssignment } from '../../hooks/account/useDay';
 import { useJustChanged } from '../../hooks/useJustChanged';
 import { useRecording } from '../../hooks/useRecording';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { canUndoStart, describeSignature, offersTravel, stageOf } from './assignment.view';
@@ -34,7 +34,6 @@ import { ServicesCard } from './ServicesCard';
 import { TimesCard } from './TimesCard';
 
 export function AssignmentScreen({ route, navigation }: ScreenProps<'Assignment'>): ReactNode {
-  const { t } = useTranslation();
   const assignment = useAssignment(route.params.assignmentId, route.params.date);
   if (assignment) return <Visit assignment={assignment} />;
   return (
@@ -47,7 +46,6 @@ export function AssignmentScreen({ route, navigation }: ScreenProps<'Assignment'
 }
 
 function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
-  const { t } = useTranslation();
   const { record } = useRecording();
   const contentStyle = useContentStyle();
   const [noteRequest, setNoteRequest] = useState<{ hint?: string }>();
@@ -61,8 +59,9 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
 
   // What a step changed is at the top: the status, the times, the signer.
   const scroller = useRef<ScrollView>(null);
+  const isScrolled = useRef(false);
   useEffect(() => {
-    scroller.current?.scrollTo({ y: 0, animated: false });
+    if (isScrolled.current) scroller.current?.scrollTo({ y: 0, animated: false });
   }, [stage]);
 
   const nextStep = hasNextStep && (
@@ -77,6 +76,8 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
     <Screen header={<BackHeader title={t('assignment.title')} />} footer={nextStep} scrolls={false}>
       <ScrollView
         ref={scroller}
+        onScroll={() => (isScrolled.current = true)}
+        scrollEventThrottle={100}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
@@ -106,7 +107,6 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
 }
 
 function RejectionBanner(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Banner
@@ -135,7 +135,6 @@ function SignatureCard({ signature, date }: { signature: Signature; date: string
 }
 
 function UndoStartButton({ assignmentId }: { assignmentId: string }): ReactNode {
-  const { t } = useTranslation();
   const ask = useAsk();
   const { record } = useRecording();
 

@@ -3,10 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { BlankSlate, Icon, Sheet, Text, TextField, ToneChip, Touchable } from '../../components';
+import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import { searchCatalogue } from './catalogueSearch';
 import { describeItem } from './services.view';
@@ -21,7 +21,6 @@ export function CatalogueSheet({
   onClose,
   ...list
 }: ListProps & { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
   return (
     <Sheet tall title={t('assignment.services.add')} onClose={onClose}>
       <SearchableList {...list} />
@@ -30,7 +29,6 @@ export function CatalogueSheet({
 }
 
 function SearchableList({ catalogue, recordedCodes, onPick }: ListProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   const [query, setQuery] = useState('');
   const blank = catalogue.length === 0 ? 'empty' : 'noMatch';

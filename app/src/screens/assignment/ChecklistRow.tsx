@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Text, Touchable } from '../../components';
+import { t } from '../../i18n';
 import { formatQuantity } from '../../i18n/format';
 import { useStyles, type Theme } from '../../theme';
 import { describeQuantity, hasStepper, stepsFrom, type ChecklistLine } from './services.view';
@@ -55,7 +55,6 @@ export function ChecklistRow({ line, editable, onSet, onRemove, onType }: Props)
 type StepperProps = Pick<Props, 'line' | 'onSet' | 'onType'> & { quantity: number };
 
 function QuantityStepper({ line: { item }, quantity, onSet, onType }: StepperProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   const { label } = item;
   const { less, more } = stepsFrom(item, quantity);

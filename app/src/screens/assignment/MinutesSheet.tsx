@@ -2,9 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { parseQuantity, quantityViolation, type ServiceCatalogItem } from '@social-care-shift/core';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { Button, FormField, Sheet } from '../../components';
+import { t } from '../../i18n';
 import { formatQuantity } from '../../i18n/format';
 
 interface Props {
@@ -16,7 +16,6 @@ interface Props {
 }
 
 export function MinutesSheet({ item, minutes, onSave, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
   const outOfRange = t('assignment.minutes.outOfRange', { max: formatQuantity(item.maxQuantity) });
   const schema = object({
     minutes: string()

@@ -6,12 +6,12 @@ import Play from 'lucide-react-native/icons/play';
 import Signature from 'lucide-react-native/icons/signature';
 import Square from 'lucide-react-native/icons/square';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivitySheet, Button } from '../../components';
 import { usePhone } from '../../hooks/account/usePhone';
 import { useRecording } from '../../hooks/useRecording';
 import { useStartActivity, useStartAssignment } from '../../hooks/useStart';
+import { t } from '../../i18n';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { stageOf } from './assignment.view';
 
@@ -24,7 +24,6 @@ interface Props {
 
 /** The buttons at the bottom. */
 export function NextStep({ assignment, locked, onEndedOverlong }: Props): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { device } = usePhone();
   const { record } = useRecording();

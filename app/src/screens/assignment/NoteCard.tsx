@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, CardHeading, Icon, Text } from '../../components';
+import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 
 interface Props {
@@ -13,7 +13,6 @@ interface Props {
 }
 
 export function NoteCard({ note, onEdit }: Props): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   if (!note && !onEdit) return null;
   return (

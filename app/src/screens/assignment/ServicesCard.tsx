@@ -10,12 +10,12 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Button, Card, CardHeading, CardRow } from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useRecording } from '../../hooks/useRecording';
+import { t } from '../../i18n';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { CatalogueSheet } from './CatalogueSheet';
 import { MinutesSheet } from './MinutesSheet';
@@ -23,7 +23,6 @@ import { ChecklistRow } from './ChecklistRow';
 import { checklistLines, type ChecklistLine } from './services.view';
 
 export function ServicesCard({ assignment }: { assignment: CarerAssignment }): ReactNode {
-  const { t } = useTranslation();
   const { record } = useRecording();
   const catalogue = useAccountSelector((state) => state.plan.catalogue);
   const [isAdding, setAdding] = useState(false);

@@ -2,7 +2,6 @@ import { isUnfinished, type EditTarget } from '@social-care-shift/core';
 import Clock from 'lucide-react-native/icons/clock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Card,
@@ -14,6 +13,7 @@ import {
   ToneChip,
   Touchable,
 } from '../../components';
+import { t } from '../../i18n';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { useStyles, type Theme } from '../../theme';
 import { describeDuration, timeLines } from './assignment.view';
@@ -21,7 +21,6 @@ import { describeDuration, timeLines } from './assignment.view';
 const PENCIL = 20;
 
 export function TimesCard({ assignment }: { assignment: CarerAssignment }): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   const [editing, setEditing] = useState<EditTarget['edge']>();
   const { id, date, record } = assignment;

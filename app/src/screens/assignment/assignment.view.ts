@@ -8,7 +8,7 @@ import {
   type Signature,
   type Work,
 } from '@social-care-shift/core';
-import { i18n } from '../../i18n';
+import { t } from '../../i18n';
 import { formatClockOrDay, formatClockRange, formatDay, formatDuration } from '../../i18n/format';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 
@@ -38,7 +38,7 @@ export function describePlan(
 ): string {
   const clock = formatClockRange(plannedStart, plannedEnd);
   const window = date === today ? clock : `${formatDay(date, 'short')}, ${clock}`;
-  return i18n.t('assignment.planned', { window });
+  return t('assignment.planned', { window });
 }
 
 export interface TimeLine {
@@ -69,9 +69,9 @@ export function describeSignature(
   { status, signerName, signerRole, signedAt }: Signature,
   date: string,
 ): { title: string; detail: string } {
-  const signer = status === 'signed' ? [signerName, i18n.t(`signature.role.${signerRole}`)] : [];
+  const signer = status === 'signed' ? [signerName, t(`signature.role.${signerRole}`)] : [];
   return {
-    title: i18n.t(`signature.outcome.${status}`),
+    title: t(`signature.outcome.${status}`),
     detail: [...signer, formatClockOrDay(signedAt, date)].join(' · '),
   };
 }

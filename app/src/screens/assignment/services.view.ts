@@ -5,7 +5,7 @@ import {
   type ServiceCatalogItem,
   type ServiceRecord,
 } from '@social-care-shift/core';
-import { i18n } from '../../i18n';
+import { t } from '../../i18n';
 import { formatQuantity } from '../../i18n/format';
 
 const MINUTES_PER_STEP = 5;
@@ -32,7 +32,7 @@ export function checklistLines(
     .map((service) => {
       const item = catalogueItemFor(catalogue, service);
       const plannedQuantity = planned.includes(service) ? service.quantity : undefined;
-      const mark = plannedQuantity === undefined ? [i18n.t('assignment.services.unplanned')] : [];
+      const mark = plannedQuantity === undefined ? [t('assignment.services.unplanned')] : [];
       return {
         item,
         detail: [describeItem(item, plannedQuantity), ...mark].join(' · '),
@@ -44,16 +44,16 @@ export function checklistLines(
 
 export function describeItem(item: ServiceCatalogItem, plannedQuantity?: number): string {
   const { code, unit, maxQuantity } = item;
-  if (unit === 'flat') return `${code} · ${i18n.t('assignment.services.flat')}`;
+  if (unit === 'flat') return `${code} · ${t('assignment.services.flat')}`;
   const tellsPlan = plannedQuantity !== undefined && plannedQuantity !== 1;
   const quantity = formatQuantity(tellsPlan ? plannedQuantity : maxQuantity);
   const kind = tellsPlan ? 'plannedQuantity' : 'max';
-  return `${code} · ${i18n.t(`assignment.services.${kind}.${unit}`, { quantity })}`;
+  return `${code} · ${t(`assignment.services.${kind}.${unit}`, { quantity })}`;
 }
 
 /** "2 ×" or "12.5 min" */
 export function describeQuantity({ unit }: ServiceCatalogItem, quantity: number): string {
-  return i18n.t(`assignment.services.quantity.${unit}`, { quantity: formatQuantity(quantity) });
+  return t(`assignment.services.quantity.${unit}`, { quantity: formatQuantity(quantity) });
 }
 
 /** Where the stepper's buttons lead. One that leads nowhere is undefined. */

@@ -5,7 +5,7 @@ import { openChatSocket } from '../../backend/chatSocket';
 import { useNotify } from '../../components';
 import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
 import { usePhone } from '../../hooks/account/usePhone';
-import { i18n } from '../../i18n';
+import { t } from '../../i18n';
 import { Chat } from '../../services/chat';
 import type { LinkStatus } from '../../services/chatLink';
 
@@ -31,7 +31,7 @@ export function ChatScope({ children }: PropsWithChildren): ReactNode {
       new Chat(device, account, openChatSocket, {
         onStatus: setStatus,
         onMessage: (message) => setPushed((earlier) => [...earlier, message]),
-        onRefusal: () => notify(i18n.t('chat.refused'), 'error'),
+        onRefusal: () => notify(t('chat.refused'), 'error'),
       }),
     [device, account, notify],
   );

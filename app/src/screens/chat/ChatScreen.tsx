@@ -3,7 +3,6 @@ import { MINUTE } from '@social-care-shift/core';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   BlankSlate,
@@ -18,6 +17,7 @@ import {
 } from '../../components';
 import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../i18n';
 import { formatClockOrDay } from '../../i18n/format';
 import { useStyles, type Theme } from '../../theme';
 import { useThreads } from './chat.queries';
@@ -26,7 +26,6 @@ import { useChat } from './ChatScope';
 import { ConnectionBanner } from './ConnectionBanner';
 
 export function ChatScreen(): ReactNode {
-  const { t } = useTranslation();
   const { employee } = useAccount();
   const { data: threads = [] } = useThreads();
   const drafts = useAccountSelector((state) => state.drafts.byThread);
@@ -43,7 +42,6 @@ export function ChatScreen(): ReactNode {
 }
 
 function NoThreads(): ReactNode {
-  const { t } = useTranslation();
   const { chat, status } = useChat();
   const threads = useThreads();
   const online = useAccountSelector((state) => state.conditions.online);
@@ -69,7 +67,6 @@ function NoThreads(): ReactNode {
 }
 
 function ThreadRow({ line, now }: { line: ThreadLine; now: number }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(stylesFor);
   const { id, title, unread, preview, lastSentAt } = line;

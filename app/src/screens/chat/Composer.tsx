@@ -1,15 +1,14 @@
 import { LIMITS, lookUp } from '@social-care-shift/core';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Text, TextField } from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
+import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import { useChat } from './ChatScope';
 
 export function Composer({ threadId, title }: { threadId: string; title: string }): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   const { chat, status } = useChat();
   const draft = useAccountSelector((state) => lookUp(state.drafts.byThread, threadId));

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { MINUTE, type ChatMessage } from '@social-care-shift/core';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import {
   BackHeader,
@@ -15,6 +14,7 @@ import {
 } from '../../components';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../i18n';
 import { formatClockOrDay } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStyles, type Theme } from '../../theme';
@@ -26,7 +26,6 @@ import { ConnectionBanner } from './ConnectionBanner';
 
 export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
   const { threadId, title } = route.params;
-  const { t } = useTranslation();
   const contentStyle = useContentStyle();
   const { chat, status, pushed } = useChat();
   const history = useHistory(threadId);
@@ -77,7 +76,6 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
 }
 
 function NoMessages({ history }: { history: ReturnType<typeof useHistory> }): ReactNode {
-  const { t } = useTranslation();
   const { status } = useChat();
   if (history.isSuccess) return <BlankSlate icon={MessageCircle} title={t('chat.noMessages')} />;
   if (status === 'down') return <BlankSlate icon={MessageCircle} title={t('chat.offlineHint')} />;
@@ -90,7 +88,6 @@ function NoMessages({ history }: { history: ReturnType<typeof useHistory> }): Re
 }
 
 function Bubble({ message, now }: { message: ChatMessage; now: number }): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   const isOwn = useAccount().employee.id === message.from.id;
   const sender = isOwn ? t('chat.you') : message.from.displayName;

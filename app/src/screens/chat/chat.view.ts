@@ -1,5 +1,5 @@
 import { lookUp, type ChatMessage, type ChatThread } from '@social-care-shift/core';
-import { i18n } from '../../i18n';
+import { t } from '../../i18n';
 import type { Draft } from '../../store/drafts.slice';
 
 export interface ThreadLine extends Pick<ChatThread, 'id' | 'title' | 'unread'> {
@@ -24,9 +24,9 @@ export function threadLines(
 }
 
 function previewOf(draft: Draft | undefined, last: ChatMessage | undefined, employeeId: string) {
-  if (draft) return i18n.t('chat.draft', { text: draft.text });
-  if (!last) return i18n.t('chat.noMessages');
-  const sender = last.from.id === employeeId ? i18n.t('chat.you') : last.from.displayName;
+  if (draft) return t('chat.draft', { text: draft.text });
+  if (!last) return t('chat.noMessages');
+  const sender = last.from.id === employeeId ? t('chat.you') : last.from.displayName;
   return `${sender}: ${last.text}`;
 }
 

@@ -1,7 +1,6 @@
 import Constants from 'expo-constants';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   BackHeader,
@@ -15,13 +14,12 @@ import {
 } from '../../components';
 import { useAccount } from '../../hooks/account/useAccount';
 import { usePhone, useSession } from '../../hooks/account/usePhone';
-import { LANGUAGES } from '../../i18n';
+import { i18n, LANGUAGES, t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import { initialsOf } from './settings.view';
 import { SignOut } from './SignOut';
 
 export function SettingsScreen(): ReactNode {
-  const { t, i18n } = useTranslation();
   const styles = useStyles(stylesFor);
   const phone = usePhone();
   const { login } = useSession();

@@ -1,15 +1,14 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, useAsk, useNotify } from '../../components';
 import { useAccount } from '../../hooks/account/useAccount';
 import { usePhone } from '../../hooks/account/usePhone';
 import { useSyncNow, useUnansweredCount } from '../../hooks/useSync';
+import { t } from '../../i18n';
 import { signOutQuestions } from './settings.view';
 
 export function SignOut(): ReactNode {
-  const { t } = useTranslation();
   const phone = usePhone();
   const { store } = useAccount();
   const ask = useAsk();
@@ -19,7 +18,7 @@ export function SignOut(): ReactNode {
   const [wasBlocked, setBlocked] = useState(false);
 
   async function signOut() {
-    for (const question of signOutQuestions(store.getState().journal, t)) {
+    for (const question of signOutQuestions(store.getState().journal)) {
       if (!(await ask(question))) return;
     }
     const result = await phone.signOut();

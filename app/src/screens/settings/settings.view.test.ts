@@ -1,4 +1,3 @@
-import { i18n } from '../../i18n';
 import { emptyJournal } from '../../store/journal';
 import { entry, workOf } from '../../testing/timeEntries';
 import { initialsOf, signOutQuestions } from './settings.view';
@@ -15,10 +14,9 @@ test.each([
 
 test('signing out asks first only while the shift is open', () => {
   const titles = (end?: string) =>
-    signOutQuestions(
-      { ...emptyJournal('d'), work: workOf(entry('shift', '06:00', end)) },
-      i18n.t,
-    ).map(({ title }) => title);
+    signOutQuestions({ ...emptyJournal('d'), work: workOf(entry('shift', '06:00', end)) }).map(
+      ({ title }) => title,
+    );
   expect(titles()).toEqual(['Sign out with unfinished work?']);
   expect(titles('12:00')).toEqual([]);
 });

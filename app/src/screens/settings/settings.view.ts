@@ -1,6 +1,6 @@
 import { isUnfinished } from '@social-care-shift/core';
-import type { TFunction } from 'i18next';
 import type { Question } from '../../components/overlays/questions';
+import { t } from '../../i18n';
 import type { Journal } from '../../store/journal';
 import { isUnanswered } from '../../store/outbox';
 
@@ -10,7 +10,7 @@ export function initialsOf(name: string): string {
 }
 
 /** What to confirm before signing out. Nothing, if pending records are going to block it anyway. */
-export function signOutQuestions({ outbox, work }: Journal, t: TFunction): Question[] {
+export function signOutQuestions({ outbox, work }: Journal): Question[] {
   if (outbox.some(isUnanswered)) return [];
   const isAtWork =
     Object.values(work.entries).some(({ end }) => !end) ||

@@ -7,11 +7,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import User from 'lucide-react-native/icons/user';
 import { useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Banner, Button, FormField, Text } from '../../components';
 import { usePhone, useSession } from '../../hooks/account/usePhone';
+import { t } from '../../i18n';
 import type { SignInResult } from '../../services/phone';
 import { useStyles, type Theme } from '../../theme';
 import { Glows } from './Glows';
@@ -19,7 +19,6 @@ import { credentialsForm, signInNotices } from './signIn.view';
 import { Wordmark } from './Wordmark';
 
 export function SignInScreen(): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   const session = useSession();
   const scroll = useRef<ScrollView>(null);
@@ -48,7 +47,7 @@ export function SignInScreen(): ReactNode {
             </Text>
             <Text color="muted">{t('signIn.tagline')}</Text>
           </View>
-          {signInNotices(session, t).map((notice) => (
+          {signInNotices(session).map((notice) => (
             <Banner key={notice} tone="amber" icon={Info} message={notice} />
           ))}
           <CredentialsForm />
@@ -59,14 +58,13 @@ export function SignInScreen(): ReactNode {
 }
 
 function CredentialsForm(): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   const phone = usePhone();
   const { login } = useSession();
   const [result, setResult] = useState<SignInResult>();
   const { control, handleSubmit, setFocus, formState } = useForm({
     defaultValues: { orgCode: login?.orgCode ?? '', username: login?.username ?? '', password: '' },
-    resolver: yupResolver(credentialsForm(t)),
+    resolver: yupResolver(credentialsForm()),
   });
   const submit = handleSubmit(async (credentials) => {
     setResult(undefined);

@@ -1,12 +1,11 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '../../components';
+import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 
 export function Wordmark(): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   return (
     <View style={styles.row}>

@@ -1,9 +1,8 @@
-import { i18n } from '../../i18n';
 import { credentialsForm, signInNotices } from './signIn.view';
 
 test('stray spaces are dropped from the names, but belong to a password', () => {
   const typed = { orgCode: ' demo ', username: 'carer1 ', password: ' secret ' };
-  expect(credentialsForm(i18n.t).validateSync(typed)).toEqual({
+  expect(credentialsForm().validateSync(typed)).toEqual({
     orgCode: 'demo',
     username: 'carer1',
     password: ' secret ',
@@ -11,7 +10,7 @@ test('stray spaces are dropped from the names, but belong to a password', () => 
 });
 
 test('a shared phone tells of records that colleagues left on it', () => {
-  expect(signInNotices({ phase: 'signed_out', waiting: { own: 0, others: 2 } }, i18n.t)).toEqual([
+  expect(signInNotices({ phase: 'signed_out', waiting: { own: 0, others: 2 } })).toEqual([
     '2 unsent records on this phone wait for their carer to sign in again.',
   ]);
 });

@@ -1,9 +1,9 @@
 import type { Credentials } from '@social-care-shift/core';
-import type { TFunction } from 'i18next';
 import { object, string, type ObjectSchema } from 'yup';
+import { t } from '../../i18n';
 import type { Session } from '../../store/session.slice';
 
-export function credentialsForm(t: TFunction): ObjectSchema<Credentials> {
+export function credentialsForm(): ObjectSchema<Credentials> {
   return object({
     orgCode: string().trim().required(t('signIn.missing.orgCode')),
     username: string().trim().required(t('signIn.missing.username')),
@@ -12,7 +12,7 @@ export function credentialsForm(t: TFunction): ObjectSchema<Credentials> {
 }
 
 /** A login that is still remembered means that its session expired. */
-export function signInNotices({ login, waiting }: Session, t: TFunction): string[] {
+export function signInNotices({ login, waiting }: Session): string[] {
   const own = waiting.own > 0 ? ` ${t('signIn.own', { count: waiting.own })}` : '';
   return [
     ...(login ? [t('signIn.expired') + own] : []),

@@ -2,9 +2,9 @@ import type { Signature } from '@social-care-shift/core';
 import Ban from 'lucide-react-native/icons/ban';
 import PenOff from 'lucide-react-native/icons/pen-off';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Choice, Sheet, Text } from '../../components';
+import { t } from '../../i18n';
 
 type Reason = Exclude<Signature['status'], 'signed'>;
 
@@ -19,7 +19,6 @@ interface Props {
 }
 
 export function NoSignatureSheet({ onConfirm, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
   const [chosen, setChosen] = useState<Reason>();
   const title = t('signature.without.title');
   const confirm = (

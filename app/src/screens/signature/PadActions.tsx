@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components';
+import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 
 interface Props {
@@ -16,7 +16,6 @@ interface Props {
 }
 
 export function PadActions({ compact, canConfirm, ...on }: Props): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   const clear = { icon: Eraser, label: t('signature.clear'), onPress: on.onClear };
   return (

@@ -1,9 +1,9 @@
 import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import type { Dispatch, PropsWithChildren, ReactNode, Ref, SetStateAction } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { HEADER_SCALE, Text } from '../../components';
+import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import { addToInk, boxFor, toPath, type Ink, type Point, type Size } from './ink';
 import { createPen } from './pen';
@@ -44,7 +44,6 @@ export function SignaturePad({ ink, setInk }: Props): ReactNode {
 type PaperProps = Size & Pick<Props, 'setInk'> & { scale: number; path: string };
 
 function Paper({ width, height, scale, path, setInk }: PaperProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   const [live, setLive] = useState<LiveInk | null>(null);
   const origin = useRef<Point>({ x: 0, y: 0 });

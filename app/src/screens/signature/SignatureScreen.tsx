@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Signing } from '@social-care-shift/core';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
 import { useAssignment } from '../../hooks/account/useDay';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRecording } from '../../hooks/useRecording';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { holdOrientation } from '../../platform/orientation';
 import type { CarerAssignment } from '../../store/assignments.selectors';
@@ -38,7 +38,6 @@ export function SignatureScreen({ route, navigation }: ScreenProps<'Signature'>)
 }
 
 function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(stylesFor);
   const { width, height, fontScale } = useWindowDimensions();

@@ -1,9 +1,9 @@
 import { LIMITS, SIGNER_ROLES } from '@social-care-shift/core';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ButtonRow, Choice, FormField, HEADER_SCALE, IconButton, Text } from '../../components';
+import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import type { SigningSummary } from './signature.view';
 import type { SignerForm } from './useSignerForm';
@@ -16,7 +16,6 @@ interface Props {
 
 /** What is signed, and by whom. All but the name scrolls away when the keyboard takes the room. */
 export function SignerPanel({ summary, form, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   return (
     <>
@@ -61,7 +60,6 @@ export function SignerPanel({ summary, form, onClose }: Props): ReactNode {
 }
 
 function ServiceList({ services }: Pick<SigningSummary, 'services'>): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   return (
     <View style={styles.services}>

@@ -2,8 +2,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { SIGNER_ROLES, type SignerRole } from '@social-care-shift/core';
 import { useRef } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
+import { t } from '../../i18n';
 
 export interface Signer {
   signerName: string;
@@ -19,7 +19,6 @@ export interface SignerForm {
 
 /** Each role keeps its own name, so a wrong tap on the other role loses nothing that was typed. */
 export function useSignerForm(clientName: string): SignerForm {
-  const { t } = useTranslation();
   const schema = object({
     signerName: string().trim().required(t('refusal.missing_signer')),
     signerRole: string().oneOf(SIGNER_ROLES).required(),

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Screen } from '../../components';
+import { t } from '../../i18n';
 
 export function LoadingScreen(): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen>
       <ActivityIndicator size="large" aria-label={t('common.loading')} style={styles.spinner} />

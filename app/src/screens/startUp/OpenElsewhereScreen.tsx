@@ -1,11 +1,10 @@
 import AppWindow from 'lucide-react-native/icons/app-window';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BlankSlate, Button, Screen } from '../../components';
+import { t } from '../../i18n';
 
 /** Only in a browser, where two tabs would overwrite each other's records. */
 export function OpenElsewhereScreen({ onRetry }: { onRetry: () => void }): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen>
       <BlankSlate

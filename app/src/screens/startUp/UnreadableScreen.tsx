@@ -1,11 +1,10 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BlankSlate, Button, Screen, useAsk, useNotify } from '../../components';
 import { usePhone } from '../../hooks/account/usePhone';
+import { t } from '../../i18n';
 
 export function UnreadableScreen(): ReactNode {
-  const { t } = useTranslation();
   const phone = usePhone();
   const ask = useAsk();
   const notify = useNotify();

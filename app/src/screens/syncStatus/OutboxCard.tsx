@@ -3,10 +3,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Signature from 'lucide-react-native/icons/signature';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { Banner, Button, ButtonRow, Card, ENTRY_ICONS, Ticking, TileLine } from '../../components';
 import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
+import { t } from '../../i18n';
 import { isKeptByOffice, type OutboxItem } from '../../store/outbox';
 import { itemView, rejectionText } from './syncStatus.view';
 
@@ -19,10 +19,9 @@ interface Props {
 }
 
 export const OutboxCard = memo(function OutboxCard({ item, nextAttemptAt }: Props): ReactNode {
-  const { t } = useTranslation();
   const { sendAgain, dismiss } = useAccount();
   const { symbol, title, detail } = useAccountSelector(
-    ({ journal, conditions }) => itemView(item, journal, conditions.today, t),
+    ({ journal, conditions }) => itemView(item, journal, conditions.today),
     shallowEqual,
   );
 
@@ -45,7 +44,7 @@ export const OutboxCard = memo(function OutboxCard({ item, nextAttemptAt }: Prop
   return (
     <Card>
       <TileLine icon={CloudOff} tone="red" title={title} detail={detail} />
-      <Banner tone="red" message={rejectionText(item.error, t)} />
+      <Banner tone="red" message={rejectionText(item.error)} />
       <ButtonRow>
         <Button kind="outlined" label={t('sync.sendAgain')} onPress={() => sendAgain(item.id)} />
         {isKeptByOffice(item) && (

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
+import { t } from '../../i18n';
 import { formatClock, formatDay } from '../../i18n/format';
 import { dayOf } from '../../store/calendar';
 import type { TextColor } from '../../theme';
@@ -11,7 +11,6 @@ export function SyncFigures({
   pending,
   rejected,
 }: Record<'pending' | 'rejected', number>): ReactNode {
-  const { t } = useTranslation();
   const at = useAccountSelector((state) => state.journal.lastSyncAt);
   const today = useAccountSelector((state) => state.conditions.today);
   const day = at && dayOf(at) !== today ? ` ${formatDay(at, 'short')}` : '';

@@ -1,7 +1,6 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import {
   BackHeader,
@@ -14,12 +13,12 @@ import {
 } from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useSyncNow } from '../../hooks/useSync';
+import { t } from '../../i18n';
 import { OutboxCard } from './OutboxCard';
 import { SyncFigures } from './SyncFigures';
 import { outboxSections } from './syncStatus.view';
 
 export function SyncStatusScreen(): ReactNode {
-  const { t } = useTranslation();
   const contentStyle = useContentStyle();
   const { syncNow, isSyncing } = useSyncNow();
   const outbox = useAccountSelector((state) => state.journal.outbox);

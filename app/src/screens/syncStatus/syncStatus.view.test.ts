@@ -18,13 +18,12 @@ function travel(start: string, state: OutboxItem['state'] = 'pending'): OutboxIt
 }
 
 const refused = (code: string, kept: boolean) =>
-  rejectionText({ cause: 'refused', code, message: 'Some detail.', kept }, i18n.t);
+  rejectionText({ cause: 'refused', code, message: 'Some detail.', kept });
 
 afterEach(() => i18n.changeLanguage('en'));
 
 test('an item is named by what and when, with the day if that is not today', () => {
-  const titleOn = (today: string) =>
-    itemView(travel('07:49'), emptyJournal('d'), today, i18n.t).title;
+  const titleOn = (today: string) => itemView(travel('07:49'), emptyJournal('d'), today).title;
   expect([titleOn('2027-01-06'), titleOn('2027-01-07')]).toEqual([
     'Travel · 07:49',
     'Travel · 6 Jan, 07:49',

@@ -1,5 +1,5 @@
 import { lookUp, type ActivityType, type TimeEntry } from '@social-care-shift/core';
-import type { TFunction } from 'i18next';
+import { t } from '../../i18n';
 import { entryName } from '../../i18n/entryName';
 import { formatClockOrDay } from '../../i18n/format';
 import type { Journal } from '../../store/journal';
@@ -27,7 +27,6 @@ export function itemView(
   item: OutboxItem,
   { headings, doneTasks }: Pick<Journal, 'headings' | 'doneTasks'>,
   today: string,
-  t: TFunction,
 ): ItemView {
   const at = (name: string | undefined, time: string): string =>
     `${name ?? item.entityId} · ${formatClockOrDay(time, today)}`;
@@ -45,7 +44,7 @@ export function itemView(
       const { entry } = item.payload;
       return {
         symbol: entry.activityType ?? entry.kind,
-        title: at(entryName(entry, t), entry.start),
+        title: at(entryName(entry), entry.start),
         detail: t(`sync.what.${entry.kind}`),
       };
     }
@@ -57,7 +56,7 @@ export function itemView(
 }
 
 /** What happened, and where the record is now. */
-export function rejectionText(rejection: Rejection, t: TFunction): string {
+export function rejectionText(rejection: Rejection): string {
   if (rejection.cause === 'unreachable') return t('sync.gaveUp', { attempts: MAX_ATTEMPTS });
   const known = lookUp(REFUSALS, rejection.code);
   const reason = known

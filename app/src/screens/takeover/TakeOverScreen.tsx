@@ -3,7 +3,6 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import {
   BackHeader,
@@ -19,13 +18,13 @@ import {
   useContentStyle,
 } from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
+import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
 import { useStyles, type Theme } from '../../theme';
 import { takeoverDays, type TakeoverLine } from './takeover.view';
 import { useTakeovers } from './useTakeovers';
 
 export function TakeOverScreen(): ReactNode {
-  const { t } = useTranslation();
   const contentStyle = useContentStyle();
   const online = useAccountSelector((state) => state.conditions.online);
   const { list, busyKey, takeOver } = useTakeovers();
@@ -93,7 +92,6 @@ interface RowProps {
 }
 
 function TakeoverRow({ line, ...button }: RowProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   const isTour = line.target.targetType === 'tour';
   return (

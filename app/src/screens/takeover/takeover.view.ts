@@ -6,7 +6,7 @@ import {
   type OpenTour,
   type TakeoverRequest,
 } from '@social-care-shift/core';
-import { i18n } from '../../i18n';
+import { t } from '../../i18n';
 import { formatClockRange } from '../../i18n/format';
 
 export interface TakeoverLine {
@@ -48,7 +48,7 @@ function tourLine(tour: OpenTour, count: number): TakeoverLine {
   return {
     ...identify('tour', tour),
     name: tour.name,
-    detail: `${tour.ownerName}\n${i18n.t('takeover.assignments', { count })}`,
+    detail: `${tour.ownerName}\n${t('takeover.assignments', { count })}`,
     isInTour: false,
   };
 }

@@ -1,11 +1,11 @@
 import type { OpenTakeovers } from '@social-care-shift/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { asGatewayError } from '../../backend/gatewayError';
 import { useAsk, useNotify } from '../../components';
 import { useAccount } from '../../hooks/account/useAccount';
 import { usePhone } from '../../hooks/account/usePhone';
+import { t } from '../../i18n';
 import type { TakeoverLine } from './takeover.view';
 
 interface Takeovers {
@@ -16,7 +16,6 @@ interface Takeovers {
 }
 
 export function useTakeovers(): Takeovers {
-  const { t } = useTranslation();
   const ask = useAsk();
   const notify = useNotify();
   const { device } = usePhone();
@@ -27,15 +26,13 @@ export function useTakeovers(): Takeovers {
   const [requestIds] = useState(() => new Map<string, string>());
 
   /** A plain call, because a mutation would be paused offline and fired later. */
-  async function request({ key, target }: TakeoverLine) {
+  function request({ key, target }: TakeoverLine): Promise<'accepted' | 'conflict' | 'unanswered'> {
     const id = requestIds.get(key) ?? device.newId();
     requestIds.set(key, id);
-    try {
-      const { status } = await api.takeOver({ id, ...target });
-      return status === 'accepted' ? 'accepted' : 'conflict';
-    } catch (error) {
-      return asGatewayError(error).kind === 'refused' ? 'conflict' : 'unanswered';
-    }
+    return api.takeOver({ id, ...target }).then(
+      ({ status }) => (status === 'accepted' ? 'accepted' : 'conflict'),
+      (error) => (asGatewayError(error).kind === 'refused' ? 'conflict' : 'unanswered'),
+    );
   }
 
   async function takeOver(line: TakeoverLine): Promise<void> {

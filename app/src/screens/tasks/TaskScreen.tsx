@@ -5,7 +5,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListX from 'lucide-react-native/icons/list-x';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import {
   BackHeader,
@@ -21,12 +20,12 @@ import {
 import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRecording } from '../../hooks/useRecording';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectTasks } from '../../store/tasks.selectors';
 import { TaskSummary } from './TaskSummary';
 
 export function TaskScreen({ route }: ScreenProps<'Task'>): ReactNode {
-  const { t } = useTranslation();
   const task = useAccountSelector(selectTasks).find(({ id }) => id === route.params.taskId);
   if (task) return <TaskDetail task={task} />;
   return (
@@ -37,7 +36,6 @@ export function TaskScreen({ route }: ScreenProps<'Task'>): ReactNode {
 }
 
 function TaskDetail({ task }: { task: Task }): ReactNode {
-  const { t } = useTranslation();
   const notify = useNotify();
   const { recorder } = useAccount();
   const { report } = useRecording();

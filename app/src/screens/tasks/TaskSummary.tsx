@@ -1,9 +1,9 @@
 import { MINUTE, type Task } from '@social-care-shift/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, ToneChip } from '../../components';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../i18n';
 import { useStyles, type TextVariant, type Theme } from '../../theme';
 import { describeDue, PRIORITY_TONES } from './tasks.view';
 
@@ -14,7 +14,6 @@ interface Props {
 
 /** A task's title, due date and priority. */
 export function TaskSummary({ task, titleVariant }: Props): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   const due = describeDue(task, useNow(MINUTE));
   const isDone = task.status === 'done';

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 import {
   BlankSlate,
@@ -16,12 +15,12 @@ import {
 } from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
 import { usePlanRefresh } from '../../hooks/account/usePlanRefresh';
+import { t } from '../../i18n';
 import { selectTasks } from '../../store/tasks.selectors';
 import { taskGroups } from './tasks.view';
 import { TaskSummary } from './TaskSummary';
 
 export function TasksScreen(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const contentStyle = useContentStyle();
   const tasks = useAccountSelector(selectTasks);
@@ -57,7 +56,6 @@ export function TasksScreen(): ReactNode {
 }
 
 function NoTasks(): ReactNode {
-  const { t } = useTranslation();
   const { refresh, isRefreshing } = usePlanRefresh();
   const isLoaded = useAccountSelector((state) => state.plan.fetchedOn !== undefined);
   if (!isLoaded && isRefreshing) return <SkeletonRows count={3} />;

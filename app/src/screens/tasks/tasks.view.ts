@@ -1,5 +1,5 @@
 import { compareText, toMillis, type Task } from '@social-care-shift/core';
-import { i18n } from '../../i18n';
+import { t } from '../../i18n';
 import { formatClockOrDay } from '../../i18n/format';
 import type { Tone } from '../../theme';
 
@@ -32,8 +32,8 @@ export function describeDue(
   { dueAt, status }: Task,
   now: number,
 ): { text: string; isOverdue: boolean } {
-  if (!dueAt) return { text: i18n.t('tasks.noDueDate'), isOverdue: false };
+  if (!dueAt) return { text: t('tasks.noDueDate'), isOverdue: false };
   const isOverdue = status === 'open' && toMillis(dueAt) < now;
   const when = formatClockOrDay(dueAt, now);
-  return { text: i18n.t(isOverdue ? 'tasks.overdue' : 'tasks.dueAt', { when }), isOverdue };
+  return { text: t(isOverdue ? 'tasks.overdue' : 'tasks.dueAt', { when }), isOverdue };
 }

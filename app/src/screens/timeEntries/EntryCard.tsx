@@ -2,7 +2,6 @@ import { noteEntry, type EditTarget, type TimeEntry } from '@social-care-shift/c
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Banner,
@@ -19,6 +18,7 @@ import {
 } from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useRecording } from '../../hooks/useRecording';
+import { t } from '../../i18n';
 import { entryView } from './timeEntries.view';
 
 const TONES = { shift: 'green', break: 'amber', activity: 'blue', assignment: 'blue' } as const;
@@ -30,11 +30,10 @@ interface Props {
 }
 
 export function EntryCard({ entry, date, now }: Props): ReactNode {
-  const { t } = useTranslation();
   const { record } = useRecording();
   const isEditable = useAccountSelector((state) => entry.id in state.journal.work.entries);
   const [sheet, setSheet] = useState<EditTarget['edge'] | 'note'>();
-  const { name, duration, edges } = entryView(entry, date, now, t);
+  const { name, duration, edges } = entryView(entry, date, now);
   const close = () => setSheet(undefined);
 
   return (

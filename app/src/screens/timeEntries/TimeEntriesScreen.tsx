@@ -2,10 +2,10 @@ import { SECOND } from '@social-care-shift/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHeader, BlankSlate, Card, CardHeading, CardRow, Screen, Text } from '../../components';
 import { useDay } from '../../hooks/account/useDay';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { PlanState } from '../today/PlanState';
@@ -15,7 +15,6 @@ import { dayTotals } from './timeEntries.view';
 /** A day's shifts, breaks and activities, with their total. */
 export function TimeEntriesScreen({ route }: ScreenProps<'TimeEntries'>): ReactNode {
   const { date } = route.params;
-  const { t } = useTranslation();
   const day = useDay(date);
   const now = useNow(10 * SECOND);
   const totals = dayTotals(day.entries, now);

@@ -1,4 +1,3 @@
-import { i18n } from '../../i18n';
 import { entry, local } from '../../testing/timeEntries';
 import { dayTotals, entryView } from './timeEntries.view';
 
@@ -16,7 +15,7 @@ test('activities are part of the worked time, and breaks are not', () => {
 });
 
 test('a running entry has no end to edit', () => {
-  expect(entryView(entry('activity', '07:00'), '2027-01-06', local('07:12'), i18n.t)).toEqual({
+  expect(entryView(entry('activity', '07:00'), '2027-01-06', local('07:12'))).toEqual({
     name: 'Travel',
     duration: '12 min · running',
     edges: [{ edge: 'start', time: '07:00' }],
@@ -25,6 +24,6 @@ test('a running entry has no end to edit', () => {
 
 test('an end after midnight names its day', () => {
   const night = entry('shift', '2027-01-05T22:00', '06:00');
-  const { edges } = entryView(night, '2027-01-05', local('07:00'), i18n.t);
+  const { edges } = entryView(night, '2027-01-05', local('07:00'));
   expect(edges.map(({ time }) => time)).toEqual(['22:00', '6 Jan, 06:00']);
 });

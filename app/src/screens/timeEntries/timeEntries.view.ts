@@ -1,5 +1,5 @@
 import { durationOf, totalDuration, workTotals, type TimeEntry } from '@social-care-shift/core';
-import type { TFunction } from 'i18next';
+import { t } from '../../i18n';
 import { entryName } from '../../i18n/entryName';
 import { formatClockOrDay, formatDuration } from '../../i18n/format';
 
@@ -22,10 +22,10 @@ export interface EntryView {
   edges: { edge: 'start' | 'end'; time: string }[];
 }
 
-export function entryView(entry: TimeEntry, date: string, now: number, t: TFunction): EntryView {
+export function entryView(entry: TimeEntry, date: string, now: number): EntryView {
   const duration = formatDuration(durationOf(entry, now));
   return {
-    name: entryName(entry, t),
+    name: entryName(entry),
     duration: entry.end ? duration : `${duration} · ${t('workTime.entries.running')}`,
     edges: (['start', 'end'] as const).flatMap((edge) => {
       const time = entry[edge];

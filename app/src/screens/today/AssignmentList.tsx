@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { Fragment, useCallback, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Button, IconButton } from '../../components';
 import type { CarerDay } from '../../hooks/account/useDay';
+import { t } from '../../i18n';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { AssignmentRow } from './AssignmentRow';
 import { GroupHeading } from './GroupHeading';
@@ -21,9 +21,8 @@ interface Props {
 
 /** What is left over from other days, then the day's tours. */
 export function AssignmentList({ date, day, leftOver, nextId, nextRef }: Props): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const groups = tourGroups(day.assignments, day.tours, t);
+  const groups = tourGroups(day.assignments, day.tours);
 
   const open = useCallback(
     (assignment: CarerAssignment) =>

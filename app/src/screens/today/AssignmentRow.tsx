@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, AssignmentChip, Text } from '../../components';
+import { t } from '../../i18n';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { useStyles, type Theme } from '../../theme';
 import { rowView } from './today.view';
@@ -15,7 +15,6 @@ interface Props {
 
 export const AssignmentRow = memo(function AssignmentRow(props: Props): ReactNode {
   const { assignment, shownDay, isNext, onOpen } = props;
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   const { start, end, detail } = rowView(assignment, shownDay);
   const { clientName, status, rejection } = assignment;

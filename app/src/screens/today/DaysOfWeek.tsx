@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '../../components';
+import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
 import { useStyles, type Theme } from '../../theme';
 import { weekOf } from './today.view';
@@ -16,7 +16,6 @@ interface Props {
 const CELL_SCALE = 1.2;
 
 export const DaysOfWeek = memo(function DaysOfWeek({ date, today, onPick }: Props): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles(stylesFor);
   return (
     <View role="radiogroup" aria-label={t('today.week')} style={styles.strip}>

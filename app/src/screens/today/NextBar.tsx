@@ -4,11 +4,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Play from 'lucide-react-native/icons/play';
 import Signature from 'lucide-react-native/icons/signature';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, HEADER_SCALE, Text, Ticking } from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useStartAssignment } from '../../hooks/useStart';
+import { t } from '../../i18n';
 import { formatClockOrDay, formatTimer } from '../../i18n/format';
 import { useStyles, type Theme } from '../../theme';
 import type { NextAssignment } from './today.view';
@@ -17,7 +17,6 @@ const ICONS = { planned: Play, paused: Play, ended: Signature, in_progress: unde
 
 /** The next step of the tour, in one tap. */
 export function NextBar({ assignment }: { assignment: NextAssignment }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(stylesFor);
   const start = useStartAssignment();

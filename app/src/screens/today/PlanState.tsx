@@ -2,13 +2,12 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BlankSlate, Button, SkeletonRows } from '../../components';
 import type { CarerDay } from '../../hooks/account/useDay';
+import { t } from '../../i18n';
 
 /** Stands where a day's assignments would be. Only a day that is known can be called empty. */
 export function PlanState({ day }: { day: CarerDay }): ReactNode {
-  const { t } = useTranslation();
   switch (day.plan) {
     case 'loading':
       return <SkeletonRows />;

@@ -4,16 +4,15 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, OfflineBanner } from '../../components';
 import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../i18n';
 import { planActions } from '../../store/plan.slice';
 import { shiftHint, withdrawalsText } from './today.view';
 
 /** What the carer should know before going on. */
 export function TodayBanners({ isStale }: { isStale: boolean }): ReactNode {
-  const { t } = useTranslation();
   const { store } = useAccount();
   const now = useNow(MINUTE);
   const today = useAccountSelector((state) => state.conditions.today);
@@ -31,7 +30,7 @@ export function TodayBanners({ isStale }: { isStale: boolean }): ReactNode {
           urgent
           tone="blue"
           icon={CalendarX}
-          message={withdrawalsText(withdrawals, today, t)}
+          message={withdrawalsText(withdrawals, today)}
           onClose={() => store.dispatch(planActions.withdrawalsSeen())}
         />
       )}

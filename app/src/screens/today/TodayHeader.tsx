@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DayPicker, HEADER_SCALE, Icon, TabHeader, Text, Touchable } from '../../components';
+import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
 import { dayTitle } from './today.view';
 
@@ -13,11 +13,10 @@ interface Props {
 }
 
 export function TodayHeader({ date, today, onPick }: Props): ReactNode {
-  const { t } = useTranslation();
   const [isPicking, setPicking] = useState(false);
   return (
     <>
-      <TabHeader title={dayTitle(date, today, t)}>
+      <TabHeader title={dayTitle(date, today)}>
         <Touchable
           aria-label={`${formatDay(date)}, ${t('common.picker.title')}`}
           onPress={() => setPicking(true)}

@@ -1,37 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { MINUTE } from '@social-care-shift/core';
 import Clock from 'lucide-react-native/icons/clock';
-import { useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Button, Screen, useContentStyle } from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useDay, type CarerDay } from '../../hooks/account/useDay';
 import { useNow } from '../../hooks/useNow';
+import { t } from '../../i18n';
 import { selectUnfinishedAssignments } from '../../store/assignments.selectors';
 import { useActiveTheme } from '../../theme';
 import { WorkCard } from '../workTime/WorkCard';
 import { AssignmentList } from './AssignmentList';
+import { DaysOfWeek } from './DaysOfWeek';
 import { NextBar } from './NextBar';
 import { PlanState } from './PlanState';
 import { needsAttention, nextAssignment, weekOf, workingDay } from './today.view';
 import { TodayBanners } from './TodayBanners';
 import { TodayHeader } from './TodayHeader';
 import { useRevealRow } from './useRevealRow';
-import { DaysOfWeek } from './DaysOfWeek';
 
 export function TodayScreen(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useActiveTheme();
   const contentStyle = useContentStyle();
   const now = useNow(MINUTE);
   const today = useAccountSelector((state) => state.conditions.today);
   const { date, isHome, pick } = useShownDay(now);
-  const day = useOwnRefresh(useDay(date));
-  const unfinished = useAccountSelector(selectUnfinishedAssignments, shallowEqual);
-  const next = nextAssignment(day.assignments, unfinished);
+  const { day, listedDate, leftOver, next } = useTour(date, isHome);
   // Before the first visit and after the last, the shift's buttons at the top come next.
   const isUnderWay = day.assignments.some(({ status }) => status !== 'planned');
   const opensAtTop = useAccountSelector((state) => needsAttention(state, now)) || !isUnderWay;
@@ -64,9 +61,9 @@ export function TodayScreen(): ReactNode {
           )}
           <WorkCard />
           <AssignmentList
-            date={date}
+            date={listedDate}
             day={day}
-            leftOver={isHome ? unfinished.filter((one) => one.date !== date) : []}
+            leftOver={leftOver}
             nextId={next?.id}
             nextRef={rowRef}
           />
@@ -89,9 +86,21 @@ function useShownDay(now: number) {
     workingDay(journal.work, conditions.today, now),
   );
   const [picked, setPicked] = useState({ home, date: home });
-  const pick = useCallback((date: string) => setPicked({ home, date }), [home]);
+  const pick = (date: string) => setPicked({ home, date });
   const date = picked.home === home ? picked.date : home;
   return { date, isHome: date === home, pick };
+}
+
+/** Deferred, because most changes come from a screen on top, which must not wait for this list. */
+function useTour(date: string, isHome: boolean) {
+  const day = useOwnRefresh(useDay(date));
+  const unfinished = useAccountSelector(selectUnfinishedAssignments, shallowEqual);
+  return useDeferredValue({
+    day,
+    listedDate: date,
+    leftOver: isHome ? unfinished.filter((one) => one.date !== date) : [],
+    next: nextAssignment(day.assignments, unfinished),
+  });
 }
 
 /** Spins only for a refresh that the carer asked for, not for those in the background. */

@@ -1,5 +1,4 @@
 import { BLANK_RECORD, NO_WORK, type AssignmentStatus, type Work } from '@social-care-shift/core';
-import { i18n } from '../../i18n';
 import { plannedAssignment } from '../../services/testing/fixtures';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { headingOf } from '../../store/journal';
@@ -14,7 +13,6 @@ import {
 } from './today.view';
 
 const DAY = '2027-01-06';
-const { t } = i18n;
 
 function visit(
   id: string,
@@ -82,7 +80,7 @@ test('assignments are grouped by tour, and those without a known tour stand apar
     version: 1,
   };
   const single = { ...visit('b'), tourId: 'a colleague’s tour' };
-  const groups = tourGroups([visit('a', 'signed'), single, visit('c', 'ended')], [tour], t);
+  const groups = tourGroups([visit('a', 'signed'), single, visit('c', 'ended')], [tour]);
   expect(groups.map(({ title, progress }) => [title, progress])).toEqual([
     ['North', '1 of 2 done'],
     ['Single assignments', '0 of 1 done'],
@@ -111,9 +109,7 @@ test('a week runs from Monday to Sunday, across a change of the clocks', () => {
 });
 
 test('the title names the day that is shown', () => {
-  const titles = ['2027-01-05', DAY, '2027-01-07', '2027-01-08'].map((day) =>
-    dayTitle(day, DAY, t),
-  );
+  const titles = ['2027-01-05', DAY, '2027-01-07', '2027-01-08'].map((day) => dayTitle(day, DAY));
   expect(titles).toEqual(['Yesterday', 'Today', 'Tomorrow', 'Friday']);
 });
 

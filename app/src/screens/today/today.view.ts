@@ -8,8 +8,8 @@ import {
   type Tour,
   type Work,
 } from '@social-care-shift/core';
-import type { TFunction } from 'i18next';
 import moment from 'moment';
+import { t } from '../../i18n';
 import { formatClock, formatClockOrDay, formatDay } from '../../i18n/format';
 import type { AccountState } from '../../store/accountStore';
 import type { CarerAssignment } from '../../store/assignments.selectors';
@@ -30,7 +30,7 @@ export function weekOf(date: Day): Day[] {
   return Array.from({ length: 7 }, (_, index) => addDays(monday, index));
 }
 
-export function dayTitle(date: Day, today: Day, t: TFunction): string {
+export function dayTitle(date: Day, today: Day): string {
   if (date === today) return t('today.days.today');
   if (date === addDays(today, 1)) return t('today.days.tomorrow');
   if (date === addDays(today, -1)) return t('today.days.yesterday');
@@ -45,11 +45,7 @@ export interface AssignmentGroup {
 }
 
 /** Tours in the order in which they begin. `assignments` is in planned order. */
-export function tourGroups(
-  assignments: CarerAssignment[],
-  tours: Tour[],
-  t: TFunction,
-): AssignmentGroup[] {
+export function tourGroups(assignments: CarerAssignment[], tours: Tour[]): AssignmentGroup[] {
   const tourOf = ({ tourId }: CarerAssignment) => tours.find(({ id }) => id === tourId);
   const occupied = [...new Set(assignments.map(tourOf))];
   return occupied.map((tour) => {
@@ -120,7 +116,7 @@ export function shiftHint(work: Work, now: number): 'forgottenShift' | 'noShift'
   return runningAssignmentId(work) === undefined ? undefined : 'noShift';
 }
 
-export function withdrawalsText(withdrawals: Withdrawal[], today: Day, t: TFunction): string {
+export function withdrawalsText(withdrawals: Withdrawal[], today: Day): string {
   const named = withdrawals.map(
     ({ clientName, plannedStart }) => `${clientName} (${formatClockOrDay(plannedStart, today)})`,
   );

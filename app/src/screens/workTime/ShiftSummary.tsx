@@ -4,7 +4,6 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Signature from 'lucide-react-native/icons/signature';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Banner, Button, Card, CardRow, NoteSheet, Sheet, Text } from '../../components';
@@ -12,6 +11,7 @@ import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useNow } from '../../hooks/useNow';
 import { useRecording } from '../../hooks/useRecording';
 import { useSyncNow } from '../../hooks/useSync';
+import { t } from '../../i18n';
 import { selectUnfinishedAssignments } from '../../store/assignments.selectors';
 import { shiftSummaryView } from './workTime.view';
 
@@ -22,10 +22,9 @@ interface Props {
 
 /** Shown once the shift has ended, so none of its warnings can block that. */
 export function ShiftSummary({ shift, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
   const { record } = useRecording();
   const entries = useAccountSelector((state) => state.journal.work.entries);
-  const view = shiftSummaryView(shift, Object.values(entries), useNow(MINUTE), t);
+  const view = shiftSummaryView(shift, Object.values(entries), useNow(MINUTE));
   const [wasAsked, setAsked] = useState(false);
 
   if (view.overlong && !wasAsked) {
@@ -74,7 +73,6 @@ export function ShiftSummary({ shift, onClose }: Props): ReactNode {
 }
 
 function LooseEnds(): ReactNode {
-  const { t } = useTranslation();
   const { syncNow } = useSyncNow();
   const unsent = useAccountSelector((state) => state.journal.outbox.length);
   const unsigned = useAccountSelector(selectUnfinishedAssignments, shallowEqual);

@@ -14,7 +14,6 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Timer from 'lucide-react-native/icons/timer';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   ActivitySheet,
@@ -32,6 +31,7 @@ import {
 import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useJustChanged } from '../../hooks/useJustChanged';
 import { useRecording } from '../../hooks/useRecording';
+import { t } from '../../i18n';
 import { entryName } from '../../i18n/entryName';
 import { formatTimer } from '../../i18n/format';
 import { ShiftSummary } from './ShiftSummary';
@@ -45,14 +45,13 @@ const LOOKS = {
 
 /** Whether the carer is off, working or on break, and the buttons that change it. */
 export function WorkCard(): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { record } = useRecording();
   const work = useAccountSelector((state) => state.journal.work);
   const today = useAccountSelector((state) => state.conditions.today);
   const [isChoosing, setChoosing] = useState(false);
   const [endedShiftId, setEndedShiftId] = useState<string>();
-  const { status, detail, date, figure } = workCardView(work, today, t);
+  const { status, detail, date, figure } = workCardView(work, today);
   const activity = runningEntry(work, 'activity');
   const endedShift = endedShiftId && work.entries[endedShiftId];
   const button = { kind: 'outlined', large: false, locked: useJustChanged(status) } as const;
@@ -113,9 +112,8 @@ export function WorkCard(): ReactNode {
 }
 
 function RunningActivity({ activity, onStop }: { activity: TimeEntry; onStop: () => unknown }) {
-  const { t } = useTranslation();
   const text = (now: number) =>
-    `${entryName(activity, t)} · ${formatTimer(durationOf(activity, now))}`;
+    `${entryName(activity)} · ${formatTimer(durationOf(activity, now))}`;
   return (
     <Banner
       tone="blue"

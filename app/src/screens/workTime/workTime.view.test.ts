@@ -1,15 +1,14 @@
 import type { TimeEntry } from '@social-care-shift/core';
-import { i18n } from '../../i18n';
 import { entry, local, workOf } from '../../testing/timeEntries';
 import { shiftSummaryView, workCardView } from './workTime.view';
 
 function card(now: string, ...entries: TimeEntry[]) {
-  const { status, detail, figure } = workCardView(workOf(...entries), '2027-01-06', i18n.t);
+  const { status, detail, figure } = workCardView(workOf(...entries), '2027-01-06');
   return [status, detail, figure?.(local(now))];
 }
 
 const summary = (shift: TimeEntry, ...others: TimeEntry[]) =>
-  shiftSummaryView(shift, [shift, ...others], local('23:00'), i18n.t);
+  shiftSummaryView(shift, [shift, ...others], local('23:00'));
 
 test('the card follows a day from before the shift to after it', () => {
   const rest = entry('break', '09:00', '09:20');

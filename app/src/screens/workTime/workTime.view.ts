@@ -11,7 +11,7 @@ import {
   type Work,
   type WorkStatus,
 } from '@social-care-shift/core';
-import type { TFunction } from 'i18next';
+import { t } from '../../i18n';
 import { formatClockOrDay, formatDuration, formatTimer } from '../../i18n/format';
 import { dayOf } from '../../store/calendar';
 
@@ -24,7 +24,7 @@ export interface WorkCardView {
   figure?: (now: number) => string;
 }
 
-export function workCardView(work: Work, today: string, t: TFunction): WorkCardView {
+export function workCardView(work: Work, today: string): WorkCardView {
   const entries = Object.values(work.entries);
   const status = workStatus(work);
   const shift = runningEntry(work, 'shift');
@@ -62,7 +62,6 @@ export function shiftSummaryView(
   shift: TimeEntry,
   entries: TimeEntry[],
   now: number,
-  t: TFunction,
 ): ShiftSummaryView {
   const totals = workTotals([shift], entries, now);
   const shifts = shiftsOf(entries, dayOf(shift.start));
