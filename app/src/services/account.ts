@@ -45,8 +45,16 @@ export function startAccount(
   const fetcher = createPlanFetcher(device, ledger, api, employee.id);
   const isOnline = (): boolean => store.getState().conditions.online;
   let isStopped = false;
+  let latestRefresh: Promise<void> | undefined;
 
   async function refreshPlan(): Promise<void> {
+    latestRefresh = fetchPlan();
+    // A later refresh cuts this one short, and the caller must not go on before that one is done.
+    let awaited: Promise<void> | undefined;
+    while (awaited !== latestRefresh) await (awaited = latestRefresh);
+  }
+
+  async function fetchPlan(): Promise<void> {
     await queryClient.cancelQueries({ queryKey: PLAN_QUERY_KEY });
     if (isStopped) return;
     await queryClient.prefetchQuery({

@@ -3,9 +3,10 @@ import { emptyJournal, type Journal } from '../store/journal';
 import { EMPTY_PLAN, type PlanCache } from '../store/plan.slice';
 import { accountKeys, setAsideMarker } from './accountKeys';
 import { documentWriter, readDocument } from './document.storage';
-import { journalWriter } from './journal.storage';
+import { JournalWriter } from './journal.storage';
 import type { KeyValueStorage } from './keyValue';
 import { joinJournal, type MainPart, type Seal } from './sealing';
+import { joinShelved, type Shelf } from './shelving';
 import { UnreadableError } from './unreadableError';
 
 export interface Caches {
@@ -38,11 +39,12 @@ export async function openAccountStorage(
       return undefined;
     }
   };
-  const [main, plan = EMPTY_PLAN, drafts = NO_DRAFTS, seals] = await Promise.all([
+  const [main, plan = EMPTY_PLAN, drafts = NO_DRAFTS, readSeals, readShelves] = await Promise.all([
     read<MainPart>(keys.journal),
     read<PlanCache>(keys.plan),
     read<Drafts>(keys.drafts),
     Promise.all(keys.seals.map(read<Seal>)),
+    Promise.all(keys.shelves.map(read<Shelf>)),
   ]);
   if (unreadable.length > 0) {
     throw new UnreadableError(async () => {
@@ -53,14 +55,22 @@ export async function openAccountStorage(
     });
   }
 
-  const storedSeals = seals.flatMap((seal) => seal ?? []);
+  const seals = readSeals.flatMap((seal) => seal ?? []);
+  const shelves = readShelves.flatMap((shelf) => shelf ?? []);
   const mainPart = main ?? { ...emptyJournal(newDeviceId()), sealRefusals: {} };
-  const saveJournal = journalWriter(storage, { account, mainKey: keys.journal, storedSeals });
+  const journal = joinShelved(joinJournal(mainPart, seals), shelves);
+  const writer = new JournalWriter(storage, {
+    account,
+    mainKey: keys.journal,
+    journal,
+    seals,
+    shelves,
+  });
   const writePlan = documentWriter<PlanCache>(storage, keys.plan);
   const writeDrafts = documentWriter<Drafts>(storage, keys.drafts);
   return {
-    stored: { journal: joinJournal(mainPart, storedSeals), plan, drafts },
-    saveJournal,
+    stored: { journal, plan, drafts },
+    saveJournal: (changed) => writer.save(changed),
     async saveCaches(caches) {
       await writePlan(caches.plan);
       await writeDrafts(caches.drafts);
@@ -68,7 +78,7 @@ export async function openAccountStorage(
     async erase(left) {
       await storage.removeItem(keys.plan);
       await storage.removeItem(keys.drafts);
-      await saveJournal(left);
+      await writer.save(left);
       if (left.outbox.length === 0) await storage.removeItem(keys.journal);
     },
   };

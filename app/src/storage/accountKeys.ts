@@ -21,22 +21,30 @@ export function sealKey(account: string, itemId: string): string {
   return `${account}sealed/${itemId}`;
 }
 
+export function shelfKey(account: string, shelfId: string): string {
+  return `${account}shelved/${shelfId}`;
+}
+
 export interface AccountKeys {
   journal: string;
   plan: string;
   drafts: string;
   seals: string[];
+  shelves: string[];
 }
 
 export function accountKeys(account: string, existing: ReadonlySet<string>): AccountKeys {
   const isSetAside = (key: string): boolean =>
     key.endsWith(SET_ASIDE) || existing.has(setAsideMarker(key));
+  const under = (prefix: string): string[] =>
+    [...existing].filter((key) => key.startsWith(prefix) && !isSetAside(key));
   let generation = 1;
   while (isSetAside(`${account}journal/${generation}`)) generation++;
   return {
     journal: `${account}journal/${generation}`,
     plan: `${account}plan`,
     drafts: `${account}drafts`,
-    seals: [...existing].filter((key) => key.startsWith(sealKey(account, '')) && !isSetAside(key)),
+    seals: under(sealKey(account, '')),
+    shelves: under(shelfKey(account, '')),
   };
 }

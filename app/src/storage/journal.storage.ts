@@ -1,50 +1,87 @@
 import { lookUp } from '@social-care-shift/core';
 import type { Journal } from '../store/journal';
-import { sealKey } from './accountKeys';
-import { documentWriter } from './document.storage';
+import { sealKey, shelfKey } from './accountKeys';
+import { documentWriter, type DocumentWriter } from './document.storage';
 import type { KeyValueStorage } from './keyValue';
 import { splitJournal, type MainPart, type Seal } from './sealing';
+import { nextShelf, splitShelved, type Shelf } from './shelving';
 
-export interface JournalPlace {
+export interface StoredJournal {
   account: string;
   mainKey: string;
-  storedSeals: readonly Seal[];
+  journal: Journal;
+  seals: readonly Seal[];
+  shelves: readonly Shelf[];
 }
 
-/**
- * Brings storage in line with a journal, and rejects if it could not. The order makes a crash
- * between any two writes harmless: new seals, then the main key, then seals that are done with.
- */
-export function journalWriter(
-  storage: KeyValueStorage,
-  { account, mainKey, storedSeals }: JournalPlace,
-): (journal: Journal) => Promise<void> {
-  const writeMain = documentWriter<MainPart>(storage, mainKey);
-  const sealedAssignments = new Map(storedSeals.map(({ item }) => [item.id, item.entityId]));
+/** Keeps storage in line with a journal, across its main key, its seals and its shelves. */
+export class JournalWriter {
+  private readonly account: string;
+  private readonly writeMain: DocumentWriter<MainPart>;
+  /** Assignment ids by item id. */
+  private readonly sealed: Map<string, string>;
+  private readonly shelves: Set<Shelf>;
+  private saved: Journal;
 
-  async function unseal(itemIds: string[]): Promise<void> {
-    for (const id of itemIds) {
-      await storage.removeItem(sealKey(account, id));
-      sealedAssignments.delete(id);
+  constructor(
+    private readonly storage: KeyValueStorage,
+    { account, mainKey, journal, seals, shelves }: StoredJournal,
+  ) {
+    this.account = account;
+    this.writeMain = documentWriter(storage, mainKey);
+    this.sealed = new Map(seals.map(({ item }) => [item.id, item.entityId]));
+    this.shelves = new Set(shelves);
+    this.saved = journal;
+  }
+
+  /**
+   * Rejects if it could not. The order makes a crash between any two writes harmless: new seals and
+   * shelves, then the main key, then those that are done with.
+   */
+  async save(journal: Journal): Promise<void> {
+    // What finds no room on a shelf simply stays in the main key.
+    await this.shelve(journal).catch(() => undefined);
+    const { rest, spent } = splitShelved(journal, [...this.shelves]);
+    const { main, seals } = splitJournal(rest);
+    const wanted = new Set(seals.map(({ item }) => item.id));
+    const settled = [...this.sealed].filter(([id]) => !wanted.has(id));
+    try {
+      await this.seal(seals);
+      await this.writeMain(main);
+    } catch (error) {
+      // Full storage must be able to empty: these are with the office and no longer on any screen.
+      await this.remove(
+        settled.filter(([, assignmentId]) => !lookUp(journal.headings, assignmentId)),
+        spent.filter(({ items }) => items.every(({ entityId }) => !journal.work.entries[entityId])),
+      );
+      throw error;
+    }
+    this.saved = journal;
+    await this.remove(settled, spent);
+  }
+
+  private async shelve(journal: Journal): Promise<void> {
+    const shelf = nextShelf(journal, this.saved, [...this.shelves]);
+    if (!shelf) return;
+    await documentWriter<Shelf>(this.storage, shelfKey(this.account, shelf.id))(shelf);
+    this.shelves.add(shelf);
+  }
+
+  private async seal(seals: Seal[]): Promise<void> {
+    for (const seal of seals.filter(({ item }) => !this.sealed.has(item.id))) {
+      await documentWriter<Seal>(this.storage, sealKey(this.account, seal.item.id))(seal);
+      this.sealed.set(seal.item.id, seal.item.entityId);
     }
   }
 
-  return async (journal) => {
-    const { main, seals } = splitJournal(journal);
-    const wanted = new Set(seals.map(({ item }) => item.id));
-    const settled = [...sealedAssignments].filter(([id]) => !wanted.has(id));
-    try {
-      for (const seal of seals.filter(({ item }) => !sealedAssignments.has(item.id))) {
-        await documentWriter<Seal>(storage, sealKey(account, seal.item.id))(seal);
-        sealedAssignments.set(seal.item.id, seal.item.entityId);
-      }
-      await writeMain(main);
-    } catch (error) {
-      // Full storage must be able to empty: these are with the office and no longer on any screen.
-      const purged = settled.filter(([, assignmentId]) => !lookUp(journal.headings, assignmentId));
-      await unseal(purged.map(([id]) => id));
-      throw error;
+  private async remove(seals: [itemId: string, string][], shelves: Shelf[]): Promise<void> {
+    for (const [id] of seals) {
+      await this.storage.removeItem(sealKey(this.account, id));
+      this.sealed.delete(id);
     }
-    await unseal(settled.map(([id]) => id));
-  };
+    for (const shelf of shelves) {
+      await this.storage.removeItem(shelfKey(this.account, shelf.id));
+      this.shelves.delete(shelf);
+    }
+  }
 }
