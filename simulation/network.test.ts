@@ -100,7 +100,7 @@ test.each<Fate>(['portal_200', 'portal_403', 'portal_json'])(
 );
 
 test(
-  'five requests with an expired token refresh one at a time, and a lost reply signs nobody out',
+  'with an expired token, a visit goes at once, the reads share a refresh, and its loss is harmless',
   withRig(async (rig) => {
     const anna = await rig.carerWithVisits('anna', 1);
     const { link } = anna.handset;
@@ -111,12 +111,13 @@ test(
     nextCallsTo('/auth/refresh', anna, 'reply_lost');
     anna.handset.setSignal(true);
     await sleep(14 * SECOND);
-    expect(link.log.filter(({ status }) => status === 401)).toHaveLength(5);
+    expect(link.callsTo('/outbox').map(({ status }) => status)).toEqual([200]);
+    expect(anna.sees('visit-1').status).toBe('transmitted');
+    expect(link.log.filter(({ status }) => status === 401)).toHaveLength(4);
     expect(link.callsTo('/auth/refresh')).toHaveLength(1);
 
-    await anna.waitUntilSent();
+    await sleep(5 * MINUTE);
     expect(link.callsTo('/auth/refresh').map(({ status }) => status)).toEqual([undefined, 200]);
-    expect(anna.sees('visit-1').status).toBe('transmitted');
   }),
 );
 

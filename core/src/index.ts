@@ -8,6 +8,7 @@ export * from './chatClose';
 export * from './handover';
 export * from './limits';
 export * from './notes';
+export * from './refreshHeader';
 export * from './snapshotFaults';
 export * from './time/durations';
 export * from './time/editRange';

@@ -126,6 +126,18 @@ describe('a session', () => {
     expect(await works((await refresh(first)).body)).toBe(true);
   });
 
+  it('takes an expired access token with its own live refresh token, and with no other', async () => {
+    const other = (await login()).body;
+    const statusWith = async ({ refreshToken }) => {
+      const headers = { 'x-refresh-token': refreshToken };
+      return (await gateway.as(first.accessToken).request({ url: '/tasks', headers })).status;
+    };
+    gateway.clock.now += 15 * MINUTE;
+    expect([await statusWith(first), await statusWith(other)]).toEqual([200, 401]);
+    gateway.clock.now += 14 * 24 * 60 * MINUTE;
+    expect(await statusWith(first)).toBe(401);
+  });
+
   it.each([0, 1])('survives a lost refresh reply, whichever of two arrives (%i)', async (index) => {
     const pairs = [(await refresh(first)).body, (await refresh(first)).body];
     expect(await works(first)).toBe(true);

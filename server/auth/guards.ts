@@ -1,3 +1,4 @@
+import { REFRESH_TOKEN_HEADER } from '@social-care-shift/core';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { ApiError } from '../http/apiError';
@@ -18,7 +19,8 @@ export function requireCarer(scope: Server, context: Context): void {
   describeAs(scope, 'app', 'accessToken');
   scope.decorateRequest('carer');
   scope.addHook('onRequest', async (request) => {
-    request.carer = await authenticate(context, bearerOf(request));
+    const refreshToken = request.headers[REFRESH_TOKEN_HEADER]?.toString();
+    request.carer = await authenticate(context, bearerOf(request), refreshToken);
   });
 }
 

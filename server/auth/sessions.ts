@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SECOND, toInstant, type Instant, type Tokens } from '@social-care-shift/core';
+import { SECOND, toInstant, type Tokens } from '@social-care-shift/core';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
@@ -14,13 +14,18 @@ export interface Carer extends Session {
   timeZone: string;
 }
 
-const selectLivePair = prepared((db, { accessHash, now }: { accessHash: string; now: Instant }) =>
-  db
-    .selectFrom('tokenPairs')
-    .innerJoin('organisations', 'organisations.id', 'orgId')
-    .select(['sessionId', 'orgId', 'employeeId', 'timeZone', 'used'])
-    .where('accessHash', '=', accessHash)
-    .where('accessExpiresAt', '>', now),
+const selectLivePair = prepared(
+  (db, { accessHash, refreshHash, now }: Record<'accessHash' | 'refreshHash' | 'now', string>) =>
+    db
+      .selectFrom('tokenPairs')
+      .innerJoin('organisations', 'organisations.id', 'orgId')
+      .select(['sessionId', 'orgId', 'employeeId', 'timeZone', 'used'])
+      .where('accessHash', '=', accessHash)
+      .where((eb) =>
+        eb('accessExpiresAt', '>', now).or(
+          eb('refreshHash', '=', refreshHash).and('refreshExpiresAt', '>', now),
+        ),
+      ),
 );
 
 function sessionExpired(): ApiError {
@@ -55,9 +60,17 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
   });
 }
 
-export async function authenticate({ db, now }: Context, accessToken: string): Promise<Carer> {
+/** An expired access token still counts if the live refresh token of its pair comes with it. */
+export async function authenticate(
+  { db, now }: Context,
+  accessToken: string,
+  refreshToken?: string,
+): Promise<Carer> {
   const accessHash = sha256(accessToken);
-  const [pair] = (await selectLivePair(db.query, { accessHash, now: toInstant(now()) })).rows;
+  const refreshHash = refreshToken ? sha256(refreshToken) : '';
+  const [pair] = (
+    await selectLivePair(db.query, { accessHash, refreshHash, now: toInstant(now()) })
+  ).rows;
   if (!pair) throw sessionExpired();
   const { used, ...carer } = pair;
   if (!used) await db.write(carer.orgId, (tx) => claimPair(tx, accessHash, carer));

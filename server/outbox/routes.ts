@@ -1,3 +1,4 @@
+import { REFRESH_TOKEN_HEADER } from '@social-care-shift/core';
 import { acknowledgementSchema, snapshotSchema } from '@social-care-shift/core/wire';
 import type { Context } from '../context';
 import { ApiError } from '../http/apiError';
@@ -13,7 +14,9 @@ export function outboxRoute(app: Server, context: Context): void {
     {
       schema: {
         summary: 'Deliver the complete state of one assignment, time entry or task',
-        description: 'The reply follows the commit. The same item again has no second effect.',
+        description:
+          'The reply follows the commit. The same item again has no second effect. ' +
+          `With the refresh token in ${REFRESH_TOKEN_HEADER}, an expired access token still counts.`,
         body: snapshotSchema,
         response: { 200: acknowledgementSchema },
       },

@@ -31,11 +31,15 @@ function connect(answer) {
   };
 }
 
-test('an item is posted without its delivery state, with the token and a timeout of 15 s', async () => {
+test('an item is posted without its delivery state, with both tokens and a timeout of 15 s', async () => {
   const { send, requests } = connect(() => [200, { id: 'item-1' }]);
   await send();
   expect(requests).toMatchObject([
-    { url: '/outbox', timeout: 15_000, headers: { Authorization: 'Bearer old' } },
+    {
+      url: '/outbox',
+      timeout: 15_000,
+      headers: { Authorization: 'Bearer old', 'x-refresh-token': 'r' },
+    },
   ]);
   expect(Object.keys(JSON.parse(requests[0].data))).toEqual([
     'id',

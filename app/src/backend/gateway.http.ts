@@ -47,6 +47,7 @@ function createApi(baseUrl: string, anonymous: Request, session: HttpSession): G
         url: '/outbox',
         data: { id, entity, entityId, createdAt, payload },
         signal,
+        urgent: true,
         accepts: (reply) => reply.id === id,
       });
     },

@@ -1,4 +1,9 @@
-import { SECOND, type ErrorReply } from '@social-care-shift/core';
+import {
+  REFRESH_TOKEN_HEADER,
+  SECOND,
+  type ErrorReply,
+  type Tokens,
+} from '@social-care-shift/core';
 import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
 import { GatewayError } from './gatewayError';
 
@@ -7,15 +12,20 @@ const TIMEOUT = 15 * SECOND;
 export interface Call<Reply> extends AxiosRequestConfig {
   /** Tells the gateway's reply from whatever else answers 200 on the way to it. */
   accepts: (reply: Reply) => boolean;
+  /** Must get through at the first try, also if the access token has expired. */
+  urgent?: boolean;
 }
 
-export type Request = <Reply>(call: Call<Reply>, accessToken?: string) => Promise<Reply>;
+export type Request = <Reply>(call: Call<Reply>, tokens?: Tokens) => Promise<Reply>;
 
 export function createRequest(baseURL: string, adapter?: AxiosAdapter): Request {
   const http = axios.create({ baseURL, adapter, timeout: TIMEOUT, validateStatus: null });
 
-  return async <Reply>({ accepts, ...config }: Call<Reply>, accessToken?: string) => {
-    const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
+  return async <Reply>({ accepts, urgent, ...config }: Call<Reply>, tokens?: Tokens) => {
+    const headers = tokens && {
+      Authorization: `Bearer ${tokens.accessToken}`,
+      ...(urgent && { [REFRESH_TOKEN_HEADER]: tokens.refreshToken }),
+    };
     const { status, data } = await http.request<unknown>({ ...config, headers }).catch(() => {
       throw new GatewayError('unreachable');
     });

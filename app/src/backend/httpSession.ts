@@ -37,14 +37,14 @@ export function createHttpSession(request: Request, keeper: TokenKeeper): HttpSe
   const renew = (): Promise<void> => (renewal ??= fetchTokens());
 
   async function authorized<Reply>(call: Call<Reply>, mayRenew = true): Promise<Reply> {
-    const { accessToken } = tokens;
+    const used = tokens;
     try {
-      return await request(call, accessToken);
+      return await request(call, used);
     } catch (error) {
       if (asGatewayError(error).reply?.status !== 401) throw error;
       // A fresh token that fails says nothing against the request, so it is not a refusal.
       if (!mayRenew) throw new GatewayError('unreachable');
-      if (tokens.accessToken === accessToken) await renew();
+      if (tokens === used) await renew();
       return authorized(call, false);
     }
   }

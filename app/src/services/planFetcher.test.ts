@@ -17,6 +17,16 @@ test('today and tomorrow are cached, and refreshed every five minutes', async ()
   expect(shown(account, 'a-3').clientName).toBe('Erika Neu');
 });
 
+test('a refresh that another one replaces ends only once the plan is there', async () => {
+  const { account, gateway } = await signedInPhone();
+  gateway.fixtures.assignments.push(plannedAssignment('a-3', 'Erika Neu'));
+  const replaced = account.refreshPlan();
+  await Promise.resolve();
+  void account.refreshPlan();
+  await replaced;
+  expect(shown(account, 'a-3').clientName).toBe('Erika Neu');
+});
+
 test('a withdrawn assignment goes with a notice, unless it was started', async () => {
   const { account, gateway } = await signedInPhone();
   await account.recorder.apply(startAssignment('a-1'), shown(account, 'a-1'));

@@ -1,0 +1,5 @@
+/**
+ * Carries the refresh token on `POST /outbox`. After a while without signal the access token has
+ * expired, and renewing it first would cost a waiting record two more round trips.
+ */
+export const REFRESH_TOKEN_HEADER = 'x-refresh-token';
