@@ -5,7 +5,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import PenOff from 'lucide-react-native/icons/pen-off';
 import SignatureIcon from 'lucide-react-native/icons/signature';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import {
   BackHeader,
@@ -87,12 +87,7 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
         {signature && <SignatureCard signature={signature} date={date} />}
         {actualEnd && <TimesCard assignment={assignment} />}
         <ServicesCard assignment={assignment} />
-        <NoteCard
-          note={note}
-          onEdit={isUnfinished(assignment.record) ? () => setNoteRequest({}) : undefined}
-        />
-        {!actualEnd && <TimesCard assignment={assignment} />}
-        {canUndoStart(assignment.record) && <UndoStartButton assignmentId={id} />}
+        <Afterthoughts assignment={assignment} onEditNote={() => setNoteRequest({})} />
       </ScrollView>
       {noteRequest && (
         <NoteSheet
@@ -103,6 +98,25 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
         />
       )}
     </Screen>
+  );
+}
+
+interface AfterthoughtsProps {
+  assignment: CarerAssignment;
+  onEditNote: () => void;
+}
+
+/** What lies below the services and is seldom needed. No tap waits for it to be drawn. */
+function Afterthoughts({ assignment, onEditNote }: AfterthoughtsProps): ReactNode {
+  const shown = useDeferredValue<CarerAssignment | null>(assignment, null);
+  if (!shown) return null;
+  const { id, record } = shown;
+  return (
+    <>
+      <NoteCard note={record.note} onEdit={isUnfinished(record) ? onEditNote : undefined} />
+      {!record.actualEnd && <TimesCard assignment={shown} />}
+      {canUndoStart(record) && <UndoStartButton assignmentId={id} />}
+    </>
   );
 }
 
