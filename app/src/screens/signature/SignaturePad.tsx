@@ -1,22 +1,15 @@
-import { useImperativeHandle, useMemo, useRef, useState } from 'react';
-import type { Dispatch, PropsWithChildren, ReactNode, Ref, SetStateAction } from 'react';
+import { useMemo, useRef, useState } from 'react';
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { Keyboard, StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { HEADER_SCALE, Text } from '../../components';
 import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import { addToInk, boxFor, toPath, type Ink, type Point, type Size } from './ink';
+import { InkLayer, LiveInkLayer, type LiveInk } from './InkLayer';
 import { createPen } from './pen';
 
 // Dark ink on white paper in both themes, as the office will print it.
 const PAPER = { ground: '#ffffff', line: '#cbd5e1', hint: '#475569' };
-const PEN = {
-  fill: 'none',
-  stroke: '#111111',
-  strokeWidth: 3,
-  strokeLinecap: 'round',
-  strokeLinejoin: 'round',
-} as const;
 // The keyboard can squeeze the paper until the hint would cover the ink.
 const SMALLEST_WITH_HINT = 0.35;
 
@@ -45,15 +38,20 @@ type PaperProps = Size & Pick<Props, 'setInk'> & { scale: number; path: string }
 
 function Paper({ width, height, scale, path, setInk }: PaperProps): ReactNode {
   const styles = useStyles(stylesFor);
-  const [live, setLive] = useState<LiveInk | null>(null);
+  const [piece, setPiece] = useState<LiveInk | null>(null);
+  const [stroke, setStroke] = useState<LiveInk | null>(null);
   const origin = useRef<Point>({ x: 0, y: 0 });
   const pen = useMemo(() => {
     const box = { width, height };
     return createPen(box, {
-      onDraw: (points) => live?.show(toPath(points)),
-      onPiece: (points) => setInk((ink) => addToInk(ink, box, points)),
+      onDraw: (points) => piece?.show(toPath(points)),
+      onPiece: (points) => stroke?.show((drawn) => drawn + toPath(points)),
+      onStroke(pieces) {
+        setInk((ink) => addToInk(ink, box, pieces));
+        stroke?.show('');
+      },
     });
-  }, [width, height, live, setInk]);
+  }, [width, height, piece, stroke, setInk]);
 
   // `locationX` goes wrong once a touch leaves the view, so it only serves to find the corner.
   function begin({ nativeEvent: { pageX, pageY, locationX, locationY } }: GestureResponderEvent) {
@@ -99,43 +97,15 @@ function Paper({ width, height, scale, path, setInk }: PaperProps): ReactNode {
           </Text>
         </View>
       )}
-      <InkLayer width={width} height={height}>
-        <Path d={path} {...PEN} />
-      </InkLayer>
-      <InkLayer width={width} height={height}>
-        <LivePath ref={setLive} />
-      </InkLayer>
+      <InkLayer width={width} height={height} path={path} />
+      <LiveInkLayer width={width} height={height} ref={setStroke} />
+      <LiveInkLayer width={width} height={height} ref={setPiece} />
     </View>
   );
-}
-
-/** A phone redraws a whole Svg when any part changes, so the finished ink has one of its own. */
-function InkLayer({ width, height, children }: PropsWithChildren<Size>): ReactNode {
-  const styles = useStyles(stylesFor);
-  return (
-    <View style={styles.layer}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-        {children}
-      </Svg>
-    </View>
-  );
-}
-
-interface LiveInk {
-  show(path: string): void;
-}
-
-/** Holds the piece under the pen, so that a move renders this one path and nothing else. */
-function LivePath({ ref }: { ref: Ref<LiveInk> }): ReactNode {
-  const [path, setPath] = useState('');
-  useImperativeHandle(ref, () => ({ show: setPath }), []);
-  return <Path d={path} {...PEN} />;
 }
 
 // Without these, a browser scrolls or selects text under the pen.
 const NO_BROWSER_GESTURES: object = { touchAction: 'none', userSelect: 'none' };
-// Spares a browser from laying out and painting the page behind each move.
-const OWN_BROWSER_LAYER: object = { contain: 'strict', willChange: 'transform' };
 
 const stylesFor = ({ colors, radius, space }: Theme) =>
   StyleSheet.create({
@@ -149,7 +119,6 @@ const stylesFor = ({ colors, radius, space }: Theme) =>
       backgroundColor: PAPER.ground,
       boxShadow: `inset 0 0 0 1px ${colors.border}`,
     },
-    layer: { ...OWN_BROWSER_LAYER, position: 'absolute', inset: 0, pointerEvents: 'none' },
     line: {
       position: 'absolute',
       bottom: '11%',

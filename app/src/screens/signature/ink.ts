@@ -20,7 +20,8 @@ export interface Ink {
 const BOX_WIDTH = 600;
 const BOX_HEIGHTS = { min: 240, max: 480 };
 const SHORTEST_STROKE = 8;
-const TOLERANCE = 0.7;
+/** A third of the line's width. */
+const TOLERANCE = 1;
 const CORNER_RADIUS = 7;
 
 /** The box for a blank pad: as near to the pad's shape as still prints well. */
@@ -29,11 +30,16 @@ export function boxFor(pad: Size): Size {
   return { width: BOX_WIDTH, height: Math.min(Math.max(height, BOX_HEIGHTS.min), BOX_HEIGHTS.max) };
 }
 
-/** Adds what the pen drew. A tap counts only beside a stroke, where it is the dot on an i. */
-export function addToInk(ink: Ink | undefined, box: Size, points: Point[]): Ink | undefined {
-  if (!ink && !hasMoved(points)) return undefined;
-  const added = { box, path: (ink?.path ?? '') + toPath(points) };
-  return svgOf(added).length > LIMITS.strokesSvgLength ? ink : added;
+/** Adds as much of a stroke as fits. A tap counts only beside a stroke, as the dot on an i. */
+export function addToInk(ink: Ink | undefined, box: Size, pieces: Point[][]): Ink | undefined {
+  if (!ink && !hasMoved(pieces.flat())) return undefined;
+  return pieces.reduce(
+    (drawn, points) => {
+      const added = { box, path: drawn.path + toPath(points) };
+      return svgOf(added).length > LIMITS.strokesSvgLength ? drawn : added;
+    },
+    ink ?? { box, path: '' },
+  );
 }
 
 export function svgOf({ box, path }: Ink): string {
@@ -79,9 +85,9 @@ function towards(corner: Point, neighbour: Point): Point {
   });
 }
 
-/** Halves are exact in binary, so relative steps add up without drift. */
+/** Whole numbers are short, and as relative steps they add up without drift. */
 function snap({ x, y }: Point): Point {
-  return { x: Math.round(x * 2) / 2, y: Math.round(y * 2) / 2 };
+  return { x: Math.round(x), y: Math.round(y) };
 }
 
 function command(letter: string, origin: Point, points: Point[]): string {

@@ -9,7 +9,8 @@ function paper() {
   const sheet: { ink?: Ink; mostRedrawn: number } = { mostRedrawn: 0 };
   const pen = createPen(BOX, {
     onDraw: (points) => (sheet.mostRedrawn = Math.max(sheet.mostRedrawn, points.length)),
-    onPiece: (points) => (sheet.ink = addToInk(sheet.ink, BOX, points)),
+    onPiece: () => undefined,
+    onStroke: (pieces) => (sheet.ink = addToInk(sheet.ink, BOX, pieces)),
   });
   const draw = ([first, ...rest]: Point[]) => {
     pen.press('finger', first!);

@@ -1,13 +1,15 @@
 import { distance, hasMoved, type Point, type Size } from './ink';
 
-/** A long stroke is handed over in pieces, so that a frame never redraws more than this. */
+/** A long stroke is drawn in pieces, so that a frame never redraws more than this. */
 const POINTS_PER_PIECE = 64;
 const SHORTEST_STEP = 1;
 
 export interface PenListener {
   /** The piece under the pen has changed. It is empty once the pen is lifted. */
   onDraw(points: Point[]): void;
+  /** A piece is full, and the stroke goes on. */
   onPiece(points: Point[]): void;
+  onStroke(pieces: Point[][]): void;
 }
 
 export interface Pen {
@@ -18,14 +20,14 @@ export interface Pen {
 }
 
 /** Follows one touch at a time. Points are in the coordinates of `box`. */
-export function createPen(box: Size, { onDraw, onPiece }: PenListener): Pen {
-  let stroke: { touchId: string; points: Point[]; writing: boolean } | undefined;
+export function createPen(box: Size, { onDraw, onPiece, onStroke }: PenListener): Pen {
+  let stroke: { touchId: string; pieces: Point[][]; points: Point[]; writing: boolean } | undefined;
 
   return {
     press(touchId, point) {
       // A resting hand gives way to the finger that writes, but never the other way round.
       if (stroke?.writing || distance(point, clampTo(box, point)) > 0) return;
-      stroke = { touchId, points: [point], writing: false };
+      stroke = { touchId, pieces: [], points: [point], writing: false };
       onDraw(stroke.points);
     },
 
@@ -39,6 +41,7 @@ export function createPen(box: Size, { onDraw, onPiece }: PenListener): Pen {
       stroke.writing ||= hasMoved(stroke.points);
       if (stroke.points.length >= POINTS_PER_PIECE) {
         onPiece(stroke.points);
+        stroke.pieces.push(stroke.points);
         stroke.points = [point];
       }
       onDraw(stroke.points);
@@ -46,7 +49,7 @@ export function createPen(box: Size, { onDraw, onPiece }: PenListener): Pen {
 
     lift(touchId = stroke?.touchId) {
       if (!stroke || stroke.touchId !== touchId) return;
-      onPiece(stroke.points);
+      onStroke([...stroke.pieces, stroke.points]);
       stroke = undefined;
       onDraw([]);
     },
