@@ -66,6 +66,34 @@ it('lets a reader in between two of many waiting writers', async () => {
   expect(seen.length).toBeLessThan(15);
 });
 
+it('finishes the waiting writes before it closes', async () => {
+  const { db, environment } = await startGateway();
+  const versions = [-1, -2, -3, -4];
+  const writes = versions.map((version) =>
+    db.write('north', (tx) => tx.insertInto('migrations').values({ version }).execute()),
+  );
+  await writes[0];
+  await Promise.all([db.close(), ...writes]);
+
+  const reopened = (await startInstance(environment)).db;
+  const stored = await reopened.query.selectFrom('migrations').selectAll().execute();
+  expect(stored).toHaveLength(versions.length + 1);
+});
+
+onSqlite('does not close under a commit that is waiting for the disk', async () => {
+  const { db } = await startGateway();
+  let started;
+  const starting = new Promise((resolve) => (started = resolve));
+  const writing = db.query.transaction().execute(async (tx) => {
+    await tx.insertInto('migrations').values({ version: -1 }).execute();
+    started();
+  });
+  await starting;
+  const reading = db.query.selectFrom('migrations').selectAll().execute();
+  const [rows] = await Promise.all([reading, writing, db.query.destroy()]);
+  expect(rows).toHaveLength(2);
+});
+
 onPostgres("keeps one organisation's waiting writers from holding up another's", async () => {
   const { db } = await startGateway();
   let release;

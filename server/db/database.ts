@@ -34,11 +34,10 @@ export async function openMemoryDatabase(): Promise<Database> {
 
 async function prepare(engine: Engine): Promise<Database> {
   const { lock, ...shared } = engine;
-  const close = (): Promise<void> => engine.query.destroy();
   try {
     await migrate(engine);
   } catch (error) {
-    await close();
+    await engine.query.destroy();
     throw error;
   }
   // Writers wait here and not at the lock, where each would keep a connection from the readers.
@@ -52,6 +51,11 @@ async function prepare(engine: Engine): Promise<Database> {
     const result = Promise.resolve(lastWrites.get(orgId)).then(run, run);
     lastWrites.set(orgId, result);
     return result;
+  };
+  const close = async (): Promise<void> => {
+    // A phone that gave up waiting has left no connection to wait for, only its write.
+    await Promise.allSettled(lastWrites.values());
+    await engine.query.destroy();
   };
   return { ...shared, close, write };
 }

@@ -100,6 +100,12 @@ class LibsqlDriver extends SqliteDriver {
   override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
     if (this.libsql.inTransaction) await super.rollbackTransaction(connection);
   }
+
+  /** Waits for its turn: the library aborts the process if a closed handle is used. */
+  override async destroy(): Promise<void> {
+    await this.acquireConnection();
+    await super.destroy();
+  }
 }
 
 function withStatementCache(connection: Libsql.Database): SqliteDatabase {
