@@ -1,10 +1,4 @@
-import type {
-  Acknowledgement,
-  Assignment,
-  Instant,
-  LoginReply,
-  OpenTakeovers,
-} from '@social-care-shift/core';
+import type { Acknowledgement, Instant, LoginReply, OpenTakeovers } from '@social-care-shift/core';
 import type { AxiosAdapter } from 'axios';
 import type { Gateway, GatewayApi } from './gateway';
 import { createRequest, type Request } from './httpRequest';
@@ -34,11 +28,6 @@ function createApi(baseUrl: string, anonymous: Request, session: HttpSession): G
     },
     getDay: (date) =>
       request({ url: '/tours', params: { date }, accepts: (day) => day.date === date }),
-    getAssignment: (id) =>
-      request<Assignment>({
-        url: `/assignments/${encodeURIComponent(id)}`,
-        accepts: has('client'),
-      }),
     getCatalogue: () => list('/catalogue'),
     getTasks: () => list('/tasks'),
     async send({ id, entity, entityId, createdAt, payload }, signal) {

@@ -1,5 +1,4 @@
 import type {
-  Assignment,
   ChatMessage,
   ChatThread,
   Credentials,
@@ -34,7 +33,6 @@ export interface GatewayApi {
   checkHealth(): Promise<void>;
   getTime(): Promise<Instant>;
   getDay(date: Day): Promise<DayPlan>;
-  getAssignment(id: string): Promise<Assignment>;
   getCatalogue(): Promise<ServiceCatalogItem[]>;
   getTasks(): Promise<Task[]>;
   /** Resolves only on the gateway's acknowledgement of this very item. */

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const DOUBLE_TAP_MILLIS = 350;
+export const DOUBLE_TAP_MILLIS = 350;
 
 /**
  * True for a moment after the first render, and after `value` changes. A button that takes another's

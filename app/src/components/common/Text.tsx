@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import {
+  PixelRatio,
+  Text as NativeText,
+  StyleSheet,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import { TYPE_SCALE, useStyles, type TextColor, type TextVariant, type Theme } from '../../theme';
 
 interface Props extends TextProps {
@@ -10,6 +16,9 @@ interface Props extends TextProps {
   tabular?: boolean;
   centered?: boolean;
 }
+
+/** Beyond this scale, a long German word can be wider than its line. */
+const LARGE_TYPE = 1.3;
 
 /** Every style comes from a sheet. Paper's text would build its own on each render. */
 export function Text({
@@ -23,6 +32,7 @@ export function Text({
   const inks = useStyles(inksFor);
   return (
     <NativeText
+      android_hyphenationFrequency={PixelRatio.getFontScale() > LARGE_TYPE ? 'normal' : 'none'}
       {...rest}
       style={[
         styles.text,

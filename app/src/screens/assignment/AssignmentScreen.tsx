@@ -5,8 +5,8 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import PenOff from 'lucide-react-native/icons/pen-off';
 import SignatureIcon from 'lucide-react-native/icons/signature';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import {
   BackHeader,
   Banner,
@@ -32,6 +32,7 @@ import { NextStep } from './NextStep';
 import { NoteCard } from './NoteCard';
 import { ServicesCard } from './ServicesCard';
 import { TimesCard } from './TimesCard';
+import { useVisitScroll } from './useVisitScroll';
 
 export function AssignmentScreen({ route, navigation }: ScreenProps<'Assignment'>): ReactNode {
   const assignment = useAssignment(route.params.assignmentId, route.params.date);
@@ -56,38 +57,30 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
   const hasNextStep = useAccountSelector(
     ({ journal }) => stage !== 'complete' || offersTravel(assignment.record, journal.work),
   );
-
-  // What a step changed is at the top: the status, the times, the signer.
-  const scroller = useRef<ScrollView>(null);
-  const isScrolled = useRef(false);
-  useEffect(() => {
-    if (isScrolled.current) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [stage]);
+  const { scrollProps, contentRef, targetRef, showServices } = useVisitScroll(stage);
 
   const nextStep = hasNextStep && (
     <NextStep
       assignment={assignment}
       locked={locked}
+      onEndRefused={showServices}
       onEndedOverlong={() => setNoteRequest({ hint: t('assignment.overlong') })}
     />
   );
 
   return (
     <Screen header={<BackHeader title={t('assignment.title')} />} footer={nextStep} scrolls={false}>
-      <ScrollView
-        ref={scroller}
-        onScroll={() => (isScrolled.current = true)}
-        scrollEventThrottle={100}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={contentStyle}
-      >
-        {rejection && <RejectionBanner />}
-        <ClientCard assignment={assignment} />
-        {signature && <SignatureCard signature={signature} date={date} />}
-        {actualEnd && <TimesCard assignment={assignment} />}
-        <ServicesCard assignment={assignment} />
-        <Afterthoughts assignment={assignment} onEditNote={() => setNoteRequest({})} />
+      <ScrollView {...scrollProps} tabIndex={0} keyboardShouldPersistTaps="handled">
+        <View ref={contentRef} collapsable={false} style={contentStyle}>
+          {rejection && <RejectionBanner />}
+          <ClientCard assignment={assignment} />
+          {signature && <SignatureCard signature={signature} date={date} />}
+          {actualEnd && <TimesCard assignment={assignment} />}
+          <View ref={targetRef} collapsable={false}>
+            <ServicesCard assignment={assignment} onAllTicked={showServices} />
+          </View>
+          <Afterthoughts assignment={assignment} onEditNote={() => setNoteRequest({})} />
+        </View>
       </ScrollView>
       {noteRequest && (
         <NoteSheet

@@ -13,6 +13,9 @@ import type { CarerAssignment } from '../../store/assignments.selectors';
 import { useStyles, type Theme } from '../../theme';
 import { describePlan } from './assignment.view';
 
+/** In the large type, a longer name would push the services out of sight. */
+const LONG_NAME = 24;
+
 export function ClientCard({ assignment }: { assignment: CarerAssignment }): ReactNode {
   const styles = useStyles(stylesFor);
   const today = useAccountSelector((state) => state.conditions.today);
@@ -22,7 +25,7 @@ export function ClientCard({ assignment }: { assignment: CarerAssignment }): Rea
     <Card>
       <View style={styles.facts}>
         <View style={styles.line}>
-          <Text variant="name" role="heading">
+          <Text variant={clientName.length > LONG_NAME ? 'heading' : 'name'} role="heading">
             {clientName}
           </Text>
           <AssignmentChip status={status} />

@@ -19,11 +19,13 @@ interface Props {
   assignment: CarerAssignment;
   /** The stage has only just changed, so a tap is the second half of a double tap. */
   locked: boolean;
+  /** No service is recorded yet. */
+  onEndRefused: () => void;
   onEndedOverlong: () => void;
 }
 
 /** The buttons at the bottom. */
-export function NextStep({ assignment, locked, onEndedOverlong }: Props): ReactNode {
+export function NextStep({ assignment, locked, onEndRefused, onEndedOverlong }: Props): ReactNode {
   const navigation = useNavigation();
   const { device } = usePhone();
   const { record } = useRecording();
@@ -39,7 +41,8 @@ export function NextStep({ assignment, locked, onEndedOverlong }: Props): ReactN
 
   async function end() {
     const isOverlong = isOverlongVisit(assignment.record.timeEntries, assignment, device.now());
-    if ((await record(endAssignment(id))) && isOverlong) onEndedOverlong();
+    if (!(await record(endAssignment(id)))) onEndRefused();
+    else if (isOverlong) onEndedOverlong();
   }
 
   async function travel() {

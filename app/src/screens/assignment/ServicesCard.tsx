@@ -22,7 +22,13 @@ import { MinutesSheet } from './MinutesSheet';
 import { ChecklistRow } from './ChecklistRow';
 import { checklistLines, type ChecklistLine } from './services.view';
 
-export function ServicesCard({ assignment }: { assignment: CarerAssignment }): ReactNode {
+interface Props {
+  assignment: CarerAssignment;
+  /** Below long notes, the ticks may lie out of sight. */
+  onAllTicked: () => void;
+}
+
+export function ServicesCard({ assignment, onAllTicked }: Props): ReactNode {
   const { record } = useRecording();
   const catalogue = useAccountSelector((state) => state.plan.catalogue);
   const [isAdding, setAdding] = useState(false);
@@ -47,7 +53,7 @@ export function ServicesCard({ assignment }: { assignment: CarerAssignment }): R
             kind="plain"
             icon={CheckCheck}
             label={t('assignment.services.all')}
-            onPress={() => record(recordAllAsPlanned(assignment, catalogue))}
+            onPress={() => record(recordAllAsPlanned(assignment, catalogue)).then(onAllTicked)}
             style={styles.flush}
           />
         )}

@@ -6,6 +6,7 @@ import { ButtonRow, Choice, FormField, HEADER_SCALE, IconButton, Text } from '..
 import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import type { SigningSummary } from './signature.view';
+import { SignedServices } from './SignedServices';
 import type { SignerForm } from './useSignerForm';
 
 interface Props {
@@ -23,7 +24,12 @@ export function SignerPanel({ summary, form, onClose }: Props): ReactNode {
         <View style={styles.header}>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           <View style={styles.fill}>
-            <Text variant="action" role="heading" maxFontSizeMultiplier={HEADER_SCALE}>
+            <Text
+              variant="strong"
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={HEADER_SCALE}
+            >
               {summary.clientName}
             </Text>
             <Text variant="secondary" color="muted" tabular maxFontSizeMultiplier={HEADER_SCALE}>
@@ -31,7 +37,7 @@ export function SignerPanel({ summary, form, onClose }: Props): ReactNode {
             </Text>
           </View>
         </View>
-        <ServiceList services={summary.services} />
+        <SignedServices services={summary.services} />
         <View role="radiogroup" aria-label={t('signature.signerRole')}>
           <ButtonRow>
             {SIGNER_ROLES.map((role) => (
@@ -59,48 +65,9 @@ export function SignerPanel({ summary, form, onClose }: Props): ReactNode {
   );
 }
 
-function ServiceList({ services }: Pick<SigningSummary, 'services'>): ReactNode {
-  const styles = useStyles(stylesFor);
-  return (
-    <View style={styles.services}>
-      <ScrollView
-        role="list"
-        aria-label={t('signature.summary')}
-        tabIndex={0}
-        nestedScrollEnabled
-        persistentScrollbar
-        style={StyleSheet.absoluteFill}
-        contentContainerStyle={styles.list}
-      >
-        {services.map(({ code, label, quantity }) => (
-          <View key={code} accessible role="listitem" style={styles.service}>
-            <Text variant="label" style={styles.fill}>
-              {label}
-            </Text>
-            <Text variant="button" tabular>
-              {quantity}
-            </Text>
-          </View>
-        ))}
-      </ScrollView>
-    </View>
-  );
-}
-
-const stylesFor = ({ colors, radius, space }: Theme) =>
+const stylesFor = ({ space }: Theme) =>
   StyleSheet.create({
     scrolled: { flexGrow: 1, gap: space.sm },
     header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
     fill: { flex: 1 },
-    services: {
-      flexGrow: 1,
-      minHeight: 80,
-      overflow: 'hidden',
-      borderWidth: 1,
-      borderColor: colors.border,
-      borderRadius: radius.card,
-      backgroundColor: colors.card,
-    },
-    list: { gap: 6, paddingHorizontal: 14, paddingVertical: space.md },
-    service: { flexDirection: 'row', gap: space.sm },
   });

@@ -75,6 +75,7 @@ const stylesFor = ({ colors, space }: Theme) =>
       alignContent: 'center',
       gap: 6,
     },
-    client: { flexGrow: 1, flexBasis: 112 },
-    chips: { maxWidth: '100%', alignItems: 'flex-end', gap: space.xs },
+    // Sized by its texts, so that the chips move below a long name and do not squeeze it.
+    client: { flexGrow: 1, maxWidth: '100%' },
+    chips: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   });

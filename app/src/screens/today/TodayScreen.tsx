@@ -32,7 +32,7 @@ export function TodayScreen(): ReactNode {
   // Before the first visit and after the last, the shift's buttons at the top come next.
   const isUnderWay = day.assignments.some(({ status }) => status !== 'planned');
   const opensAtTop = useAccountSelector((state) => needsAttention(state, now)) || !isUnderWay;
-  const { scrollProps, contentRef, rowRef } = useRevealRow(opensAtTop ? undefined : next?.id);
+  const { scrollProps, contentRef, targetRef } = useRevealRow(opensAtTop ? undefined : next?.id);
 
   return (
     <Screen
@@ -65,7 +65,7 @@ export function TodayScreen(): ReactNode {
             day={day}
             leftOver={leftOver}
             nextId={next?.id}
-            nextRef={rowRef}
+            nextRef={targetRef}
           />
           <PlanState day={day} />
           <Button
