@@ -26,7 +26,7 @@ module.exports = defineConfig([
   expo,
   {
     files: ['**/*.{js,mjs}'],
-    languageOptions: { globals: { __dirname: 'readonly' } },
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
   },
   {
     files: ['**/*.{ts,tsx}'],

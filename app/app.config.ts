@@ -50,6 +50,7 @@ const config: ExpoConfig = {
   },
   web: { favicon: './assets/favicon.png', output: 'single' },
   plugins: [
+    './native/keepDatabase.js',
     // Its backup rules also keep the records out of Android's phone-to-phone transfer.
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],

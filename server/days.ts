@@ -9,6 +9,6 @@ export function dayOf(time: Instant | number, timeZone: string): Day {
   return toInstant(millis - minutesBehindUtc * MINUTE).slice(0, DAY_FORMAT.length);
 }
 
-export function addDays(day: Day, count: number): Day {
+export function dayPlus(day: Day, count: number): Day {
   return moment.utc(day).add(count, 'days').format(DAY_FORMAT);
 }

@@ -10,7 +10,7 @@ const manifest = () => read('android/app/src/main/AndroidManifest.xml');
 const infoPlist = () => read('ios/SocialCareShift/Info.plist').replace(/>\s+</g, '><');
 
 beforeAll(() => {
-  for (const file of ['app.config.ts', 'package.json', 'assets']) {
+  for (const file of ['app.config.ts', 'package.json', 'assets', 'native']) {
     cpSync(join(APP, file), join(copy, file), { recursive: true });
   }
   symlinkSync(join(APP, '../node_modules'), join(copy, 'node_modules'), 'junction');
@@ -44,6 +44,15 @@ describe('the Android project', () => {
 
   test('allows no cleartext traffic in a release', () => {
     expect(manifest()).not.toMatch(/usesCleartextTraffic="true"|networkSecurityConfig/);
+  });
+
+  test('keeps a database that fails to open', () => {
+    const java = read(
+      'node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java',
+    );
+    const opening = /boolean ensureDatabase\(\).*?\n {2}\}/s.exec(java)![0];
+    expect(opening).toContain('getWritableDatabase()');
+    expect(opening).not.toMatch(/deleteDatabase|throw lastSQLiteException/);
   });
 
   test('can turn without restarting', () => {

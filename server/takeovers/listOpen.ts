@@ -1,14 +1,14 @@
 import type { OpenTakeovers } from '@social-care-shift/core';
 import type { Carer } from '../auth/sessions';
 import type { Context } from '../context';
-import { addDays, dayOf } from '../days';
+import { dayPlus, dayOf } from '../days';
 import { movesWithTour } from '../plan/ownership';
 import { selectAssignments, toOutline, toTour } from '../plan/present';
 import { isUnderWay, teamOf } from './rules';
 
 export async function listOpen({ db, now }: Context, carer: Carer): Promise<OpenTakeovers> {
   const today = dayOf(now(), carer.timeZone);
-  const days = [today, addDays(today, 1)];
+  const days = [today, dayPlus(today, 1)];
   const colleagues = await teamOf(db.query, carer);
   colleagues.delete(carer.employeeId);
 

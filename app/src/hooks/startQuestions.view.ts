@@ -1,7 +1,7 @@
 import { lookUp, runningAssignmentId, runningEntry } from '@social-care-shift/core';
 import type { Question } from '../components/overlays/questions';
 import { t } from '../i18n';
-import { formatClock, formatDay } from '../i18n/format';
+import { formatTimeOfDay, formatDay } from '../i18n/format';
 import type { AccountState } from '../store/accountStore';
 import { selectStartQuestions } from '../store/assignments.selectors';
 import type { AssignmentHeading } from '../store/journal';
@@ -12,7 +12,7 @@ export function endBreakQuestion({ journal }: AccountState): Question | undefine
   return (
     rest && {
       title: t('workTime.ask.breakTitle'),
-      message: t('workTime.ask.breakMessage', { time: formatClock(rest.start) }),
+      message: t('workTime.ask.breakMessage', { time: formatTimeOfDay(rest.start) }),
       confirm: t('workTime.ask.breakConfirm'),
     }
   );

@@ -1,6 +1,12 @@
 import { HOUR, MINUTE, SECOND } from '@social-care-shift/core';
 import { i18n } from '.';
-import { formatClockOrDay, formatDay, formatDuration, formatQuantity, formatTimer } from './format';
+import {
+  formatTimeOrDay,
+  formatDay,
+  formatHoursMinutes,
+  formatQuantity,
+  formatTimer,
+} from './format';
 
 afterEach(() => i18n.changeLanguage('en'));
 
@@ -10,7 +16,7 @@ test.each([
   [5 * HOUR + 55 * MINUTE, '5 h 55 min', '5:55:00'],
   [26 * HOUR, '26 h 0 min', '26:00:00'],
 ])('%d ms read %s, and %s on a timer', (millis, duration, timer) => {
-  expect(formatDuration(millis)).toBe(duration);
+  expect(formatHoursMinutes(millis)).toBe(duration);
   expect(formatTimer(millis)).toBe(timer);
 });
 
@@ -21,6 +27,6 @@ test('days and quantities follow the language', async () => {
 });
 
 test('a time names its local day only when that is another one', () => {
-  expect(formatClockOrDay('2027-01-05T23:05:00.000Z', '2027-01-06')).toBe('00:05');
-  expect(formatClockOrDay('2027-01-05T22:55:00.000Z', '2027-01-06')).toBe('5 Jan, 23:55');
+  expect(formatTimeOrDay('2027-01-05T23:05:00.000Z', '2027-01-06')).toBe('00:05');
+  expect(formatTimeOrDay('2027-01-05T22:55:00.000Z', '2027-01-06')).toBe('5 Jan, 23:55');
 });

@@ -13,13 +13,13 @@ type DayStyle = 'long' | 'short' | 'full' | 'weekday' | 'weekdayName' | 'dayOfMo
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** "07:20", in the phone's time zone. */
-export function formatClock(time: string | number): string {
+export function formatTimeOfDay(time: string | number): string {
   return moment(new Date(time)).format('HH:mm');
 }
 
 /** "07:20 – 07:50" */
-export function formatClockRange(start: When, end: When): string {
-  return `${formatClock(start)} – ${formatClock(end)}`;
+export function formatTimeRange(start: When, end: When): string {
+  return `${formatTimeOfDay(start)} – ${formatTimeOfDay(end)}`;
 }
 
 /** "Wed, 6 January" when long, "6 Jan" when short. */
@@ -30,13 +30,13 @@ export function formatDay(when: When, style: DayStyle = 'long'): string {
 }
 
 /** "07:20" on the day of `reference`, and "5 Jan, 07:20" on any other. */
-export function formatClockOrDay(when: When, reference: When): string {
-  const clock = formatClock(when);
+export function formatTimeOrDay(when: When, reference: When): string {
+  const clock = formatTimeOfDay(when);
   return moment(when).isSame(reference, 'day') ? clock : `${formatDay(when, 'short')}, ${clock}`;
 }
 
 /** "5 h 55 min", or "31 min" under an hour. */
-export function formatDuration(millis: number): string {
+export function formatHoursMinutes(millis: number): string {
   const minutes = wholeMinutes(millis);
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }

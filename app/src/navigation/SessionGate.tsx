@@ -41,7 +41,7 @@ export function SessionGate(): ReactNode {
         {phase === 'open_elsewhere' && <OpenElsewhereScreen onRetry={retry} />}
         {phase === 'unreadable' && <UnreadableScreen />}
         {phase === 'signed_out' && <SignInScreen />}
-      </InCurrentLanguage>{' '}
+      </InCurrentLanguage>
     </OverlayHost>
   );
 }

@@ -26,7 +26,7 @@ export interface AccountStorage {
 export async function openAccountStorage(
   storage: KeyValueStorage,
   account: string,
-  newDeviceId: () => string,
+  newId: () => string,
 ): Promise<AccountStorage> {
   const existing = new Set(await storage.getAllKeys());
   const keys = accountKeys(account, existing);
@@ -57,9 +57,9 @@ export async function openAccountStorage(
 
   const seals = readSeals.flatMap((seal) => seal ?? []);
   const shelves = readShelves.flatMap((shelf) => shelf ?? []);
-  const mainPart = main ?? { ...emptyJournal(newDeviceId()), sealRefusals: {} };
+  const mainPart = main ?? { ...emptyJournal(newId()), sealRefusals: {} };
   const journal = joinShelved(joinJournal(mainPart, seals), shelves);
-  const writer = new JournalWriter(storage, {
+  const writer = new JournalWriter(storage, newId, {
     account,
     mainKey: keys.journal,
     journal,

@@ -4,7 +4,7 @@ import { sealKey, shelfKey } from './accountKeys';
 import { documentWriter, type DocumentWriter } from './document.storage';
 import type { KeyValueStorage } from './keyValue';
 import { splitJournal, type MainPart, type Seal } from './sealing';
-import { nextShelf, splitShelved, type Shelf } from './shelving';
+import { itemsToShelve, splitShelved, type Shelf } from './shelving';
 
 export interface StoredJournal {
   account: string;
@@ -25,6 +25,7 @@ export class JournalWriter {
 
   constructor(
     private readonly storage: KeyValueStorage,
+    private readonly newId: () => string,
     { account, mainKey, journal, seals, shelves }: StoredJournal,
   ) {
     this.account = account;
@@ -61,8 +62,10 @@ export class JournalWriter {
   }
 
   private async shelve(journal: Journal): Promise<void> {
-    const shelf = nextShelf(journal, this.saved, [...this.shelves]);
-    if (!shelf) return;
+    const items = itemsToShelve(journal, this.saved, [...this.shelves]);
+    if (items.length === 0) return;
+    // Never an item's id: an earlier shelf with that item may have been set aside under it.
+    const shelf = { id: this.newId(), items };
     await documentWriter<Shelf>(this.storage, shelfKey(this.account, shelf.id))(shelf);
     this.shelves.add(shelf);
   }

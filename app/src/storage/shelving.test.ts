@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { MINUTE, noteEntry, startActivity, toInstant, type Rule } from '@social-care-shift/core';
 import fc from 'fast-check';
 import { MemoryStorage } from '../services/testing/memoryStorage';
@@ -6,7 +7,7 @@ import { journalActions, journalSlice } from '../store/journal.slice';
 import { changesBetween, toSnapshots } from '../store/snapshots';
 import { openAccountStorage } from './account.storage';
 
-const open = (storage: MemoryStorage) => openAccountStorage(storage, 'account/o/e/', () => 'phone');
+const open = (storage: MemoryStorage) => openAccountStorage(storage, 'account/o/e/', randomUUID);
 const shelvesIn = ({ items }: MemoryStorage) =>
   [...items.keys()].filter((key) => /shelved/.test(key));
 const asStored = (journal: Journal) => JSON.parse(JSON.stringify(journal));
@@ -67,6 +68,20 @@ test('the shelves go once their entries are sent', async () => {
   await disk.saveJournal(journal.outbox.reduce(CHANGES.acknowledge, journal));
   expect(shelvesIn(storage)).toEqual([]);
   expect((await open(storage)).stored.journal.outbox).toEqual([]);
+});
+
+test('entries that the main key still has outlive a shelf that is set aside', async () => {
+  const { storage, disk, journal } = await withUnsentActivities(13);
+  storage.before = (_operation, key) =>
+    key.includes('journal') && Promise.reject(new Error('crash'));
+  await expect(disk.saveJournal(journal)).rejects.toThrow('crash');
+  storage.before = () => undefined;
+  storage.items.set(shelvesIn(storage)[0]!, 'damaged');
+  await open(storage).catch((unreadable) => unreadable.setAside());
+
+  const reopened = await open(storage);
+  await reopened.saveJournal(reopened.stored.journal);
+  expect((await open(storage)).stored.journal.outbox).toHaveLength(13);
 });
 
 test('a crash between any two writes leaves the journal as it was before or after', async () => {

@@ -21,17 +21,17 @@ export interface Unshelved {
 }
 
 /** Takes only what `saved` has too, so that a shelf never holds one half of a tap. */
-export function nextShelf(
+export function itemsToShelve(
   journal: Journal,
   saved: Journal,
   shelves: readonly Shelf[],
-): Shelf | undefined {
+): EntryItem[] {
   const shelved = idsOf(itemsOn(shelves));
   const old = idsOf(saved.outbox);
   const items = journal.outbox
     .filter(isShelvable)
     .filter(({ id }) => old.has(id) && !shelved.has(id));
-  return items[0] && items.length >= SHELF_SIZE ? { id: items[0].id, items } : undefined;
+  return items.length >= SHELF_SIZE ? items : [];
 }
 
 /** The journal less what the shelves hold of it, and the shelves that hold nothing of it any more. */

@@ -8,7 +8,7 @@ export function dayOf(time: Instant | number): Day {
 }
 
 /** Selectors ask for the same few days after every change, and moment is slow to read one. */
-export const addDays: (day: Day, days: number) => Day = weakMapMemoize((day: Day, days: number) =>
+export const dayPlus: (day: Day, days: number) => Day = weakMapMemoize((day: Day, days: number) =>
   dayOf(moment(day).add(days, 'days').valueOf()),
 );
 
@@ -23,6 +23,6 @@ export function openShiftDay(work: Work): Day | undefined {
 
 /** The two days whose client data may be on the phone. */
 export function cacheWindow(work: Work, today: Day): [Day, Day] {
-  const yesterday = addDays(today, -1);
-  return openShiftDay(work) === yesterday ? [yesterday, today] : [today, addDays(today, 1)];
+  const yesterday = dayPlus(today, -1);
+  return openShiftDay(work) === yesterday ? [yesterday, today] : [today, dayPlus(today, 1)];
 }

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Day, DayPlan, Instant, ServiceCatalogItem, Task } from '@social-care-shift/core';
-import { addDays } from './calendar';
+import { dayPlus } from './calendar';
 import { keepWhere } from './tables';
 
 export type PlannedDay = Pick<DayPlan, 'tours' | 'assignments'>;
@@ -37,7 +37,7 @@ export const planSlice = createSlice({
     oldPlanPurged(plan, { payload }: PayloadAction<{ today: Day; window: Day[] }>) {
       plan.days = keepWhere(plan.days, (_, date) => payload.window.includes(date));
       if (plan.fetchedOn !== payload.today) plan.withdrawals = [];
-      if (plan.fetchedOn && plan.fetchedOn < addDays(payload.today, -1)) {
+      if (plan.fetchedOn && plan.fetchedOn < dayPlus(payload.today, -1)) {
         plan.tasks = [];
         plan.fetchedOn = undefined;
       }

@@ -5,7 +5,7 @@ import {
   startsWithin,
   type Day,
 } from '@social-care-shift/core';
-import { addDays, cacheWindow, startOfDay } from './calendar';
+import { dayPlus, cacheWindow, startOfDay } from './calendar';
 import type { Journal } from './journal';
 import { idsInOutbox, isKeptByOffice } from './outbox';
 import { keepWhere } from './tables';
@@ -20,7 +20,7 @@ export function withoutOldWork(journal: Journal, today: Day): Journal {
   const isRecent = (time: string | undefined): boolean => !time || time >= windowStart;
   const recentShifts = entriesOfKind(journal.work, 'shift').filter(({ end }) => isRecent(end));
   // As long as a cached task list may still show it as open.
-  const tasksSince = startOfDay(addDays(today, -1));
+  const tasksSince = startOfDay(dayPlus(today, -1));
 
   return keepOnly(journal, {
     record(id) {

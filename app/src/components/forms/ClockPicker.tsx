@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { t } from '../../i18n';
-import { formatClock } from '../../i18n/format';
+import { formatTimeOfDay } from '../../i18n/format';
 import { useActiveTheme } from '../../theme';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -24,11 +24,11 @@ export function ClockPicker({ value, onPick }: ClockPickerProps): ReactNode {
   if (Platform.OS === 'android') {
     return (
       <Touchable
-        aria-label={`${t('common.picker.time')} ${formatClock(value)}`}
+        aria-label={`${t('common.picker.time')} ${formatTimeOfDay(value)}`}
         onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: true })}
       >
         <Text variant="display" tabular centered maxFontSizeMultiplier={1.2}>
-          {formatClock(value)}
+          {formatTimeOfDay(value)}
         </Text>
       </Touchable>
     );

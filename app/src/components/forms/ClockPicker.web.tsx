@@ -1,7 +1,7 @@
 import moment from 'moment';
 import { useState, type ReactNode } from 'react';
 import { t } from '../../i18n';
-import { formatClock } from '../../i18n/format';
+import { formatTimeOfDay } from '../../i18n/format';
 import { BrowserPicker } from './BrowserPicker';
 import type { ClockPickerProps } from './ClockPicker';
 
@@ -11,7 +11,7 @@ export function ClockPicker({ value, onPick }: ClockPickerProps): ReactNode {
     <BrowserPicker
       type="time"
       label={t('common.picker.time')}
-      value={clearedAt === value ? '' : formatClock(value)}
+      value={clearedAt === value ? '' : formatTimeOfDay(value)}
       onChange={(typed) => {
         setClearedAt(typed ? undefined : value);
         if (typed) onPick(moment.duration(typed).asMinutes());

@@ -1,12 +1,19 @@
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Animated, PanResponder, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  PanResponder,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../hooks/useEntrance';
 import { useJustChanged } from '../../hooks/useJustChanged';
 import { t } from '../../i18n';
-import { useStyles, type Theme } from '../../theme';
+import { useActiveTheme, useStyles, type Theme } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { Overlay, OverlayPanel } from './Overlay';
@@ -27,6 +34,8 @@ const DRAG_TO_CLOSE = 80;
 export function Sheet({ title, onClose, children, footer, tall }: Props): ReactNode {
   const styles = useStyles(stylesFor);
   const { bottom, left, right } = useSafeAreaInsets();
+  const { contentWidth } = useActiveTheme();
+  const width = Math.min(useWindowDimensions().width - left - right, contentWidth);
   const { translateY, dragHandlers } = useSlide(onClose);
   const isOpening = useJustChanged();
   return (
@@ -38,7 +47,7 @@ export function Sheet({ title, onClose, children, footer, tall }: Props): ReactN
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.back')}
         style={[styles.stage, { marginLeft: left, marginRight: right }]}
-        contentContainerStyle={[styles.frame, tall && styles.tall]}
+        contentContainerStyle={[styles.frame, tall && styles.tallFrame, { width }]}
       >
         <Animated.View style={[styles.sheet, tall && styles.tall, { transform: [{ translateY }] }]}>
           <OverlayPanel
@@ -95,16 +104,12 @@ function useSlide(onPulledDown: () => unknown) {
   return { translateY, dragHandlers: responder.panHandlers };
 }
 
-const stylesFor = ({ colors, radius, space, contentWidth }: Theme) =>
+const stylesFor = ({ colors, radius, space }: Theme) =>
   StyleSheet.create({
     stage: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: space.xxl },
-    frame: {
-      flexShrink: 1,
-      width: '100%',
-      maxWidth: contentWidth,
-      alignSelf: 'center',
-      boxShadow: [],
-    },
+    // On iOS, Paper gives flex and width to an outer view, and minimums and maximums to an inner one.
+    frame: { flexShrink: 1, maxHeight: '100%', alignSelf: 'center', boxShadow: [] },
+    tallFrame: { flex: 1, minHeight: '100%' },
     sheet: {
       flexShrink: 1,
       borderTopLeftRadius: radius.sheet,

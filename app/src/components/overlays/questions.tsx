@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useRef, useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
@@ -62,6 +62,7 @@ interface DialogProps {
 
 function QuestionDialog({ question, onAnswer }: DialogProps): ReactNode {
   const styles = useStyles(stylesFor);
+  const width = Math.min(useWindowDimensions().width * 0.9, 420);
   return (
     <Overlay>
       <Dialog
@@ -69,7 +70,7 @@ function QuestionDialog({ question, onAnswer }: DialogProps): ReactNode {
         dismissable={false}
         dismissableBackButton
         onDismiss={() => onAnswer(false)}
-        style={styles.dialog}
+        style={[styles.dialog, { width }]}
       >
         <OverlayPanel role="alertdialog" label={question.title} style={styles.panel}>
           <ScrollView contentContainerStyle={styles.texts}>
@@ -99,13 +100,13 @@ function QuestionDialog({ question, onAnswer }: DialogProps): ReactNode {
 
 const stylesFor = ({ colors, radius, space }: Theme) =>
   StyleSheet.create({
+    // On iOS, Paper gives flex and width to an outer view, and maximums to an inner one.
     dialog: {
-      width: '90%',
-      maxWidth: 420,
-      maxHeight: '90%',
+      flexShrink: 1,
+      maxHeight: '100%',
       alignSelf: 'center',
       marginHorizontal: 0,
-      marginVertical: 0,
+      marginVertical: space.lg,
       borderRadius: radius.sheet,
       backgroundColor: colors.card,
     },

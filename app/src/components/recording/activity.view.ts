@@ -1,7 +1,7 @@
 import { runningAssignmentId, runningEntry } from '@social-care-shift/core';
 import type { ActivityType, TimeEntry, Work } from '@social-care-shift/core';
 import { t } from '../../i18n';
-import { formatClock } from '../../i18n/format';
+import { formatTimeOfDay } from '../../i18n/format';
 
 export interface ActivityView {
   running?: TimeEntry;
@@ -28,7 +28,7 @@ export function activityView(work: Work, choice: ActivityType | undefined): Acti
   return {
     running,
     chosen,
-    caption: t('workTime.sheet.running', { activity, time: formatClock(running.start) }),
+    caption: t('workTime.sheet.running', { activity, time: formatTimeOfDay(running.start) }),
     start: chosen === current ? undefined : 'switch',
     canStop: true,
   };

@@ -1,6 +1,6 @@
 import { brokenBound, MINUTE, nearestTimeOfDay, type EditRange } from '@social-care-shift/core';
 import { t } from '../../i18n';
-import { formatClock, formatClockRange } from '../../i18n/format';
+import { formatTimeOfDay, formatTimeRange } from '../../i18n/format';
 
 export interface TimeEditView {
   range: string;
@@ -14,15 +14,15 @@ export interface TimeEditView {
 export function timeEditView(range: EditRange, picked: number): TimeEditView {
   const explain = (side: 'earliest' | 'latest'): string =>
     t(`timeEdit.${side}`, {
-      time: formatClock(range[side].at),
+      time: formatTimeOfDay(range[side].at),
       reason: t(`timeEdit.reason.${range[side].reason}`),
     });
   const sides = ['earliest', 'latest'] as const;
   const broken = sides.find((side) => range[side] === brokenBound(range, picked));
   return {
     range: t('timeEdit.range', {
-      captured: formatClock(range.captured),
-      range: formatClockRange(range.earliest.at, range.latest.at),
+      captured: formatTimeOfDay(range.captured),
+      range: formatTimeRange(range.earliest.at, range.latest.at),
     }),
     limits: sides
       .filter((side) => side !== broken && range[side].reason !== 'tolerance')

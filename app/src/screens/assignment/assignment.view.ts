@@ -9,7 +9,7 @@ import {
   type Work,
 } from '@social-care-shift/core';
 import { t } from '../../i18n';
-import { formatClockOrDay, formatClockRange, formatDay, formatDuration } from '../../i18n/format';
+import { formatTimeOrDay, formatTimeRange, formatDay, formatHoursMinutes } from '../../i18n/format';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 
 /** Where the visit stands, which decides the order of the cards and the buttons at the bottom. */
@@ -36,7 +36,7 @@ export function describePlan(
   { date, plannedStart, plannedEnd }: Pick<CarerAssignment, 'date' | 'plannedStart' | 'plannedEnd'>,
   today: string,
 ): string {
-  const clock = formatClockRange(plannedStart, plannedEnd);
+  const clock = formatTimeRange(plannedStart, plannedEnd);
   const window = date === today ? clock : `${formatDay(date, 'short')}, ${clock}`;
   return t('assignment.planned', { window });
 }
@@ -56,13 +56,13 @@ export function timeLines(record: AssignmentRecord, date: string): TimeLine[] {
   return edges.flatMap(({ edge, at, captured }) => {
     if (!at) return [];
     const edited = record.timeEntries.some((stretch) => stretch[edge] === at && stretch[captured]);
-    return { edge, time: formatClockOrDay(at, date), edited };
+    return { edge, time: formatTimeOrDay(at, date), edited };
   });
 }
 
 /** The time spent with the client, without pauses. Undefined until the visit has ended. */
 export function describeDuration({ actualEnd, timeEntries }: AssignmentRecord): string | undefined {
-  return actualEnd && formatDuration(totalDuration(timeEntries, toMillis(actualEnd)));
+  return actualEnd && formatHoursMinutes(totalDuration(timeEntries, toMillis(actualEnd)));
 }
 
 export function describeSignature(
@@ -72,6 +72,6 @@ export function describeSignature(
   const signer = status === 'signed' ? [signerName, t(`signature.role.${signerRole}`)] : [];
   return {
     title: t(`signature.outcome.${status}`),
-    detail: [...signer, formatClockOrDay(signedAt, date)].join(' · '),
+    detail: [...signer, formatTimeOrDay(signedAt, date)].join(' · '),
   };
 }

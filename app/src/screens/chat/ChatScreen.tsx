@@ -18,7 +18,7 @@ import {
 import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
-import { formatClockOrDay } from '../../i18n/format';
+import { formatTimeOrDay } from '../../i18n/format';
 import { useStyles, type Theme } from '../../theme';
 import { useThreads } from './chat.queries';
 import { threadLines, type ThreadLine } from './chat.view';
@@ -83,7 +83,7 @@ function ThreadRow({ line, now }: { line: ThreadLine; now: number }): ReactNode 
           <Text variant="strong">{title}</Text>
           {lastSentAt && (
             <Text variant="secondary" color="muted" tabular>
-              {formatClockOrDay(lastSentAt, now)}
+              {formatTimeOrDay(lastSentAt, now)}
             </Text>
           )}
         </View>

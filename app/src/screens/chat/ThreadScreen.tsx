@@ -15,7 +15,7 @@ import {
 import { useAccount } from '../../hooks/account/useAccount';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
-import { formatClockOrDay } from '../../i18n/format';
+import { formatTimeOrDay } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStyles, type Theme } from '../../theme';
 import { useHistory } from './chat.queries';
@@ -94,7 +94,7 @@ function Bubble({ message, now }: { message: ChatMessage; now: number }): ReactN
   return (
     <View accessible style={[styles.bubble, isOwn ? styles.own : styles.other]}>
       <Text variant="small" color={isOwn ? 'accent' : 'muted'}>
-        {`${sender} · ${formatClockOrDay(message.sentAt, now)}`}
+        {`${sender} · ${formatTimeOrDay(message.sentAt, now)}`}
       </Text>
       <Text selectable>{message.text}</Text>
     </View>

@@ -16,7 +16,7 @@ import { useAccount } from '../../hooks/account/useAccount';
 import { usePhone, useSession } from '../../hooks/account/usePhone';
 import { i18n, LANGUAGES, t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
-import { initialsOf } from './settings.view';
+import { monogram } from './settings.view';
 import { SignOut } from './SignOut';
 
 export function SettingsScreen(): ReactNode {
@@ -29,7 +29,7 @@ export function SettingsScreen(): ReactNode {
       <Card style={styles.profile}>
         <View aria-hidden style={styles.avatar}>
           <Text variant="heading" color="accent" maxFontSizeMultiplier={1}>
-            {initialsOf(employee.displayName)}
+            {monogram(employee.displayName)}
           </Text>
         </View>
         <View style={styles.names}>

@@ -1,6 +1,6 @@
 import { emptyJournal } from '../../store/journal';
 import { entry, workOf } from '../../testing/timeEntries';
-import { initialsOf, signOutQuestions } from './settings.view';
+import { monogram, signOutQuestions } from './settings.view';
 
 test.each([
   ['Anna Berger', 'AB'],
@@ -9,7 +9,7 @@ test.each([
   ['anna', 'A'],
   ['', ''],
 ])('the initials of "%s" are "%s"', (name, initials) => {
-  expect(initialsOf(name)).toBe(initials);
+  expect(monogram(name)).toBe(initials);
 });
 
 test('signing out asks first only while the shift is open', () => {

@@ -4,7 +4,7 @@ import { t } from '../../i18n';
 import type { Journal } from '../../store/journal';
 import { isUnanswered } from '../../store/outbox';
 
-export function initialsOf(name: string): string {
+export function monogram(name: string): string {
   const letters = name.split(/[\s,]+/).flatMap(([first]) => first ?? []);
   return (letters.length > 1 ? `${letters[0]}${letters.pop()}` : letters.join('')).toUpperCase();
 }

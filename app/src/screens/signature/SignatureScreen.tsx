@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Signing } from '@social-care-shift/core';
 import { useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
 import { useAssignment } from '../../hooks/account/useDay';
@@ -59,6 +65,12 @@ function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode
     if (await report(recorder.sign(assignment.id, { ...form.signer, ...outcome }))) leave();
   }
 
+  function askForReason() {
+    // A sheet only makes room for a keyboard that opens after it.
+    Keyboard.dismiss();
+    setGivingReason(true);
+  }
+
   const isLandscape = width > height;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -78,7 +90,7 @@ function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode
             compact={width < ROOMY_WIDTH * fontScale}
             canConfirm={ink !== undefined && form.isComplete}
             onClear={() => setInk(undefined)}
-            onNoSignature={() => setGivingReason(true)}
+            onNoSignature={askForReason}
             onConfirm={() => ink && sign({ status: 'signed', strokesSvg: svgOf(ink) })}
           />
         </View>

@@ -1,5 +1,5 @@
 import { catalogueItemFor, type ServiceCatalogItem } from '@social-care-shift/core';
-import { formatClockRange, formatDay } from '../../i18n/format';
+import { formatTimeRange, formatDay } from '../../i18n/format';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { describeQuantity } from '../assignment/services.view';
 
@@ -20,7 +20,7 @@ export function signingSummary(
     clientName,
     when:
       actualStart && actualEnd
-        ? `${formatDay(actualStart, 'short')} · ${formatClockRange(actualStart, actualEnd)}`
+        ? `${formatDay(actualStart, 'short')} · ${formatTimeRange(actualStart, actualEnd)}`
         : '',
     services: services.map((service) => {
       const item = catalogueItemFor(catalogue, service);

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
 import { t } from '../../i18n';
-import { formatClock, formatDay } from '../../i18n/format';
+import { formatTimeOfDay, formatDay } from '../../i18n/format';
 import { dayOf } from '../../store/calendar';
 import type { TextColor } from '../../theme';
 
@@ -18,7 +18,7 @@ export function SyncFigures({
     <View style={styles.row}>
       <Figure value={pending} label={t('sync.pending')} color={pending > 0 ? 'amber' : 'text'} />
       <Figure value={rejected} label={t('sync.rejected')} color={rejected > 0 ? 'red' : 'text'} />
-      <Figure value={at ? formatClock(at) : t('sync.never')} label={t('sync.lastSync') + day} />
+      <Figure value={at ? formatTimeOfDay(at) : t('sync.never')} label={t('sync.lastSync') + day} />
     </View>
   );
 }

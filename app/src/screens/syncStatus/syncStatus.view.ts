@@ -1,7 +1,7 @@
 import { lookUp, type ActivityType, type TimeEntry } from '@social-care-shift/core';
 import { t } from '../../i18n';
 import { entryName } from '../../i18n/entryName';
-import { formatClockOrDay } from '../../i18n/format';
+import { formatTimeOrDay } from '../../i18n/format';
 import type { Journal } from '../../store/journal';
 import { MAX_ATTEMPTS, type OutboxItem, type Rejection } from '../../store/outbox';
 
@@ -29,7 +29,7 @@ export function itemView(
   today: string,
 ): ItemView {
   const at = (name: string | undefined, time: string): string =>
-    `${name ?? item.entityId} · ${formatClockOrDay(time, today)}`;
+    `${name ?? item.entityId} · ${formatTimeOrDay(time, today)}`;
   switch (item.entity) {
     case 'assignment': {
       const { status, actualStart } = item.payload;

@@ -7,7 +7,7 @@ import {
   type TakeoverRequest,
 } from '@social-care-shift/core';
 import { t } from '../../i18n';
-import { formatClockRange } from '../../i18n/format';
+import { formatTimeRange } from '../../i18n/format';
 
 export interface TakeoverLine {
   key: string;
@@ -55,7 +55,7 @@ function tourLine(tour: OpenTour, count: number): TakeoverLine {
 
 function assignmentLine(assignment: OpenAssignment, isInTour: boolean): TakeoverLine {
   const { clientName, addressText, ownerName, plannedStart, plannedEnd } = assignment;
-  const lines = [formatClockRange(plannedStart, plannedEnd), addressText];
+  const lines = [formatTimeRange(plannedStart, plannedEnd), addressText];
   return {
     ...identify('assignment', assignment),
     name: clientName,

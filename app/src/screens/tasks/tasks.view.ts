@@ -1,6 +1,6 @@
 import { compareText, toMillis, type Task } from '@social-care-shift/core';
 import { t } from '../../i18n';
-import { formatClockOrDay } from '../../i18n/format';
+import { formatTimeOrDay } from '../../i18n/format';
 import type { Tone } from '../../theme';
 
 export const PRIORITY_TONES: Record<Task['priority'], Tone> = {
@@ -34,6 +34,6 @@ export function describeDue(
 ): { text: string; isOverdue: boolean } {
   if (!dueAt) return { text: t('tasks.noDueDate'), isOverdue: false };
   const isOverdue = status === 'open' && toMillis(dueAt) < now;
-  const when = formatClockOrDay(dueAt, now);
+  const when = formatTimeOrDay(dueAt, now);
   return { text: t(isOverdue ? 'tasks.overdue' : 'tasks.dueAt', { when }), isOverdue };
 }

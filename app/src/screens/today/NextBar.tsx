@@ -9,7 +9,7 @@ import { Button, HEADER_SCALE, Text, Ticking } from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useStartAssignment } from '../../hooks/useStart';
 import { t } from '../../i18n';
-import { formatClockOrDay, formatTimer } from '../../i18n/format';
+import { formatTimeOrDay, formatTimer } from '../../i18n/format';
 import { useStyles, type Theme } from '../../theme';
 import type { NextAssignment } from './today.view';
 
@@ -39,7 +39,7 @@ export function NextBar({ assignment }: { assignment: NextAssignment }): ReactNo
           {status === 'in_progress' ? (
             <Ticking text={(now) => formatTimer(totalDuration(record.timeEntries, now))} />
           ) : (
-            formatClockOrDay(assignment.plannedStart, today)
+            formatTimeOrDay(assignment.plannedStart, today)
           )}
         </Text>
         <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={HEADER_SCALE}>

@@ -28,7 +28,8 @@ export function TodayScreen(): ReactNode {
   const now = useNow(MINUTE);
   const today = useAccountSelector((state) => state.conditions.today);
   const { date, isHome, pick } = useShownDay(now);
-  const { day, listedDate, leftOver, next } = useTour(date, isHome);
+  const current = useOwnRefresh(useDay(date));
+  const { day, listedDate, leftOver, next } = useTour(date, current, isHome);
   // Before the first visit and after the last, the shift's buttons at the top come next.
   const isUnderWay = day.assignments.some(({ status }) => status !== 'planned');
   const opensAtTop = useAccountSelector((state) => needsAttention(state, now)) || !isUnderWay;
@@ -45,8 +46,8 @@ export function TodayScreen(): ReactNode {
         contentContainerStyle={styles.fill}
         refreshControl={
           <RefreshControl
-            refreshing={day.isRefreshing}
-            onRefresh={() => void day.refresh()}
+            refreshing={current.isRefreshing}
+            onRefresh={() => void current.refresh()}
             tintColor={colors.accent}
             colors={[colors.accent]}
             progressBackgroundColor={colors.card}
@@ -92,8 +93,7 @@ function useShownDay(now: number) {
 }
 
 /** Deferred, because most changes come from a screen on top, which must not wait for this list. */
-function useTour(date: string, isHome: boolean) {
-  const day = useOwnRefresh(useDay(date));
+function useTour(date: string, day: CarerDay, isHome: boolean) {
   const unfinished = useAccountSelector(selectUnfinishedAssignments, shallowEqual);
   return useDeferredValue({
     day,

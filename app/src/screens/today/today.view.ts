@@ -10,30 +10,30 @@ import {
 } from '@social-care-shift/core';
 import moment from 'moment';
 import { t } from '../../i18n';
-import { formatClock, formatClockOrDay, formatDay } from '../../i18n/format';
+import { formatTimeOfDay, formatTimeOrDay, formatDay } from '../../i18n/format';
 import type { AccountState } from '../../store/accountStore';
 import type { CarerAssignment } from '../../store/assignments.selectors';
-import { addDays, dayOf } from '../../store/calendar';
+import { dayPlus, dayOf } from '../../store/calendar';
 import type { Withdrawal } from '../../store/plan.slice';
 
 /** The day that Today opens on: after midnight in a night shift, still the shift's. */
 export function workingDay(work: Work, today: Day, now: number): Day {
   const shift = runningEntry(work, 'shift');
   const isNightShift =
-    shift && !isForgottenShift(shift, now) && dayOf(shift.start) === addDays(today, -1);
-  return isNightShift ? addDays(today, -1) : today;
+    shift && !isForgottenShift(shift, now) && dayOf(shift.start) === dayPlus(today, -1);
+  return isNightShift ? dayPlus(today, -1) : today;
 }
 
 /** Monday to Sunday. */
 export function weekOf(date: Day): Day[] {
-  const monday = addDays(date, 1 - moment(date).isoWeekday());
-  return Array.from({ length: 7 }, (_, index) => addDays(monday, index));
+  const monday = dayPlus(date, 1 - moment(date).isoWeekday());
+  return Array.from({ length: 7 }, (_, index) => dayPlus(monday, index));
 }
 
 export function dayTitle(date: Day, today: Day): string {
   if (date === today) return t('today.days.today');
-  if (date === addDays(today, 1)) return t('today.days.tomorrow');
-  if (date === addDays(today, -1)) return t('today.days.yesterday');
+  if (date === dayPlus(today, 1)) return t('today.days.tomorrow');
+  if (date === dayPlus(today, -1)) return t('today.days.yesterday');
   return formatDay(date, 'weekdayName');
 }
 
@@ -104,8 +104,8 @@ export interface RowView {
 export function rowView(assignment: CarerAssignment, shownDay: Day): RowView {
   const day = assignment.date === shownDay ? undefined : formatDay(assignment.date);
   return {
-    start: formatClock(assignment.plannedStart),
-    end: formatClock(assignment.plannedEnd),
+    start: formatTimeOfDay(assignment.plannedStart),
+    end: formatTimeOfDay(assignment.plannedEnd),
     detail: [day, assignment.addressText].filter(Boolean).join('\n') || undefined,
   };
 }
@@ -118,7 +118,7 @@ export function shiftHint(work: Work, now: number): 'forgottenShift' | 'noShift'
 
 export function withdrawalsText(withdrawals: Withdrawal[], today: Day): string {
   const named = withdrawals.map(
-    ({ clientName, plannedStart }) => `${clientName} (${formatClockOrDay(plannedStart, today)})`,
+    ({ clientName, plannedStart }) => `${clientName} (${formatTimeOrDay(plannedStart, today)})`,
   );
   return t('today.withdrawn', { assignments: named.join(', ') });
 }

@@ -12,7 +12,7 @@ import {
   type WorkStatus,
 } from '@social-care-shift/core';
 import { t } from '../../i18n';
-import { formatClockOrDay, formatDuration, formatTimer } from '../../i18n/format';
+import { formatTimeOrDay, formatHoursMinutes, formatTimer } from '../../i18n/format';
 import { dayOf } from '../../store/calendar';
 
 export interface WorkCardView {
@@ -30,20 +30,20 @@ export function workCardView(work: Work, today: string): WorkCardView {
   const shift = runningEntry(work, 'shift');
   const rest = runningEntry(work, 'break');
   const worked = (shifts: TimeEntry[]) => (now: number) =>
-    formatDuration(workTotals(shifts, entries, now).workedMillis);
+    formatHoursMinutes(workTotals(shifts, entries, now).workedMillis);
 
   if (shift) {
     return {
       status,
       date: dayOf(shift.start),
-      detail: t('workTime.since', { time: formatClockOrDay((rest ?? shift).start, today) }),
+      detail: t('workTime.since', { time: formatTimeOrDay((rest ?? shift).start, today) }),
       figure: rest ? (now) => formatTimer(durationOf(rest, now)) : worked([shift]),
     };
   }
   const shifts = shiftsOf(entries, today);
   const end = shifts[shifts.length - 1]?.end;
   if (!end) return { status, date: today, detail: t('workTime.notStarted') };
-  const detail = t('workTime.until', { time: formatClockOrDay(end, today) });
+  const detail = t('workTime.until', { time: formatTimeOrDay(end, today) });
   return { status, date: today, detail, figure: worked(shifts) };
 }
 
@@ -67,14 +67,16 @@ export function shiftSummaryView(
   const shifts = shiftsOf(entries, dayOf(shift.start));
   const end = shift.end ?? now;
   return {
-    period: `${formatClockOrDay(shift.start, end)} – ${formatClockOrDay(end, end)}`,
-    worked: formatDuration(totals.workedMillis),
-    breaks: formatDuration(totals.breakMillis),
+    period: `${formatTimeOrDay(shift.start, end)} – ${formatTimeOrDay(end, end)}`,
+    worked: formatHoursMinutes(totals.workedMillis),
+    breaks: formatHoursMinutes(totals.breakMillis),
     workedThatDay:
-      shifts.length > 1 ? formatDuration(workTotals(shifts, entries, now).workedMillis) : undefined,
+      shifts.length > 1
+        ? formatHoursMinutes(workTotals(shifts, entries, now).workedMillis)
+        : undefined,
     warnings: breakWarnings(totals),
     overlong: isOverlongShift(shift, now)
-      ? t('workTime.summary.overlong', { duration: formatDuration(totals.shiftMillis) })
+      ? t('workTime.summary.overlong', { duration: formatHoursMinutes(totals.shiftMillis) })
       : undefined,
   };
 }
