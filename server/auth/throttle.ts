@@ -7,6 +7,8 @@ import { ApiError } from '../http/apiError';
 // Failures count per account and not per address, because a whole station shares one address.
 const ALLOWED_FAILURES = 10;
 const WAIT = 15 * MINUTE;
+/** The code that was typed may be nobody's, so all failures share one queue of writers. */
+const ANY_ORGANISATION = '';
 
 /** A name that is nobody's is throttled too, or the 429 would tell which accounts exist. */
 export function accountHash(orgId: string, account: { id: string } | { name: string }): string {
@@ -25,17 +27,19 @@ export async function assertNotThrottled(context: Context, account: string): Pro
 
 export async function countFailure({ db, now }: Context, account: string): Promise<void> {
   const expiresAt = toInstant(now() + WAIT);
-  await db.query.deleteFrom('signInFailures').where('expiresAt', '<=', toInstant(now())).execute();
-  const failures = await db.query
-    .insertInto('signInFailures')
-    .values({ accountHash: account, count: 1, expiresAt })
-    .onConflict((conflict) =>
-      conflict
-        .column('accountHash')
-        .doUpdateSet((eb) => ({ count: eb('signInFailures.count', '+', 1), expiresAt })),
-    )
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const failures = await db.write(ANY_ORGANISATION, async (tx) => {
+    await tx.deleteFrom('signInFailures').where('expiresAt', '<=', toInstant(now())).execute();
+    return tx
+      .insertInto('signInFailures')
+      .values({ accountHash: account, count: 1, expiresAt })
+      .onConflict((conflict) =>
+        conflict
+          .column('accountHash')
+          .doUpdateSet((eb) => ({ count: eb('signInFailures.count', '+', 1), expiresAt })),
+      )
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
   if (failures.count > ALLOWED_FAILURES) throw throttled(failures, now());
 }
 

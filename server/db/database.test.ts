@@ -128,3 +128,26 @@ onSqlite('reports a full disk as such, and writes again once there is room', asy
   await anna.send('/outbox', visit);
   expect(await feed()).toMatchObject([{ itemId: visit.id, billable: true }]);
 });
+
+onSqlite.each(['/outbox', '/auth/login'])(
+  'commits again after %s gave up waiting for another process',
+  async (path) => {
+    const { db, environment, signIn, as } = await startGateway();
+    const anna = await signIn('anna');
+    await anna.read('/tasks');
+    const wrong = { orgCode: 'north', username: 'ben', password: 'wrong' };
+    const visit = signedVisit('a1');
+    const other = (await startInstance(environment)).db;
+    await sql`pragma busy_timeout = 10`.execute(db.query);
+    const locked = await other.write('north', () =>
+      anna.post(path, path === '/outbox' ? visit : wrong),
+    );
+    expect(locked.status).toBe(500);
+
+    if (path === '/auth/login') await anna.send('/outbox', visit);
+    expect((await as().post('/auth/login', wrong)).status).toBe(401);
+    expect(await other.query.selectFrom('signInFailures').select('count').execute()).toEqual([
+      { count: 1 },
+    ]);
+  },
+);

@@ -11,6 +11,7 @@ export interface Database extends Omit<Engine, 'lock'> {
    * Runs `work` as one transaction, and an organisation's transactions one after the other. So
    * what `work` reads stays true until it commits, and feed events commit in their order.
    * Inside it, use `tx` only: on SQLite, `query` would wait for it for ever.
+   * A running gateway makes all its changes here, since `query` does not recover from a busy file.
    */
   write: <Result>(orgId: string, work: (tx: Queries) => Promise<Result>) => Promise<Result>;
   close: () => Promise<void>;

@@ -3,7 +3,6 @@ import { chmodSync, closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import {
-  CompiledQuery,
   Kysely,
   SqliteAdapter,
   SqliteDriver,
@@ -82,9 +81,12 @@ class LibsqlDriver extends SqliteDriver {
     await super.init();
   }
 
-  /** Takes the write lock at the start: a later upgrade fails at once if a command holds it. */
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  /**
+   * Takes the write lock at the start: a later upgrade fails at once if a command holds it. Not a
+   * cached statement, because one that gives up waiting stays active and blocks later commits.
+   */
+  override async beginTransaction(): Promise<void> {
+    this.libsql.exec('begin immediate');
   }
 
   /**
