@@ -78,6 +78,8 @@ class LibsqlDriver extends SqliteDriver {
     `);
     await switchToWal(this.libsql);
     this.libsql.exec('pragma synchronous = full; pragma foreign_keys = on');
+    // Always, or a row that moved or changed would leave a copy that no purge reaches.
+    this.libsql.exec('pragma secure_delete = on');
     await super.init();
   }
 

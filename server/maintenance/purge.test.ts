@@ -109,7 +109,10 @@ test('goes on past one batch', async () => {
 });
 
 (ON_POSTGRES ? test.skip : test)("leaves no deleted text in SQLite's files", async () => {
-  const { db, environment } = await afterTwoDays();
+  const { db, environment, office } = await afterTwoDays();
+  // Rows that moved or changed before the purge must not have left copies behind.
+  const more = Array.from({ length: 500 }, (_, index) => ({ ...PLAN.clients[0], id: `x${index}` }));
+  await office.send('/office/import', { clients: more });
   await purgeBefore(db, SCOPE);
   const files = readdirSync(environment.DATA_DIR).map((name) => join(environment.DATA_DIR, name));
   const bytes = Buffer.concat(files.map((file) => readFileSync(file)));

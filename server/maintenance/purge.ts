@@ -37,11 +37,10 @@ export async function countPurgeable(
 
 /** Deletes in short transactions, so carers can go on. If it is interrupted, run it again. */
 export async function purgeBefore(db: Database, scope: PurgeScope): Promise<void> {
-  // Otherwise SQLite leaves what was deleted readable in the file's free pages and in its log.
-  if (db.dialect === 'sqlite') await sql`pragma secure_delete = on`.execute(db.query);
   for (const target of await targetsOf(db, scope)) {
     while ((await deleteBatch(db, target, scope)) === BATCH_ROWS) await sleep(BREATHER_MILLIS);
   }
+  // Otherwise what was deleted stays readable in SQLite's log.
   if (db.dialect === 'sqlite') await sql`pragma wal_checkpoint(truncate)`.execute(db.query);
 }
 
