@@ -50,7 +50,9 @@ export class GatewayClient {
     })) as Reply;
   }
 
-  private strangeReply({ status }: Response): Unreachable {
+  private strangeReply({ status }: Response): Error {
+    // A proxy refuses a large plan before the gateway sees it, and would do so again.
+    if (status === 413) return new Error(`The request is too large for ${this.address}. Split it.`);
     return new Unreachable(`${this.address} answered ${status}, but not as the gateway does.`);
   }
 }

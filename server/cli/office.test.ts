@@ -1,11 +1,14 @@
 import { once } from 'node:events';
 import { readFileSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { cleanUp, PLAN, signedVisit, startGateway } from '../testing';
 import { inEmptyFolder, ROOT } from './testing/checkout';
 
-const EXAMPLE = readFileSync(join(ROOT, 'docs/example-plan.json'), 'utf8');
+const EXAMPLE_FILE = join(ROOT, 'docs/example-plan.json');
+const EXAMPLE = readFileSync(EXAMPLE_FILE, 'utf8');
 
 async function asOffice(plan: object = PLAN) {
   const gateway = await startGateway(plan);
@@ -49,6 +52,17 @@ describe('import', () => {
       stderr: expect.stringMatching(message),
     });
     expect((await office.get('/office/assignments/a-1001')).status).toBe(404);
+  });
+
+  test('counts a plan that is too large for the proxy as refused, not as an outage', async () => {
+    const proxy = createServer((_request, response) => response.writeHead(413).end('<html>'));
+    await once(proxy.listen(0, '127.0.0.1'), 'listening');
+    cleanUp(() => proxy.close());
+    const GATEWAY_URL = `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`;
+    const { command } = await inEmptyFolder();
+    expect(
+      await command.with({ GATEWAY_URL }).run(['office', 'import', EXAMPLE_FILE]),
+    ).toMatchObject({ status: 1, stderr: expect.stringMatching(/^error: .*too large.*\n$/) });
   });
 });
 
