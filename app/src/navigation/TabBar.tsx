@@ -5,9 +5,9 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CountBadge, HEADER_SCALE, Icon, Text, Touchable } from '../components';
+import { CountBadge, Icon, Text, Touchable } from '../components';
 import { t } from '../i18n';
-import { useStyles, type Theme } from '../theme';
+import { PINNED_TEXT_SCALE, useStyles, type Theme } from '../theme';
 import type { TabRoutes } from './routes';
 
 const ICONS: Record<keyof TabRoutes, LucideIcon> = {
@@ -44,7 +44,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               <Icon icon={ICONS[name]} color={color} size={22} />
               <CountBadge count={count} style={styles.badge} />
             </View>
-            <Text variant="small" color={color} maxFontSizeMultiplier={HEADER_SCALE}>
+            <Text variant="small" color={color} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
               {label}
             </Text>
           </Touchable>

@@ -9,7 +9,7 @@ import { joinJournal, type MainPart, type Seal } from './sealing';
 import { joinShelved, type Shelf } from './shelving';
 import { UnreadableError } from './unreadableError';
 
-export interface Caches {
+interface Caches {
   plan: PlanCache;
   drafts: Drafts;
 }

@@ -1,5 +1,5 @@
 export { navigationThemeOf } from './libraryThemes';
 export { SystemTheme, useActiveTheme } from './SystemTheme';
 export type { TextColor, Theme, Tone } from './themes';
-export { TYPE_SCALE, type TextVariant } from './typeScale';
+export { PINNED_TEXT_SCALE, TYPE_SCALE, type TextVariant } from './typeScale';
 export { useStyles } from './useStyles';

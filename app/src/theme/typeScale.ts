@@ -21,3 +21,6 @@ export const TYPE_SCALE = {
 } as const;
 
 export type TextVariant = keyof typeof TYPE_SCALE;
+
+/** The most that text which never scrolls away may grow, or it would leave no room for the rest. */
+export const PINNED_TEXT_SCALE = 1.3;

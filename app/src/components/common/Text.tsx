@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import {
   PixelRatio,
   Text as NativeText,
@@ -17,6 +17,9 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
+/** How far the phone's font size may enlarge the texts inside, for a part that cannot scroll. */
+export const TextScaleLimit = createContext<number | undefined>(undefined);
+
 /** Beyond this scale, a long German word can be wider than its line. */
 const LARGE_TYPE = 1.3;
 
@@ -30,8 +33,10 @@ export function Text({
   ...rest
 }: Props): ReactNode {
   const inks = useStyles(inksFor);
+  const limit = useContext(TextScaleLimit);
   return (
     <NativeText
+      maxFontSizeMultiplier={limit}
       android_hyphenationFrequency={PixelRatio.getFontScale() > LARGE_TYPE ? 'normal' : 'none'}
       {...rest}
       style={[

@@ -17,6 +17,9 @@ const TONES: Record<Status, Tone> = {
   rejected: 'red',
 };
 
+/** Paper cuts a chip's label to one line. */
+const ONE_LINE_SCALE = 1.5;
+
 export function AssignmentChip({ status }: { status: Status }): ReactNode {
   return <ToneChip tone={TONES[status]} label={t(`common.status.${status}`)} />;
 }
@@ -28,6 +31,7 @@ export function ToneChip({ tone, label }: { tone: Tone; label: string }): ReactN
     <View accessible style={styles.frame}>
       <Chip
         compact
+        maxFontSizeMultiplier={ONE_LINE_SCALE}
         mode="outlined"
         accessibilityRole="text"
         style={[styles.chip, { backgroundColor: washes[tone], borderColor: colors[tone] }]}

@@ -1,14 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { t } from '../../i18n';
 import { TYPE_SCALE, useActiveTheme, useStyles, type Theme } from '../../theme';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
-import { Text } from '../common/Text';
+import { Text, TextScaleLimit } from '../common/Text';
 
 export interface TextFieldProps extends Omit<
   TextInputProps,
@@ -34,6 +34,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { dark } = useActiveTheme();
   const styles = useStyles(stylesFor);
+  const scaleLimit = useContext(TextScaleLimit);
   const [revealed, setRevealed] = useState(false);
   return (
     <View style={styles.field}>
@@ -43,6 +44,7 @@ export function TextField({
           {...input}
           mode="outlined"
           dense
+          maxFontSizeMultiplier={scaleLimit}
           aria-label={label}
           aria-invalid={error !== undefined}
           error={error !== undefined}

@@ -4,14 +4,11 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
-import { useStyles, type Theme } from '../../theme';
+import { PINNED_TEXT_SCALE, useStyles, type Theme } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { SaveWarning } from './SaveWarning';
 import { SyncButton } from './SyncButton';
-
-/** Headers never scroll away, so the largest type would leave no room for the content. */
-export const HEADER_SCALE = 1.3;
 
 interface TabHeaderProps {
   title: string;
@@ -31,7 +28,7 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
           role="heading"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={HEADER_SCALE}
+          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
         >
           {title}
         </Text>
@@ -63,7 +60,7 @@ export function BackHeader({ title, action }: BackHeaderProps): ReactNode {
         variant="action"
         role="heading"
         centered
-        maxFontSizeMultiplier={HEADER_SCALE}
+        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
         style={styles.title}
       >
         {title}

@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../hooks/useEntrance';
 import { useJustChanged } from '../../hooks/useJustChanged';
 import { t } from '../../i18n';
-import { useActiveTheme, useStyles, type Theme } from '../../theme';
+import { PINNED_TEXT_SCALE, useActiveTheme, useStyles, type Theme } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { Overlay, OverlayPanel } from './Overlay';
@@ -57,7 +57,12 @@ export function Sheet({ title, onClose, children, footer, tall }: Props): ReactN
           >
             <View {...dragHandlers} style={styles.header}>
               <View style={styles.grabber} />
-              <Text variant="heading" role="heading" style={styles.tall}>
+              <Text
+                variant="heading"
+                role="heading"
+                maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+                style={styles.tall}
+              >
                 {title}
               </Text>
               <IconButton kind="plain" icon={X} label={t('common.close')} onPress={onClose} />

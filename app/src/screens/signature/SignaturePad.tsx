@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { Keyboard, StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { HEADER_SCALE, Text } from '../../components';
+import { Text } from '../../components';
 import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import { addToInk, boxFor, toPath, type Ink, type Point, type Size } from './ink';
@@ -87,12 +87,7 @@ function Paper({ width, height, scale, path, setInk }: PaperProps): ReactNode {
     >
       {scale >= SMALLEST_WITH_HINT && (
         <View style={styles.line}>
-          <Text
-            variant="secondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={HEADER_SCALE}
-            style={styles.hint}
-          >
+          <Text variant="secondary" numberOfLines={1} style={styles.hint}>
             {t('signature.signHere')}
           </Text>
         </View>

@@ -9,6 +9,7 @@ import {
   View,
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { TextScaleLimit } from '../../components';
 import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
 import { useAssignment } from '../../hooks/account/useDay';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -17,7 +18,7 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { holdOrientation } from '../../platform/orientation';
 import type { CarerAssignment } from '../../store/assignments.selectors';
-import { useStyles, type Theme } from '../../theme';
+import { PINNED_TEXT_SCALE, useStyles, type Theme } from '../../theme';
 import { svgOf, type Ink } from './ink';
 import { NoSignatureSheet } from './NoSignatureSheet';
 import { PadActions } from './PadActions';
@@ -74,27 +75,29 @@ function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode
   const isLandscape = width > height;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView style={[styles.desk, isLandscape && styles.sideBySide]}>
-        <View style={[styles.part, isLandscape ? styles.left : styles.top]}>
-          <SignerPanel
-            summary={signingSummary(assignment, catalogue)}
-            form={form}
-            onClose={navigation.goBack}
-          />
-        </View>
-        <View style={[styles.part, isLandscape ? styles.right : styles.bottom]}>
-          <View style={[styles.pad, !isLandscape && { flexBasis: height * PORTRAIT_PAD_HEIGHT }]}>
-            <SignaturePad ink={ink} setInk={setInk} />
+      <TextScaleLimit value={PINNED_TEXT_SCALE}>
+        <SafeAreaView style={[styles.desk, isLandscape && styles.sideBySide]}>
+          <View style={[styles.part, isLandscape ? styles.left : styles.top]}>
+            <SignerPanel
+              summary={signingSummary(assignment, catalogue)}
+              form={form}
+              onClose={navigation.goBack}
+            />
           </View>
-          <PadActions
-            compact={width < ROOMY_WIDTH * fontScale}
-            canConfirm={ink !== undefined && form.isComplete}
-            onClear={() => setInk(undefined)}
-            onNoSignature={askForReason}
-            onConfirm={() => ink && sign({ status: 'signed', strokesSvg: svgOf(ink) })}
-          />
-        </View>
-      </SafeAreaView>
+          <View style={[styles.part, isLandscape ? styles.right : styles.bottom]}>
+            <View style={[styles.pad, !isLandscape && { flexBasis: height * PORTRAIT_PAD_HEIGHT }]}>
+              <SignaturePad ink={ink} setInk={setInk} />
+            </View>
+            <PadActions
+              compact={width < ROOMY_WIDTH * Math.min(fontScale, PINNED_TEXT_SCALE)}
+              canConfirm={ink !== undefined && form.isComplete}
+              onClear={() => setInk(undefined)}
+              onNoSignature={askForReason}
+              onConfirm={() => ink && sign({ status: 'signed', strokesSvg: svgOf(ink) })}
+            />
+          </View>
+        </SafeAreaView>
+      </TextScaleLimit>
       {isGivingReason && (
         <NoSignatureSheet
           onConfirm={(status) => sign({ status })}

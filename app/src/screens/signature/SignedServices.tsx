@@ -1,7 +1,7 @@
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { HEADER_SCALE, Icon, Text } from '../../components';
+import { Icon, Text } from '../../components';
 import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import type { SigningSummary } from './signature.view';
@@ -42,7 +42,7 @@ export function SignedServices({ services }: Pick<SigningSummary, 'services'>): 
       {hasMore && (
         <View aria-hidden style={styles.more}>
           <Icon icon={ChevronsDown} color="accent" size={16} />
-          <Text variant="small" color="accent" maxFontSizeMultiplier={HEADER_SCALE}>
+          <Text variant="small" color="accent">
             {t('signature.more', { count: services.length })}
           </Text>
         </View>

@@ -2,7 +2,7 @@ import { LIMITS, SIGNER_ROLES } from '@social-care-shift/core';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ButtonRow, Choice, FormField, HEADER_SCALE, IconButton, Text } from '../../components';
+import { ButtonRow, Choice, FormField, IconButton, Text } from '../../components';
 import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import type { SigningSummary } from './signature.view';
@@ -24,15 +24,10 @@ export function SignerPanel({ summary, form, onClose }: Props): ReactNode {
         <View style={styles.header}>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           <View style={styles.fill}>
-            <Text
-              variant="strong"
-              role="heading"
-              numberOfLines={2}
-              maxFontSizeMultiplier={HEADER_SCALE}
-            >
+            <Text variant="strong" role="heading" numberOfLines={2}>
               {summary.clientName}
             </Text>
-            <Text variant="secondary" color="muted" tabular maxFontSizeMultiplier={HEADER_SCALE}>
+            <Text variant="secondary" color="muted" tabular>
               {summary.when}
             </Text>
           </View>

@@ -5,7 +5,7 @@ import { useForm, useWatch, type Control } from 'react-hook-form';
 import { object, string } from 'yup';
 import { t } from '../../i18n';
 
-export interface Signer {
+interface Signer {
   signerName: string;
   signerRole: SignerRole;
 }

@@ -5,12 +5,12 @@ import Play from 'lucide-react-native/icons/play';
 import Signature from 'lucide-react-native/icons/signature';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, HEADER_SCALE, Text, Ticking } from '../../components';
+import { Button, Text, Ticking } from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useStartAssignment } from '../../hooks/useStart';
 import { t } from '../../i18n';
 import { formatTimeOrDay, formatTimer } from '../../i18n/format';
-import { useStyles, type Theme } from '../../theme';
+import { PINNED_TEXT_SCALE, useStyles, type Theme } from '../../theme';
 import type { NextAssignment } from './today.view';
 
 const ICONS = { planned: Play, paused: Play, ended: Signature, in_progress: undefined };
@@ -34,7 +34,7 @@ export function NextBar({ assignment }: { assignment: NextAssignment }): ReactNo
   return (
     <View style={styles.bar}>
       <View style={styles.texts}>
-        <Text variant="secondary" color="muted" tabular maxFontSizeMultiplier={HEADER_SCALE}>
+        <Text variant="secondary" color="muted" tabular maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
           {`${t(`today.bar.state.${status}`)} · `}
           {status === 'in_progress' ? (
             <Ticking text={(now) => formatTimer(totalDuration(record.timeEntries, now))} />
@@ -42,7 +42,7 @@ export function NextBar({ assignment }: { assignment: NextAssignment }): ReactNo
             formatTimeOrDay(assignment.plannedStart, today)
           )}
         </Text>
-        <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={HEADER_SCALE}>
+        <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
           {assignment.clientName}
         </Text>
       </View>

@@ -1,9 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DayPicker, HEADER_SCALE, Icon, TabHeader, Text, Touchable } from '../../components';
+import { DayPicker, Icon, TabHeader, Text, Touchable } from '../../components';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
+import { PINNED_TEXT_SCALE } from '../../theme';
 import { dayTitle } from './today.view';
 
 interface Props {
@@ -23,7 +24,7 @@ export function TodayHeader({ date, today, onPick }: Props): ReactNode {
           style={styles.picker}
         >
           <View style={styles.dateLine}>
-            <Text variant="secondary" color="muted" maxFontSizeMultiplier={HEADER_SCALE}>
+            <Text variant="secondary" color="muted" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
               {formatDay(date)}
             </Text>
             <Icon icon={ChevronDown} color="muted" size={16} />

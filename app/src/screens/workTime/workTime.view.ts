@@ -82,7 +82,7 @@ export function shiftSummaryView(
 }
 
 /** A shift belongs to the day on which it started. */
-export function shiftsOf(entries: TimeEntry[], date: string): TimeEntry[] {
+function shiftsOf(entries: TimeEntry[], date: string): TimeEntry[] {
   return entries
     .filter(({ kind, start }) => kind === 'shift' && dayOf(start) === date)
     .sort(byStart);
