@@ -1,22 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import { useMemo, useState, type ReactNode } from 'react';
-import {
-  Animated,
-  PanResponder,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useEntrance } from '../../hooks/useEntrance';
 import { useJustChanged } from '../../hooks/useJustChanged';
 import { t } from '../../i18n';
 import { PINNED_TEXT_SCALE, useActiveTheme, useStyles, type Theme } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { Overlay, OverlayPanel } from './Overlay';
+import { useSlide } from './useSlide';
 
 interface Props {
   title: string;
@@ -27,8 +20,6 @@ interface Props {
   /** Takes the full height and leaves scrolling to a list inside. */
   tall?: boolean;
 }
-
-const DRAG_TO_CLOSE = 80;
 
 /** A bottom sheet, open for as long as it is rendered. */
 export function Sheet({ title, onClose, children, footer, tall }: Props): ReactNode {
@@ -83,30 +74,6 @@ export function Sheet({ title, onClose, children, footer, tall }: Props): ReactN
       </Modal>
     </Overlay>
   );
-}
-
-/** Slides in from below, and follows a finger that pulls the header down. */
-function useSlide(onPulledDown: () => unknown) {
-  const entrance = useEntrance();
-  const [drag] = useState(() => new Animated.Value(0));
-  const translateY = useMemo(
-    () => Animated.add(drag, entrance.interpolate({ inputRange: [0, 1], outputRange: [120, 0] })),
-    [drag, entrance],
-  );
-  const responder = useMemo(
-    () =>
-      PanResponder.create({
-        onMoveShouldSetPanResponder: (_, { dy }) => dy > 4,
-        onPanResponderMove: (_, { dy }) => drag.setValue(Math.max(0, dy)),
-        onPanResponderTerminate: () => drag.setValue(0),
-        onPanResponderRelease: (_, { dy }) => {
-          drag.setValue(0);
-          if (dy > DRAG_TO_CLOSE) onPulledDown();
-        },
-      }),
-    [drag, onPulledDown],
-  );
-  return { translateY, dragHandlers: responder.panHandlers };
 }
 
 const stylesFor = ({ colors, radius, space }: Theme) =>

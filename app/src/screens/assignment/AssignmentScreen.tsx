@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { isUnfinished, noteAssignment, undoStart, type Signature } from '@social-care-shift/core';
+import { noteAssignment, type Signature } from '@social-care-shift/core';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import PenOff from 'lucide-react-native/icons/pen-off';
 import SignatureIcon from 'lucide-react-native/icons/signature';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
   BackHeader,
@@ -16,7 +15,6 @@ import {
   NoteSheet,
   Screen,
   TileLine,
-  useAsk,
   useContentStyle,
 } from '../../components';
 import { useAccountSelector } from '../../hooks/account/useAccount';
@@ -26,10 +24,10 @@ import { useRecording } from '../../hooks/useRecording';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import type { CarerAssignment } from '../../store/assignments.selectors';
-import { canUndoStart, describeSignature, offersTravel, stageOf } from './assignment.view';
+import { describeSignature, offersTravel, stageOf } from './assignment.view';
 import { ClientCard } from './ClientCard';
+import { LowerCards } from './LowerCards';
 import { NextStep } from './NextStep';
-import { NoteCard } from './NoteCard';
 import { ServicesCard } from './ServicesCard';
 import { TimesCard } from './TimesCard';
 import { useVisitScroll } from './useVisitScroll';
@@ -79,7 +77,7 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
           <View ref={targetRef} collapsable={false}>
             <ServicesCard assignment={assignment} onAllTicked={showServices} />
           </View>
-          <Afterthoughts assignment={assignment} onEditNote={() => setNoteRequest({})} />
+          <LowerCards assignment={assignment} onEditNote={() => setNoteRequest({})} />
         </View>
       </ScrollView>
       {noteRequest && (
@@ -91,25 +89,6 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
         />
       )}
     </Screen>
-  );
-}
-
-interface AfterthoughtsProps {
-  assignment: CarerAssignment;
-  onEditNote: () => void;
-}
-
-/** What lies below the services and is seldom needed. No tap waits for it to be drawn. */
-function Afterthoughts({ assignment, onEditNote }: AfterthoughtsProps): ReactNode {
-  const shown = useDeferredValue<CarerAssignment | null>(assignment, null);
-  if (!shown) return null;
-  const { id, record } = shown;
-  return (
-    <>
-      <NoteCard note={record.note} onEdit={isUnfinished(record) ? onEditNote : undefined} />
-      {!record.actualEnd && <TimesCard assignment={shown} />}
-      {canUndoStart(record) && <UndoStartButton assignmentId={id} />}
-    </>
   );
 }
 
@@ -139,21 +118,4 @@ function SignatureCard({ signature, date }: { signature: Signature; date: string
       />
     </Card>
   );
-}
-
-function UndoStartButton({ assignmentId }: { assignmentId: string }): ReactNode {
-  const ask = useAsk();
-  const { record } = useRecording();
-
-  async function undo() {
-    const confirmed = await ask({
-      title: t('assignment.undo.title'),
-      message: t('assignment.undo.message'),
-      confirm: t('assignment.undo.action'),
-      destructive: true,
-    });
-    if (confirmed) await record(undoStart(assignmentId));
-  }
-
-  return <Button kind="plain" icon={Undo2} label={t('assignment.undo.action')} onPress={undo} />;
 }

@@ -1,0 +1,56 @@
+import { useDeferredValue, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import { useAccountSelector } from '../../hooks/account/useAccount';
+import type { CarerDay } from '../../hooks/account/useDay';
+import {
+  selectUnfinishedAssignments,
+  type CarerAssignment,
+} from '../../store/assignments.selectors';
+import { nextAssignment, workingDay, type NextAssignment } from './today.view';
+
+interface ShownDay {
+  date: string;
+  /** It is the working day, and not one that the carer has picked. */
+  isHome: boolean;
+  pick: (date: string) => void;
+}
+
+interface ListedTour {
+  day: CarerDay;
+  listedDate: string;
+  leftOver: CarerAssignment[];
+  next?: NextAssignment;
+}
+
+/** A picked day holds until the working day changes, so that next morning opens on the new day. */
+export function useShownDay(now: number): ShownDay {
+  const home = useAccountSelector(({ journal, conditions }) =>
+    workingDay(journal.work, conditions.today, now),
+  );
+  const [picked, setPicked] = useState({ home, date: home });
+  const pick = (date: string) => setPicked({ home, date });
+  const date = picked.home === home ? picked.date : home;
+  return { date, isHome: date === home, pick };
+}
+
+/** Deferred, because most changes come from a screen on top, which must not wait for this list. */
+export function useListedTour({ date, isHome }: ShownDay, day: CarerDay): ListedTour {
+  const unfinished = useAccountSelector(selectUnfinishedAssignments, shallowEqual);
+  return useDeferredValue({
+    day,
+    listedDate: date,
+    leftOver: isHome ? unfinished.filter((one) => one.date !== date) : [],
+    next: nextAssignment(day.assignments, unfinished),
+  });
+}
+
+/** Spins only for a refresh that the carer asked for, not for those in the background. */
+export function useOwnRefresh(day: CarerDay): CarerDay {
+  const [isRefreshing, setRefreshing] = useState(false);
+  async function refresh() {
+    setRefreshing(true);
+    await day.refresh();
+    setRefreshing(false);
+  }
+  return { ...day, refresh, isRefreshing };
+}
