@@ -122,3 +122,10 @@ test('an assignment may be called "constructor"', () => {
     'in_progress',
   );
 });
+
+test('an undone start leaves nothing behind, not even its note', () => {
+  const carer = new Carer()
+    .at('07:00', startAssignment('a'), noteAssignment('a', 'Key is missing'))
+    .at('07:01', undoStart('a'));
+  expect(carer.record('a')).toEqual({ status: 'planned', timeEntries: [], services: [] });
+});

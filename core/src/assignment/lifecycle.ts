@@ -3,7 +3,7 @@ import { beginEntry } from '../time/entries';
 import { pauseRunningAssignment, stopCurrentOccupation } from '../time/running';
 import { recordOf, runningAssignmentId, withRecord, type Rule } from '../work';
 import { changeUnsigned } from './guard';
-import { withStretches } from './record';
+import { BLANK_RECORD, withStretches } from './record';
 
 /** Starts or resumes, and stops whatever else was running. Each stretch is a time entry. */
 export function startAssignment(assignmentId: string): Rule {
@@ -39,12 +39,13 @@ export function endAssignment(assignmentId: string): Rule {
   };
 }
 
-/** For the wrong door: back to planned, as long as no service is recorded. */
+/**
+ * For the wrong door: back to planned, as long as no service is recorded. The note goes too, since
+ * phones neither keep nor adopt a planned record, and would drop it later without a word.
+ */
 export function undoStart(assignmentId: string): Rule {
   const undo = changeUnsigned(assignmentId, (record) =>
-    record.services.length > 0
-      ? { violation: 'has_services' }
-      : withStretches(record, 'planned', []),
+    record.services.length > 0 ? { violation: 'has_services' } : BLANK_RECORD,
   );
   return (work, stamp) =>
     recordOf(work, assignmentId).status === 'planned' ? work : undo(work, stamp);

@@ -18,7 +18,7 @@ export const assignment = bilingual(
     undo: {
       action: 'Undo start',
       title: 'Undo the start?',
-      message: 'The assignment goes back to planned, and its time so far is removed.',
+      message: 'The assignment goes back to planned, and its time and note so far are removed.',
     },
     overlong:
       'This visit ran much longer than planned. If you left earlier, tell the office the true time.',
@@ -74,7 +74,8 @@ export const assignment = bilingual(
     undo: {
       action: 'Beginn zurücknehmen',
       title: 'Beginn zurücknehmen?',
-      message: 'Der Einsatz gilt wieder als geplant, und die bisherige Zeit wird entfernt.',
+      message:
+        'Der Einsatz gilt wieder als geplant, und die bisherige Zeit und Notiz werden entfernt.',
     },
     overlong:
       'Dieser Einsatz lief viel länger als geplant. Falls Sie früher gegangen sind, nennen Sie dem Büro die richtige Zeit.',
