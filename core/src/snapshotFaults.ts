@@ -1,4 +1,5 @@
 import { signedContent } from './assignment/contentHash';
+import { firstStart, lastEnd } from './assignment/record';
 import { isStrokesSvg } from './assignment/strokesSvg';
 import { EDIT_TOLERANCE } from './time/editTolerance';
 import { toMillis } from './time/instant';
@@ -11,6 +12,7 @@ const MESSAGES = {
   end_not_after_start: 'The end must be after the start.',
   edit_out_of_range: 'A time may be edited by at most 15 minutes from the captured time.',
   missing_time: 'This status needs its actual times, with every time entry closed once ended.',
+  times_mismatch: 'The time entries must begin at actualStart and finish at actualEnd.',
   no_service: 'Record at least one service.',
   repeated_id: 'Two entries of this list have the same id.',
   signature_mismatch: 'A signature belongs to the status signed, and that status needs one.',
@@ -87,6 +89,7 @@ function* recordFaults(id: string, record: AssignmentRecord, judge: Judge): Faul
     if (ids.size < record[list].length) yield fault('repeated_id', list);
   }
   yield* statusFaults(record);
+  yield* spanFaults(record);
   if (record.signature) yield* signatureFaults(id, record, record.signature, judge);
 }
 
@@ -102,6 +105,12 @@ function* statusFaults(record: AssignmentRecord): Faults {
     if (record.services.length === 0) yield fault('no_service', 'services');
   }
   if ((status === 'signed') !== !!record.signature) yield fault('signature_mismatch', 'signature');
+}
+
+/** The client signs the actual times, but minutes are counted from the stretches. */
+function* spanFaults({ actualStart, actualEnd, timeEntries }: AssignmentRecord): Faults {
+  if (actualStart !== firstStart(timeEntries)) yield fault('times_mismatch', 'actualStart');
+  if (actualEnd && actualEnd !== lastEnd(timeEntries)) yield fault('times_mismatch', 'actualEnd');
 }
 
 function* signatureFaults(
