@@ -250,6 +250,7 @@ describe('a refused item', () => {
   it.each([
     [422, 'hash_mismatch', () => signedVisit('a1', { signature: { contentHash: '0'.repeat(64) } })],
     [422, 'no_service', () => signedVisit('a1', { services: [] })],
+    [422, 'times_mismatch', () => signedVisit('a1', { timeEntries: [] })],
     [422, 'end_not_after_start', () => entryItem(entry('shift', { end: at('07:00') }))],
     [422, 'edit_out_of_range', () => entryItem(entry('shift', { capturedStart: at('07:16') }))],
     [422, 'unexpected_strokes', () => signedVisit('a1', { signature: { status: 'refused' } })],
