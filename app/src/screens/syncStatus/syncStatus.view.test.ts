@@ -48,3 +48,12 @@ test('a reason that the app does not know is passed on as the gateway gave it', 
     'The server refused this record: Some detail. It stays on this phone. Please tell the office.',
   );
 });
+
+test.each(['end_not_after_start', 'edit_out_of_range', 'missing_time', 'times_mismatch'])(
+  'the refusal %s is explained as one of the times',
+  (code) => {
+    expect(refused(code, true)).toBe(
+      'The server did not accept the times. The office has a copy and can correct it.',
+    );
+  },
+);

@@ -20,6 +20,7 @@ const REFUSALS = {
   end_not_after_start: 'times',
   edit_out_of_range: 'times',
   missing_time: 'times',
+  times_mismatch: 'times',
   no_service: 'services',
 } as const;
 
