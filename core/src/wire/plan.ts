@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { UNITS } from '../vocabulary';
 import { assignmentPayloadSchema } from './outbox';
 import { daySchema, idSchema, instantSchema, quantitySchema } from './primitives';
-import { timeEntrySchema } from './records';
+import { plannedServiceSchema, timeEntrySchema } from './records';
 
 export const clientSchema = z.object({
   id: idSchema,
@@ -14,13 +15,10 @@ export type Client = z.infer<typeof clientSchema>;
 export const catalogueItemSchema = z.object({
   code: idSchema,
   label: z.string(),
-  unit: z.enum(['minutes', 'count', 'flat']),
+  unit: z.enum(UNITS),
   maxQuantity: quantitySchema,
 });
 export type ServiceCatalogItem = z.infer<typeof catalogueItemSchema>;
-
-export const plannedServiceSchema = z.object({ code: idSchema, quantity: quantitySchema });
-export type PlannedService = z.infer<typeof plannedServiceSchema>;
 
 export const tourSchema = z.object({
   id: idSchema,

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { ACTIVITY_TYPES, SIGNER_ROLES } from '../vocabulary';
 import {
+  ACTIVITY_TYPES,
+  MISSED_REASONS,
+  OMISSION_REASONS,
+  SIGNER_ROLES,
+  UNITS,
+} from '../vocabulary';
+import {
+  daySchema,
   idSchema,
   instantSchema,
   nameSchema,
@@ -27,6 +34,16 @@ export const timeEntrySchema = z.object({
 });
 export type TimeEntry = z.infer<typeof timeEntrySchema>;
 
+/** Absent only where neither the phone nor the catalogue knew the code. */
+const wording = { label: nameSchema.optional(), unit: z.enum(UNITS).optional() };
+
+export const plannedServiceSchema = z.object({
+  code: idSchema,
+  quantity: quantitySchema,
+  ...wording,
+});
+export type PlannedService = z.infer<typeof plannedServiceSchema>;
+
 export const serviceRecordSchema = z.object({
   id: uuidSchema,
   assignmentId: idSchema,
@@ -34,6 +51,7 @@ export const serviceRecordSchema = z.object({
   quantity: quantitySchema,
   planned: z.boolean(),
   performedAt: instantSchema,
+  ...wording,
 });
 export type ServiceRecord = z.infer<typeof serviceRecordSchema>;
 
@@ -49,7 +67,7 @@ export const signatureSchema = z.object({
 });
 export type Signature = z.infer<typeof signatureSchema>;
 
-/** All that one carer recorded for one assignment. */
+/** All that one carer recorded for one assignment, with its own copy of what the screen showed. */
 export const assignmentRecordSchema = z.object({
   status: z.enum(['planned', 'in_progress', 'paused', 'ended', 'signed']),
   actualStart: instantSchema.optional(),
@@ -58,5 +76,27 @@ export const assignmentRecordSchema = z.object({
   services: z.array(serviceRecordSchema).max(LIMITS.servicesPerAssignment),
   signature: signatureSchema.optional(),
   note: textSchema.optional(),
+  client: z
+    .object({ id: idSchema.optional(), displayName: nameSchema })
+    .optional()
+    .describe('Fixed at Start. A client whose name the carer typed has no id.'),
+  planned: z
+    .object({
+      date: daySchema,
+      start: instantSchema,
+      end: instantSchema,
+      services: z.array(plannedServiceSchema).max(LIMITS.servicesPerAssignment),
+    })
+    .optional()
+    .describe('Follows the plan until End. An extra visit has none.'),
+  omitted: z
+    .array(z.object({ code: idSchema, reason: z.enum(OMISSION_REASONS).optional() }))
+    .max(LIMITS.servicesPerAssignment)
+    .optional()
+    .describe('The planned services that an ended visit left out.'),
+  missed: z
+    .object({ reason: z.enum(MISSED_REASONS), at: instantSchema })
+    .optional()
+    .describe('The visit did not take place. Its status stays planned.'),
 });
 export type AssignmentRecord = z.infer<typeof assignmentRecordSchema>;
