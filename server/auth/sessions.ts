@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { SECOND, toInstant, type Tokens } from '@social-care-shift/core';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import { prepared } from '../db/prepared';
 import type { Queries, TokenPairRow } from '../db/tables';
 import { newSecret, sha256 } from '../hashing';
 import { ApiError } from '../http/apiError';
@@ -13,20 +12,6 @@ type Session = Pick<TokenPairRow, 'sessionId' | 'orgId' | 'employeeId'>;
 export interface Carer extends Session {
   timeZone: string;
 }
-
-const selectLivePair = prepared(
-  (db, { accessHash, refreshHash, now }: Record<'accessHash' | 'refreshHash' | 'now', string>) =>
-    db
-      .selectFrom('tokenPairs')
-      .innerJoin('organisations', 'organisations.id', 'orgId')
-      .select(['sessionId', 'orgId', 'employeeId', 'timeZone', 'used'])
-      .where('accessHash', '=', accessHash)
-      .where((eb) =>
-        eb('accessExpiresAt', '>', now).or(
-          eb('refreshHash', '=', refreshHash).and('refreshExpiresAt', '>', now),
-        ),
-      ),
-);
 
 function sessionExpired(): ApiError {
   return new ApiError(401, 'unauthorized', 'The token is missing, unknown or expired.');
@@ -68,9 +53,18 @@ export async function authenticate(
 ): Promise<Carer> {
   const accessHash = sha256(accessToken);
   const refreshHash = refreshToken ? sha256(refreshToken) : '';
-  const [pair] = (
-    await selectLivePair(db.query, { accessHash, refreshHash, now: toInstant(now()) })
-  ).rows;
+  const at = toInstant(now());
+  const pair = await db.query
+    .selectFrom('tokenPairs')
+    .innerJoin('organisations', 'organisations.id', 'orgId')
+    .select(['sessionId', 'orgId', 'employeeId', 'timeZone', 'used'])
+    .where('accessHash', '=', accessHash)
+    .where((eb) =>
+      eb('accessExpiresAt', '>', at).or(
+        eb('refreshHash', '=', refreshHash).and('refreshExpiresAt', '>', at),
+      ),
+    )
+    .executeTakeFirst();
   if (!pair) throw sessionExpired();
   const { used, ...carer } = pair;
   if (!used) await db.write(carer.orgId, (tx) => claimPair(tx, accessHash, carer));

@@ -1,4 +1,4 @@
-import { sql, type Compilable, type Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import type { Queries, Tables } from './tables';
 
 /** Well inside both databases' limits on the parameters of one statement. */
@@ -27,28 +27,19 @@ export async function upsert<Table extends keyof Tables>(
   key: Key<Table>,
   rows: Tables[Table][],
 ): Promise<void> {
-  await inBatches(
-    rows,
-    async (batch) => (await tx.executeQuery(upsertQuery(tx, table, key, batch))).rows,
-  );
-}
-
-export function upsertQuery<Table extends keyof Tables>(
-  db: Queries,
-  table: Table,
-  key: Key<Table>,
-  rows: Tables[Table][],
-): Compilable {
   const changing = Object.keys(rows[0] ?? {}).filter(
     (column) => !key.some((part) => part === column),
   );
   const update = Object.fromEntries(
     changing.map((column) => [column, sql.ref(`excluded.${column}`)]),
   );
-  return (db as unknown as Kysely<AnyTables>)
-    .insertInto<string>(table)
-    .values(rows as object[])
-    .onConflict((conflict) => conflict.columns(key).doUpdateSet(update));
+  await inBatches(rows, (batch) =>
+    (tx as unknown as Kysely<AnyTables>)
+      .insertInto<string>(table)
+      .values(batch as object[])
+      .onConflict((conflict) => conflict.columns(key).doUpdateSet(update))
+      .execute(),
+  );
 }
 
 export function byId<Row extends { id: string }>(rows: Row[]): Map<string, Row> {

@@ -1,8 +1,6 @@
 import { findFaults, type Snapshot } from '@social-care-shift/core';
 import type { Carer } from '../auth/sessions';
 import type { Context } from '../context';
-import { prepared } from '../db/prepared';
-import type { ReceiptRow } from '../db/tables';
 import { sha256 } from '../hashing';
 import { idReused } from '../http/apiError';
 import { appendEvent, stampFor } from '../office/feed/events';
@@ -10,13 +8,6 @@ import type { Arrival, Outcome } from './arrival';
 import { applyAssignment } from './assignment';
 import { applyTask } from './task';
 import { applyTimeEntry } from './timeEntry';
-
-const insertReceipt = prepared((db, receipt: ReceiptRow) =>
-  db
-    .insertInto('receipts')
-    .values(receipt)
-    .onConflict((conflict) => conflict.doNothing()),
-);
 
 /** Commits the receipt, the record and the feed event together, or throws and leaves none. */
 export function acceptSnapshot(context: Context, carer: Carer, snapshot: Snapshot): Promise<void> {
@@ -40,8 +31,12 @@ async function issueReceipt(
   itemId: string,
   fingerprint: string,
 ): Promise<boolean> {
-  const inserted = await insertReceipt(tx, { orgId, employeeId, itemId, fingerprint, day });
-  if (inserted.numAffectedRows) return true;
+  const inserted = await tx
+    .insertInto('receipts')
+    .values({ orgId, employeeId, itemId, fingerprint, day })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  if (inserted.numInsertedOrUpdatedRows) return true;
   const receipt = await tx
     .selectFrom('receipts')
     .select('fingerprint')

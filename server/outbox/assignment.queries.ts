@@ -1,61 +1,64 @@
-import { upsertQuery } from '../db/batches';
-import { prepared } from '../db/prepared';
-import type { AssignmentRecordRow, AssignmentRow } from '../db/tables';
+import { upsert } from '../db/batches';
+import type { AssignmentRecordRow, AssignmentRow, Queries } from '../db/tables';
 import { selectActiveCatalogue } from '../plan/catalogue';
 import type { Progress } from '../plan/ownership';
 
 type Key = Pick<AssignmentRow, 'orgId' | 'id'>;
 
-const JUDGED_BY = [
-  'assignments.day',
-  'clientId',
-  'ownerEmployeeId',
-  'formerOwnerIds',
-  'plannedStart',
-  'plannedEnd',
-  'cancelled',
-  'assignments.status',
-  'version',
-] as const;
-
 /** An assignment, with the sender's stored payload and one other employee who has worked on it. */
-export const selectStanding = prepared(
-  (db, { orgId, id, employeeId }: Key & { employeeId: string }) =>
-    db
-      .selectFrom('assignments')
-      .leftJoin('assignmentRecords as own', (join) =>
-        join.on((eb) => eb.and({ 'own.orgId': orgId, assignmentId: id, employeeId })),
-      )
-      .select([...JUDGED_BY, 'own.payload as ownPayload'])
-      .select(
-        db
-          .selectFrom('assignmentRecords')
-          .select('employeeId')
-          .where((eb) => eb.and({ orgId, assignmentId: id }))
-          .where('employeeId', '!=', employeeId)
-          .where('status', '!=', 'planned')
-          .limit(1)
-          .as('rivalId'),
-      )
-      .where((eb) => eb.and({ 'assignments.orgId': orgId, id })),
-);
-export type Standing = Awaited<ReturnType<typeof selectStanding>>['rows'][number];
+export interface Standing extends AssignmentRow {
+  ownPayload: string | null;
+  rivalId: string | null;
+}
 
-export const selectMaxima = prepared((db, { orgId, codes }: { orgId: string; codes: string[] }) =>
-  selectActiveCatalogue(db, orgId)
+export function selectStanding(
+  db: Queries,
+  { orgId, id, employeeId }: Key & { employeeId: string },
+): Promise<Standing | undefined> {
+  const records = db
+    .selectFrom('assignmentRecords')
+    .where((eb) => eb.and({ orgId, assignmentId: id }));
+  return db
+    .selectFrom('assignments')
+    .selectAll()
+    .select([
+      records.select('payload').where('employeeId', '=', employeeId).as('ownPayload'),
+      records
+        .select('employeeId')
+        .where('employeeId', '!=', employeeId)
+        .where('status', '!=', 'planned')
+        .limit(1)
+        .as('rivalId'),
+    ])
+    .where((eb) => eb.and({ orgId, id }))
+    .executeTakeFirst();
+}
+
+/** The largest quantity of each of these services that the catalogue offers. */
+export async function selectMaxima(
+  db: Queries,
+  orgId: string,
+  codes: string[],
+): Promise<Map<string, number>> {
+  const offered = await selectActiveCatalogue(db, orgId)
     .clearSelect()
     .select(['code', 'maxQuantity'])
-    .where('code', 'in', codes),
-);
+    .where('code', 'in', codes)
+    .execute();
+  return new Map(offered.map(({ code, maxQuantity }) => [code, maxQuantity]));
+}
 
-export const saveRecord = prepared((db, record: AssignmentRecordRow) =>
-  upsertQuery(db, 'assignmentRecords', ['orgId', 'assignmentId', 'employeeId'], [record]),
-);
+export function saveRecord(tx: Queries, record: AssignmentRecordRow): Promise<void> {
+  return upsert(tx, 'assignmentRecords', ['orgId', 'assignmentId', 'employeeId'], [record]);
+}
 
-export const saveProgress = prepared(
-  (db, { orgId, id, ...progress }: Key & Progress & { version: number }) =>
-    db
-      .updateTable('assignments')
-      .set(progress)
-      .where((eb) => eb.and({ orgId, id })),
-);
+export async function saveProgress(
+  tx: Queries,
+  { orgId, id, ...progress }: Key & Progress & { version: number },
+): Promise<void> {
+  await tx
+    .updateTable('assignments')
+    .set(progress)
+    .where((eb) => eb.and({ orgId, id }))
+    .execute();
+}

@@ -50,7 +50,7 @@ export async function applyAssignment(
 
 async function findOwnAssignment({ tx, carer }: Arrival, id: string): Promise<Standing> {
   const { orgId, employeeId } = carer;
-  const [assignment] = (await selectStanding(tx, { orgId, id, employeeId })).rows;
+  const assignment = await selectStanding(tx, { orgId, id, employeeId });
   if (assignment?.ownerEmployeeId === employeeId) return assignment;
   if (assignment && wasOwner(assignment, employeeId)) return assignment;
   throw notFound('assignment');
@@ -86,8 +86,7 @@ async function flagsFor(
 async function fitsCatalogue({ tx, carer }: Arrival, services: ServiceRecord[]): Promise<boolean> {
   if (services.length === 0) return true;
   const codes = services.map(({ code }) => code);
-  const { rows } = await selectMaxima(tx, { orgId: carer.orgId, codes });
-  const maxima = new Map(rows.map(({ code, maxQuantity }) => [code, maxQuantity]));
+  const maxima = await selectMaxima(tx, carer.orgId, codes);
   return services.every(({ code, quantity }) => quantity <= (maxima.get(code) ?? 0));
 }
 

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { toInstant, type Day } from '@social-care-shift/core';
 import type { Carer } from '../../auth/sessions';
 import { dayOf } from '../../days';
-import { prepared } from '../../db/prepared';
 import { toBit, type FeedEventRow, type Queries } from '../../db/tables';
 import type { Flag } from '../../outbox/flags';
 
@@ -21,21 +20,6 @@ export interface NewEvent extends Pick<FeedEventRow, 'type' | 'entityId' | 'data
   billable?: boolean;
 }
 
-const advancePosition = prepared((db, { orgId }: { orgId: string }) =>
-  db
-    .updateTable('organisations')
-    .set((eb) => ({ feedPosition: eb('feedPosition', '+', 1) }))
-    .where('id', '=', orgId),
-);
-
-const insertEvent = prepared((db, event: Omit<FeedEventRow, 'position'>) => {
-  const position = db
-    .selectFrom('organisations')
-    .select('feedPosition')
-    .where('id', '=', event.orgId);
-  return db.insertInto('feedEvents').values({ ...event, position });
-});
-
 export function stampFor({ orgId, employeeId, timeZone }: Carer, millis: number): Stamp {
   return { orgId, employeeId, millis, day: dayOf(millis, timeZone) };
 }
@@ -43,19 +27,28 @@ export function stampFor({ orgId, employeeId, timeZone }: Carer, millis: number)
 /** `tx` comes from `db.write`, so no reader sees a position before all lower ones. */
 export async function appendEvent(tx: Queries, stamp: Stamp, event: NewEvent): Promise<void> {
   const { orgId, employeeId, millis, day } = stamp;
-  await advancePosition(tx, { orgId });
-  await insertEvent(tx, {
-    orgId,
-    nonce: randomUUID().slice(-12),
-    day,
-    type: event.type,
-    at: toInstant(millis),
-    itemId: event.itemId ?? null,
-    employeeId,
-    entityId: event.entityId,
-    clientId: event.clientId ?? null,
-    billable: toBit(event.billable),
-    flags: JSON.stringify(event.flags ?? []),
-    data: event.data,
-  });
+  const { feedPosition } = await tx
+    .updateTable('organisations')
+    .set((eb) => ({ feedPosition: eb('feedPosition', '+', 1) }))
+    .where('id', '=', orgId)
+    .returning('feedPosition')
+    .executeTakeFirstOrThrow();
+  await tx
+    .insertInto('feedEvents')
+    .values({
+      orgId,
+      position: feedPosition,
+      nonce: randomUUID().slice(-12),
+      day,
+      type: event.type,
+      at: toInstant(millis),
+      itemId: event.itemId ?? null,
+      employeeId,
+      entityId: event.entityId,
+      clientId: event.clientId ?? null,
+      billable: toBit(event.billable),
+      flags: JSON.stringify(event.flags ?? []),
+      data: event.data,
+    })
+    .execute();
 }
