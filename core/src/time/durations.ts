@@ -1,9 +1,11 @@
 import type { TimeEntry } from '../wire';
 import { HOUR, MINUTE, toMillis } from './instant';
-
-export type Period = Pick<TimeEntry, 'start' | 'end'>;
+import { minutesWithin, totalMinutes, type Period } from './minutes';
 
 export interface WorkTotals {
+  shiftMinutes: number;
+  breakMinutes: number;
+  workedMinutes: number;
   shiftMillis: number;
   breakMillis: number;
   workedMillis: number;
@@ -36,21 +38,26 @@ export function workTotals(
   now: number,
 ): WorkTotals {
   const breaks = entries.filter((entry) => entry.kind === 'break');
-  const shiftMillis = totalDuration(shifts, now);
-  const inBreaks = shifts
-    .flatMap((shift) => breaks.map((rest) => overlapOf(shift, rest, now)))
-    .reduce((sum, millis) => sum + millis, 0);
-  const breakMillis = Math.min(shiftMillis, inBreaks);
-  return { shiftMillis, breakMillis, workedMillis: shiftMillis - breakMillis };
+  const shiftMinutes = totalMinutes(shifts, now);
+  const breakMinutes = Math.min(shiftMinutes, minutesWithin(breaks, shifts, now));
+  const workedMinutes = shiftMinutes - breakMinutes;
+  return {
+    shiftMinutes,
+    breakMinutes,
+    workedMinutes,
+    shiftMillis: shiftMinutes * MINUTE,
+    breakMillis: breakMinutes * MINUTE,
+    workedMillis: workedMinutes * MINUTE,
+  };
 }
 
 /** The rest periods of ArbZG §4 that one shift fell short of. */
 export function breakWarnings(totals: WorkTotals): BreakWarning[] {
   const warnings: BreakWarning[] = [];
-  if (totals.shiftMillis >= 6 * HOUR && totals.breakMillis < 30 * MINUTE) {
+  if (totals.shiftMinutes >= 6 * 60 && totals.breakMinutes < 30) {
     warnings.push('under_30_minutes');
   }
-  if (totals.workedMillis > 9 * HOUR && totals.breakMillis < 45 * MINUTE) {
+  if (totals.workedMinutes > 9 * 60 && totals.breakMinutes < 45) {
     warnings.push('under_45_minutes');
   }
   return warnings;

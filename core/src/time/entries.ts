@@ -1,7 +1,8 @@
 import type { TimeEntry } from '../wire';
 import { entriesOfKind, type Stamp, type Work } from '../work';
-import { overlapOf, startsWithin, type Period } from './durations';
+import { overlapOf, startsWithin } from './durations';
 import { compareText, HOUR, SECOND, toInstant, toMillis } from './instant';
+import type { Period } from './minutes';
 
 /** An entry that ends further ahead than this was stamped by a wrong clock, and pushes nothing. */
 const FURTHEST_PUSH = 2 * HOUR;

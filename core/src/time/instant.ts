@@ -3,6 +3,7 @@ import type { Instant } from '../wire';
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
 
 export function toMillis(instant: Instant): number {
   return Date.parse(instant);
@@ -12,7 +13,7 @@ export function toInstant(millis: number): Instant {
   return new Date(millis).toISOString();
 }
 
-/** Cut a total once, after summing, so that seconds are not lost entry by entry. */
+/** The minute that a clock shows at this time, counted from 1970. */
 export function wholeMinutes(millis: number): number {
   return Math.floor(millis / MINUTE);
 }

@@ -3,9 +3,7 @@ import {
   endAssignment,
   endBreak,
   endShift,
-  HOUR,
   isForgottenShift,
-  MINUTE,
   setService,
   startActivity,
   startAssignment,
@@ -27,9 +25,11 @@ function shift(from: string, to: string, ...breaks: [string, string][]) {
 }
 
 describe('worked time', () => {
-  test('is the shift less its breaks', () => {
-    const day = totals(shift('08:00', '14:30', ['10:00', '10:20'], ['12:00', '12:15']));
-    expect(day.workedMillis).toBe(5 * HOUR + 55 * MINUTE);
+  test('is the shift less its breaks, at whatever seconds they were tapped', () => {
+    const day = totals(
+      shift('08:00:50', '14:30:05', ['10:00:10', '10:20:30'], ['12:00:05', '12:15:40']),
+    );
+    expect(day).toMatchObject({ shiftMinutes: 390, breakMinutes: 35, workedMinutes: 355 });
     expect(breakWarnings(day)).toEqual([]);
   });
 
@@ -38,16 +38,12 @@ describe('worked time', () => {
     ['the night the clocks go back', '2027-10-30T22:00', '2027-10-31T06:00', 9],
     ['the night the clocks go forward', '2027-03-27T22:00', '2027-03-28T06:00', 7],
   ])('from 22:00 to 06:00 on %s', (_, from, to, hours) => {
-    expect(totals(shift(from, to)).workedMillis).toBe(hours * HOUR);
+    expect(totals(shift(from, to)).workedMinutes).toBe(hours * 60);
   });
 
   test('does not count the gap between two shifts as a break', () => {
     const carer = shift('06:00', '10:00').at('16:00', startShift).at('20:00', endShift);
-    expect(totals(carer)).toEqual({
-      shiftMillis: 8 * HOUR,
-      breakMillis: 0,
-      workedMillis: 8 * HOUR,
-    });
+    expect(totals(carer)).toMatchObject({ shiftMinutes: 480, breakMinutes: 0, workedMinutes: 480 });
   });
 });
 

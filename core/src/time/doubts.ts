@@ -1,0 +1,55 @@
+import type { AssignmentRecord, Instant } from '../wire';
+import { DAY, toMillis } from './instant';
+import { minutesWithin, totalMinutes, totalSeconds, type Period } from './minutes';
+
+/** Longer than a phone lies in a drawer over a holiday or an illness. */
+const LONGEST_DELAY = 90 * DAY;
+const SERVICE_SLACK_MINUTES = 5;
+
+/**
+ * Recorded more than a day after it arrived, or too long before to have merely come late.
+ * A visit done around its planned start is not doubted for coming late.
+ */
+export function hasWrongDate(
+  periods: readonly Period[],
+  arrivedAt: number,
+  plannedStart?: Instant,
+): boolean {
+  const isAsPlanned = (time: number): boolean =>
+    !!plannedStart && Math.abs(time - toMillis(plannedStart)) <= DAY;
+  return periods
+    .flatMap(({ start, end }) => [start, end ?? start].map(toMillis))
+    .some(
+      (time) => time > arrivedAt + DAY || (time < arrivedAt - LONGEST_DELAY && !isAsPlanned(time)),
+    );
+}
+
+/**
+ * Two of `periods`, or one of them and one of `others`, cover the same minute. What is still open
+ * counts for nothing, since its end may only be on its way.
+ */
+export function hasOverlap(periods: readonly Period[], others: readonly Period[] = []): boolean {
+  const [own, rivals] = [periods.filter(isClosed), others.filter(isClosed)];
+  return own.some(
+    (period, index) => minutesWithin([period], [...own.slice(index + 1), ...rivals], 0) > 0,
+  );
+}
+
+/** An ended visit of under a minute, or one that its timed services do not fit into. */
+export function isTooShort(
+  record: Pick<AssignmentRecord, 'actualEnd' | 'timeEntries' | 'services'>,
+): boolean {
+  if (!record.actualEnd) return false;
+  const end = toMillis(record.actualEnd);
+  const timed = record.services
+    .filter(({ unit }) => unit === 'minutes')
+    .reduce((minutes, { quantity }) => minutes + quantity, 0);
+  return (
+    totalSeconds(record.timeEntries, end) < 60 ||
+    timed > totalMinutes(record.timeEntries, end) + SERVICE_SLACK_MINUTES
+  );
+}
+
+function isClosed(period: Period): boolean {
+  return period.end !== undefined;
+}
