@@ -1,6 +1,8 @@
-import { CHAT_CLOSE_UNAUTHORIZED, HOUR } from '@social-care-shift/core';
+import { setImmediate } from 'node:timers/promises';
+import { CHAT_CLOSE_UNAUTHORIZED, HOUR, LIMITS } from '@social-care-shift/core';
 import { sql } from 'kysely';
 import { at, employee, ON_POSTGRES, openChat, PLAN, secondProcess, startGateway } from '../testing';
+import { announceChange } from './announce';
 
 const HISTORY = '/chat/threads/team/messages';
 const say = (text, fields = {}) => ({
@@ -89,6 +91,16 @@ describe('a message', () => {
     ]);
   });
 
+  it('stays unread while the reader has only got as far as an earlier one', async () => {
+    const [first, second] = [await officeSays('First'), await officeSays('Second')];
+    await officeSays('Third');
+    await bens.receive(6);
+    bens.send({ type: 'read', threadId: 'team', messageId: second.id });
+    bens.send({ type: 'read', threadId: 'team', messageId: first.id });
+    bens.send({ type: 'read', threadId: 'team', messageId: 'purged' });
+    expect(await bens.receive(3)).toEqual([unread(1), unread(1), unread(1)]);
+  });
+
   it('is found in pages of 100, oldest first', async () => {
     const texts = Array.from({ length: 103 }, (_, n) => `m${n}`);
     for (const text of texts) await officeSays(text);
@@ -98,6 +110,26 @@ describe('a message', () => {
       texts.slice(0, 3),
       texts.slice(3),
     ]);
+  });
+});
+
+describe('a change', () => {
+  const announce = (type, employeeIds, orgId = 'north') =>
+    gateway.db.write(orgId, (tx) => announceChange(gateway.db, tx, { type, orgId, employeeIds }));
+
+  it('is told once to each carer whom it concerns, on any process, and to nobody else', async () => {
+    await gateway.addOrganisation('south');
+    await announce('plan', ['anna', 'ben'], 'south');
+    await announce('plan', ['ben', 'ben']);
+    await announce('threads', ['anna', 'ben']);
+    expect(await bens.receive(2)).toEqual([{ type: 'plan' }, { type: 'threads' }]);
+    expect(await annas.receive(1)).toEqual([{ type: 'threads' }]);
+  });
+
+  it('reaches the last of many carers with the longest ids', async () => {
+    const others = Array.from({ length: 200 }, (_, n) => String(n).padEnd(LIMITS.idLength, '\x01'));
+    await announce('plan', [...others, 'ben']);
+    expect(await bens.receive(1)).toEqual([{ type: 'plan' }]);
   });
 });
 
@@ -147,6 +179,21 @@ describe('a socket', () => {
     expect(await annas.closeCode).toBe(1009);
     bens.send(say('Still here'));
     expect(await bens.receive(1)).toMatchObject([{ text: 'Still here' }]);
+  });
+
+  it.each([
+    ['messages', () => annas.send(say('€'.repeat(LIMITS.textLength), { clientId: 'same' }))],
+    ['pings', () => Array.from({ length: 100 }, () => annas.socket.ping('x'.repeat(125)))],
+  ])('is closed when it sends %s but has stopped reading', async (_name, sendMore) => {
+    const { socket } = annas;
+    socket.pause();
+    while (socket.readyState === socket.OPEN) {
+      if (socket.bufferedAmount === 0) sendMore();
+      await setImmediate();
+    }
+    socket.resume();
+    expect(await annas.closeCode).toBe(1006);
+    expect(bens.socket.readyState).toBe(socket.OPEN);
   });
 
   it('is accepted and closed for an unknown token, an office key or an expired token', async () => {

@@ -4,7 +4,8 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { toApiError } from '../http/errors';
 import { parseJson, validate } from '../http/input';
-import { sendFrame, type ChatHub, type Connection } from './hub';
+import { sendFrame, type Connection } from './connection';
+import type { ChatHub } from './hub';
 import { postAsCarer } from './messages';
 import { markRead } from './threads';
 
@@ -49,7 +50,7 @@ async function obey(
   input: unknown,
 ): Promise<void> {
   const frame = validate(appFrameSchema, input);
-  if (frame.type === 'read') return markRead(context.db, carer, frame.threadId);
+  if (frame.type === 'read') return markRead(context.db, carer, frame);
   const { message, repeated } = await postAsCarer(context, carer, frame);
   if (repeated) sendFrame(socket, { type: 'message', ...message });
 }

@@ -1,23 +1,16 @@
-import { CHAT_CLOSE_UNAUTHORIZED, type GatewayFrame } from '@social-care-shift/core';
+import { CHAT_CLOSE_UNAUTHORIZED } from '@social-care-shift/core';
 import type { FastifyBaseLogger } from 'fastify';
-import type { WebSocket } from 'ws';
 import { liveSessionIds, type Carer } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Notice } from '../db/engine';
+import { sendFrame, type Connection } from './connection';
 import { toMessage } from './present';
 import { listMemberships } from './threads';
 
 /** Asks the app to connect again, after which it fetches what it missed. */
 const CLOSE_RECONNECT = 1012;
 
-export interface Connection {
-  socket: WebSocket;
-  carer: Carer;
-}
-
-export function sendFrame(socket: WebSocket, frame: GatewayFrame): void {
-  socket.send(JSON.stringify(frame));
-}
+type ThreadNotice = Extract<Notice, { threadId: string }>;
 
 /** The chat sockets of this process. It hears from the database what any process has stored. */
 export class ChatHub {
@@ -73,12 +66,16 @@ export class ChatHub {
   }
 
   private async deliver(notice: Notice): Promise<void> {
-    const { query } = this.context.db;
     const audience = await this.keepSignedIn(
       [...this.connections].filter(({ carer }) => concerns(notice, carer)),
     );
     if (audience.length === 0 || notice.type === 'sessionsEnded') return;
+    if ('threadId' in notice) return this.deliverToMembers(notice, audience);
+    for (const { socket } of audience) sendFrame(socket, { type: notice.type });
+  }
 
+  private async deliverToMembers(notice: ThreadNotice, audience: Connection[]): Promise<void> {
+    const { query } = this.context.db;
     const employeeIds = audience.map(({ carer }) => carer.employeeId);
     const members = await listMemberships(query, notice.orgId, employeeIds, notice.threadId);
     const unread = new Map(members.map((member) => [member.employeeId, member.unread]));
@@ -99,5 +96,7 @@ export class ChatHub {
 }
 
 function concerns(notice: Notice, { orgId, employeeId }: Carer): boolean {
-  return notice.orgId === orgId && (notice.type !== 'read' || notice.employeeId === employeeId);
+  if (notice.orgId !== orgId) return false;
+  if ('employeeIds' in notice) return notice.employeeIds.includes(employeeId);
+  return notice.type !== 'read' || notice.employeeId === employeeId;
 }

@@ -5,10 +5,11 @@ import { authenticate } from '../auth/sessions';
 import type { Context } from '../context';
 import { ApiError } from '../http/apiError';
 import type { Server } from '../http/server';
+import { dropWhenUnresponsive } from './connection';
 import { answerFrames } from './frames';
 import { ChatHub } from './hub';
 
-const HEARTBEAT = 30 * SECOND;
+const SESSION_CHECK = 30 * SECOND;
 const MAX_FRAME_BYTES = 64 * 1024;
 
 export async function allowSockets(app: Server): Promise<void> {
@@ -42,7 +43,7 @@ export function chatSocketRoute(app: Server, context: Context): void {
       if (!request.carer) return socket.close(CHAT_CLOSE_UNAUTHORIZED);
       const connection = { socket, carer: request.carer };
       hub.add(connection);
-      dropWhenSilent(socket);
+      dropWhenUnresponsive(socket);
       answerFrames(context, hub, connection, request);
     },
   });
@@ -57,7 +58,7 @@ function runHub(app: Server, context: Context): ChatHub {
       onNotice: (notice) => hub.notify(notice),
       onGap: () => void hub.dropAll(),
     });
-    expiryCheck = setInterval(() => hub.checkSessions(), HEARTBEAT).unref();
+    expiryCheck = setInterval(() => hub.checkSessions(), SESSION_CHECK).unref();
   });
   app.addHook('onClose', async () => {
     clearInterval(expiryCheck);
@@ -65,15 +66,4 @@ function runHub(app: Server, context: Context): ChatHub {
     await hub.dropAll();
   });
   return hub;
-}
-
-/** The pings also keep a proxy from closing a quiet socket. */
-function dropWhenSilent(socket: WebSocket): void {
-  let answered = true;
-  const timer = setInterval(() => {
-    if (!answered) return socket.terminate();
-    answered = false;
-    socket.ping();
-  }, HEARTBEAT).unref();
-  socket.on('pong', () => (answered = true)).on('close', () => clearInterval(timer));
 }

@@ -80,19 +80,25 @@ export async function listThreads(
   );
 }
 
-export function markRead(db: Database, carer: Carer, threadId: string): Promise<void> {
+/** Moves the carer's read mark forward to a message, or to the newest if none is named. */
+export function markRead(
+  db: Database,
+  carer: Carer,
+  { threadId, messageId }: { threadId: string; messageId?: string },
+): Promise<void> {
   const { orgId, employeeId } = carer;
   return db.write(orgId, async (tx) => {
-    const newest = tx
-      .selectFrom('threads')
-      .select('position')
-      .where((eb) => eb.and({ orgId, id: threadId }));
-    const { numUpdatedRows } = await tx
+    await findMembership(tx, carer, threadId);
+    const position = tx
+      .selectFrom('messages')
+      .select((eb) => eb.fn.max('position').as('position'))
+      .where((eb) => eb.and({ orgId, threadId, id: messageId }));
+    await tx
       .updateTable('threadMembers')
-      .set({ readPosition: newest })
+      .set({ readPosition: position })
       .where((eb) => eb.and({ orgId, threadId, employeeId }))
-      .executeTakeFirst();
-    if (!numUpdatedRows) throw notFound('thread');
+      .where('readPosition', '<', position)
+      .execute();
     await db.announce(tx, { type: 'read', orgId, threadId, employeeId });
   });
 }

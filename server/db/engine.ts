@@ -2,11 +2,19 @@ import type { Queries } from './tables';
 
 export type Dialect = 'sqlite' | 'postgres';
 
+/** These employees have something to fetch again. */
+export interface ChangeNotice {
+  type: 'plan' | 'threads';
+  orgId: string;
+  employeeIds: string[];
+}
+
 /** Tells every gateway process where to look. It carries ids only; the facts are in the tables. */
 export type Notice =
   | { type: 'message'; orgId: string; threadId: string; messageId: string }
   | { type: 'read'; orgId: string; threadId: string; employeeId: string }
-  | { type: 'sessionsEnded'; orgId: string };
+  | { type: 'sessionsEnded'; orgId: string }
+  | ChangeNotice;
 
 export interface Listener {
   onNotice: (notice: Notice) => void;

@@ -28,7 +28,7 @@ export const appFrameSchema = z.discriminatedUnion('type', [
     text: messageTextSchema,
     clientId: idSchema,
   }),
-  z.object({ type: z.literal('read'), threadId: idSchema }),
+  z.object({ type: z.literal('read'), threadId: idSchema, messageId: idSchema.optional() }),
 ]);
 export type AppFrame = z.infer<typeof appFrameSchema>;
 
@@ -36,5 +36,6 @@ export const gatewayFrameSchema = z.discriminatedUnion('type', [
   chatMessageSchema.extend({ type: z.literal('message') }),
   z.object({ type: z.literal('unread'), threadId: idSchema, count: z.int() }),
   errorReplySchema.extend({ type: z.literal('error'), clientId: idSchema.optional() }),
+  z.object({ type: z.enum(['plan', 'threads']) }),
 ]);
 export type GatewayFrame = z.infer<typeof gatewayFrameSchema>;
