@@ -117,9 +117,9 @@ describe('days', () => {
       '480;0;480;',
     ],
     [
-      'seconds are summed before they are cut',
+      'minutes are those that the times show',
       [period('shift', '06:00', '07:00:40'), period('shift', '08:00', '09:00:40')],
-      '121;0;121;',
+      '120;0;120;',
     ],
     [
       'an open shift is not paid yet',
