@@ -8,7 +8,9 @@ const inNode = (displayName, folder) => ({
   testEnvironment: 'node',
   roots: [`<rootDir>/${folder}`],
   testMatch: ['**/*.test.ts'],
-  transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { '\\.(ts|mjs)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  // hucre comes as ES modules only, which Node can require and Jest cannot.
+  transformIgnorePatterns: ['/node_modules/(?!hucre/)'],
 });
 
 module.exports = {
