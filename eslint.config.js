@@ -21,6 +21,27 @@ const forbid = (files, patterns) => ({
 });
 const inApp = (...folders) => folders.map((folder) => `./app/src/${folder}`);
 
+/** No row imports from a later one, except for the `SLICES` that make up the store. */
+const APP_LAYERS = [
+  ['utils', 'config', 'storage', 'backend'],
+  ['platform', 'store'],
+  ['sync'],
+  ['session'],
+  ['chat'],
+  ['hooks'],
+  ['components'],
+  ['screens'],
+  ['navigation'],
+];
+const SLICES = { sync: ['./state'], chat: ['./drafts.slice.ts'] };
+const APP_DIRECTIONS = APP_LAYERS.slice(1).flatMap((folders, index) =>
+  folders.map((folder) => ({
+    target: inApp(...APP_LAYERS.slice(0, index + 1).flat()),
+    from: inApp(folder),
+    except: SLICES[folder] ?? [],
+  })),
+);
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'app/android', 'app/ios', 'test-results']),
   expo,
@@ -60,14 +81,8 @@ module.exports = defineConfig([
             { target: './core', from: ['./app', './server'] },
             { target: './app', from: './server' },
             { target: './server', from: './app' },
-            { target: inApp('store'), from: inApp('storage', 'services', 'backend') },
-            { target: inApp('storage', 'backend'), from: inApp('services') },
-            {
-              target: inApp('store', 'storage', 'services', 'backend'),
-              from: inApp('screens', 'components', 'navigation', 'hooks'),
-            },
-            { target: inApp('components', 'hooks'), from: inApp('screens') },
-            { target: inApp('screens', 'components'), from: inApp('storage') },
+            ...APP_DIRECTIONS,
+            { target: inApp('screens', 'components'), from: inApp('storage', 'sync/storage') },
           ],
         },
       ],

@@ -1,13 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './App';
+import { createExpoDevice } from './src/platform/device.expo';
 import { installOfflineShell } from './src/platform/offlineShell';
-import { createExpoDevice } from './src/services/device.expo';
-import { Phone } from './src/services/phone';
+import { SessionManager } from './src/session/sessionManager';
 
 // Android mounts the app anew when it recreates the activity, as for a new font size, while this
 // module lives on. A second phone would write over the first one's journal.
-const phone = new Phone(createExpoDevice());
+const sessionManager = new SessionManager(createExpoDevice());
 
 installOfflineShell();
-registerRootComponent(() => createElement(App, { phone }));
+registerRootComponent(() => createElement(App, { sessionManager }));

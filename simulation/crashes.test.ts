@@ -20,7 +20,7 @@ function progress(carer: Carer, visitId: string) {
 async function tapUntilKilled(carer: Carer, visitId: string) {
   let done = 0;
   for (const tap of carer.tapsFor(visitId)) {
-    if (!carer.handset.phone || (await tap()) !== 'saved') break;
+    if (!carer.handset.sessionManager || (await tap()) !== 'saved') break;
     done++;
     await sleep(2 * SECOND);
   }
@@ -68,7 +68,7 @@ describe.each([
         const done = await tapUntilKilled(anna, id);
         handset.setSignal(true);
         await sleep(5 * SECOND);
-        wasKilled = !handset.phone;
+        wasKilled = !handset.sessionManager;
 
         handset.disk.fuse = undefined;
         handset.setSignal(false);
@@ -103,7 +103,7 @@ describe('when storage is full', () => {
 
       disk.capacity = stored.length;
       expect(await anna.visit('visit-2')).toEqual(Array(4).fill('not_saved'));
-      expect(anna.state.conditions.saveFailed).toBe(true);
+      expect(anna.state.runtime.saveFailed).toBe(true);
       expect(disk.text).toBe(stored);
 
       anna.handset.setSignal(true);
@@ -112,7 +112,7 @@ describe('when storage is full', () => {
 
       disk.capacity = Infinity;
       await sleep(MINUTE);
-      expect(anna.state.conditions.saveFailed).toBe(false);
+      expect(anna.state.runtime.saveFailed).toBe(false);
     }),
   );
 
@@ -156,7 +156,7 @@ describe('at start-up', () => {
       expect(await billableVisits(rig)).toEqual(['visit-1']);
       expect(await rig.audit()).toEqual(NOTHING_AMISS);
     });
-  const phase = ({ handset }: Carer) => handset.phone?.session.getState().phase;
+  const phase = ({ handset }: Carer) => handset.sessionManager?.store.getState().phase;
 
   test(
     'a slow read is waited for',
@@ -181,7 +181,7 @@ describe('at start-up', () => {
       expect([phase(anna), disk.text]).toEqual(['unreadable', stored]);
 
       disk.before = () => undefined;
-      await anna.handset.phone?.start();
+      await anna.handset.sessionManager?.start();
     }),
   );
 
@@ -197,7 +197,7 @@ describe('at start-up', () => {
       expect([phase(anna), disk.text]).toEqual(['unreadable', stored]);
 
       disk.items.set(key, whole);
-      await anna.handset.phone?.start();
+      await anna.handset.sessionManager?.start();
     }),
   );
 });

@@ -28,7 +28,7 @@ test(
     handset.setSignal(true);
     await handset.launch();
     await sleep(5 * SECOND);
-    expect(handset.phone?.session.getState()).toMatchObject({
+    expect(handset.sessionManager?.store.getState()).toMatchObject({
       phase: 'signed_out',
       waiting: { own: 3 },
     });
@@ -40,8 +40,8 @@ test(
     expect(workStatus(ben.state.journal.work)).toBe('off');
     expect(selectAssignment(ben.state, 'visit-1')).toBeUndefined();
     await ben.visit('visit-3');
-    expect(await handset.phone?.signOut()).toBe('signed_out');
-    expect(handset.phone?.session.getState().waiting.others).toBe(3);
+    expect(await handset.sessionManager?.signOut()).toBe('signed_out');
+    expect(handset.sessionManager?.store.getState().waiting.others).toBe(3);
     expect((await rig.office.feed()).filter(({ employeeId }) => employeeId !== 'ben')).toEqual([]);
 
     await anna.signIn();
@@ -145,12 +145,12 @@ test(
     expect(await anna.tap(recordAllAsPlanned(anna.sees('visit-1'), CATALOGUE))).toBe('saved');
     expect(await anna.tap(endAssignment('visit-1'))).toBe('saved');
     expect(await anna.sign('visit-1')).toBe('saved');
-    expect(anna.state.conditions.clockSkewed).toBe(false);
+    expect(anna.state.runtime.clockSkewed).toBe(false);
 
     anna.handset.setSignal(true);
     await sleep(5 * SECOND);
     expect(anna.sees('visit-1').status).toBe('transmitted');
-    expect(anna.state.conditions.clockSkewed).toBe(true);
+    expect(anna.state.runtime.clockSkewed).toBe(true);
     expect(await rig.office.feed()).toMatchObject([{ billable: true, flags: ['clock_adjusted'] }]);
     expect(await rig.audit()).toEqual(NOTHING_AMISS);
   }),

@@ -56,7 +56,7 @@ test(
     await anna.visit('visit-2', 2);
     expect(clientDataOn(anna)).toContain('Gartenstraße 3');
 
-    expect(await anna.handset.phone?.signOut()).toBe('signed_out');
+    expect(await anna.handset.sessionManager?.signOut()).toBe('signed_out');
     await sleep(HOUR);
     expect([...anna.handset.disk.items.keys()]).toEqual(['device']);
     expect(clientDataOn(anna)).toEqual([]);

@@ -1,5 +1,5 @@
 import { HOUR } from '@social-care-shift/core';
-import { MemoryStorage } from '../app/src/services/testing/memoryStorage';
+import { MemoryStorage } from '../app/src/testing/memoryStorage';
 import { simulate } from './days/simulate';
 import { GatewayProcess } from './rig/gateway';
 import { Link } from './rig/link';

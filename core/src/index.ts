@@ -5,7 +5,7 @@ export * from './assignment/services';
 export * from './assignment/signing';
 export * from './assignment/strokesSvg';
 export * from './chatClose';
-export * from './handover';
+export * from './leftRunning';
 export * from './limits';
 export * from './notes';
 export * from './refreshHeader';

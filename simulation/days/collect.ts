@@ -1,5 +1,5 @@
 import { SECOND } from '@social-care-shift/core';
-import { isKeptByOffice } from '../../app/src/store/outbox';
+import { isKeptByOffice } from '../../app/src/sync/state/outbox';
 import { thingOf } from '../oracle/facts';
 import type { Carer } from '../rig/carer';
 import type { Rig } from '../rig/rig';
@@ -35,17 +35,17 @@ async function drain(carer: Carer): Promise<string[]> {
   await handset.launch();
   // Long enough to learn that the session has ended.
   await sleep(30 * SECOND);
-  if (!handset.phone?.account) await carer.signIn();
+  if (!handset.sessionManager?.session) await carer.signIn();
   if (!carer.isSignedIn) return [];
   await carer.waitUntilSent();
   // Whether these refusals were right is for the audit to say.
-  for (const { id } of carer.outbox.filter(isKeptByOffice)) await carer.account.dismiss(id);
+  for (const { id } of carer.outbox.filter(isKeptByOffice)) await carer.session.dismiss(id);
   // A refresh may just have ended something that another phone left running.
   await carer.waitUntilSent();
   const stuck = carer.outbox.map(
     ({ entity, entityId }) => `${thingOf(carer.id, entity, entityId)} is still in the outbox`,
   );
-  await handset.phone?.signOut();
+  await handset.sessionManager?.signOut();
   handset.kill();
   return stuck;
 }

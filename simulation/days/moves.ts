@@ -83,7 +83,7 @@ export function nextMove(carer: Carer, visit: CarerAssignment | undefined, dice:
     [3, edit('timeEntry', entryId)],
     [2, tap(noteEntry(entryId, someText()))],
     [2, () => task && carer.completeTask(task, someText())],
-    [1, () => void carer.account.syncNow()],
+    [1, () => void carer.session.syncNow()],
     [1, () => void carer.handset.bringToForeground()],
   ]);
 }

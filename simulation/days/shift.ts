@@ -53,15 +53,15 @@ function currentVisit({ state }: Carer): CarerAssignment | undefined {
 /** One step towards being signed in, on a phone that may be a colleague's. */
 async function getBackIn({ office }: Rig, carer: Carer): Promise<void> {
   const { handset } = carer;
-  const { phone } = handset;
-  if (!phone) return handset.launch();
-  if (phone.session.getState().phase === 'unreadable') {
-    await handset.unlessKilled(phone.start());
-  } else if (!phone.account) {
+  const { sessionManager } = handset;
+  if (!sessionManager) return handset.launch();
+  if (sessionManager.store.getState().phase === 'unreadable') {
+    await handset.unlessKilled(sessionManager.start());
+  } else if (!sessionManager.session) {
     await carer.signIn();
   } else {
-    const colleague = phone.account.employee.id as CarerId;
-    const result = await handset.unlessKilled(phone.signOut());
+    const colleague = sessionManager.session.employee.id as CarerId;
+    const result = await handset.unlessKilled(sessionManager.signOut());
     // Blocked by the colleague's unsent records. The office frees the phone, and they stay on it.
     if (typeof result === 'object') await office.endSessions(colleague);
   }

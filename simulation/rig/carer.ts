@@ -9,11 +9,11 @@ import {
   type Signing,
   type Task,
 } from '@social-care-shift/core';
-import type { Account } from '../../app/src/services/account';
-import type { TapResult } from '../../app/src/services/recorder';
-import type { AccountState } from '../../app/src/store/accountStore';
+import type { Session } from '../../app/src/session/session';
 import { selectAssignment, type CarerAssignment } from '../../app/src/store/assignments.selectors';
-import type { OutboxItem } from '../../app/src/store/outbox';
+import type { RootState } from '../../app/src/store/store';
+import type { TapResult } from '../../app/src/sync/recorder';
+import type { OutboxItem } from '../../app/src/sync/state/outbox';
 import { changedFacts, signedFact, taskDoneFact, type Fact } from '../oracle/facts';
 import type { Oracle } from '../oracle/oracle';
 import type { Handset } from './handset';
@@ -32,17 +32,17 @@ export class Carer {
   ) {}
 
   get isSignedIn(): boolean {
-    return this.handset.phone?.account?.employee.id === this.id;
+    return this.handset.sessionManager?.session?.employee.id === this.id;
   }
 
-  get account(): Account {
-    const account = this.handset.phone?.account;
-    if (!account || !this.isSignedIn) throw new Error(`${this.id} is not signed in`);
-    return account;
+  get session(): Session {
+    const session = this.handset.sessionManager?.session;
+    if (!session || !this.isSignedIn) throw new Error(`${this.id} is not signed in`);
+    return session;
   }
 
-  get state(): AccountState {
-    return this.account.store.getState();
+  get state(): RootState {
+    return this.session.store.getState();
   }
 
   get outbox(): OutboxItem[] {
@@ -58,14 +58,15 @@ export class Carer {
   /** Starts the app if need be, signs in, and waits for the plan. */
   async signIn(): Promise<void> {
     const { handset } = this;
-    if (!handset.phone) await handset.launch();
+    if (!handset.sessionManager) await handset.launch();
     const credentials = { orgCode: ORG_CODE, username: this.id, password: PASSWORD };
-    if (handset.phone) await handset.unlessKilled(handset.phone.signIn(credentials));
+    if (handset.sessionManager)
+      await handset.unlessKilled(handset.sessionManager.signIn(credentials));
     if (this.isSignedIn) await this.refresh();
   }
 
   async refresh(): Promise<void> {
-    await this.handset.unlessKilled(this.account.refreshPlan());
+    await this.handset.unlessKilled(this.session.refreshPlan());
   }
 
   tap(rule: Rule, visit?: CarerAssignment): Promise<Outcome> {
@@ -75,17 +76,17 @@ export class Carer {
       if (!isViolation(outcome)) facts.push(...changedFacts(this.id, work, outcome));
       return outcome;
     };
-    return this.report(this.account.recorder.apply(watched, visit), facts);
+    return this.report(this.session.recorder.apply(watched, visit), facts);
   }
 
   sign(visitId: string, signing = this.newSigning()): Promise<Outcome> {
     const facts = [signedFact(this.id, visitId, signing)];
-    return this.report(this.account.recorder.sign(visitId, signing), facts);
+    return this.report(this.session.recorder.sign(visitId, signing), facts);
   }
 
   completeTask(task: Task, comment: string): Promise<Outcome> {
     const facts = [taskDoneFact(this.id, task.id, comment)];
-    return this.report(this.account.recorder.completeTask(task, comment), facts);
+    return this.report(this.session.recorder.completeTask(task, comment), facts);
   }
 
   /** The four taps that record an ordinary visit. */
@@ -118,9 +119,9 @@ export class Carer {
   }
 
   private async report(tap: Promise<TapResult>, facts: Fact[]): Promise<Outcome> {
-    const { handset, account } = this;
+    const { handset, session } = this;
     const outcome = await handset.unlessKilled(tap);
-    this.oracle.witness({ handset, session: account, facts, outcome });
+    this.oracle.witness({ handset, session: session, facts, outcome });
     return outcome;
   }
 }

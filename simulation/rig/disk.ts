@@ -1,4 +1,4 @@
-import { MemoryStorage, type StorageOperation } from '../../app/src/services/testing/memoryStorage';
+import { MemoryStorage, type StorageOperation } from '../../app/src/testing/memoryStorage';
 import { never, sleep } from './time';
 
 /** What a phone keeps when the app dies. */

@@ -1,6 +1,6 @@
 import { createHttpGateway } from '../../app/src/backend/gateway.http';
-import { Phone } from '../../app/src/services/phone';
-import { TestDevice } from '../../app/src/services/testing/testDevice';
+import { SessionManager } from '../../app/src/session/sessionManager';
+import { TestDevice } from '../../app/src/testing/testDevice';
 import type { Dice } from './dice';
 import { Disk } from './disk';
 import type { GatewayProcess } from './gateway';
@@ -8,7 +8,7 @@ import { Link } from './link';
 import { never } from './time';
 
 interface Run {
-  phone: Phone;
+  sessionManager: SessionManager;
   device: TestDevice;
   onDeath: Set<() => void>;
 }
@@ -31,8 +31,8 @@ export class Handset {
   }
 
   /** Unset while the app is not running. */
-  get phone(): Phone | undefined {
-    return this.run?.phone;
+  get sessionManager(): SessionManager | undefined {
+    return this.run?.sessionManager;
   }
 
   now = (): number => Date.now() + this.clockOffset;
@@ -52,16 +52,16 @@ export class Handset {
     device.now = this.now;
     device.newId = this.dice.uuid;
     device.random = this.dice.fraction;
-    const phone = new Phone(device);
-    this.run = { phone, device, onDeath: new Set() };
-    await this.unlessKilled(phone.start());
+    const sessionManager = new SessionManager(device);
+    this.run = { sessionManager, device, onDeath: new Set() };
+    await this.unlessKilled(sessionManager.start());
   }
 
   kill(): void {
     const { run } = this;
     this.run = undefined;
     // Only its timers are left to stop: it can no longer reach the disk or the network.
-    run?.phone.account?.stop();
+    run?.sessionManager.session?.stop();
     for (const notify of run?.onDeath ?? []) notify();
   }
 

@@ -2,11 +2,11 @@ import { useLocales } from 'expo-localization';
 import { useLayoutEffect } from 'react';
 import { Platform } from 'react-native';
 import { i18n, LANGUAGES, type Language } from '../i18n';
-import { useSession } from './account/usePhone';
+import { useSignInState } from './useSession';
 
 /** Keeps the app in the language chosen in Settings, or else in the phone's, or else in English. */
 export function useLanguage(): void {
-  const chosen = useSession().language;
+  const chosen = useSignInState().language;
   const preferred = useLocales()
     .map(({ languageCode }) => languageCode)
     .find((code): code is Language => LANGUAGES.some((known) => known === code));

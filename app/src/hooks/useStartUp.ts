@@ -1,19 +1,19 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { claimStorage } from '../platform/soleInstance';
-import type { Session } from '../store/session.slice';
+import type { SignInState } from '../session/signIn.slice';
 import { useInter } from '../theme/useInter';
-import { usePhone, useSession } from './account/usePhone';
+import { useSessionManager, useSignInState } from './useSession';
 
 export interface StartUp {
-  phase: Session['phase'] | 'open_elsewhere';
+  phase: SignInState['phase'] | 'open_elsewhere';
   retry: () => void;
 }
 
 /** Opens the stored session while the fonts load. */
 export function useStartUp(): StartUp {
-  const phone = usePhone();
-  const { phase } = useSession();
+  const sessionManager = useSessionManager();
+  const { phase } = useSignInState();
   const hasFonts = useInter();
   const [attempt, setAttempt] = useState(0);
   const [isOpenElsewhere, setOpenElsewhere] = useState(false);
@@ -23,9 +23,9 @@ export function useStartUp(): StartUp {
     if (hasStorage) return;
     void claimStorage().then((claimed) => {
       setOpenElsewhere(!claimed);
-      if (claimed) void phone.start();
+      if (claimed) void sessionManager.start();
     });
-  }, [phone, hasStorage, attempt]);
+  }, [sessionManager, hasStorage, attempt]);
 
   useEffect(() => {
     if (hasFonts) hideSplash();

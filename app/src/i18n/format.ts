@@ -1,3 +1,4 @@
+import type { TimeEntry } from '@social-care-shift/core';
 import { SECOND, wholeMinutes } from '@social-care-shift/core';
 import moment from 'moment';
 import 'moment/locale/de';
@@ -51,4 +52,9 @@ export function formatTimer(millis: number): string {
 /** "12.5" or "12,5" */
 export function formatQuantity(quantity: number): string {
   return String(quantity).replace('.', t('common.decimalMark'));
+}
+
+/** "Shift", "Break", or the type of an activity. */
+export function entryName({ kind, activityType }: TimeEntry): string {
+  return activityType ? t(`workTime.activity.${activityType}`) : t(`workTime.kind.${kind}`);
 }

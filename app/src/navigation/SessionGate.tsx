@@ -1,37 +1,38 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { OverlayHost } from '../components';
-import { AccountScope } from '../hooks/account/useAccount';
-import { usePhone } from '../hooks/account/usePhone';
 import { useLanguage } from '../hooks/useLanguage';
+import { SessionScope, useSessionManager } from '../hooks/useSession';
 import { useStartUp } from '../hooks/useStartUp';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
-import { LoadingScreen } from '../screens/startUp/LoadingScreen';
-import { OpenElsewhereScreen } from '../screens/startUp/OpenElsewhereScreen';
-import { UnreadableScreen } from '../screens/startUp/UnreadableScreen';
+import {
+  LoadingScreen,
+  OpenElsewhereScreen,
+  UnreadableScreen,
+} from '../screens/startUp/startUpScreens';
 import { navigationThemeOf, useActiveTheme } from '../theme';
 import { CarerNavigator } from './CarerNavigator';
 import { InCurrentLanguage } from './InCurrentLanguage';
 
 const KEEP_PAGE_TITLE = { enabled: false };
 
-/** Shows what the session's phase calls for. Nothing of an account outlives its session. */
+/** Shows what the sign-in's phase calls for. No screen of an employee outlives their session. */
 export function SessionGate(): ReactNode {
   useLanguage();
   const { phase, retry } = useStartUp();
-  const { account } = usePhone();
+  const { session } = useSessionManager();
   const theme = useActiveTheme();
   const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme]);
 
-  if (phase === 'signed_in' && account) {
+  if (phase === 'signed_in' && session) {
     return (
-      <AccountScope account={account}>
+      <SessionScope session={session}>
         <NavigationContainer theme={navigationTheme} documentTitle={KEEP_PAGE_TITLE}>
           <OverlayHost>
             <CarerNavigator />
           </OverlayHost>
         </NavigationContainer>
-      </AccountScope>
+      </SessionScope>
     );
   }
   return (

@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '../components';
 import { t } from '../i18n';
+import type { TabRoutes } from '../screens/routes';
 import { PINNED_TEXT_SCALE, useStyles, type Theme } from '../theme';
-import type { TabRoutes } from './routes';
 
 const ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Today: CalendarCheck,

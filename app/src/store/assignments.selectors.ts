@@ -12,11 +12,11 @@ import {
   type AssignmentStatus,
   type Day,
 } from '@social-care-shift/core';
-import type { AccountState } from './accountStore';
-import { openShiftDay } from './calendar';
-import { headingOf, recordIn, type AssignmentHeading } from './journal';
-import type { OutboxItem, Rejection } from './outbox';
+import { headingOf, recordIn, type AssignmentHeading } from '../sync/state/journal';
+import type { OutboxItem, Rejection } from '../sync/state/outbox';
+import { openShiftDay } from '../utils/calendar';
 import type { PlannedDay } from './plan.slice';
+import type { RootState } from './store';
 
 /** The office's plan and the carer's record in one. It keeps its identity until either changes. */
 export interface CarerAssignment extends AssignmentHeading {
@@ -65,7 +65,7 @@ const rejectionsIn = weakMapMemoize(
 );
 
 function withOwnWork(
-  { journal }: AccountState,
+  { journal }: RootState,
   source: Assignment | AssignmentHeading,
 ): CarerAssignment {
   return combine(
@@ -78,7 +78,7 @@ function withOwnWork(
 
 /** `fetched` is a day outside the cache window, as loaded online. */
 export function selectAssignment(
-  state: AccountState,
+  state: RootState,
   id: string,
   fetched?: PlannedDay,
 ): CarerAssignment | undefined {
@@ -91,7 +91,7 @@ export function selectAssignment(
 
 /** In planned order. Started work is listed even if the office has taken it off the plan. */
 export function selectAssignmentsOn(
-  state: AccountState,
+  state: RootState,
   date: Day,
   day: PlannedDay | undefined,
 ): CarerAssignment[] {
@@ -105,7 +105,7 @@ export function selectAssignmentsOn(
 }
 
 /** Started and not signed, of any day. Compare the result with `shallowEqual`. */
-export function selectUnfinishedAssignments(state: AccountState): CarerAssignment[] {
+export function selectUnfinishedAssignments(state: RootState): CarerAssignment[] {
   return Object.entries(state.journal.work.records)
     .filter(([, record]) => isUnfinished(record))
     .flatMap(([id]) => selectAssignment(state, id) ?? [])
@@ -114,11 +114,11 @@ export function selectUnfinishedAssignments(state: AccountState): CarerAssignmen
 
 /** What to confirm before starting or resuming. Starting then does all of it. */
 export function selectStartQuestions(
-  { journal: { work }, conditions }: AccountState,
+  { journal: { work }, runtime }: RootState,
   { id, date }: AssignmentHeading,
 ): StartQuestion[] {
   const questions: StartQuestion[] = [];
-  const isCurrentDay = date === conditions.today || date === openShiftDay(work);
+  const isCurrentDay = date === runtime.today || date === openShiftDay(work);
   if (!isCurrentDay && recordOf(work, id).status === 'planned') questions.push('other_day');
   if (runningEntry(work, 'break')) questions.push('end_break');
   if ((runningAssignmentId(work) ?? id) !== id) questions.push('pause_running');

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Day, DayPlan, Instant, ServiceCatalogItem, Task } from '@social-care-shift/core';
-import { dayPlus } from './calendar';
-import { keepWhere } from './tables';
+import { dayPlus } from '../utils/calendar';
+import { keepWhere } from '../utils/tables';
 
 export type PlannedDay = Pick<DayPlan, 'tours' | 'assignments'>;
 

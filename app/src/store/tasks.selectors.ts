@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { lookUp, type Task } from '@social-care-shift/core';
-import type { AccountState } from './accountStore';
+import type { RootState } from './store';
 
 /** The office's tasks, with what was marked done on this phone laid over them. */
-export const selectTasks: (state: AccountState) => Task[] = createSelector(
-  [(state: AccountState) => state.plan.tasks, (state: AccountState) => state.journal.doneTasks],
+export const selectTasks: (state: RootState) => Task[] = createSelector(
+  [(state: RootState) => state.plan.tasks, (state: RootState) => state.journal.doneTasks],
   (tasks, doneTasks) =>
     tasks.map((task): Task => {
       const done = lookUp(doneTasks, task.id);

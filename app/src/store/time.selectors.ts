@@ -1,9 +1,9 @@
 import { byStart, startsWithin, type Day, type TimeEntry } from '@social-care-shift/core';
-import type { AccountState } from './accountStore';
-import { cacheWindow, dayOf } from './calendar';
+import { cacheWindow, dayOf } from '../utils/calendar';
+import type { RootState } from './store';
 
-export function selectIsInWindow({ journal, conditions }: AccountState, date: Day): boolean {
-  return cacheWindow(journal.work, conditions.today).includes(date);
+export function selectIsInWindow({ journal, runtime }: RootState, date: Day): boolean {
+  return cacheWindow(journal.work, runtime.today).includes(date);
 }
 
 /**

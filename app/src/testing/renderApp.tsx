@@ -3,11 +3,11 @@ import { App } from '../../App';
 import { openChatSocket } from '../backend/chatSocket';
 import { FakeChat } from '../backend/chatSocket.fake';
 import type { Fixtures } from '../backend/gateway.fake';
-import type { Account } from '../services/account';
-import { signedInPhone, type TestPhone } from '../services/testing/testPhone';
+import type { Session } from '../session/session';
+import { signedInPhone, type TestPhone } from './testPhone';
 
 export interface RenderedApp extends TestPhone {
-  account: Account;
+  session: Session;
   socket: FakeChat;
   setOnline(online: boolean): Promise<void>;
 }
@@ -20,7 +20,7 @@ export async function renderApp(fixtures?: Fixtures): Promise<RenderedApp> {
   const parts = await signedInPhone(fixtures);
   const socket = new FakeChat(parts.gateway.fixtures);
   jest.mocked(openChatSocket).mockImplementation(socket.open);
-  render(<App phone={parts.phone} />);
+  render(<App sessionManager={parts.sessionManager} />);
   await screen.findByRole('tab', { name: 'Today' });
   await pass(0);
   return {

@@ -4,15 +4,15 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
-import { useAccountSelector } from '../../hooks/account/useAccount';
+import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { IconButton } from '../common/IconButton';
 
 export function SyncButton(): ReactNode {
   const navigation = useNavigation();
-  const online = useAccountSelector((state) => state.conditions.online);
-  const count = useAccountSelector((state) => state.journal.outbox.length);
-  const rejected = useAccountSelector((state) => state.journal.outbox.some((item) => item.error));
+  const online = useAppSelector((state) => state.runtime.online);
+  const count = useAppSelector((state) => state.journal.outbox.length);
+  const rejected = useAppSelector((state) => state.journal.outbox.some((item) => item.error));
   const connectedIcon = count > 0 ? CloudUpload : CloudCheck;
   return (
     <IconButton

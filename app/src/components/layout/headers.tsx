@@ -7,8 +7,8 @@ import { t } from '../../i18n';
 import { PINNED_TEXT_SCALE, useStyles, type Theme } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
-import { SaveWarning } from './SaveWarning';
 import { SyncButton } from './SyncButton';
+import { SaveWarning } from './warnings';
 
 interface TabHeaderProps {
   title: string;

@@ -1,13 +1,11 @@
-import { ACTIVITY_TYPES, durationOf, stopActivity } from '@social-care-shift/core';
 import type { ActivityType } from '@social-care-shift/core';
+import { ACTIVITY_TYPES, durationOf, stopActivity } from '@social-care-shift/core';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useJustChanged } from '../../hooks/useJustChanged';
-import { useRecording } from '../../hooks/useRecording';
-import { useStartActivity } from '../../hooks/useStart';
+import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { formatTimer } from '../../i18n/format';
 import { Button } from '../common/Button';
@@ -18,12 +16,14 @@ import { Choice } from '../forms/Choice';
 import { Sheet } from '../overlays/Sheet';
 import { activityView } from './activity.view';
 import { ENTRY_ICONS } from './entryIcons';
+import { useRecording } from './useRecording';
+import { useStartActivity } from './useStart';
 
 /** Chooses, starts and stops an activity. Closing the sheet leaves it running. */
 export function ActivitySheet({ onClose }: { onClose: () => void }): ReactNode {
   const { record } = useRecording();
   const startActivity = useStartActivity();
-  const work = useAccountSelector((state) => state.journal.work);
+  const work = useAppSelector((state) => state.journal.work);
   const [choice, setChoice] = useState<ActivityType>();
   const { running, chosen, caption, start, canStop } = activityView(work, choice);
   const locked = useJustChanged(running?.id);

@@ -1,14 +1,13 @@
-import { editRange, editTime, MINUTE, SECOND } from '@social-care-shift/core';
 import type { EditRange, EditTarget } from '@social-care-shift/core';
+import { editRange, editTime, MINUTE, SECOND } from '@social-care-shift/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccountSelector } from '../../hooks/account/useAccount';
 import { useNow } from '../../hooks/useNow';
-import { useRecording } from '../../hooks/useRecording';
+import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import { Banner } from '../common/Banner';
@@ -18,6 +17,7 @@ import { Text } from '../common/Text';
 import { ClockPicker } from '../forms/ClockPicker';
 import { Sheet } from '../overlays/Sheet';
 import { instantOfPick, timeEditView } from './timeEdit.view';
+import { useRecording } from './useRecording';
 
 interface Props {
   target: EditTarget;
@@ -27,7 +27,7 @@ interface Props {
 /** Corrects the start or end of a time entry or an unsigned assignment. */
 export function TimeEditSheet({ target, onClose }: Props): ReactNode {
   const { record } = useRecording();
-  const work = useAccountSelector((state) => state.journal.work);
+  const work = useAppSelector((state) => state.journal.work);
   const range = editRange(work, target, useNow(10 * SECOND));
 
   async function save(picked: number) {

@@ -6,7 +6,7 @@ import { draw } from '../signature/testing/draw';
 async function startVisit() {
   const app = await renderApp();
   await tap('Start');
-  return { ...app, record: () => recordOf(app.account.store.getState().journal.work, 'a-1') };
+  return { ...app, record: () => recordOf(app.session.store.getState().journal.work, 'a-1') };
 }
 
 test('a visit takes six taps offline, and reaches the gateway as one signed item', async () => {

@@ -17,13 +17,13 @@ import {
   TileLine,
   useContentStyle,
 } from '../../components';
-import { useAccountSelector } from '../../hooks/account/useAccount';
-import { useAssignment } from '../../hooks/account/useDay';
+import { useRecording } from '../../components/recording/useRecording';
 import { useJustChanged } from '../../hooks/useJustChanged';
-import { useRecording } from '../../hooks/useRecording';
+import { useAssignment } from '../../hooks/usePlan';
+import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
 import type { CarerAssignment } from '../../store/assignments.selectors';
+import type { ScreenProps } from '../routes';
 import { describeSignature, offersTravel, stageOf } from './assignment.view';
 import { ClientCard } from './ClientCard';
 import { LowerCards } from './LowerCards';
@@ -52,7 +52,7 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
   const { note, signature, actualEnd } = assignment.record;
   const stage = stageOf(assignment);
   const locked = useJustChanged(stage);
-  const hasNextStep = useAccountSelector(
+  const hasNextStep = useAppSelector(
     ({ journal }) => stage !== 'complete' || offersTravel(assignment.record, journal.work),
   );
   const { scrollProps, contentRef, targetRef, showServices } = useVisitScroll(stage);

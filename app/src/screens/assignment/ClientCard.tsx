@@ -6,8 +6,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Card, Icon, AssignmentChip, Text, Ticking } from '../../components';
-import { useAccountSelector } from '../../hooks/account/useAccount';
+import { AssignmentChip, Banner, Card, Icon, Text, Ticking } from '../../components';
+import { useAppSelector } from '../../hooks/useSession';
 import { formatTimer } from '../../i18n/format';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { useStyles, type Theme } from '../../theme';
@@ -18,7 +18,7 @@ const LONG_NAME = 24;
 
 export function ClientCard({ assignment }: { assignment: CarerAssignment }): ReactNode {
   const styles = useStyles(stylesFor);
-  const today = useAccountSelector((state) => state.conditions.today);
+  const today = useAppSelector((state) => state.runtime.today);
   const { clientName, addressText, careNotes, notes, status, record } = assignment;
   const isPaused = status === 'paused';
   return (

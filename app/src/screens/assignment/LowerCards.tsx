@@ -2,7 +2,7 @@ import { isUnfinished, undoStart } from '@social-care-shift/core';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useDeferredValue, type ReactNode } from 'react';
 import { Button, useAsk } from '../../components';
-import { useRecording } from '../../hooks/useRecording';
+import { useRecording } from '../../components/recording/useRecording';
 import { t } from '../../i18n';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { canUndoStart } from './assignment.view';

@@ -8,9 +8,9 @@ import Square from 'lucide-react-native/icons/square';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivitySheet, Button } from '../../components';
-import { usePhone } from '../../hooks/account/usePhone';
-import { useRecording } from '../../hooks/useRecording';
-import { useStartActivity, useStartAssignment } from '../../hooks/useStart';
+import { useRecording } from '../../components/recording/useRecording';
+import { useStartActivity, useStartAssignment } from '../../components/recording/useStart';
+import { useSessionManager } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { stageOf } from './assignment.view';
@@ -27,7 +27,7 @@ interface Props {
 /** The buttons at the bottom. */
 export function NextStep({ assignment, locked, onEndRefused, onEndedOverlong }: Props): ReactNode {
   const navigation = useNavigation();
-  const { device } = usePhone();
+  const { device } = useSessionManager();
   const { record } = useRecording();
   const startAssignment = useStartAssignment();
   const startActivity = useStartActivity();

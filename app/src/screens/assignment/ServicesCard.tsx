@@ -13,13 +13,13 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Button, Card, CardHeading, CardRow } from '../../components';
-import { useAccountSelector } from '../../hooks/account/useAccount';
-import { useRecording } from '../../hooks/useRecording';
+import { useRecording } from '../../components/recording/useRecording';
+import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { CatalogueSheet } from './CatalogueSheet';
-import { MinutesSheet } from './MinutesSheet';
 import { ChecklistRow } from './ChecklistRow';
+import { MinutesSheet } from './MinutesSheet';
 import { checklistLines, type ChecklistLine } from './services.view';
 
 interface Props {
@@ -30,7 +30,7 @@ interface Props {
 
 export function ServicesCard({ assignment, onAllTicked }: Props): ReactNode {
   const { record } = useRecording();
-  const catalogue = useAccountSelector((state) => state.plan.catalogue);
+  const catalogue = useAppSelector((state) => state.plan.catalogue);
   const [isAdding, setAdding] = useState(false);
   const [typing, setTyping] = useState<ChecklistLine>();
   const { services } = assignment.record;

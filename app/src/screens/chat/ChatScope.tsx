@@ -1,13 +1,12 @@
 import type { ChatMessage } from '@social-care-shift/core';
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { openChatSocket } from '../../backend/chatSocket';
+import { Chat } from '../../chat/chat';
+import type { LinkStatus } from '../../chat/chatLink';
 import { useNotify } from '../../components';
-import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
-import { usePhone } from '../../hooks/account/usePhone';
+import { useAppSelector, useSession, useSessionManager } from '../../hooks/useSession';
 import { t } from '../../i18n';
-import { Chat } from '../../services/chat';
-import type { LinkStatus } from '../../services/chatLink';
 
 interface LiveChat {
   chat: Chat;
@@ -20,20 +19,20 @@ const ChatContext = createContext<LiveChat | undefined>(undefined);
 
 /** Runs the chat for as long as somebody is signed in and online, whatever screen is open. */
 export function ChatScope({ children }: PropsWithChildren): ReactNode {
-  const { device } = usePhone();
-  const account = useAccount();
+  const { device } = useSessionManager();
+  const session = useSession();
   const notify = useNotify();
-  const online = useAccountSelector((state) => state.conditions.online);
+  const online = useAppSelector((state) => state.runtime.online);
   const [status, setStatus] = useState<LinkStatus>('connecting');
   const [pushed, setPushed] = useState<ChatMessage[]>([]);
   const chat = useMemo(
     () =>
-      new Chat(device, account, openChatSocket, {
+      new Chat(device, session, openChatSocket, {
         onStatus: setStatus,
         onMessage: (message) => setPushed((earlier) => [...earlier, message]),
         onRefusal: () => notify(t('chat.refused'), 'error'),
       }),
-    [device, account, notify],
+    [device, session, notify],
   );
   useEffect(() => (online ? chat.start() : undefined), [chat, online]);
 

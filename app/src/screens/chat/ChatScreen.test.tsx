@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { todaysFixtures } from '../../services/testing/fixtures';
+import { todaysFixtures } from '../../testing/fixtures';
 import { pass, renderApp, tap, type } from '../../testing/renderApp';
 
 const renderChat = () =>

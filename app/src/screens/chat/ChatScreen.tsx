@@ -15,8 +15,8 @@ import {
   TabHeader,
   Text,
 } from '../../components';
-import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
 import { useNow } from '../../hooks/useNow';
+import { useAppSelector, useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { formatTimeOrDay } from '../../i18n/format';
 import { useStyles, type Theme } from '../../theme';
@@ -26,9 +26,9 @@ import { useChat } from './ChatScope';
 import { ConnectionBanner } from './ConnectionBanner';
 
 export function ChatScreen(): ReactNode {
-  const { employee } = useAccount();
+  const { employee } = useSession();
   const { data: threads = [] } = useThreads();
-  const drafts = useAccountSelector((state) => state.drafts.byThread);
+  const drafts = useAppSelector((state) => state.drafts.byThread);
   const now = useNow(MINUTE);
   const lines = threadLines(threads, drafts, employee.id);
   return (
@@ -44,7 +44,7 @@ export function ChatScreen(): ReactNode {
 function NoThreads(): ReactNode {
   const { chat, status } = useChat();
   const threads = useThreads();
-  const online = useAccountSelector((state) => state.conditions.online);
+  const online = useAppSelector((state) => state.runtime.online);
 
   if (status === 'down' || threads.isError) {
     const retry = () => {

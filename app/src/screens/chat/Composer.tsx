@@ -3,7 +3,7 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Text, TextField } from '../../components';
-import { useAccountSelector } from '../../hooks/account/useAccount';
+import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import { useChat } from './ChatScope';
@@ -11,7 +11,7 @@ import { useChat } from './ChatScope';
 export function Composer({ threadId, title }: { threadId: string; title: string }): ReactNode {
   const styles = useStyles(stylesFor);
   const { chat, status } = useChat();
-  const draft = useAccountSelector((state) => lookUp(state.drafts.byThread, threadId));
+  const draft = useAppSelector((state) => lookUp(state.drafts.byThread, threadId));
   const text = draft?.text ?? '';
   const { length } = text.trim();
   const isTooLong = length > LIMITS.textLength;

@@ -12,12 +12,12 @@ import {
   Text,
   useContentStyle,
 } from '../../components';
-import { useAccount } from '../../hooks/account/useAccount';
 import { useNow } from '../../hooks/useNow';
+import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { formatTimeOrDay } from '../../i18n/format';
-import type { ScreenProps } from '../../navigation/routes';
 import { useStyles, type Theme } from '../../theme';
+import type { ScreenProps } from '../routes';
 import { useHistory } from './chat.queries';
 import { threadMessages } from './chat.view';
 import { useChat } from './ChatScope';
@@ -89,7 +89,7 @@ function NoMessages({ history }: { history: ReturnType<typeof useHistory> }): Re
 
 function Bubble({ message, now }: { message: ChatMessage; now: number }): ReactNode {
   const styles = useStyles(stylesFor);
-  const isOwn = useAccount().employee.id === message.from.id;
+  const isOwn = useSession().employee.id === message.from.id;
   const sender = isOwn ? t('chat.you') : message.from.displayName;
   return (
     <View accessible style={[styles.bubble, isOwn ? styles.own : styles.other]}>

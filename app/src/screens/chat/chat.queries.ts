@@ -1,14 +1,14 @@
 import type { ChatMessage, ChatThread } from '@social-care-shift/core';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
-import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
-import { CHAT_QUERY_KEY, THREADS_QUERY_KEY } from '../../services/chat';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { CHAT_QUERY_KEY, THREADS_QUERY_KEY } from '../../chat/chat';
+import { useAppSelector, useSession } from '../../hooks/useSession';
 
 const MESSAGES_PER_PAGE = 100;
 
 export function useThreads(): UseQueryResult<ChatThread[]> {
-  const { api } = useAccount();
-  const enabled = useAccountSelector((state) => state.conditions.online);
+  const { api } = useSession();
+  const enabled = useAppSelector((state) => state.runtime.online);
   return useQuery({ queryKey: THREADS_QUERY_KEY, queryFn: () => api.getThreads(), enabled });
 }
 
@@ -19,8 +19,8 @@ export function useUnreadCount(): number {
 
 /** Newest first. The next page holds earlier messages. */
 export function useHistory(threadId: string): UseInfiniteQueryResult<ChatMessage[]> {
-  const { api } = useAccount();
-  const enabled = useAccountSelector((state) => state.conditions.online);
+  const { api } = useSession();
+  const enabled = useAppSelector((state) => state.runtime.online);
   return useInfiniteQuery({
     queryKey: [...CHAT_QUERY_KEY, 'messages', threadId],
     queryFn: ({ pageParam }) => api.getMessages(threadId, pageParam),

@@ -1,6 +1,6 @@
 import { lookUp, type ChatMessage, type ChatThread } from '@social-care-shift/core';
+import type { Draft } from '../../chat/drafts.slice';
 import { t } from '../../i18n';
-import type { Draft } from '../../store/drafts.slice';
 
 export interface ThreadLine extends Pick<ChatThread, 'id' | 'title' | 'unread'> {
   preview: string;

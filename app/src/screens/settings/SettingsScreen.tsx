@@ -12,8 +12,7 @@ import {
   Screen,
   Text,
 } from '../../components';
-import { useAccount } from '../../hooks/account/useAccount';
-import { usePhone, useSession } from '../../hooks/account/usePhone';
+import { useSession, useSessionManager, useSignInState } from '../../hooks/useSession';
 import { i18n, LANGUAGES, t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import { monogram } from './settings.view';
@@ -21,9 +20,9 @@ import { SignOut } from './SignOut';
 
 export function SettingsScreen(): ReactNode {
   const styles = useStyles(stylesFor);
-  const phone = usePhone();
-  const { login } = useSession();
-  const { employee } = useAccount();
+  const sessionManager = useSessionManager();
+  const { login } = useSignInState();
+  const { employee } = useSession();
   return (
     <Screen header={<BackHeader title={t('common.settings')} />} footer={<SignOut />}>
       <Card style={styles.profile}>
@@ -48,7 +47,7 @@ export function SettingsScreen(): ReactNode {
                 key={language}
                 label={t(`settings.languages.${language}`)}
                 chosen={language === i18n.language}
-                onPress={() => phone.setLanguage(language)}
+                onPress={() => sessionManager.setLanguage(language)}
               />
             ))}
           </ButtonRow>

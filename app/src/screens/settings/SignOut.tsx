@@ -2,15 +2,14 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { Banner, Button, useAsk, useNotify } from '../../components';
-import { useAccount } from '../../hooks/account/useAccount';
-import { usePhone } from '../../hooks/account/usePhone';
-import { useSyncNow, useUnansweredCount } from '../../hooks/useSync';
+import { useSyncNow, useUnansweredCount } from '../../components/recording/useSync';
+import { useSession, useSessionManager } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { signOutQuestions } from './settings.view';
 
 export function SignOut(): ReactNode {
-  const phone = usePhone();
-  const { store } = useAccount();
+  const sessionManager = useSessionManager();
+  const { store } = useSession();
   const ask = useAsk();
   const notify = useNotify();
   const { syncNow } = useSyncNow();
@@ -21,7 +20,7 @@ export function SignOut(): ReactNode {
     for (const question of signOutQuestions(store.getState().journal)) {
       if (!(await ask(question))) return;
     }
-    const result = await phone.signOut();
+    const result = await sessionManager.signOut();
     setBlocked(typeof result === 'object');
     if (result === 'storage_failed') notify(t('settings.storageFailed'), 'error');
   }

@@ -1,4 +1,4 @@
-import { emptyJournal } from '../../store/journal';
+import { emptyJournal } from '../../sync/state/journal';
 import { entry, workOf } from '../../testing/timeEntries';
 import { monogram, signOutQuestions } from './settings.view';
 

@@ -1,8 +1,8 @@
 import { isUnfinished } from '@social-care-shift/core';
 import type { Question } from '../../components/overlays/questions';
 import { t } from '../../i18n';
-import type { Journal } from '../../store/journal';
-import { isUnanswered } from '../../store/outbox';
+import type { Journal } from '../../sync/state/journal';
+import { isUnanswered } from '../../sync/state/outbox';
 
 export function monogram(name: string): string {
   const letters = name.split(/[\s,]+/).flatMap(([first]) => first ?? []);

@@ -1,12 +1,12 @@
 import { render, screen } from '@testing-library/react-native';
 import { App } from '../../../App';
-import { CREDENTIALS } from '../../services/testing/fixtures';
-import { testPhone } from '../../services/testing/testPhone';
+import { CREDENTIALS } from '../../testing/fixtures';
 import { renderApp, tap, type } from '../../testing/renderApp';
+import { testPhone } from '../../testing/testPhone';
 
 async function openApp() {
   const parts = testPhone();
-  render(<App phone={parts.phone} />);
+  render(<App sessionManager={parts.sessionManager} />);
   await screen.findByLabelText('Organisation code');
   return parts;
 }

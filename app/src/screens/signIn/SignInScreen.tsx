@@ -10,9 +10,9 @@ import { useForm } from 'react-hook-form';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Banner, Button, FormField, Text } from '../../components';
-import { usePhone, useSession } from '../../hooks/account/usePhone';
+import { useSessionManager, useSignInState } from '../../hooks/useSession';
 import { t } from '../../i18n';
-import type { SignInResult } from '../../services/phone';
+import type { SignInResult } from '../../session/sessionManager';
 import { useStyles, type Theme } from '../../theme';
 import { Glows } from './Glows';
 import { credentialsForm, signInNotices } from './signIn.view';
@@ -20,7 +20,7 @@ import { Wordmark } from './Wordmark';
 
 export function SignInScreen(): ReactNode {
   const styles = useStyles(stylesFor);
-  const session = useSession();
+  const session = useSignInState();
   const scroll = useRef<ScrollView>(null);
   const height = useRef(0);
 
@@ -59,8 +59,8 @@ export function SignInScreen(): ReactNode {
 
 function CredentialsForm(): ReactNode {
   const styles = useStyles(stylesFor);
-  const phone = usePhone();
-  const { login } = useSession();
+  const sessionManager = useSessionManager();
+  const { login } = useSignInState();
   const [result, setResult] = useState<SignInResult>();
   const { control, handleSubmit, setFocus, formState } = useForm({
     defaultValues: { orgCode: login?.orgCode ?? '', username: login?.username ?? '', password: '' },
@@ -68,7 +68,7 @@ function CredentialsForm(): ReactNode {
   });
   const submit = handleSubmit(async (credentials) => {
     setResult(undefined);
-    setResult(await phone.signIn(credentials));
+    setResult(await sessionManager.signIn(credentials));
   });
   const field = {
     control,

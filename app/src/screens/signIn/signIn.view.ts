@@ -1,7 +1,7 @@
 import type { Credentials } from '@social-care-shift/core';
 import { object, string, type ObjectSchema } from 'yup';
 import { t } from '../../i18n';
-import type { Session } from '../../store/session.slice';
+import type { SignInState } from '../../session/signIn.slice';
 
 export function credentialsForm(): ObjectSchema<Credentials> {
   return object({
@@ -12,7 +12,7 @@ export function credentialsForm(): ObjectSchema<Credentials> {
 }
 
 /** A login that is still remembered means that its session expired. */
-export function signInNotices({ login, waiting }: Session): string[] {
+export function signInNotices({ login, waiting }: SignInState): string[] {
   const own = waiting.own > 0 ? ` ${t('signIn.own', { count: waiting.own })}` : '';
   return [
     ...(login ? [t('signIn.expired') + own] : []),

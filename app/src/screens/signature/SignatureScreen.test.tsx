@@ -13,7 +13,7 @@ async function openSignature() {
   const app = await renderApp();
   await app.setOnline(false);
   for (const step of ['Start', 'All as planned', 'End', 'Sign']) await tap(step);
-  const work = () => app.account.store.getState().journal.work;
+  const work = () => app.session.store.getState().journal.work;
   return { ...app, work, signature: () => work().records['a-1']?.signature };
 }
 

@@ -1,5 +1,5 @@
 import type { AssignmentRecord } from '@social-care-shift/core';
-import { todaysFixtures } from '../../services/testing/fixtures';
+import { todaysFixtures } from '../../testing/fixtures';
 import { signingSummary } from './signature.view';
 
 test('the signer sees the times and what was recorded, and no note', () => {

@@ -5,9 +5,9 @@ import Signature from 'lucide-react-native/icons/signature';
 import { memo, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Banner, Button, ButtonRow, Card, ENTRY_ICONS, Ticking, TileLine } from '../../components';
-import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
+import { useAppSelector, useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
-import { isKeptByOffice, type OutboxItem } from '../../store/outbox';
+import { isKeptByOffice, type OutboxItem } from '../../sync/state/outbox';
 import { itemView, rejectionText } from './syncStatus.view';
 
 const ICONS = { ...ENTRY_ICONS, signature: Signature, task: ListChecks };
@@ -19,9 +19,9 @@ interface Props {
 }
 
 export const OutboxCard = memo(function OutboxCard({ item, nextAttemptAt }: Props): ReactNode {
-  const { sendAgain, dismiss } = useAccount();
-  const { symbol, title, detail } = useAccountSelector(
-    ({ journal, conditions }) => itemView(item, journal, conditions.today),
+  const { sendAgain, dismiss } = useSession();
+  const { symbol, title, detail } = useAppSelector(
+    ({ journal, runtime }) => itemView(item, journal, runtime.today),
     shallowEqual,
   );
 

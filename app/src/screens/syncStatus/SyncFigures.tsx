@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '../../components';
-import { useAccountSelector } from '../../hooks/account/useAccount';
+import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
-import { formatTimeOfDay, formatDay } from '../../i18n/format';
-import { dayOf } from '../../store/calendar';
+import { formatDay, formatTimeOfDay } from '../../i18n/format';
 import type { TextColor } from '../../theme';
+import { dayOf } from '../../utils/calendar';
 
 export function SyncFigures({
   pending,
   rejected,
 }: Record<'pending' | 'rejected', number>): ReactNode {
-  const at = useAccountSelector((state) => state.journal.lastSyncAt);
-  const today = useAccountSelector((state) => state.conditions.today);
+  const at = useAppSelector((state) => state.journal.lastSyncAt);
+  const today = useAppSelector((state) => state.runtime.today);
   const day = at && dayOf(at) !== today ? ` ${formatDay(at, 'short')}` : '';
   return (
     <View style={styles.row}>

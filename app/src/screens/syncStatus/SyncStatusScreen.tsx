@@ -11,8 +11,8 @@ import {
   Screen,
   useContentStyle,
 } from '../../components';
-import { useAccountSelector } from '../../hooks/account/useAccount';
-import { useSyncNow } from '../../hooks/useSync';
+import { useSyncNow } from '../../components/recording/useSync';
+import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { OutboxCard } from './OutboxCard';
 import { SyncFigures } from './SyncFigures';
@@ -21,9 +21,9 @@ import { outboxSections } from './syncStatus.view';
 export function SyncStatusScreen(): ReactNode {
   const contentStyle = useContentStyle();
   const { syncNow, isSyncing } = useSyncNow();
-  const outbox = useAccountSelector((state) => state.journal.outbox);
-  const nextAttemptAt = useAccountSelector(({ conditions }) =>
-    conditions.online ? conditions.nextAttemptAt : undefined,
+  const outbox = useAppSelector((state) => state.journal.outbox);
+  const nextAttemptAt = useAppSelector(({ runtime }) =>
+    runtime.online ? runtime.nextAttemptAt : undefined,
   );
   const sections = outboxSections(outbox);
   const pending = sections.find(({ key }) => key === 'pending')?.data ?? [];

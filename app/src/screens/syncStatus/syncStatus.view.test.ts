@@ -1,6 +1,6 @@
 import { i18n } from '../../i18n';
-import { emptyJournal } from '../../store/journal';
-import type { OutboxItem } from '../../store/outbox';
+import { emptyJournal } from '../../sync/state/journal';
+import type { OutboxItem } from '../../sync/state/outbox';
 import { entry } from '../../testing/timeEntries';
 import { itemView, outboxSections, rejectionText } from './syncStatus.view';
 

@@ -1,9 +1,8 @@
 import { lookUp, type ActivityType, type TimeEntry } from '@social-care-shift/core';
 import { t } from '../../i18n';
-import { entryName } from '../../i18n/entryName';
-import { formatTimeOrDay } from '../../i18n/format';
-import type { Journal } from '../../store/journal';
-import { MAX_ATTEMPTS, type OutboxItem, type Rejection } from '../../store/outbox';
+import { entryName, formatTimeOrDay } from '../../i18n/format';
+import type { Journal } from '../../sync/state/journal';
+import { MAX_ATTEMPTS, type OutboxItem, type Rejection } from '../../sync/state/outbox';
 
 export interface ItemView {
   symbol: TimeEntry['kind'] | ActivityType | 'signature' | 'task';

@@ -1,6 +1,6 @@
 import { MINUTE } from '@social-care-shift/core';
 import { screen } from '@testing-library/react-native';
-import { plannedAssignment } from '../../services/testing/fixtures';
+import { plannedAssignment } from '../../testing/fixtures';
 import { pass, renderApp, tap } from '../../testing/renderApp';
 
 async function openTakeOver() {
@@ -40,8 +40,8 @@ test('losing the race says so, and reloads the list', async () => {
 });
 
 test('an unanswered takeover is never fired later, and trying again reuses its id', async () => {
-  const { gateway, account, setOnline } = await openTakeOver();
-  const request = jest.spyOn(account.api, 'takeOver');
+  const { gateway, session, setOnline } = await openTakeOver();
+  const request = jest.spyOn(session.api, 'takeOver');
   gateway.behaviour = 'fail';
   await takeOver();
   await setOnline(false);

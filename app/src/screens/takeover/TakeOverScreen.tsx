@@ -17,7 +17,7 @@ import {
   Text,
   useContentStyle,
 } from '../../components';
-import { useAccountSelector } from '../../hooks/account/useAccount';
+import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
 import { useStyles, type Theme } from '../../theme';
@@ -26,7 +26,7 @@ import { useTakeovers } from './useTakeovers';
 
 export function TakeOverScreen(): ReactNode {
   const contentStyle = useContentStyle();
-  const online = useAccountSelector((state) => state.conditions.online);
+  const online = useAppSelector((state) => state.runtime.online);
   const { list, busyKey, takeOver } = useTakeovers();
   const days = list.data ? takeoverDays(list.data) : [];
   const trouble = !online ? 'offline' : list.isError ? 'failed' : undefined;

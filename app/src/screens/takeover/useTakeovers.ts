@@ -3,8 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { asGatewayError } from '../../backend/gatewayError';
 import { useAsk, useNotify } from '../../components';
-import { useAccount } from '../../hooks/account/useAccount';
-import { usePhone } from '../../hooks/account/usePhone';
+import { useSession, useSessionManager } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import type { TakeoverLine } from './takeover.view';
 
@@ -18,8 +17,8 @@ interface Takeovers {
 export function useTakeovers(): Takeovers {
   const ask = useAsk();
   const notify = useNotify();
-  const { device } = usePhone();
-  const { api, refreshPlan } = useAccount();
+  const { device } = useSessionManager();
+  const { api, refreshPlan } = useSession();
   const list = useQuery({ queryKey: ['takeovers'], queryFn: () => api.getOpenTakeovers() });
   const [busyKey, setBusyKey] = useState<string>();
   // A request whose reply was lost is repeated under its id, which gives the true result.

@@ -17,16 +17,16 @@ import {
   TileLine,
   useNotify,
 } from '../../components';
-import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useRecording } from '../../hooks/useRecording';
+import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
+import { useRecording } from '../../components/recording/useRecording';
+import { useAppSelector, useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/routes';
 import { selectTasks } from '../../store/tasks.selectors';
+import type { ScreenProps } from '../routes';
 import { TaskSummary } from './TaskSummary';
 
 export function TaskScreen({ route }: ScreenProps<'Task'>): ReactNode {
-  const task = useAccountSelector(selectTasks).find(({ id }) => id === route.params.taskId);
+  const task = useAppSelector(selectTasks).find(({ id }) => id === route.params.taskId);
   if (task) return <TaskDetail task={task} />;
   return (
     <Screen header={<BackHeader title={t('tasks.detailTitle')} />}>
@@ -37,7 +37,7 @@ export function TaskScreen({ route }: ScreenProps<'Task'>): ReactNode {
 
 function TaskDetail({ task }: { task: Task }): ReactNode {
   const notify = useNotify();
-  const { recorder } = useAccount();
+  const { recorder } = useSession();
   const { report } = useRecording();
   const max = LIMITS.textLength;
   const schema = object({

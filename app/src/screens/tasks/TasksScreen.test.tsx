@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { todaysFixtures } from '../../services/testing/fixtures';
+import { todaysFixtures } from '../../testing/fixtures';
 import { renderApp, tap, type } from '../../testing/renderApp';
 
 test('without tasks the tab says so', async () => {

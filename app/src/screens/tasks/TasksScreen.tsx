@@ -13,8 +13,8 @@ import {
   TabHeader,
   useContentStyle,
 } from '../../components';
-import { useAccountSelector } from '../../hooks/account/useAccount';
-import { usePlanRefresh } from '../../hooks/account/usePlanRefresh';
+import { usePlanRefresh } from '../../hooks/usePlan';
+import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { selectTasks } from '../../store/tasks.selectors';
 import { taskGroups } from './tasks.view';
@@ -23,7 +23,7 @@ import { TaskSummary } from './TaskSummary';
 export function TasksScreen(): ReactNode {
   const navigation = useNavigation();
   const contentStyle = useContentStyle();
-  const tasks = useAccountSelector(selectTasks);
+  const tasks = useAppSelector(selectTasks);
   const { refresh } = usePlanRefresh();
   const [isPulled, setPulled] = useState(false);
 
@@ -57,7 +57,7 @@ export function TasksScreen(): ReactNode {
 
 function NoTasks(): ReactNode {
   const { refresh, isRefreshing } = usePlanRefresh();
-  const isLoaded = useAccountSelector((state) => state.plan.fetchedOn !== undefined);
+  const isLoaded = useAppSelector((state) => state.plan.fetchedOn !== undefined);
   if (!isLoaded && isRefreshing) return <SkeletonRows count={3} />;
   const blank = isLoaded ? 'empty' : 'notLoaded';
   return (
@@ -68,5 +68,11 @@ function NoTasks(): ReactNode {
     >
       <Button kind="outlined" label={t('common.refresh')} busy={isRefreshing} onPress={refresh} />
     </BlankSlate>
+  );
+}
+
+export function useOpenTaskCount(): number {
+  return useAppSelector(
+    (state) => selectTasks(state).filter(({ status }) => status === 'open').length,
   );
 }

@@ -16,8 +16,8 @@ import {
   TimeEditSheet,
   ToneChip,
 } from '../../components';
-import { useAccountSelector } from '../../hooks/account/useAccount';
-import { useRecording } from '../../hooks/useRecording';
+import { useRecording } from '../../components/recording/useRecording';
+import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { entryView } from './timeEntries.view';
 
@@ -31,7 +31,7 @@ interface Props {
 
 export function EntryCard({ entry, date, now }: Props): ReactNode {
   const { record } = useRecording();
-  const isEditable = useAccountSelector((state) => entry.id in state.journal.work.entries);
+  const isEditable = useAppSelector((state) => entry.id in state.journal.work.entries);
   const [sheet, setSheet] = useState<EditTarget['edge'] | 'note'>();
   const { name, duration, edges } = entryView(entry, date, now);
   const close = () => setSheet(undefined);

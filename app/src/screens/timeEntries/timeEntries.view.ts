@@ -1,7 +1,6 @@
 import { durationOf, totalDuration, workTotals, type TimeEntry } from '@social-care-shift/core';
 import { t } from '../../i18n';
-import { entryName } from '../../i18n/entryName';
-import { formatTimeOrDay, formatHoursMinutes } from '../../i18n/format';
+import { entryName, formatHoursMinutes, formatTimeOrDay } from '../../i18n/format';
 
 export type DayTotals = Record<'worked' | 'breaks' | 'activities', string>;
 

@@ -4,7 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { Fragment, useCallback, type ReactNode, type Ref } from 'react';
 import { Platform, View } from 'react-native';
 import { Button, IconButton } from '../../components';
-import type { CarerDay } from '../../hooks/account/useDay';
+import type { CarerDay } from '../../hooks/usePlan';
 import { t } from '../../i18n';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { AssignmentRow } from './AssignmentRow';

@@ -6,8 +6,8 @@ import Signature from 'lucide-react-native/icons/signature';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Text, Ticking } from '../../components';
-import { useAccountSelector } from '../../hooks/account/useAccount';
-import { useStartAssignment } from '../../hooks/useStart';
+import { useStartAssignment } from '../../components/recording/useStart';
+import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { formatTimeOrDay, formatTimer } from '../../i18n/format';
 import { PINNED_TEXT_SCALE, useStyles, type Theme } from '../../theme';
@@ -20,7 +20,7 @@ export function NextBar({ assignment }: { assignment: NextAssignment }): ReactNo
   const navigation = useNavigation();
   const styles = useStyles(stylesFor);
   const start = useStartAssignment();
-  const today = useAccountSelector((state) => state.conditions.today);
+  const today = useAppSelector((state) => state.runtime.today);
   const { id: assignmentId, date, status, record } = assignment;
 
   async function proceed() {

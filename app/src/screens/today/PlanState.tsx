@@ -3,7 +3,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { BlankSlate, Button, SkeletonRows } from '../../components';
-import type { CarerDay } from '../../hooks/account/useDay';
+import type { CarerDay } from '../../hooks/usePlan';
 import { t } from '../../i18n';
 
 /** Stands where a day's assignments would be. Only a day that is known can be called empty. */

@@ -5,21 +5,21 @@ import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { Banner, OfflineBanner } from '../../components';
-import { useAccount, useAccountSelector } from '../../hooks/account/useAccount';
 import { useNow } from '../../hooks/useNow';
+import { useAppSelector, useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { planActions } from '../../store/plan.slice';
 import { shiftHint, withdrawalsText } from './today.view';
 
 /** What the carer should know before going on. */
 export function TodayBanners({ isStale }: { isStale: boolean }): ReactNode {
-  const { store } = useAccount();
+  const { store } = useSession();
   const now = useNow(MINUTE);
-  const today = useAccountSelector((state) => state.conditions.today);
-  const online = useAccountSelector((state) => state.conditions.online);
-  const clockSkewed = useAccountSelector((state) => state.conditions.clockSkewed);
-  const withdrawals = useAccountSelector((state) => state.plan.withdrawals);
-  const hint = useAccountSelector((state) => shiftHint(state.journal.work, now));
+  const today = useAppSelector((state) => state.runtime.today);
+  const online = useAppSelector((state) => state.runtime.online);
+  const clockSkewed = useAppSelector((state) => state.runtime.clockSkewed);
+  const withdrawals = useAppSelector((state) => state.plan.withdrawals);
+  const hint = useAppSelector((state) => shiftHint(state.journal.work, now));
   return (
     <>
       <OfflineBanner />

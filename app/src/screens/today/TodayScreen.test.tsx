@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform, RefreshControl } from 'react-native';
-import { plannedAssignment } from '../../services/testing/fixtures';
+import { plannedAssignment } from '../../testing/fixtures';
 import { pass, renderApp, tap } from '../../testing/renderApp';
 import * as view from './today.view';
 

@@ -4,9 +4,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Screen, useContentStyle } from '../../components';
-import { useAccountSelector } from '../../hooks/account/useAccount';
-import { useDay } from '../../hooks/account/useDay';
 import { useNow } from '../../hooks/useNow';
+import { useDay } from '../../hooks/usePlan';
+import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { useActiveTheme } from '../../theme';
 import { WorkCard } from '../workTime/WorkCard';
@@ -14,25 +14,24 @@ import { AssignmentList } from './AssignmentList';
 import { DaysOfWeek } from './DaysOfWeek';
 import { NextBar } from './NextBar';
 import { PlanState } from './PlanState';
-import { useListedTour, useOwnRefresh, useShownDay } from './today.hooks';
+import { useListedTour, useOwnRefresh, useRevealRow, useShownDay } from './today.hooks';
 import { needsAttention, weekOf } from './today.view';
 import { TodayBanners } from './TodayBanners';
 import { TodayHeader } from './TodayHeader';
-import { useRevealRow } from './useRevealRow';
 
 export function TodayScreen(): ReactNode {
   const navigation = useNavigation();
   const { colors } = useActiveTheme();
   const contentStyle = useContentStyle();
   const now = useNow(MINUTE);
-  const today = useAccountSelector((state) => state.conditions.today);
+  const today = useAppSelector((state) => state.runtime.today);
   const shown = useShownDay(now);
   const { date, pick } = shown;
   const current = useOwnRefresh(useDay(date));
   const { day, listedDate, leftOver, next } = useListedTour(shown, current);
   // Before the first visit and after the last, the shift's buttons at the top come next.
   const isUnderWay = day.assignments.some(({ status }) => status !== 'planned');
-  const opensAtTop = useAccountSelector((state) => needsAttention(state, now)) || !isUnderWay;
+  const opensAtTop = useAppSelector((state) => needsAttention(state, now)) || !isUnderWay;
   const { scrollProps, contentRef, targetRef } = useRevealRow(opensAtTop ? undefined : next?.id);
 
   return (

@@ -1,7 +1,9 @@
-import { useDeferredValue, useState } from 'react';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { useAccountSelector } from '../../hooks/account/useAccount';
-import type { CarerDay } from '../../hooks/account/useDay';
+import type { CarerDay } from '../../hooks/usePlan';
+import { useReveal, type Reveal } from '../../hooks/useReveal';
+import { useAppSelector } from '../../hooks/useSession';
 import {
   selectUnfinishedAssignments,
   type CarerAssignment,
@@ -24,8 +26,8 @@ interface ListedTour {
 
 /** A picked day holds until the working day changes, so that next morning opens on the new day. */
 export function useShownDay(now: number): ShownDay {
-  const home = useAccountSelector(({ journal, conditions }) =>
-    workingDay(journal.work, conditions.today, now),
+  const home = useAppSelector(({ journal, runtime }) =>
+    workingDay(journal.work, runtime.today, now),
   );
   const [picked, setPicked] = useState({ home, date: home });
   const pick = (date: string) => setPicked({ home, date });
@@ -35,7 +37,7 @@ export function useShownDay(now: number): ShownDay {
 
 /** Deferred, because most changes come from a screen on top, which must not wait for this list. */
 export function useListedTour({ date, isHome }: ShownDay, day: CarerDay): ListedTour {
-  const unfinished = useAccountSelector(selectUnfinishedAssignments, shallowEqual);
+  const unfinished = useAppSelector(selectUnfinishedAssignments, shallowEqual);
   return useDeferredValue({
     day,
     listedDate: date,
@@ -53,4 +55,21 @@ export function useOwnRefresh(day: CarerDay): CarerDay {
     setRefreshing(false);
   }
   return { ...day, refresh, isRefreshing };
+}
+
+/** Brings a row into view, or else the top, whenever the screen is shown or the row changes. */
+export function useRevealRow(rowId: string | undefined): Reveal {
+  const reveal = useReveal();
+  const { scrollProps, showTarget, showTop } = reveal;
+  useScrollToTop(scrollProps.ref);
+
+  useFocusEffect(
+    useCallback(() => {
+      const show = () => (rowId === undefined ? showTop() : showTarget({ animated: false }));
+      // The rows, and the bar that shortens the list, must be laid out first.
+      const timer = setTimeout(show, 50);
+      return () => clearTimeout(timer);
+    }, [rowId, showTarget, showTop]),
+  );
+  return reveal;
 }

@@ -1,7 +1,7 @@
 import { BLANK_RECORD, NO_WORK, type AssignmentStatus, type Work } from '@social-care-shift/core';
-import { plannedAssignment } from '../../services/testing/fixtures';
 import type { CarerAssignment } from '../../store/assignments.selectors';
-import { headingOf } from '../../store/journal';
+import { headingOf } from '../../sync/state/journal';
+import { plannedAssignment } from '../../testing/fixtures';
 import {
   dayTitle,
   nextAssignment,

@@ -10,11 +10,11 @@ import {
 } from '@social-care-shift/core';
 import moment from 'moment';
 import { t } from '../../i18n';
-import { formatTimeOfDay, formatTimeOrDay, formatDay } from '../../i18n/format';
-import type { AccountState } from '../../store/accountStore';
+import { formatDay, formatTimeOfDay, formatTimeOrDay } from '../../i18n/format';
 import type { CarerAssignment } from '../../store/assignments.selectors';
-import { dayPlus, dayOf } from '../../store/calendar';
 import type { Withdrawal } from '../../store/plan.slice';
+import type { RootState } from '../../store/store';
+import { dayOf, dayPlus } from '../../utils/calendar';
 
 /** The day that Today opens on: after midnight in a night shift, still the shift's. */
 export function workingDay(work: Work, today: Day, now: number): Day {
@@ -124,9 +124,9 @@ export function withdrawalsText(withdrawals: Withdrawal[], today: Day): string {
 }
 
 /** Whether the next step is above the tour: in a banner, or ending a break. */
-export function needsAttention({ conditions, plan, journal }: AccountState, now: number): boolean {
+export function needsAttention({ runtime, plan, journal }: RootState, now: number): boolean {
   return (
-    conditions.clockSkewed ||
+    runtime.clockSkewed ||
     plan.withdrawals.length > 0 ||
     shiftHint(journal.work, now) !== undefined ||
     workStatus(journal.work) === 'on_break'

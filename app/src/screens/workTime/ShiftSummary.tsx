@@ -7,10 +7,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Banner, Button, Card, CardRow, NoteSheet, Sheet, Text } from '../../components';
-import { useAccountSelector } from '../../hooks/account/useAccount';
+import { useRecording } from '../../components/recording/useRecording';
+import { useSyncNow } from '../../components/recording/useSync';
 import { useNow } from '../../hooks/useNow';
-import { useRecording } from '../../hooks/useRecording';
-import { useSyncNow } from '../../hooks/useSync';
+import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { selectUnfinishedAssignments } from '../../store/assignments.selectors';
 import { shiftSummaryView } from './workTime.view';
@@ -23,7 +23,7 @@ interface Props {
 /** Shown once the shift has ended, so none of its warnings can block that. */
 export function ShiftSummary({ shift, onClose }: Props): ReactNode {
   const { record } = useRecording();
-  const entries = useAccountSelector((state) => state.journal.work.entries);
+  const entries = useAppSelector((state) => state.journal.work.entries);
   const view = shiftSummaryView(shift, Object.values(entries), useNow(MINUTE));
   const [wasAsked, setAsked] = useState(false);
 
@@ -74,8 +74,8 @@ export function ShiftSummary({ shift, onClose }: Props): ReactNode {
 
 function LooseEnds(): ReactNode {
   const { syncNow } = useSyncNow();
-  const unsent = useAccountSelector((state) => state.journal.outbox.length);
-  const unsigned = useAccountSelector(selectUnfinishedAssignments, shallowEqual);
+  const unsent = useAppSelector((state) => state.journal.outbox.length);
+  const unsigned = useAppSelector(selectUnfinishedAssignments, shallowEqual);
   const clients = unsigned.map(({ clientName }) => clientName).join(', ');
   return (
     <>

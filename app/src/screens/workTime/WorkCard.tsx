@@ -28,12 +28,11 @@ import {
   TileLine,
   Touchable,
 } from '../../components';
-import { useAccountSelector } from '../../hooks/account/useAccount';
+import { useRecording } from '../../components/recording/useRecording';
 import { useJustChanged } from '../../hooks/useJustChanged';
-import { useRecording } from '../../hooks/useRecording';
+import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
-import { entryName } from '../../i18n/entryName';
-import { formatTimer } from '../../i18n/format';
+import { entryName, formatTimer } from '../../i18n/format';
 import { ShiftSummary } from './ShiftSummary';
 import { workCardView } from './workTime.view';
 
@@ -47,8 +46,8 @@ const LOOKS = {
 export function WorkCard(): ReactNode {
   const navigation = useNavigation();
   const { record } = useRecording();
-  const work = useAccountSelector((state) => state.journal.work);
-  const today = useAccountSelector((state) => state.conditions.today);
+  const work = useAppSelector((state) => state.journal.work);
+  const today = useAppSelector((state) => state.runtime.today);
   const [isChoosing, setChoosing] = useState(false);
   const [endedShiftId, setEndedShiftId] = useState<string>();
   const { status, detail, date, figure } = workCardView(work, today);

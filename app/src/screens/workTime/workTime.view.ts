@@ -12,8 +12,8 @@ import {
   type WorkStatus,
 } from '@social-care-shift/core';
 import { t } from '../../i18n';
-import { formatTimeOrDay, formatHoursMinutes, formatTimer } from '../../i18n/format';
-import { dayOf } from '../../store/calendar';
+import { formatHoursMinutes, formatTimeOrDay, formatTimer } from '../../i18n/format';
+import { dayOf } from '../../utils/calendar';
 
 export interface WorkCardView {
   status: WorkStatus;

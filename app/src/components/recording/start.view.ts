@@ -1,0 +1,38 @@
+import { lookUp, runningAssignmentId, runningEntry } from '@social-care-shift/core';
+import { t } from '../../i18n';
+import { formatDay, formatTimeOfDay } from '../../i18n/format';
+import { selectStartQuestions } from '../../store/assignments.selectors';
+import type { RootState } from '../../store/store';
+import type { AssignmentHeading } from '../../sync/state/journal';
+import type { Question } from '../overlays/questions';
+
+/** Undefined unless a break is running. */
+export function endBreakQuestion({ journal }: RootState): Question | undefined {
+  const rest = runningEntry(journal.work, 'break');
+  return (
+    rest && {
+      title: t('workTime.ask.breakTitle'),
+      message: t('workTime.ask.breakMessage', { time: formatTimeOfDay(rest.start) }),
+      confirm: t('workTime.ask.breakConfirm'),
+    }
+  );
+}
+
+export function startQuestions(state: RootState, assignment: AssignmentHeading): Question[] {
+  const { work, headings } = state.journal;
+  const running = lookUp(headings, runningAssignmentId(work) ?? '');
+  const worded = {
+    other_day: {
+      title: t('workTime.ask.dayTitle'),
+      message: t('workTime.ask.dayMessage', { day: formatDay(assignment.date) }),
+      confirm: t('workTime.ask.dayConfirm'),
+    },
+    end_break: endBreakQuestion(state),
+    pause_running: running && {
+      title: t('workTime.ask.secondTitle'),
+      message: t('workTime.ask.secondMessage', { client: running.clientName }),
+      confirm: t('workTime.ask.secondConfirm'),
+    },
+  };
+  return selectStartQuestions(state, assignment).flatMap((question) => worded[question] ?? []);
+}

@@ -1,0 +1,30 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Day } from '@social-care-shift/core';
+
+/** How things stand right now. None of it is stored. */
+export interface Runtime {
+  today: Day;
+  online: boolean;
+  sending: boolean;
+  /** While the outbox is backing off, in milliseconds since the epoch. */
+  nextAttemptAt?: number;
+  clockSkewed: boolean;
+  /** Some work is in memory only. */
+  saveFailed: boolean;
+}
+
+export function initialRuntime(today: Day): Runtime {
+  return { today, online: true, sending: false, clockSkewed: false, saveFailed: false };
+}
+
+export const runtimeSlice = createSlice({
+  name: 'runtime',
+  initialState: initialRuntime(''),
+  reducers: {
+    runtimeChanged(runtime, { payload }: PayloadAction<Partial<Runtime>>) {
+      Object.assign(runtime, payload);
+    },
+  },
+});
+
+export const { runtimeChanged } = runtimeSlice.actions;

@@ -1,0 +1,156 @@
+import { SECOND, startShift, workStatus } from '@social-care-shift/core';
+import { SessionManager } from '../session/sessionManager';
+import { SIGNING } from '../testing/fixtures';
+import { signedInPhone } from '../testing/testPhone';
+import { endVisit, onFakeClock, pass, shown, signVisit } from '../testing/visits';
+
+onFakeClock();
+
+const failing =
+  (kind: string, keyPart = '') =>
+  (operation, key) => {
+    if (operation === kind && key.includes(keyPart)) throw new Error('disk');
+  };
+const statusOf = (sessionManager) =>
+  workStatus(sessionManager.session.store.getState().journal.work);
+
+/** An open shift and a signed visit, both unsent, on a phone whose app has been closed. */
+async function closedPhone() {
+  const { session, device, gateway } = await signedInPhone();
+  device.setOnline(false);
+  await session.recorder.apply(startShift);
+  await signVisit(session, 'a-1');
+  session.stop();
+  const keyOf = (part: string) =>
+    [...device.storage.items.keys()].find((key) => key.includes(part))!;
+  return { device, gateway, keyOf, sessionManager: new SessionManager(device) };
+}
+
+test('a tap is neither shown nor sent before it is on disk', async () => {
+  const { sessionManager, session, device, gateway } = await signedInPhone();
+  device.storage.before = () => new Promise((resolve) => setTimeout(resolve, SECOND));
+  const tap = session.recorder.apply(startShift);
+  await pass(SECOND - 1);
+  expect([statusOf(sessionManager), gateway.received]).toEqual(['off', []]);
+  await pass(1);
+  expect([await tap, statusOf(sessionManager), gateway.received.length]).toEqual([
+    'saved',
+    'working',
+    1,
+  ]);
+});
+
+test('a failed write is reported, kept in memory, and retried without a tap', async () => {
+  const { sessionManager, session, device } = await signedInPhone();
+  device.setOnline(false);
+  device.storage.before = failing('write');
+  expect(await session.recorder.apply(startShift)).toBe('not_saved');
+  expect([statusOf(sessionManager), session.store.getState().runtime.saveFailed]).toEqual([
+    'working',
+    true,
+  ]);
+  device.storage.before = () => undefined;
+  await pass(5 * SECOND);
+  expect(session.store.getState().runtime.saveFailed).toBe(false);
+  expect(device.storage.text).toContain('shift');
+});
+
+test('three taps on Confirm before the first is stored make one signature', async () => {
+  const { session, device } = await signedInPhone();
+  device.setOnline(false);
+  await endVisit(session, 'a-1');
+  const results = await Promise.all([1, 2, 3].map(() => session.recorder.sign('a-1', SIGNING)));
+  expect(results).toEqual(['saved', 'saved', 'saved']);
+  expect(device.storage.text.match(/<svg/g)).toHaveLength(1);
+});
+
+test('strokes are written once, by no later tap, and leave the phone once transmitted', async () => {
+  const { session, device } = await signedInPhone();
+  const written: string[] = [];
+  device.storage.before = (_operation, _key, value = '') => written.push(value);
+  device.setOnline(false);
+  await signVisit(session, 'a-1');
+  await endVisit(session, 'a-2');
+  await session.syncNow();
+  expect(written.filter((value) => value.includes('<svg'))).toHaveLength(1);
+  expect(device.storage.text).not.toContain('<svg');
+});
+
+test('a refusal of a signed visit survives a restart', async () => {
+  const { session, device, gateway } = await signedInPhone();
+  gateway.behaviour = 'refuse';
+  await signVisit(session, 'a-1');
+  await pass();
+  session.stop();
+  device.setOnline(false);
+  const restarted = new SessionManager(device);
+  await restarted.start();
+  expect(shown(restarted.session!, 'a-1').rejection).toMatchObject({ code: 'hash_mismatch' });
+});
+
+describe('at start-up', () => {
+  test('a read that takes half a minute is waited for', async () => {
+    const { sessionManager, device } = await closedPhone();
+    device.storage.before = (operation, key) =>
+      operation === 'read' &&
+      key.includes('journal') &&
+      new Promise((resolve) => setTimeout(resolve, 30 * SECOND));
+    void sessionManager.start();
+    await pass(29 * SECOND);
+    expect(sessionManager.store.getState().phase).toBe('starting');
+    await pass(SECOND);
+    expect(sessionManager.session!.store.getState().journal.outbox).toHaveLength(2);
+  });
+
+  test.each([
+    ['half a text', (text: string) => text.slice(0, text.length / 2)],
+    ['an empty text', () => ''],
+    [
+      'a newer format',
+      (text: string) => text.replace('"formatVersion":"1"', '"formatVersion":"2"'),
+    ],
+  ])('%s is reported and not overwritten, even after going on without it', async (_, damage) => {
+    const { sessionManager, device, keyOf } = await closedPhone();
+    const { items } = device.storage;
+    const key = keyOf('journal');
+    items.set(key, damage(items.get(key)!));
+    const before = new Map(items);
+    await sessionManager.start();
+    device.bringToForeground();
+    await pass(10 * SECOND);
+    expect([sessionManager.store.getState().phase, items]).toEqual(['unreadable', before]);
+
+    await sessionManager.setAsideUnreadable();
+    await sessionManager.session!.recorder.apply(startShift);
+    expect([shown(sessionManager.session!, 'a-1').status, items.get(key)]).toEqual([
+      'signed',
+      before.get(key),
+    ]);
+  });
+
+  test.each(['journal', 'sealed', 'plan', 'device'])(
+    'a failed read of %s can be retried',
+    async (part) => {
+      const { sessionManager, device } = await closedPhone();
+      device.storage.before = failing('read', part);
+      await sessionManager.start();
+      expect(sessionManager.store.getState().phase).toBe('unreadable');
+      device.storage.before = () => undefined;
+      await sessionManager.start();
+      expect([statusOf(sessionManager), shown(sessionManager.session!, 'a-1').status]).toEqual([
+        'working',
+        'signed',
+      ]);
+    },
+  );
+
+  test('missing tokens ask for a sign-in and wipe nothing', async () => {
+    const { sessionManager, device } = await closedPhone();
+    device.secrets.items.clear();
+    await sessionManager.start();
+    expect(sessionManager.store.getState()).toMatchObject({
+      phase: 'signed_out',
+      waiting: { own: 2 },
+    });
+  });
+});

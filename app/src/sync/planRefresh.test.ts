@@ -1,0 +1,95 @@
+import { HOUR, MINUTE, startAssignment, startShift } from '@social-care-shift/core';
+import { selectAssignmentsOn, selectUnfinishedAssignments } from '../store/assignments.selectors';
+import { selectTasks } from '../store/tasks.selectors';
+import { plannedAssignment } from '../testing/fixtures';
+import { signedInPhone } from '../testing/testPhone';
+import { onFakeClock, pass, shown } from '../testing/visits';
+
+onFakeClock();
+
+const cachedDays = (session) => Object.keys(session.store.getState().plan.days);
+
+test('today and tomorrow are cached, and refreshed every five minutes', async () => {
+  const { session, gateway } = await signedInPhone();
+  gateway.fixtures.assignments.push(plannedAssignment('a-3', 'Erika Neu', '09:00', '2027-01-07'));
+  await pass(5 * MINUTE);
+  expect(cachedDays(session)).toEqual(['2027-01-06', '2027-01-07']);
+  expect(shown(session, 'a-3').clientName).toBe('Erika Neu');
+});
+
+test('a refresh that another one replaces ends only once the plan is there', async () => {
+  const { session, gateway } = await signedInPhone();
+  gateway.fixtures.assignments.push(plannedAssignment('a-3', 'Erika Neu'));
+  const replaced = session.refreshPlan();
+  await Promise.resolve();
+  void session.refreshPlan();
+  await replaced;
+  expect(shown(session, 'a-3').clientName).toBe('Erika Neu');
+});
+
+test('a withdrawn assignment goes with a notice, unless it was started', async () => {
+  const { session, gateway } = await signedInPhone();
+  await session.recorder.apply(startAssignment('a-1'), shown(session, 'a-1'));
+  gateway.fixtures.assignments = [];
+  await session.refreshPlan();
+  const state = session.store.getState();
+  expect(selectAssignmentsOn(state, '2027-01-06', state.plan.days['2027-01-06'])).toMatchObject([
+    { id: 'a-1', status: 'in_progress' },
+  ]);
+  expect(state.plan.withdrawals).toMatchObject([{ clientName: 'Otto Normal' }]);
+});
+
+test("after midnight in a night shift, last evening's tour is still there offline", async () => {
+  jest.setSystemTime(new Date('2027-01-06T22:00'));
+  const { session, device, gateway } = await signedInPhone();
+  await session.recorder.apply(startShift);
+  device.setOnline(false);
+  gateway.behaviour = 'fail';
+  await pass(3 * HOUR);
+  expect(session.store.getState().runtime.today).toBe('2027-01-07');
+  expect(shown(session, 'a-2').addressText).toBe('Gartenstraße 31');
+});
+
+test("yesterday's unfinished visit stays, by name alone, until the office cancels it", async () => {
+  const { session, device, gateway } = await signedInPhone();
+  await session.recorder.apply(startAssignment('a-1'), shown(session, 'a-1'));
+  await pass();
+  jest.setSystemTime(new Date('2027-01-07T06:00'));
+  device.bringToForeground();
+  await pass();
+  expect(selectUnfinishedAssignments(session.store.getState())).toMatchObject([
+    { clientName: 'Gisela Muster', addressText: undefined },
+  ]);
+
+  const { getDay } = gateway.connect({} as never);
+  jest.spyOn(session.api, 'getDay').mockImplementation(async (date) => ({
+    ...(await getDay(date)),
+    cancelledAssignmentIds: ['a-1'],
+  }));
+  await session.refreshPlan();
+  expect(selectUnfinishedAssignments(session.store.getState())).toEqual([]);
+  expect(session.store.getState().plan.withdrawals).toMatchObject([{ id: 'a-1' }]);
+});
+
+test.each([
+  [5, false],
+  [6, true],
+  [-6, true],
+])('a clock that is %d minutes ahead brings the warning: %s', async (minutes, warns) => {
+  const { session, device } = await signedInPhone();
+  device.clockOffset = minutes * MINUTE;
+  await session.refreshPlan();
+  expect(session.store.getState().runtime.clockSkewed).toBe(warns);
+});
+
+test('a task marked done stays done while the cached list still has it open', async () => {
+  const { session, gateway } = await signedInPhone();
+  await session.recorder.completeTask(gateway.fixtures.tasks[0], ' In the letterbox ');
+  await session.refreshPlan();
+  expect(selectTasks(session.store.getState())).toMatchObject([
+    { status: 'done', comment: 'In the letterbox' },
+  ]);
+  expect(gateway.received).toMatchObject([
+    { entity: 'task', payload: { comment: 'In the letterbox' } },
+  ]);
+});

@@ -1,0 +1,170 @@
+import {
+  endShift,
+  HOUR,
+  MINUTE,
+  SECOND,
+  startActivity,
+  startAssignment,
+  startShift,
+} from '@social-care-shift/core';
+import { GatewayError } from '../backend/gatewayError';
+import { signedInPhone } from '../testing/testPhone';
+import { onFakeClock, pass, shown, signVisit } from '../testing/visits';
+
+onFakeClock();
+
+async function setUp() {
+  const parts = await signedInPhone();
+  const send = jest.spyOn(parts.session.api, 'send');
+  return { ...parts, send, outbox: () => parts.session.store.getState().journal.outbox };
+}
+
+test('a visit recorded offline is one item, costs no attempt, and is one request', async () => {
+  const { session, device, send, outbox } = await setUp();
+  device.setOnline(false);
+  await signVisit(session, 'a-1');
+  await pass(50 * SECOND);
+  expect(outbox()).toMatchObject([{ attempts: 0, state: 'pending' }]);
+  expect(shown(session, 'a-1').status).toBe('signed');
+
+  device.setOnline(true);
+  await pass();
+  expect(send).toHaveBeenCalledTimes(1);
+  expect([outbox(), shown(session, 'a-1').status]).toEqual([[], 'transmitted']);
+});
+
+test('items go in the order they were made, even if the clock is set back', async () => {
+  const { session, device, gateway } = await setUp();
+  device.setOnline(false);
+  await session.recorder.apply(startShift);
+  device.clockOffset = -HOUR;
+  await session.recorder.apply(startAssignment('a-1'), shown(session, 'a-1'));
+  device.setOnline(true);
+  await pass();
+  const [shift, visit] = gateway.received;
+  expect([shift.entity, visit.entity, shift.createdAt < visit.createdAt]).toEqual([
+    'timeEntry',
+    'assignment',
+    true,
+  ]);
+});
+
+test('an item waits 2, 4, 8 and 16 seconds, is then rejected, and the queue moves on', async () => {
+  const { session, send, outbox, gateway } = await setUp();
+  const [start, times] = [Date.now(), [] as number[]];
+  const realSend = gateway.connect({} as never).send;
+  send.mockImplementation(async (item, signal) => {
+    if (item.entity !== 'timeEntry') return realSend(item, signal);
+    times.push((Date.now() - start) / SECOND);
+    throw new GatewayError('unreachable');
+  });
+  await session.recorder.apply(startShift);
+  await session.recorder.apply(startAssignment('a-1'), shown(session, 'a-1'));
+  await pass(29 * SECOND);
+  expect(gateway.received).toEqual([]);
+  await pass(SECOND);
+  expect(times).toEqual([0, 2, 6, 14, 30]);
+  expect(outbox()).toMatchObject([
+    { state: 'rejected', attempts: 5, error: { cause: 'unreachable' } },
+  ]);
+  expect(gateway.received).toMatchObject([{ entityId: 'a-1' }]);
+});
+
+test.each([
+  ['the next probe', () => pass(MINUTE)],
+  ['foreground', ({ device }) => device.bringToForeground()],
+  ['a reconnect', ({ device }) => [false, true].forEach((online) => device.setOnline(online))],
+  ['Sync now', ({ session }) => session.syncNow()],
+])('an item that ran out of attempts goes on %s', async (_, trigger) => {
+  const parts = await setUp();
+  parts.gateway.behaviour = 'fail';
+  await parts.session.recorder.apply(startShift);
+  await pass(31 * SECOND);
+  expect(parts.outbox()).toMatchObject([{ state: 'rejected' }]);
+  parts.gateway.behaviour = 'answer';
+  await trigger(parts);
+  await pass();
+  expect(parts.outbox()).toEqual([]);
+});
+
+test.each([
+  ['the probe', () => pass(MINUTE)],
+  ['Sync now', ({ session }) => session.syncNow()],
+])('%s finds a connection that the phone did not report', async (_, trigger) => {
+  const parts = await setUp();
+  parts.device.setOnline(false);
+  await parts.session.recorder.apply(startShift);
+  await trigger(parts);
+  expect([parts.outbox(), parts.session.store.getState().runtime.online]).toEqual([[], true]);
+});
+
+test('Sync now without a connection tries once and counts nothing', async () => {
+  const { session, device, gateway, send, outbox } = await setUp();
+  device.setOnline(false);
+  gateway.behaviour = 'fail';
+  await session.recorder.apply(startShift);
+  await session.recorder.apply(startActivity('travel'));
+  await session.syncNow();
+  expect(send).toHaveBeenCalledTimes(1);
+  expect(outbox().map(({ attempts }) => attempts)).toEqual([0, 0]);
+});
+
+test('a reconnect does not wait for a request that hangs from before', async () => {
+  const { session, device, send, outbox } = await setUp();
+  send.mockImplementationOnce(
+    (_, signal) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+  );
+  await session.recorder.apply(startShift);
+  await pass();
+  device.setOnline(false);
+  device.setOnline(true);
+  await pass();
+  expect(outbox()).toEqual([]);
+});
+
+test('the acknowledgement of a replaced snapshot does not settle its successor', async () => {
+  const { session, device, send, outbox } = await setUp();
+  let acknowledge = () => {};
+  send.mockImplementationOnce(() => new Promise((resolve) => (acknowledge = resolve)));
+  await session.recorder.apply(startShift);
+  await pass(10 * SECOND);
+  device.setOnline(false);
+  await session.recorder.apply(endShift);
+  acknowledge();
+  await pass();
+  const [first] = send.mock.calls[0];
+  const [second] = outbox();
+  expect(second.id).not.toBe(first.id);
+  expect(second.payload).toMatchObject({
+    revision: first.payload.revision + 1,
+    entry: { end: expect.any(String) },
+  });
+});
+
+test('a refused item shows its reason and is only sent again on request', async () => {
+  const { session, gateway, outbox } = await setUp();
+  gateway.behaviour = 'refuse';
+  await signVisit(session, 'a-1');
+  await pass();
+  gateway.behaviour = 'answer';
+  await session.syncNow();
+  await pass(5 * MINUTE);
+  expect(shown(session, 'a-1').rejection).toMatchObject({
+    cause: 'refused',
+    code: 'hash_mismatch',
+  });
+  await session.sendAgain(outbox()[0].id);
+  expect(shown(session, 'a-1').status).toBe('transmitted');
+});
+
+test('only an item that the office has a copy of can be dismissed, and is not transmitted', async () => {
+  const { session, device, gateway, outbox } = await setUp();
+  device.setOnline(false);
+  await signVisit(session, 'a-1');
+  await session.dismiss(outbox()[0].id);
+  expect(outbox()).toHaveLength(1);
+  gateway.behaviour = 'refuse';
+  await session.syncNow();
+  await session.dismiss(outbox()[0].id);
+  expect([outbox(), shown(session, 'a-1').status]).toEqual([[], 'signed']);
+});

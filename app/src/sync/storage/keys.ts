@@ -1,0 +1,50 @@
+import type { Employee } from '@social-care-shift/core';
+
+const KEY_PREFIX = /^account\/[^/]+\/[^/]+\//;
+const SET_ASIDE = '.aside';
+
+/** The prefix of every key that belongs to one employee of one organisation. */
+export function keyPrefixOf({ orgId, id }: Employee): string {
+  return `account/${encodeURIComponent(orgId)}/${encodeURIComponent(id)}/`;
+}
+
+export function keyPrefixesIn(keys: readonly string[]): string[] {
+  return [...new Set(keys.flatMap((key) => KEY_PREFIX.exec(key)?.[0] ?? []))];
+}
+
+/** A text that cannot be read cannot be moved either. This marker makes the app pass it by. */
+export function setAsideMarker(key: string): string {
+  return key + SET_ASIDE;
+}
+
+export function sealKey(prefix: string, itemId: string): string {
+  return `${prefix}sealed/${itemId}`;
+}
+
+export function shelfKey(prefix: string, shelfId: string): string {
+  return `${prefix}shelved/${shelfId}`;
+}
+
+export interface EmployeeKeys {
+  journal: string;
+  plan: string;
+  drafts: string;
+  seals: string[];
+  shelves: string[];
+}
+
+export function employeeKeys(prefix: string, existing: ReadonlySet<string>): EmployeeKeys {
+  const isSetAside = (key: string): boolean =>
+    key.endsWith(SET_ASIDE) || existing.has(setAsideMarker(key));
+  const under = (prefix: string): string[] =>
+    [...existing].filter((key) => key.startsWith(prefix) && !isSetAside(key));
+  let generation = 1;
+  while (isSetAside(`${prefix}journal/${generation}`)) generation++;
+  return {
+    journal: `${prefix}journal/${generation}`,
+    plan: `${prefix}plan`,
+    drafts: `${prefix}drafts`,
+    seals: under(sealKey(prefix, '')),
+    shelves: under(shelfKey(prefix, '')),
+  };
+}
