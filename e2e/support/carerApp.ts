@@ -24,8 +24,14 @@ export class CarerApp {
     return this.button(new RegExp(`^${client}, .*, ${status}$`));
   }
 
+  /** Playwright itself waits while the last tap's shield lies over the button. */
   async tap(...names: (string | RegExp)[]): Promise<void> {
     for (const name of names) await this.button(name).click();
+  }
+
+  /** Before a touch by coordinates, which would otherwise count as half of a double tap. */
+  async pauseAfterTap(): Promise<void> {
+    await this.screen.getByTestId('tap-shield').waitFor({ state: 'detached' });
   }
 
   async signIn(orgCode: string, username: string, password: string): Promise<void> {
@@ -43,6 +49,7 @@ export class CarerApp {
   async draw(points = 60): Promise<void> {
     const pad = this.control('img', /^(Signature pad|Unterschriftsfeld)$/);
     await pad.hover();
+    await this.pauseAfterTap();
     const box = await pad.boundingBox();
     if (!box) throw new Error('The pad is not on the screen');
     const moveTo = (share: number): Promise<void> => {

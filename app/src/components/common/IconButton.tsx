@@ -17,6 +17,8 @@ interface Props {
   badge?: number;
   alarming?: boolean;
   disabled?: boolean;
+  /** Takes every one of several quick taps, as a stepper's button must. */
+  repeats?: boolean;
 }
 
 export function IconButton({

@@ -8,9 +8,12 @@ import {
 } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useActiveTheme } from '../../theme';
+import { useSingleTap } from './doubleTap';
 
 interface Props extends AccessibilityProps, Pick<ViewProps, 'onLayout' | 'hitSlop'> {
   onPress: () => void;
+  /** Takes every one of several quick taps, as a stepper's button must. */
+  repeats?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -21,15 +24,17 @@ export function Touchable({
   children,
   role = 'button',
   onPress,
+  repeats,
   style,
   ...rest
 }: Props): ReactNode {
   const { colors } = useActiveTheme();
+  const press = useSingleTap(onPress, repeats);
   return (
     <TouchableRipple
       {...rest}
       role={role}
-      onPress={() => onPress()}
+      onPress={press}
       style={[styles.touchable, style]}
       borderless
       rippleColor={colors.pressed}

@@ -1,5 +1,6 @@
 import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TapShield } from '../common/doubleTap';
 import { Cover } from './Overlay';
 import { QuestionHost } from './questions';
 import { ToastHost } from './toasts';
@@ -23,6 +24,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
           </View>
         </QuestionHost>
       </ToastHost>
+      <TapShield />
     </Cover>
   );
 }

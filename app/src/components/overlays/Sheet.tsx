@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useJustChanged } from '../../hooks/useJustChanged';
 import { t } from '../../i18n';
 import { PINNED_TEXT_SCALE, useActiveTheme, useStyles, type Theme } from '../../theme';
+import { useSingleTap } from '../common/doubleTap';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { Overlay, OverlayPanel } from './Overlay';
@@ -28,14 +28,12 @@ export function Sheet({ title, onClose, children, footer, tall }: Props): ReactN
   const { contentWidth } = useActiveTheme();
   const width = Math.min(useWindowDimensions().width - left - right, contentWidth);
   const { translateY, dragHandlers } = useSlide(onClose);
-  const isOpening = useJustChanged();
+  const dismiss = useSingleTap(onClose);
   return (
     <Overlay>
       <Modal
         visible
-        dismissable={!isOpening}
-        dismissableBackButton
-        onDismiss={onClose}
+        onDismiss={dismiss}
         overlayAccessibilityLabel={t('common.back')}
         style={[styles.stage, { marginLeft: left, marginRight: right }]}
         contentContainerStyle={[styles.frame, tall && styles.tallFrame, { width }]}
