@@ -1,14 +1,15 @@
 import type { OpenTakeovers } from '@social-care-shift/core';
 import type { Carer } from '../auth/sessions';
+import { daysOnPhones } from '../chat/announce';
 import type { Context } from '../context';
-import { dayPlus, dayOf } from '../days';
+import { byId } from '../db/batches';
+import type { AssignmentRow } from '../db/tables';
 import { movesWithTour } from '../plan/ownership';
 import { selectAssignments, toOutline, toTour } from '../plan/present';
-import { isUnderWay, teamOf } from './rules';
+import { isUnderWay, offeredAt, teamOf } from './rules';
 
 export async function listOpen({ db, now }: Context, carer: Carer): Promise<OpenTakeovers> {
-  const today = dayOf(now(), carer.timeZone);
-  const days = [today, dayPlus(today, 1)];
+  const days = daysOnPhones(now(), carer.timeZone);
   const colleagues = await teamOf(db.query, carer);
   colleagues.delete(carer.employeeId);
 
@@ -24,25 +25,30 @@ export async function listOpen({ db, now }: Context, carer: Carer): Promise<Open
   const assignments = await selectAssignments(db.query, carer.orgId)
     .where('day', 'in', days)
     .where('cancelled', '=', 0)
-    .where('status', 'in', ['planned', 'in_progress'])
     .execute();
-  const underWay = new Set(assignments.filter(isUnderWay).map(({ tourId }) => tourId));
+  const offered = assignments.filter(offeredAt(now(), carer.timeZone));
+  const underWay = tourIdsOf(assignments.filter(isUnderWay));
+  const begun = tourIdsOf(assignments.filter(({ status }) => status !== 'planned'));
+  const toursById = byId(tours);
 
   return {
     tours: tours.flatMap((row) => {
       const ownerName = colleagues.get(row.ownerEmployeeId);
       if (!ownerName || underWay.has(row.id)) return [];
-      const tour = toTour(
-        row,
-        assignments.filter((each) => movesWithTour(each, row.ownerEmployeeId)),
-      );
-      return tour.assignmentIds.length > 0 ? { ...tour, ownerName } : [];
+      const moving = offered.filter((each) => movesWithTour(each, row.ownerEmployeeId));
+      const tour = toTour(row, moving);
+      return tour.assignmentIds.length > 0 ? { ...tour, ownerName, begun: begun.has(row.id) } : [];
     }),
-    assignments: assignments.flatMap((row) => {
+    assignments: offered.flatMap((row) => {
       const ownerName = colleagues.get(row.ownerEmployeeId);
-      if (!ownerName || row.status !== 'planned') return [];
+      if (!ownerName) return [];
       const { displayName: clientName, addressText } = row;
-      return { ...toOutline(row), ownerName, clientName, addressText };
+      const tourName = toursById.get(row.tourId ?? '')?.name;
+      return { ...toOutline(row), ownerName, tourName, clientName, addressText };
     }),
   };
+}
+
+function tourIdsOf(assignments: AssignmentRow[]): Set<string | null> {
+  return new Set(assignments.map(({ tourId }) => tourId));
 }

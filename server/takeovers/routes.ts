@@ -13,7 +13,7 @@ export function takeoverRoutes(app: Server, context: Context): void {
     '/takeovers/open',
     {
       schema: {
-        summary: "What the caller's team has planned for today and tomorrow",
+        summary: "What the caller's team has planned for the rest of the night, today and tomorrow",
         response: { 200: openTakeoversSchema },
       },
     },
@@ -26,7 +26,7 @@ export function takeoverRoutes(app: Server, context: Context): void {
       schema: {
         summary: "Take over a colleague's tour or assignment",
         description:
-          'Answers 409 if its owner or version has changed. The same id again is harmless.',
+          'Answers 409 if it has changed or is not on the list. The same id again is harmless.',
         body: takeoverRequestSchema,
         response: { 200: takeoverSchema },
       },

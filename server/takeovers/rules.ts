@@ -1,4 +1,6 @@
+import { HOUR, toMillis } from '@social-care-shift/core';
 import type { Carer } from '../auth/sessions';
+import { daysOnPhones } from '../chat/announce';
 import type { AssignmentRow, Queries } from '../db/tables';
 
 /** The names of the carer's team, by id and with their own. Those without a team form one. */
@@ -18,6 +20,20 @@ export async function teamOf(
     .where('self.id', '=', employeeId)
     .execute();
   return new Map(members.map(({ id, displayName }) => [id, displayName]));
+}
+
+export type IsOffered = (assignment: AssignmentRow) => boolean;
+
+/** What may be listed and taken: unstarted work of today, tomorrow or a night that is not over. */
+export function offeredAt(now: number, timeZone: string): IsOffered {
+  const [yesterday, ...ahead] = daysOnPhones(now, timeZone);
+  return (assignment) => {
+    const { status, cancelled, day } = assignment;
+    if (status !== 'planned' || cancelled) return false;
+    return day === yesterday
+      ? toMillis(assignment.plannedEnd) > now - 6 * HOUR
+      : ahead.includes(day);
+  };
 }
 
 /** Whether its owner is at a client's, so that the tour cannot be taken. */

@@ -1,5 +1,6 @@
 import { toInstant, type Takeover, type TakeoverRequest } from '@social-care-shift/core';
 import type { Carer } from '../auth/sessions';
+import { announceChange } from '../chat/announce';
 import type { Context } from '../context';
 import { dayOf } from '../days';
 import { upsert } from '../db/batches';
@@ -7,7 +8,7 @@ import type { AssignmentRow, Queries, TakeoverRow, TourRow } from '../db/tables'
 import { ApiError, idReused, notFound } from '../http/apiError';
 import { appendEvent, stampFor } from '../office/feed/events';
 import { movesWithTour, withOwner } from '../plan/ownership';
-import { isUnderWay, teamOf } from './rules';
+import { isUnderWay, offeredAt, teamOf, type IsOffered } from './rules';
 
 export function takeOver(
   context: Context,
@@ -21,11 +22,13 @@ export function takeOver(
     if (earlier) return toTakeover(earlier);
     if (!(await teamOf(tx, carer)).has(fromEmployeeId)) throw notFound(targetType);
 
-    const release = targetType === 'tour' ? releaseTour : releaseAssignment;
-    const released = await release(tx, carer, request);
-    await giveTo(tx, toEmployeeId, released);
-
     const stamp = stampFor(carer, context.now());
+    const release = targetType === 'tour' ? releaseTour : releaseAssignment;
+    const released = await release(tx, carer, request, offeredAt(stamp.millis, carer.timeZone));
+    await giveTo(tx, toEmployeeId, released);
+    const employeeIds = [fromEmployeeId, toEmployeeId];
+    await announceChange(context.db, tx, { type: 'plan', orgId, employeeIds });
+
     const when = { day: stamp.day, requestedAt: toInstant(stamp.millis) };
     const row = { orgId, id, targetType, targetId, fromEmployeeId, toEmployeeId, ...when };
     await tx.insertInto('takeovers').values(row).execute();
@@ -63,6 +66,7 @@ async function releaseTour(
   tx: Queries,
   carer: Carer,
   request: TakeoverRequest,
+  isOffered: IsOffered,
 ): Promise<AssignmentRow[]> {
   const { orgId } = carer;
   const tour = await tx
@@ -76,9 +80,11 @@ async function releaseTour(
     .selectAll()
     .where((eb) => eb.and({ orgId, tourId: tour.id }))
     .execute();
-  if (assignments.some(isUnderWay)) throw conflict();
+  const unstarted = assignments.filter((each) => movesWithTour(each, tour.ownerEmployeeId));
+  if (assignments.some(isUnderWay) || !unstarted.some(isOffered)) throw conflict();
   await changeTour(tx, orgId, tour.id, { ownerEmployeeId: carer.employeeId });
-  return assignments.filter((assignment) => movesWithTour(assignment, tour.ownerEmployeeId));
+  // A cancelled one goes along unseen, so that it is in the right hands if the office restores it.
+  return unstarted.filter((each) => isOffered(each) || each.cancelled);
 }
 
 /** Takes the assignment out of its tour. */
@@ -86,6 +92,7 @@ async function releaseAssignment(
   tx: Queries,
   carer: Carer,
   request: TakeoverRequest,
+  isOffered: IsOffered,
 ): Promise<AssignmentRow[]> {
   const { orgId, timeZone } = carer;
   const assignment = await tx
@@ -94,7 +101,7 @@ async function releaseAssignment(
     .where((eb) => eb.and({ orgId, id: request.targetId }))
     .executeTakeFirst();
   assertAsSeen(assignment, carer, request);
-  if (assignment.status !== 'planned' || assignment.cancelled) throw conflict();
+  if (!isOffered(assignment)) throw conflict();
   if (assignment.tourId) await changeTour(tx, orgId, assignment.tourId);
   return [{ ...assignment, tourId: null, day: dayOf(assignment.plannedStart, timeZone) }];
 }

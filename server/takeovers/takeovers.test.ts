@@ -2,6 +2,7 @@ import {
   assignment,
   at,
   employee,
+  openChat,
   PLAN,
   refusal,
   signedVisit,
@@ -25,6 +26,12 @@ beforeEach(async () => {
 
 const dayOf = (carer) => carer.read(`/tours?date=${TODAY}`);
 const replan = (plan) => gateway.office.send('/office/import', plan);
+const on = (date) =>
+  assignment(date, {
+    tourId: null,
+    plannedStart: at('07:00', date),
+    plannedEnd: at('08:00', date),
+  });
 async function offered(carer = ben) {
   const { tours, assignments } = await carer.read('/takeovers/open');
   return [...tours, ...assignments].map(({ id }) => id);
@@ -34,11 +41,12 @@ describe('the list', () => {
   it("names owner, client and address, and nobody's notes", async () => {
     const { body, text } = await ben.get('/takeovers/open');
     expect(body.tours).toEqual([
-      { ...tour('t1'), version: 1, ownerName: 'ANNA', assignmentIds: ['a1', 'a2'] },
+      { ...tour('t1'), version: 1, ownerName: 'ANNA', begun: false, assignmentIds: ['a1', 'a2'] },
     ]);
     expect(body.assignments[0]).toMatchObject({
       id: 'a1',
       ownerName: 'ANNA',
+      tourName: 'Tour t1',
       clientName: 'Erna Müller',
       addressText: 'Lindenweg 3',
     });
@@ -46,12 +54,6 @@ describe('the list', () => {
   });
 
   it("has the team's planned items of today and tomorrow, also a leaver's", async () => {
-    const on = (date) =>
-      assignment(date, {
-        tourId: null,
-        plannedStart: at('07:00', date),
-        plannedEnd: at('08:00', date),
-      });
     await replan({
       employees: [employee('anna', { active: false })],
       assignments: [
@@ -71,6 +73,42 @@ describe('the list', () => {
   it('leaves a tour out while one of its assignments is in progress', async () => {
     await anna.send('/outbox', startedVisit('a1'));
     expect(await offered()).toEqual(['a2']);
+  });
+
+  it("says that a tour was begun, and counts neither done work nor a third carer's", async () => {
+    await replan({ assignments: [assignment('cems', { ownerEmployeeId: 'cem' })] });
+    await anna.send('/outbox', signedVisit('a1'));
+    expect(await ben.read('/takeovers/open')).toMatchObject({
+      tours: [{ begun: true, assignmentIds: ['a2'] }],
+      assignments: [
+        { id: 'cems', ownerName: 'CEM' },
+        { id: 'a2', ownerName: 'ANNA' },
+      ],
+    });
+  });
+});
+
+describe("last evening's tour", () => {
+  const benAt = (time) => {
+    gateway.clock.now = Date.parse(at(time, TOMORROW));
+    return gateway.signIn('ben');
+  };
+  beforeEach(() => {
+    const night = { plannedStart: at('02:00', TOMORROW), plannedEnd: at('02:30', TOMORROW) };
+    return replan({ assignments: [assignment('a2', night)] });
+  });
+
+  it('can be taken after midnight, with the visits that are still due', async () => {
+    ben = await benAt('00:30');
+    expect(await offered()).toEqual(['t1', 'a2']);
+    await ben.send('/takeovers', takeover('tour', 't1'));
+    expect(await gateway.feed()).toMatchObject([{ data: { assignmentIds: ['a2'] } }]);
+  });
+
+  it('is neither listed nor given once the night is over', async () => {
+    ben = await benAt('09:00');
+    expect(await offered()).toEqual([]);
+    expect(await ben.post('/takeovers', takeover('tour', 't1'))).toMatchObject(CONFLICT);
   });
 });
 
@@ -123,6 +161,27 @@ describe('taking over', () => {
     expect(await ben.post('/takeovers', takeover('assignment', 'a1'))).toMatchObject(CONFLICT);
     expect(await anna.post('/takeovers', takeover('assignment', 'a2'))).toMatchObject(CONFLICT);
     expect(await gateway.feed()).toEqual([]);
+  });
+
+  it.each(['2027-01-04', '2027-01-08', '2027-02-06'])(
+    'is refused for %s, which the list does not show',
+    async (date) => {
+      await replan({ assignments: [on(date)] });
+      expect(await ben.post('/takeovers', takeover('assignment', date))).toMatchObject(CONFLICT);
+      expect((await ben.get(`/assignments/${date}`)).status).toBe(404);
+    },
+  );
+
+  it('is told at once to the former owner and the new one, and to nobody else', async () => {
+    const other = await secondProcess(gateway);
+    const annas = await openChat(other, anna.token);
+    const bens = await openChat(other, ben.token);
+    const cems = await openChat(other, (await other.signIn('cem')).token);
+    await ben.send('/takeovers', takeover('assignment', 'a1'));
+    expect(await annas.receive(1)).toEqual([{ type: 'plan' }]);
+    expect(await bens.receive(1)).toEqual([{ type: 'plan' }]);
+    cems.send('{');
+    expect(await cems.receive(1)).toMatchObject([{ type: 'error' }]);
   });
 
   it('is refused across teams, whoever is named as the owner', async () => {

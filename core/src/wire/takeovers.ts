@@ -2,12 +2,20 @@ import { z } from 'zod';
 import { assignmentSchema, tourSchema } from './plan';
 import { idSchema, instantSchema, uuidSchema } from './primitives';
 
-export const openTourSchema = tourSchema.extend({ ownerName: z.string() });
+export const openTourSchema = tourSchema.extend({
+  ownerName: z.string(),
+  begun: z.boolean().describe('Some of its assignments have been worked on. Those do not move.'),
+});
 export type OpenTour = z.infer<typeof openTourSchema>;
 
 export const openAssignmentSchema = assignmentSchema
   .omit({ client: true, notes: true, plannedServices: true, record: true })
-  .extend({ ownerName: z.string(), clientName: z.string(), addressText: z.string() });
+  .extend({
+    ownerName: z.string(),
+    tourName: z.string().optional(),
+    clientName: z.string(),
+    addressText: z.string(),
+  });
 export type OpenAssignment = z.infer<typeof openAssignmentSchema>;
 
 export const openTakeoversSchema = z.object({
