@@ -16,7 +16,10 @@ export function noteEntry(entryId: string, text: string): Rule {
   };
 }
 
-function withNote<Noted extends { note?: string }>(thing: Noted, text: string): Noted | Violation {
+export function withNote<Noted extends { note?: string }>(
+  thing: Noted,
+  text: string,
+): Noted | Violation {
   const note = text.trim() || undefined;
   if (note && note.length > LIMITS.textLength) return { violation: 'text_too_long' };
   return note === thing.note ? thing : { ...thing, note };

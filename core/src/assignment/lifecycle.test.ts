@@ -5,19 +5,27 @@ import {
   pauseAssignment,
   removeService,
   setService,
-  startAssignment,
   totalDuration,
   undoStart,
   editTime,
 } from '..';
-import { Carer, instant, millis, planFor, sign, SIGNING, WASH, INSULIN } from '../testing/carer';
+import {
+  Carer,
+  instant,
+  millis,
+  planFor,
+  sign,
+  SIGNING,
+  start,
+  WASH,
+  INSULIN,
+} from '../testing/carer';
 
 const wash = (id: string) => setService(planFor(id), WASH, 1);
-const ended = () =>
-  new Carer().at('07:17', startAssignment('A'), wash('A')).at('07:48', endAssignment('A'));
+const ended = () => new Carer().at('07:17', start('A'), wash('A')).at('07:48', endAssignment('A'));
 
 test('a visit goes from planned through in progress and ended to signed', () => {
-  const carer = new Carer().at('07:17', startAssignment('A'));
+  const carer = new Carer().at('07:17', start('A'));
   expect(carer.record('A')).toMatchObject({ status: 'in_progress', actualStart: instant('07:17') });
   carer.at('07:48', wash('A'), endAssignment('A'));
   expect(carer.record('A')).toMatchObject({ status: 'ended', actualEnd: instant('07:48') });
@@ -30,16 +38,16 @@ test('a visit goes from planned through in progress and ended to signed', () => 
 });
 
 test('End without a service is refused, and the visit keeps running', () => {
-  const carer = new Carer().at('07:17', startAssignment('A')).at('07:30');
+  const carer = new Carer().at('07:17', start('A')).at('07:30');
   expect(carer.tries(endAssignment('A'))).toBe('no_service');
   expect(carer.record('A').status).toBe('in_progress');
 });
 
 test('A for 10 minutes, B for 15 and A for 5 more makes A 15 minutes, with no overlap', () => {
   const carer = new Carer()
-    .at('08:00', startAssignment('A'), wash('A'))
-    .at('08:10', startAssignment('B'), wash('B'))
-    .at('08:25', endAssignment('B'), startAssignment('A'))
+    .at('08:00', start('A'), wash('A'))
+    .at('08:10', start('B'), wash('B'))
+    .at('08:25', endAssignment('B'), start('A'))
     .at('08:30', endAssignment('A'));
   const spans = (id: string) => carer.record(id).timeEntries.map(({ start, end }) => [start, end]);
   expect(totalDuration(carer.record('A').timeEntries, carer.now)).toBe(15 * MINUTE);
@@ -49,28 +57,28 @@ test('A for 10 minutes, B for 15 and A for 5 more makes A 15 minutes, with no ov
 
 test('ending a paused visit ends it at the moment of the pause', () => {
   const carer = new Carer()
-    .at('08:00', startAssignment('A'), wash('A'))
+    .at('08:00', start('A'), wash('A'))
     .at('08:10', pauseAssignment('A'))
     .at('11:00', endAssignment('A'));
   expect(carer.record('A').actualEnd).toBe(instant('08:10'));
 });
 
-test('a start can be undone until there is a service', () => {
-  const carer = new Carer().at('08:00', startAssignment('A'), undoStart('A'));
+test('a start can be undone until signing', () => {
+  const carer = new Carer().at('08:00', start('A'), undoStart('A'));
   expect(carer.record('A')).toEqual({ status: 'planned', timeEntries: [], services: [] });
-  carer.at('08:05', startAssignment('A'), wash('A'));
-  expect(carer.tries(undoStart('A'))).toBe('has_services');
+  carer.at('08:05', start('A'), wash('A')).at('08:06', endAssignment('A'), undoStart('A'));
+  expect(carer.record('A')).toEqual({ status: 'planned', timeEntries: [], services: [] });
 });
 
 test('the hundredth stretch is the last, and the visit can still be ended', () => {
-  const carer = new Carer().at('08:00', startAssignment('A'), wash('A'));
+  const carer = new Carer().at('08:00', start('A'), wash('A'));
   for (let stretch = 2; stretch <= 100; stretch++) {
     carer.now += MINUTE;
     carer.tries(pauseAssignment('A'));
-    carer.tries(startAssignment('A'));
+    carer.tries(start('A'));
   }
   carer.at('10:00', pauseAssignment('A'));
-  expect(carer.tries(startAssignment('A'))).toBe('too_many_pauses');
+  expect(carer.tries(start('A'))).toBe('too_many_pauses');
   expect(carer.at('10:01', endAssignment('A')).record('A').timeEntries).toHaveLength(100);
 });
 
@@ -85,14 +93,14 @@ test.each([
   ['a removal', removeService('A', WASH.code)],
   ['a note', noteAssignment('A', 'Late')],
   ['an edit', editTime({ entity: 'assignment', entityId: 'A', edge: 'end' }, millis('07:50'))],
-  ['a start', startAssignment('A')],
+  ['a start', start('A')],
   ['an undo', undoStart('A')],
 ])('after signing, %s is refused', (_, rule) => {
   expect(ended().at('07:49', sign('A')).tries(rule)).toBe('read_only');
 });
 
 test('a signature needs an ended visit, a name and strokes', () => {
-  expect(new Carer().at('07:00', startAssignment('A')).tries(sign('A'))).toBe('not_ended');
+  expect(new Carer().at('07:00', start('A')).tries(sign('A'))).toBe('not_ended');
   expect(ended().tries(sign('A', { ...SIGNING, signerName: '  ' }))).toBe('missing_signer');
   expect(ended().tries(sign('A', { ...SIGNING, strokesSvg: undefined }))).toBe('missing_strokes');
 });
@@ -118,14 +126,22 @@ test('a note is trimmed, can be removed, and has a limit', () => {
 });
 
 test('an assignment may be called "constructor"', () => {
-  expect(new Carer().at('08:00', startAssignment('constructor')).record('constructor').status).toBe(
+  expect(new Carer().at('08:00', start('constructor')).record('constructor').status).toBe(
     'in_progress',
   );
 });
 
 test('an undone start leaves nothing behind, not even its note', () => {
   const carer = new Carer()
-    .at('07:00', startAssignment('a'), noteAssignment('a', 'Key is missing'))
+    .at('07:00', start('a'), noteAssignment('a', 'Key is missing'))
     .at('07:01', undoStart('a'));
   expect(carer.record('a')).toEqual({ status: 'planned', timeEntries: [], services: [] });
+});
+
+test('an ended visit can be resumed, and the time in between is not counted', () => {
+  const carer = ended().at('07:55', start('A'));
+  expect(carer.record('A')).toMatchObject({ status: 'in_progress', actualEnd: undefined });
+  carer.at('08:00', endAssignment('A'));
+  expect(carer.record('A').actualEnd).toBe(instant('08:00'));
+  expect(totalDuration(carer.record('A').timeEntries, carer.now)).toBe(36 * MINUTE);
 });

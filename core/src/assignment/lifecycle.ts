@@ -1,25 +1,37 @@
 import { LIMITS } from '../limits';
 import { beginEntry } from '../time/entries';
 import { pauseRunningAssignment, stopCurrentOccupation } from '../time/running';
+import type { AssignmentRecord } from '../wire';
 import { recordOf, runningAssignmentId, withRecord, type Rule } from '../work';
+import { withPlanned, type RecordCopy } from './copy';
 import { changeUnsigned } from './guard';
+import { withOmissions } from './omissions';
 import { BLANK_RECORD, withStretches } from './record';
 
-/** Starts or resumes, and stops whatever else was running. Each stretch is a time entry. */
-export function startAssignment(assignmentId: string): Rule {
+/**
+ * Starts, or resumes a paused or ended visit, and stops whatever else was running. Each stretch is
+ * a time entry. A start takes `copy` for its own, and takes "Did not take place" back.
+ */
+export function startAssignment(assignmentId: string, copy?: RecordCopy): Rule {
   return (work, stamp) => {
     const record = recordOf(work, assignmentId);
     if (record.status === 'in_progress') return work;
-    if (record.status === 'ended') return { violation: 'already_ended' };
     if (record.status === 'signed') return { violation: 'read_only' };
     if (record.timeEntries.length >= LIMITS.timeEntriesPerAssignment) {
       return { violation: 'too_many_pauses' };
     }
     const idle = stopCurrentOccupation(work, stamp.now);
     const stretch = beginEntry(idle, stamp, { kind: 'assignment', assignmentId });
-    const running = withStretches(record, 'in_progress', [...record.timeEntries, stretch]);
-    return withRecord(idle, assignmentId, running);
+    const stretches = [...record.timeEntries, stretch];
+    const running = withStretches(copy ? taking(record, copy) : record, 'in_progress', stretches);
+    return withRecord(idle, assignmentId, withOmissions(running));
   };
+}
+
+function taking(record: AssignmentRecord, copy: RecordCopy): AssignmentRecord {
+  return record.status === 'planned'
+    ? { ...BLANK_RECORD, client: copy.client, planned: copy.planned, note: record.note }
+    : withPlanned(record, copy);
 }
 
 export function pauseAssignment(assignmentId: string): Rule {
@@ -31,7 +43,8 @@ export function pauseAssignment(assignmentId: string): Rule {
 export function endAssignment(assignmentId: string): Rule {
   const end = changeUnsigned(assignmentId, (record) => {
     if (record.services.length === 0) return { violation: 'no_service' };
-    return record.status === 'ended' ? record : withStretches(record, 'ended', record.timeEntries);
+    if (record.status === 'ended') return record;
+    return withOmissions(withStretches(record, 'ended', record.timeEntries));
   });
   return (work, stamp) => {
     const isRunning = runningAssignmentId(work) === assignmentId;
@@ -40,13 +53,13 @@ export function endAssignment(assignmentId: string): Rule {
 }
 
 /**
- * For the wrong door: back to planned, as long as no service is recorded. The note goes too, since
- * phones neither keep nor adopt a planned record, and would drop it later without a word.
+ * For the wrong door: until signing, back to planned with nothing left behind. It also discards an
+ * extra visit, and takes "Did not take place" back.
  */
 export function undoStart(assignmentId: string): Rule {
-  const undo = changeUnsigned(assignmentId, (record) =>
-    record.services.length > 0 ? { violation: 'has_services' } : BLANK_RECORD,
-  );
-  return (work, stamp) =>
-    recordOf(work, assignmentId).status === 'planned' ? work : undo(work, stamp);
+  return (work) => {
+    const { status, missed } = recordOf(work, assignmentId);
+    if (status === 'signed') return { violation: 'read_only' };
+    return status === 'planned' && !missed ? work : withRecord(work, assignmentId, BLANK_RECORD);
+  };
 }

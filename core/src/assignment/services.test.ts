@@ -1,15 +1,8 @@
-import {
-  endAssignment,
-  parseQuantity,
-  recordAllAsPlanned,
-  removeService,
-  setService,
-  startAssignment,
-} from '..';
-import { Carer, COMPANY, INSULIN, planFor, WASH } from '../testing/carer';
+import { endAssignment, parseQuantity, recordAllAsPlanned, removeService, setService } from '..';
+import { Carer, COMPANY, INSULIN, planFor, start, WASH } from '../testing/carer';
 
 const plan = planFor('A');
-const started = () => new Carer().at('07:17', startAssignment('A'));
+const started = () => new Carer().at('07:17', start('A'));
 const listed = (carer: Carer) =>
   carer.record('A').services.map(({ code, quantity, planned }) => [code, quantity, planned]);
 

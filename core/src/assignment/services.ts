@@ -3,6 +3,7 @@ import { toInstant } from '../time/instant';
 import type { AssignmentRecord, PlannedService, ServiceCatalogItem } from '../wire';
 import { isViolation, type Rule, type Stamp, type Violation, type ViolationCode } from '../work';
 import { changeUnsigned } from './guard';
+import { withOmissions } from './omissions';
 
 const USUAL_MINUTES = 15;
 
@@ -11,20 +12,19 @@ export interface ServicePlan {
   plannedServices: readonly PlannedService[];
 }
 
-/** A code that has left the catalogue can still be recorded, up to the quantity already known. */
+/**
+ * A planned or recorded service as something to tick, in its own label and unit. One that the
+ * catalogue has lost, or now counts in another unit, goes up to the quantity already known.
+ */
 export function catalogueItemFor(
   catalogue: readonly ServiceCatalogItem[],
-  { code, quantity }: PlannedService,
+  service: PlannedService,
 ): ServiceCatalogItem {
-  const unit = Number.isInteger(quantity) ? 'count' : 'minutes';
-  return (
-    catalogue.find((item) => item.code === code) ?? {
-      code,
-      label: code,
-      unit,
-      maxQuantity: quantity,
-    }
-  );
+  const { code, quantity } = service;
+  const listed = catalogue.find((item) => item.code === code);
+  const label = service.label ?? listed?.label ?? code;
+  const unit = service.unit ?? listed?.unit ?? (Number.isInteger(quantity) ? 'count' : 'minutes');
+  return { code, label, unit, maxQuantity: listed?.unit === unit ? listed.maxQuantity : quantity };
 }
 
 /** What ticking a service records: the planned quantity, held to what the catalogue allows. */
@@ -50,7 +50,7 @@ export function quantityViolation(
   return undefined;
 }
 
-/** Records a service, or changes its quantity. */
+/** Records a service or changes its quantity, in the label and unit that the carer sees. */
 export function setService(plan: ServicePlan, item: ServiceCatalogItem, quantity: number): Rule {
   return changeUnsigned(plan.id, (record, stamp) =>
     withService(record, stamp, plan, item, quantity),
@@ -63,13 +63,16 @@ export function recordAllAsPlanned(
   catalogue: readonly ServiceCatalogItem[],
 ): Rule {
   return changeUnsigned(plan.id, (record, stamp) =>
-    plan.plannedServices.reduce<AssignmentRecord | Violation>((soFar, planned) => {
-      if (isViolation(soFar) || soFar.services.some(({ code }) => code === planned.code)) {
-        return soFar;
-      }
-      const item = catalogueItemFor(catalogue, planned);
-      return withService(soFar, stamp, plan, item, tickedQuantity(item, planned.quantity));
-    }, record),
+    (record.planned?.services ?? plan.plannedServices).reduce<AssignmentRecord | Violation>(
+      (soFar, planned) => {
+        if (isViolation(soFar) || soFar.services.some(({ code }) => code === planned.code)) {
+          return soFar;
+        }
+        const item = catalogueItemFor(catalogue, planned);
+        return withService(soFar, stamp, plan, item, tickedQuantity(item, planned.quantity));
+      },
+      record,
+    ),
   );
 }
 
@@ -78,7 +81,7 @@ export function removeService(assignmentId: string, code: string): Rule {
     const services = record.services.filter((service) => service.code !== code);
     if (services.length === record.services.length) return record;
     if (services.length === 0 && record.status === 'ended') return { violation: 'no_service' };
-    return { ...record, services };
+    return withOmissions({ ...record, services });
   });
 }
 
@@ -92,10 +95,11 @@ function withService(
   const violation = quantityViolation(item, quantity);
   if (violation) return { violation };
   const existing = record.services.find(({ code }) => code === item.code);
-  if (existing?.quantity === quantity) return record;
+  const { label, unit } = item;
+  if (existing?.quantity === quantity && existing.unit === unit) return record;
   if (existing) {
     const services = record.services.map((service) =>
-      service === existing ? { ...service, quantity } : service,
+      service === existing ? { ...service, quantity, label, unit } : service,
     );
     return { ...record, services };
   }
@@ -107,8 +111,12 @@ function withService(
     assignmentId: plan.id,
     code: item.code,
     quantity,
-    planned: plan.plannedServices.some(({ code }) => code === item.code),
+    planned: (record.planned?.services ?? plan.plannedServices).some(
+      ({ code }) => code === item.code,
+    ),
     performedAt: record.actualEnd ?? toInstant(stamp.now),
+    label,
+    unit,
   };
-  return { ...record, services: [...record.services, added] };
+  return withOmissions({ ...record, services: [...record.services, added] });
 }

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import {
+  copyOf,
   editRange,
   editTime,
   isViolation,
@@ -8,6 +9,7 @@ import {
   recordOf,
   signAssignment,
   signedContent,
+  startAssignment,
   toStrokesSvg,
   type EditTarget,
   type Rule,
@@ -47,6 +49,10 @@ export const sha256 = (text: string) => createHash('sha256').update(text).digest
 
 export const planFor = (id: string) => ({
   id,
+  client: { id: 'c-1', displayName: 'Gisela Muster' },
+  date: '2027-01-06',
+  plannedStart: instant('07:20'),
+  plannedEnd: instant('07:50'),
   plannedServices: [
     { code: WASH.code, quantity: 1 },
     { code: INSULIN.code, quantity: 2 },
@@ -57,6 +63,10 @@ export const planFor = (id: string) => ({
 export const millis = (time: string) =>
   Date.parse(time.includes('T') ? time : `2027-01-06T${time}`);
 export const instant = (time: string) => new Date(millis(time)).toISOString();
+
+export const CATALOGUE = [WASH, INSULIN, COMPANY];
+
+export const start = (id: string) => startAssignment(id, copyOf(planFor(id), CATALOGUE));
 
 export function sign(id: string, signing = SIGNING): Rule {
   return (work, stamp) =>

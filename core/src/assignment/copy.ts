@@ -1,0 +1,92 @@
+import type { Assignment, AssignmentRecord, PlannedService, ServiceCatalogItem } from '../wire';
+import { withOmissions } from './omissions';
+
+export type RecordedClient = NonNullable<AssignmentRecord['client']>;
+
+/** What a record keeps of the plan, so that it never has to read the plan again. */
+export interface RecordCopy {
+  client: RecordedClient;
+  /** An extra visit has none. */
+  planned?: AssignmentRecord['planned'];
+}
+
+/** The part of a planned assignment that a record copies. */
+export interface VisitPlan extends Pick<
+  Assignment,
+  'date' | 'plannedStart' | 'plannedEnd' | 'plannedServices'
+> {
+  client: RecordedClient;
+}
+
+type Wordings = readonly Pick<ServiceCatalogItem, 'code' | 'label' | 'unit'>[];
+
+/** Of the client it takes id and name alone: no address, no notes. */
+export function copyOf(plan: VisitPlan, catalogue: Wordings = []): Required<RecordCopy> {
+  return {
+    client: { id: plan.client.id, displayName: plan.client.displayName },
+    planned: {
+      date: plan.date,
+      start: plan.plannedStart,
+      end: plan.plannedEnd,
+      services: plan.plannedServices.map((service) => worded(service, catalogue)),
+    },
+  };
+}
+
+/**
+ * Gives a record that has no copy its copy, wording and omissions, and touches nothing that the
+ * hash covers. A record that has its copy, or is blank, comes back as the same object.
+ */
+export function withCopy<Kept extends AssignmentRecord>(
+  record: Kept,
+  plan: VisitPlan,
+  catalogue: Wordings,
+): Kept {
+  if (record.client || record.status === 'planned') return record;
+  const copy = copyOf(plan, catalogue);
+  const known = [...catalogue, ...copy.planned.services];
+  const services = record.services.map((service) => worded(service, known));
+  return withOmissions({ ...record, ...copy, services });
+}
+
+/** A client without an id was typed, or recorded by a phone that kept names alone. */
+export function isSameClient(a: RecordedClient, b: RecordedClient): boolean {
+  return a.id && b.id ? a.id === b.id : a.displayName === b.displayName;
+}
+
+/**
+ * Brings a running or paused record up to date with the plan; unchanged, it is the same object.
+ * A plan that is now for another client or day describes another visit, and is not followed.
+ */
+export function followingPlan(
+  record: AssignmentRecord,
+  plan: VisitPlan,
+  catalogue: Wordings,
+): AssignmentRecord {
+  if (record.status !== 'in_progress' && record.status !== 'paused') return record;
+  return withPlanned(record, copyOf(plan, catalogue));
+}
+
+export function withPlanned(
+  record: AssignmentRecord,
+  { client, planned }: RecordCopy,
+): AssignmentRecord {
+  if (!record.client || !isSameClient(record.client, client)) return record;
+  if (!planned || planned.date !== record.planned?.date) return record;
+  if (JSON.stringify(planned) === JSON.stringify(record.planned)) return record;
+  const services = record.services.map((service) => {
+    const asPlanned = planned.services.find(({ code }) => code === service.code);
+    // A quantity keeps the unit it was ticked in, and its label: 15 minutes never become 15 times.
+    const label = asPlanned && asPlanned.unit === service.unit ? asPlanned.label : service.label;
+    return { ...service, planned: !!asPlanned, label };
+  });
+  return { ...record, planned, services };
+}
+
+function worded<Service extends PlannedService>(
+  service: Service,
+  known: readonly Pick<PlannedService, 'code' | 'label' | 'unit'>[],
+): Service {
+  const item = service.unit ? undefined : known.find(({ code }) => code === service.code);
+  return item?.unit ? { ...service, label: item.label, unit: item.unit } : service;
+}

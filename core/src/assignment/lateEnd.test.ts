@@ -1,0 +1,35 @@
+import {
+  endAssignmentNow,
+  hasWorkedOnInPause,
+  MINUTE,
+  pauseAssignment,
+  setService,
+  startActivity,
+  stopActivity,
+  totalDuration,
+} from '..';
+import { Carer, instant, planFor, start, WASH } from '../testing/carer';
+
+const wash = setService(planFor('A'), WASH, 1);
+const paused = () => new Carer().at('08:00', start('A')).at('08:10', pauseAssignment('A'));
+
+test('a tick 25 minutes into the pause raises the question, and one right after it does not', () => {
+  expect(hasWorkedOnInPause(paused().at('08:35', wash).record('A'))).toBe(true);
+  expect(hasWorkedOnInPause(paused().at('08:11', wash).record('A'))).toBe(false);
+});
+
+test.each([
+  ['nothing else was recorded', paused(), 36],
+  [
+    'an activity took ten minutes',
+    paused().at('08:10', startActivity('other')).at('08:20', stopActivity),
+    26,
+  ],
+  ['an activity still runs', paused().at('08:10', startActivity('other')), 10],
+])('ending now counts the free time since the pause when %s', (_, carer, minutes) => {
+  const record = carer.at('08:35', wash).at('08:36:30', endAssignmentNow('A')).record('A');
+  expect(record).toMatchObject({ status: 'ended', actualEnd: instant('08:36:30') });
+  expect(Math.floor(totalDuration(record.timeEntries, carer.now) / MINUTE)).toBe(minutes);
+  const entries = [...record.timeEntries, ...carer.entries('activity')];
+  expect(entries.filter(({ end, clockAdjusted }) => !end || clockAdjusted)).toEqual([]);
+});

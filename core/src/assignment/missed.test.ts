@@ -1,0 +1,44 @@
+import { BLANK_RECORD, copyOf, isStillMissed, markMissed, setService, undoStart } from '..';
+import { Carer, CATALOGUE, instant, planFor, start, WASH } from '../testing/carer';
+
+const plan = planFor('A');
+const copy = copyOf(plan, CATALOGUE);
+const miss = markMissed('A', copy, 'nobody_opened', ' Rang twice ');
+const missed = () => new Carer().at('07:25', miss);
+
+test.each([
+  ['planned', new Carer()],
+  ['started', new Carer().at('07:17', start('A'))],
+])('a %s visit that did not take place has a reason, a note and nothing to bill', (_, carer) => {
+  expect(carer.at('07:25', miss).record('A')).toEqual({
+    ...BLANK_RECORD,
+    ...copy,
+    missed: { reason: 'nobody_opened', at: instant('07:25') },
+    note: 'Rang twice',
+  });
+});
+
+test('a visit with a service did take place', () => {
+  expect(new Carer().at('07:17', start('A'), setService(plan, WASH, 1)).tries(miss)).toBe(
+    'has_services',
+  );
+});
+
+test('starting takes it back and keeps the note, and undoing leaves nothing', () => {
+  const started = missed().at('07:30', start('A')).record('A');
+  expect([started.missed, started.note]).toEqual([undefined, 'Rang twice']);
+  expect(missed().at('07:30', undoStart('A')).record('A')).toEqual(BLANK_RECORD);
+});
+
+test('it holds until the office plans another start or client', () => {
+  const plans = [
+    plan,
+    { ...plan, plannedStart: instant('16:00') },
+    { ...plan, client: { ...plan.client, id: 'c-2' } },
+  ];
+  expect(plans.map((each) => isStillMissed(missed().record('A'), each))).toEqual([
+    true,
+    false,
+    false,
+  ]);
+});
