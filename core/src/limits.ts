@@ -1,6 +1,8 @@
 /** What the gateway accepts. The rules keep a carer inside these, so no record is refused for size. */
 export const LIMITS = {
   outboxBodyBytes: 256 * 1024,
+  batchBodyBytes: 1024 * 1024,
+  itemsPerBatch: 200,
   strokesSvgLength: 64 * 1024,
   servicesPerAssignment: 100,
   timeEntriesPerAssignment: 100,

@@ -3,3 +3,6 @@
  * expired, and renewing it first would cost a waiting record two more round trips.
  */
 export const REFRESH_TOKEN_HEADER = 'x-refresh-token';
+
+/** Carries the phone's newest feed cursor, by which a restored gateway sees that it lost records. */
+export const FEED_CURSOR_HEADER = 'x-feed-cursor';

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import type { Engine } from './engine';
+import { format2 } from './migrations/format2';
 import { initial } from './migrations/initial';
 
 /** A database's format version is the number of these that it has had. Only ever append. */
-const MIGRATIONS = [initial];
+const MIGRATIONS = [initial, format2];
 
 /** Runs in one locked transaction, so that of two processes the second finds the work done. */
 export async function migrate({ query, lock, dialect }: Engine): Promise<void> {
@@ -20,7 +21,7 @@ export async function migrate({ query, lock, dialect }: Engine): Promise<void> {
     }
     for (const [index, migration] of MIGRATIONS.entries()) {
       if (index < current) continue;
-      for (const statement of migration(dialect).split(';')) await sql.raw(statement).execute(tx);
+      await migration(tx, dialect);
       await tx
         .insertInto('migrations')
         .values({ version: index + 1 })

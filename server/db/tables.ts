@@ -1,7 +1,9 @@
 import type {
   AssignmentRecord,
   Day,
+  Entity,
   Instant,
+  Origin,
   ServiceCatalogItem,
   Task,
   TimeEntry,
@@ -17,10 +19,11 @@ interface InOrganisation {
   orgId: string;
 }
 
-/** Which phone sent the last snapshot, and its place in that phone's order. */
-export interface Origin {
-  deviceId: string;
-  revision: number;
+/** What an employee's phone sent. */
+interface Received extends InOrganisation {
+  employeeId: string;
+  /** When this state arrived, by the gateway's clock. */
+  receivedAt: Instant;
 }
 
 export interface OrganisationRow {
@@ -31,6 +34,8 @@ export interface OrganisationRow {
   officeKeyHash: string;
   /** The position of its newest feed event. It never falls, also not by a purge. */
   feedPosition: number;
+  /** The furthest position from which a reader of the feed has gone on. Null without a reader. */
+  feedReadPosition: number | null;
 }
 
 export interface EmployeeRow extends InOrganisation {
@@ -102,35 +107,92 @@ export interface AssignmentRow extends InOrganisation {
   status: AssignmentRecord['status'];
   actualStart: Instant | null;
   actualEnd: Instant | null;
+  /** Its owner has recorded that it did not take place. */
+  missed: Bit;
   version: number;
 }
 
-export interface AssignmentRecordRow extends InOrganisation, Origin {
+/** One carer's record of a visit. The plan need not have the assignment. */
+export interface AssignmentRecordRow extends Received {
   assignmentId: string;
-  employeeId: string;
-  /** The assignment's day when the snapshot arrived. A later change of plan does not move it. */
+  /** The billing day. Unstarted or with a wrong date: the planned day, or else that of arrival. */
   day: Day;
+  /** The date on which its last stretch starts, and never before `day`. */
+  lastDay: Day;
+  /** The day under which its carer finds it: after midnight, a night tour's is before `day`. */
+  tourDay: Day;
+  /** The first start and the last end of its stretches. */
+  start: Instant | null;
+  end: Instant | null;
+  /** From the record's copy, so the client need not exist. */
+  clientId: string | null;
   status: AssignmentRecord['status'];
+  /** It did not take place, and the office has not planned it anew since. */
+  missed: Bit;
   billable: Bit;
   /** `Flag[]` */
   flags: Json;
-  /** `AssignmentPayload` */
+  /** When it last gained a flag. */
+  flaggedAt: Instant;
+  /** `StoredRecord` */
   payload: Json;
 }
 
 /** A shift, break or activity. The stretches of an assignment are in its record. */
-export interface TimeEntryRow extends InOrganisation, Origin {
-  employeeId: string;
+export interface TimeEntryRow extends Received, Omit<Origin, 'basedOn'> {
   id: string;
-  /** The date of `start` in the organisation's time zone. */
+  /** The date of `start` in the organisation's time zone. With a wrong date, that of arrival. */
   day: Day;
   kind: TimeEntry['kind'];
   start: Instant;
   end: Instant | null;
+  /** `Origin['basedOn']` */
+  basedOn: Json | null;
   /** `Flag[]` */
   flags: Json;
   /** `TimeEntry` */
   entry: Json;
+}
+
+export interface CorrectionRow extends Received {
+  id: string;
+  /** The work day that it is about. With a wrong date, that of arrival. */
+  day: Day;
+  /** `CorrectionPayload` */
+  payload: Json;
+}
+
+/** The last state of one phone's history of a thing, where another history stands. */
+export interface ConflictRow extends Received {
+  entity: Entity;
+  entityId: string;
+  deviceId: string;
+  /** The day of the standing state. */
+  day: Day;
+  /** The payload that lost. An assignment's is a `StoredRecord`. */
+  payload: Json;
+}
+
+/** An assignment was this employee's on this day, until it got another owner or day. */
+export interface WithdrawalRow extends InOrganisation {
+  assignmentId: string;
+  employeeId: string;
+  day: Day;
+  /** Null if the office made the change. */
+  takenById: string | null;
+}
+
+/** When an employee's phone was last heard from. */
+interface ContactRow extends InOrganisation {
+  employeeId: string;
+  at: Instant;
+}
+
+/** What a purge leaves of a thing, so that it is neither billed twice nor planned again. */
+interface TombstoneRow extends InOrganisation {
+  kind: 'assignment' | 'task' | 'timeEntry';
+  id: string;
+  billed: Bit;
 }
 
 export interface TaskRow extends InOrganisation {
@@ -147,9 +209,11 @@ export interface TaskRow extends InOrganisation {
   doneAt: Instant | null;
 }
 
-interface TaskRecordRow extends InOrganisation, Origin {
+/** The plan need not have the task. */
+export interface TaskRecordRow extends Received {
   taskId: string;
-  employeeId: string;
+  /** `TaskPayload` */
+  payload: Json;
 }
 
 /** Proof that an outbox item was acknowledged. */
@@ -161,11 +225,11 @@ export interface ReceiptRow extends InOrganisation {
 }
 
 /** An outbox item that was refused. Its content is in the feed. */
-interface RefusalRow extends InOrganisation {
-  employeeId: string;
+export interface RefusalRow extends Received {
   fingerprint: string;
   day: Day;
   /** As the item named them, and empty where it did not. */
+  itemId: string;
   entity: string;
   entityId: string;
   code: string;
@@ -215,7 +279,7 @@ export interface FeedEventRow extends InOrganisation {
   nonce: string;
   /** The date of `at` in the organisation's time zone. */
   day: Day;
-  type: 'assignment' | 'timeEntry' | 'task' | 'takeover' | 'message' | 'refused';
+  type: Entity | 'takeover' | 'message' | 'refused' | 'conflict';
   at: Instant;
   itemId: string | null;
   employeeId: string;
@@ -239,6 +303,11 @@ export interface Tables {
   assignments: AssignmentRow;
   assignmentRecords: AssignmentRecordRow;
   timeEntries: TimeEntryRow;
+  corrections: CorrectionRow;
+  conflicts: ConflictRow;
+  withdrawals: WithdrawalRow;
+  contacts: ContactRow;
+  tombstones: TombstoneRow;
   tasks: TaskRow;
   taskRecords: TaskRecordRow;
   receipts: ReceiptRow;

@@ -1,6 +1,6 @@
-import type { Fault, Snapshot } from '@social-care-shift/core';
+import type { Fault, Origin, Snapshot } from '@social-care-shift/core';
 import type { Carer } from '../auth/sessions';
-import type { Origin, Queries } from '../db/tables';
+import type { Queries } from '../db/tables';
 import { faulty } from '../http/apiError';
 import type { NewEvent, Stamp } from '../office/feed/events';
 
@@ -26,6 +26,6 @@ export function assertSound({ faults }: Arrival): void {
 }
 
 /** Revisions order one phone's snapshots. Between phones, the last one to arrive wins. */
-export function isStale(incoming: Origin, stored: Origin | undefined): boolean {
+export function isStale(incoming: Origin, stored: Omit<Origin, 'basedOn'> | undefined): boolean {
   return incoming.deviceId === stored?.deviceId && incoming.revision < stored.revision;
 }

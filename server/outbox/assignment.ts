@@ -1,5 +1,6 @@
 import {
   isOverlongVisit,
+  toInstant,
   type AssignmentPayload,
   type ServiceRecord,
 } from '@social-care-shift/core';
@@ -30,7 +31,8 @@ export async function applyAssignment(
 
   const flags = await flagsFor(arrival, payload, assignment);
   const billable = payload.status === 'signed' && assignment.status !== 'signed';
-  const { status, deviceId, revision } = payload;
+  const { status } = payload;
+  const receivedAt = toInstant(arrival.stamp.millis);
   await saveRecord(arrival.tx, {
     orgId,
     assignmentId,
@@ -38,8 +40,14 @@ export async function applyAssignment(
     day: assignment.day,
     status,
     billable: toBit(billable),
-    deviceId,
-    revision,
+    lastDay: assignment.day,
+    tourDay: assignment.day,
+    start: payload.actualStart ?? null,
+    end: payload.actualEnd ?? null,
+    clientId: assignment.clientId,
+    missed: toBit(!!payload.missed),
+    receivedAt,
+    flaggedAt: receivedAt,
     flags: JSON.stringify(flags),
     payload: arrival.payloadJson,
   });

@@ -6,6 +6,12 @@ export const FLAGS = [
   'catalogue_mismatch',
   'clock_adjusted',
   'overlong',
+  'client_changed',
+  'moved',
+  'not_in_plan',
+  'wrong_date',
+  'overlap',
+  'too_short',
 ] as const;
 export type Flag = (typeof FLAGS)[number];
 

@@ -1,3 +1,4 @@
+import { toInstant } from '@social-care-shift/core';
 import { idSchema } from '@social-care-shift/core/wire';
 import { z } from 'zod';
 import type { Carer } from '../auth/sessions';
@@ -26,7 +27,18 @@ export function keepRefused(
     const { orgId, employeeId, day } = stamp;
     const { numInsertedOrUpdatedRows } = await tx
       .insertInto('refusals')
-      .values({ orgId, employeeId, fingerprint, day, entity, entityId, code, message })
+      .values({
+        orgId,
+        employeeId,
+        fingerprint,
+        day,
+        receivedAt: toInstant(stamp.millis),
+        itemId: id,
+        entity,
+        entityId,
+        code,
+        message,
+      })
       .onConflict((conflict) => conflict.doNothing())
       .executeTakeFirst();
     if (!numInsertedOrUpdatedRows) return;

@@ -26,7 +26,8 @@ const replan = (fields) =>
   gateway.office.send('/office/import', { assignments: [assignment('a1', fields)] });
 const entries = async () => (await anna.read('/tours?date=2027-01-06')).timeEntries;
 async function sendAll(...items) {
-  for (const item of items) expect(await anna.send('/outbox', item)).toEqual({ id: item.id });
+  for (const item of items)
+    expect(await anna.send('/outbox', item)).toEqual({ id: item.id, cursor: expect.any(String) });
 }
 
 describe('a signed visit', () => {
@@ -61,7 +62,9 @@ describe('a signed visit', () => {
     const replies = await Promise.all(
       Array.from({ length: 20 }, () => anna.send('/outbox', visit)),
     );
-    expect(replies).toEqual(Array(20).fill({ id: visit.id }));
+    expect(replies).toEqual(
+      Array(20).fill({ id: visit.id, cursor: (await gateway.feed())[0].cursor }),
+    );
     expect(await gateway.feed()).toHaveLength(1);
   });
 

@@ -5,6 +5,7 @@ import { ApiError } from '../http/apiError';
 import { validate } from '../http/input';
 import { validatedByHandler } from '../http/schemas';
 import type { Server } from '../http/server';
+import { lastCursor } from '../office/feed/cursors';
 import { acceptSnapshot } from './accept';
 import { keepRefused } from './keepRefused';
 
@@ -27,7 +28,7 @@ export function outboxRoute(app: Server, context: Context): void {
       try {
         const snapshot = validate(snapshotSchema, body);
         await acceptSnapshot(context, carer, snapshot);
-        return { id: snapshot.id };
+        return { id: snapshot.id, cursor: await lastCursor(context.db.query, carer.orgId) };
       } catch (error) {
         if (error instanceof ApiError && body) {
           await keepRefused(context, carer, body, error);

@@ -1,4 +1,4 @@
-import { toInstant } from '@social-care-shift/core';
+import { toInstant, type TaskPayload } from '@social-care-shift/core';
 import { upsert } from '../db/batches';
 import { notFound } from '../http/apiError';
 import { wasOwner } from '../plan/ownership';
@@ -25,10 +25,16 @@ export async function applyTask(
     .where('taskId', '=', taskId)
     .execute();
   const own = records.find((record) => record.employeeId === employeeId);
-  if (isStale(payload, own)) return undefined;
+  if (own && isStale(payload, JSON.parse(own.payload) as TaskPayload)) return undefined;
 
-  const { deviceId, revision, comment = null } = payload;
-  const record = { orgId, taskId, employeeId, deviceId, revision };
+  const { comment = null } = payload;
+  const record = {
+    orgId,
+    taskId,
+    employeeId,
+    receivedAt: toInstant(stamp.millis),
+    payload: JSON.stringify(payload),
+  };
   await upsert(tx, 'taskRecords', ['orgId', 'taskId', 'employeeId'], [record]);
   await upsert(
     tx,

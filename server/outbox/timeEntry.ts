@@ -1,4 +1,4 @@
-import { isOverlongShift, type TimeEntryPayload } from '@social-care-shift/core';
+import { isOverlongShift, toInstant, type TimeEntryPayload } from '@social-care-shift/core';
 import { dayOf } from '../days';
 import { upsert } from '../db/batches';
 import type { TimeEntryRow } from '../db/tables';
@@ -12,7 +12,7 @@ export async function applyTimeEntry(
 ): Promise<Outcome> {
   const { tx, carer, stamp } = arrival;
   const { orgId, employeeId, timeZone } = carer;
-  const { entry, deviceId, revision } = snapshot.payload;
+  const { entry, deviceId, revision, basedOn } = snapshot.payload;
   if (entry.employeeId !== employeeId) {
     throw new ApiError(403, 'forbidden', "This time entry is another employee's.");
   }
@@ -42,6 +42,8 @@ export async function applyTimeEntry(
     end,
     deviceId,
     revision,
+    basedOn: basedOn ? JSON.stringify(basedOn) : null,
+    receivedAt: toInstant(stamp.millis),
     flags: JSON.stringify(flags),
     entry: JSON.stringify(entry),
   };

@@ -2,7 +2,7 @@ import { BLANK_RECORD, type AssignmentRecord } from '@social-care-shift/core';
 import type { AssignmentRow, Queries } from '../db/tables';
 
 type Owned = Pick<AssignmentRow, 'formerOwnerIds'>;
-export type Progress = Pick<AssignmentRow, 'status' | 'actualStart' | 'actualEnd'>;
+export type Progress = Pick<AssignmentRow, 'status' | 'actualStart' | 'actualEnd' | 'missed'>;
 
 /** A former owner may have done the work without signal, so their records are still accepted. */
 export function wasOwner(thing: Owned, employeeId: string): boolean {
@@ -14,7 +14,7 @@ export function withFormerOwner(thing: Owned, employeeId: string): Owned['former
 }
 
 export function progressOf({ status, actualStart, actualEnd }: AssignmentRecord): Progress {
-  return { status, actualStart: actualStart ?? null, actualEnd: actualEnd ?? null };
+  return { status, actualStart: actualStart ?? null, actualEnd: actualEnd ?? null, missed: 0 };
 }
 
 /** Started work stays with its carer, and so does what the office gave to somebody else. */

@@ -3,12 +3,12 @@ import {
   signedContent,
   toStrokesSvg,
   type AssignmentPayload,
+  type Origin,
   type ServiceRecord,
   type Signature,
   type Snapshot,
   type TimeEntry,
 } from '@social-care-shift/core';
-import type { Origin } from '../db/tables';
 import { sha256 } from '../hashing';
 import type { SnapshotOf } from '../outbox/arrival';
 import { at } from './plan';

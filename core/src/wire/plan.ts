@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { UNITS } from '../vocabulary';
-import { assignmentPayloadSchema } from './outbox';
+import { assignmentPayloadSchema, originSchema } from './outbox';
 import { daySchema, idSchema, instantSchema, quantitySchema } from './primitives';
 import { plannedServiceSchema, timeEntrySchema } from './records';
 
@@ -50,6 +50,15 @@ export const assignmentSchema = z.object({
 export type Assignment = z.infer<typeof assignmentSchema>;
 export type AssignmentStatus = Assignment['status'];
 
+/** Why a visit that was the caller's on a day no longer is. */
+export const withdrawalSchema = z.object({
+  id: idSchema,
+  reason: z.enum(['cancelled', 'moved', 'reassigned', 'taken_over']),
+  date: daySchema.optional().describe('The day to which it was moved.'),
+  ownerName: z.string().optional().describe('Who took it over.'),
+});
+export type Withdrawal = z.infer<typeof withdrawalSchema>;
+
 export const dayPlanSchema = z.object({
   date: daySchema,
   tours: z.array(tourSchema),
@@ -60,6 +69,12 @@ export const dayPlanSchema = z.object({
     .describe(
       'Assignments of earlier days that the caller left unsigned and the office cancelled.',
     ),
+  timeEntryOrigins: z.record(z.string(), originSchema).optional().describe("By the entry's id."),
+  withdrawals: z.array(withdrawalSchema).optional(),
+  unlistedRecords: z
+    .array(z.object({ id: idSchema, record: assignmentPayloadSchema }))
+    .optional()
+    .describe("The caller's records of visits that are not listed: cancelled or discarded ones."),
 });
 export type DayPlan = z.infer<typeof dayPlanSchema>;
 

@@ -27,5 +27,6 @@ export const errorReplySchema = z.object({
     details: z.array(z.object({ path: z.string(), message: z.string() })).optional(),
     kept: z.boolean().optional().describe('The office has a copy of the refused outbox item.'),
   }),
+  cursor: z.string().optional().describe("With a kept outbox item: the feed's end."),
 });
 export type ErrorReply = z.infer<typeof errorReplySchema>;

@@ -100,3 +100,15 @@ export const assignmentRecordSchema = z.object({
     .describe('The visit did not take place. Its status stays planned.'),
 });
 export type AssignmentRecord = z.infer<typeof assignmentRecordSchema>;
+
+/** What a carer asks the office to put right. It changes no recorded time and no hash. */
+export const correctionSchema = z.object({
+  kind: timeEntrySchema.shape.kind,
+  targetId: idSchema.optional().describe('The entry or assignment. Absent if never recorded.'),
+  date: daySchema.describe('The work day.'),
+  start: instantSchema.optional(),
+  end: instantSchema.optional(),
+  note: textSchema.optional(),
+  askedAt: instantSchema,
+});
+export type Correction = z.infer<typeof correctionSchema>;

@@ -1,10 +1,7 @@
-import type { Dialect } from '../engine';
+import { script } from './script';
 
-export function initial(dialect: Dialect): string {
-  // Text sorts by code point in both databases, whatever the server's locale.
-  const text = dialect === 'postgres' ? 'text collate "C"' : 'text';
-  const keyOnly = dialect === 'sqlite' ? 'without rowid' : '';
-  return `
+export const initial = script(
+  ({ text, keyOnly }) => `
     create table organisations (
       id ${text} not null primary key,
       name text not null,
@@ -257,5 +254,5 @@ export function initial(dialect: Dialect): string {
       flags text not null,
       data text not null,
       primary key ("orgId", position)
-    )`;
-}
+    )`,
+);

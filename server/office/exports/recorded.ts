@@ -32,9 +32,11 @@ export async function visitsOn(page: Page): Promise<Visit[]> {
         .onRef('assignments.id', '=', 'assignmentId'),
     )
     .innerJoin('clients', (join) =>
-      join.onRef('clients.orgId', '=', 'assignments.orgId').onRef('clients.id', '=', 'clientId'),
+      join
+        .onRef('clients.orgId', '=', 'assignments.orgId')
+        .onRef('clients.id', '=', 'assignments.clientId'),
     )
-    .select(['assignmentId', 'employeeId', 'clientId', 'displayName as clientName'])
+    .select(['assignmentId', 'employeeId', 'assignments.clientId', 'displayName as clientName'])
     .select(['billable', 'flags', 'payload'])
     .where(onPage(page, 'assignmentRecords'))
     .execute();

@@ -1,9 +1,7 @@
 import type { FeedEventRow, Queries } from '../../db/tables';
-import { ApiError } from '../../http/apiError';
 import type { Flag } from '../../outbox/flags';
+import { issuedAmong, positionOf, START, toCursor, unknownCursor } from './cursors';
 import type { FeedEvent, FeedPage } from './schema';
-
-const START = '0';
 
 export async function readFeed(
   db: Queries,
@@ -11,11 +9,14 @@ export async function readFeed(
   { after, limit }: { after?: string; limit: number },
 ): Promise<FeedPage> {
   const cursor = after || START;
+  if (!(await issuedAmong(db, orgId, [cursor])).has(cursor)) {
+    throw unknownCursor('read the feed from its start and skip the events that you have');
+  }
   const rows = await db
     .selectFrom('feedEvents')
     .selectAll()
     .where('orgId', '=', orgId)
-    .where('position', '>', await positionOf(db, orgId, cursor))
+    .where('position', '>', positionOf(cursor))
     .orderBy('position')
     .limit(limit)
     .execute();
@@ -23,33 +24,9 @@ export async function readFeed(
   return { events, cursor: events.at(-1)?.cursor ?? cursor };
 }
 
-/** After a restore, positions are given out a second time; their nonces are not. */
-async function positionOf(db: Queries, orgId: string, cursor: string): Promise<number> {
-  if (cursor === START) return 0;
-  const [, digits, nonce] = /^([1-9]\d{0,8})-([0-9a-f]{12})$/.exec(cursor) ?? [];
-  const position = Number(digits ?? 0);
-  const issued = await db
-    .selectFrom('organisations')
-    .leftJoin('feedEvents', (join) =>
-      join.onRef('orgId', '=', 'organisations.id').on('position', '=', position),
-    )
-    .select('nonce')
-    .where('organisations.id', '=', orgId)
-    .where('feedPosition', '>=', position)
-    .executeTakeFirst();
-  // An issued position without its event has been purged.
-  if (nonce && issued && (issued.nonce ?? nonce) === nonce) return position;
-  throw new ApiError(
-    409,
-    'unknown_cursor',
-    'This database never issued that cursor. If it was restored from a backup, read the feed ' +
-      'from its start and skip the events that you have.',
-  );
-}
-
 function toEvent(row: FeedEventRow): FeedEvent {
   return {
-    cursor: `${row.position}-${row.nonce}`,
+    cursor: toCursor(row),
     type: row.type,
     at: row.at,
     itemId: row.itemId ?? undefined,

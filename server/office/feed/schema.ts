@@ -16,7 +16,16 @@ export const feedQuerySchema = z.object({
 
 const feedEventSchema = z.object({
   cursor: z.string(),
-  type: z.enum(['assignment', 'timeEntry', 'task', 'takeover', 'message', 'refused']),
+  type: z.enum([
+    'assignment',
+    'timeEntry',
+    'task',
+    'correction',
+    'takeover',
+    'message',
+    'refused',
+    'conflict',
+  ]),
   at: instantSchema.describe('When the gateway received it.'),
   itemId: z.string().optional().describe('The id of the outbox item.'),
   employeeId: idSchema,

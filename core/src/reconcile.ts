@@ -1,0 +1,95 @@
+import type { AssignmentRecord, Origin, Signature, Snapshot, TimeEntry } from './wire';
+
+/** The state of one thing, with its origin. */
+type State = Snapshot['payload'];
+
+export interface Verdict {
+  stands: 'incoming' | 'stored';
+  /** The other state is of another history, and holds something that the standing one lacks. */
+  conflict: boolean;
+}
+
+/** Nothing goes back from here: a signed visit, a closed entry. */
+const FINAL = 3;
+const PROGRESS = { planned: 0, in_progress: 1, paused: 1, ended: 2, signed: FINAL } as const;
+
+/**
+ * Which of two states of one thing stands: the one that came after the other, or else the one that
+ * is further, or else the one that holds more. On a tie it is the stored one.
+ */
+export function reconcile<Same extends State>(incoming: Same, stored: Same): Verdict {
+  const stands = prevails(incoming, stored) ? 'incoming' : 'stored';
+  const [standing, other] = stands === 'incoming' ? [incoming, stored] : [stored, incoming];
+  const isCovered = comesAfter(standing, other) || holdsAll(standing, other);
+  return { stands, conflict: !isCovered || isSecondSignature(incoming, stored) };
+}
+
+export function comesAfter(later: Origin, earlier: Origin): boolean {
+  return later.deviceId === earlier.deviceId
+    ? later.revision > earlier.revision
+    : (later.basedOn?.[earlier.deviceId] ?? -1) >= earlier.revision;
+}
+
+/** The `basedOn` of a state that the phone `deviceId` builds on `previous`. */
+export function buildOn(previous: Origin, deviceId: string): Origin['basedOn'] {
+  const history = Object.entries({ ...previous.basedOn, [previous.deviceId]: previous.revision });
+  const others = history.filter(([id]) => id !== deviceId);
+  return others.length > 0 ? Object.fromEntries(others) : undefined;
+}
+
+export function isSecondSignature(incoming: State, stored: State): boolean {
+  const [second, first] = [signatureOf(incoming), signatureOf(stored)];
+  if (!first || !second) return false;
+  return second.id !== first.id || second.contentHash !== first.contentHash;
+}
+
+function prevails(incoming: State, stored: State): boolean {
+  if (signatureOf(stored)) return false;
+  const [ahead, behind] = [progressOf(incoming), progressOf(stored)];
+  if ((ahead === FINAL) !== (behind === FINAL)) return ahead === FINAL;
+  if (comesAfter(incoming, stored)) return true;
+  if (comesAfter(stored, incoming)) return false;
+  if (ahead !== behind) return ahead > behind;
+  return holdsAll(incoming, stored) && !holdsAll(stored, incoming);
+}
+
+function progressOf(state: State): number {
+  if ('services' in state) return PROGRESS[state.status];
+  return 'entry' in state && !state.entry.end ? PROGRESS.in_progress : FINAL;
+}
+
+function signatureOf(state: State): Signature | undefined {
+  return 'services' in state ? state.signature : undefined;
+}
+
+function holdsAll(holder: State, other: State): boolean {
+  const held = new Set(detailsOf(holder));
+  return detailsOf(other).every((detail) => held.has(detail));
+}
+
+/** What the carer recorded, as texts to compare. The copy of the plan is not the carer's doing. */
+function detailsOf(state: State): string[] {
+  if ('services' in state) return recordDetails(state);
+  if ('entry' in state) return entryDetails(state.entry);
+  if ('askedAt' in state) return details({ start: state.start, end: state.end, note: state.note });
+  return details({ comment: state.comment });
+}
+
+function recordDetails(record: AssignmentRecord): string[] {
+  const { actualEnd, note, missed, signature, services, omitted = [] } = record;
+  return [
+    ...details({ actualEnd, note, missed: missed?.reason, signature: signature?.id }),
+    ...record.timeEntries.flatMap(entryDetails),
+    ...services.map(({ code, quantity }) => `service ${quantity} ${code}`),
+    ...omitted.flatMap(({ code, reason }) => (reason ? `omitted ${reason} ${code}` : [])),
+  ];
+}
+
+/** An edited entry still holds the times that the clock gave it. */
+function entryDetails({ start, end, capturedStart, capturedEnd, note }: TimeEntry): string[] {
+  return [...details({ start, end, note }), ...details({ start: capturedStart, end: capturedEnd })];
+}
+
+function details(fields: Record<string, string | undefined>): string[] {
+  return Object.entries(fields).flatMap(([name, value]) => (value ? `${name} ${value}` : []));
+}

@@ -1,0 +1,123 @@
+import { script, type Migration } from './script';
+
+// SQLite cannot drop a foreign key, so the two tables of records are made anew.
+const reshape = script(
+  ({ text, keyOnly }) => `
+    alter table organisations add column "feedReadPosition" integer;
+    alter table assignments add column missed integer not null default 0;
+
+    drop index "assignmentRecordsByDay";
+    drop index "unfinishedAssignmentRecords";
+    alter table "assignmentRecords" rename to "formerRecords";
+    create table "assignmentRecords" (
+      "orgId" ${text} not null,
+      "assignmentId" ${text} not null,
+      "employeeId" ${text} not null,
+      day ${text} not null,
+      "lastDay" ${text} not null,
+      "tourDay" ${text} not null,
+      start ${text},
+      "end" ${text},
+      "clientId" ${text},
+      status text not null,
+      missed integer not null,
+      billable integer not null,
+      flags text not null,
+      "receivedAt" ${text} not null,
+      "flaggedAt" ${text} not null,
+      payload text not null,
+      primary key ("orgId", "assignmentId", "employeeId")
+    );
+    create index "assignmentRecordsByDay"
+      on "assignmentRecords" ("orgId", day, "employeeId", "assignmentId");
+    create index "assignmentRecordsByClient" on "assignmentRecords" ("orgId", "clientId", day);
+    create index "assignmentRecordsByEnd"
+      on "assignmentRecords" ("orgId", "employeeId", "end", start);
+    create index "assignmentRecordsByLastDay" on "assignmentRecords" ("orgId", "lastDay")
+      where "lastDay" > day;
+    create index "unfinishedAssignmentRecords" on "assignmentRecords" ("orgId", "employeeId", day)
+      where status in ('in_progress', 'paused', 'ended');
+    create index "flaggedAssignmentRecords" on "assignmentRecords" ("orgId", flags, "assignmentId")
+      where flags <> '[]';
+
+    alter table "timeEntries" add column "basedOn" text;
+    alter table "timeEntries" add column "receivedAt" ${text} not null default '';
+    create index "breaksByEnd" on "timeEntries" ("orgId", "employeeId", "end", start)
+      where kind = 'break';
+
+    alter table "taskRecords" rename to "formerTaskRecords";
+    create table "taskRecords" (
+      "orgId" ${text} not null,
+      "taskId" ${text} not null,
+      "employeeId" ${text} not null,
+      "receivedAt" ${text} not null,
+      payload text not null,
+      primary key ("orgId", "taskId", "employeeId")
+    );
+
+    alter table refusals add column "itemId" ${text} not null default '';
+    alter table refusals add column "receivedAt" ${text} not null default '';
+    create index "refusalsByEntity" on refusals ("orgId", "entityId");
+
+    create table corrections (
+      "orgId" ${text} not null,
+      "employeeId" ${text} not null,
+      id ${text} not null,
+      day ${text} not null,
+      "receivedAt" ${text} not null,
+      payload text not null,
+      primary key ("orgId", id, "employeeId")
+    );
+    create index "correctionsByDay" on corrections ("orgId", day, "employeeId");
+
+    create table conflicts (
+      "orgId" ${text} not null,
+      "employeeId" ${text} not null,
+      entity ${text} not null,
+      "entityId" ${text} not null,
+      "deviceId" ${text} not null,
+      day ${text} not null,
+      "receivedAt" ${text} not null,
+      payload text not null,
+      primary key ("orgId", "entityId", entity, "employeeId", "deviceId")
+    );
+    create index "conflictsByDay" on conflicts ("orgId", day, "employeeId");
+
+    create table withdrawals (
+      "orgId" ${text} not null,
+      "assignmentId" ${text} not null,
+      "employeeId" ${text} not null,
+      day ${text} not null,
+      "takenById" ${text},
+      primary key ("orgId", "assignmentId", "employeeId", day),
+      foreign key ("orgId", "assignmentId") references assignments on delete cascade
+    ) ${keyOnly};
+    create index "withdrawalsByDay" on withdrawals ("orgId", day, "employeeId");
+
+    create table contacts (
+      "orgId" ${text} not null,
+      "employeeId" ${text} not null,
+      at ${text} not null,
+      primary key ("orgId", "employeeId")
+    ) ${keyOnly};
+
+    create table tombstones (
+      "orgId" ${text} not null,
+      kind ${text} not null,
+      id ${text} not null,
+      billed integer not null,
+      primary key ("orgId", kind, id)
+    ) ${keyOnly};
+
+    insert into "assignmentRecords"
+      select "orgId", "assignmentId", "employeeId", day, day, day, null, null, null, status, 0,
+        billable, flags, '', '', payload from "formerRecords"`,
+);
+
+const dropFormerTables = script(() => `drop table "formerRecords"; drop table "formerTaskRecords"`);
+
+/** Records stand on their own: they get their copy of the plan, and need no row in it. */
+export const format2: Migration = async (tx, dialect) => {
+  await reshape(tx, dialect);
+  await dropFormerTables(tx, dialect);
+};

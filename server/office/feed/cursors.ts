@@ -1,0 +1,62 @@
+import type { FeedEventRow, Queries } from '../../db/tables';
+import { ApiError } from '../../http/apiError';
+
+/** The cursor before the first event. */
+export const START = '0';
+const CURSOR = /^([1-9]\d{0,8})-[0-9a-f]{12}$/;
+/** Any nonce is good for the position of a purged event. */
+const PURGED_NONCE = '000000000000';
+
+export function toCursor({ position, nonce }: Pick<FeedEventRow, 'position' | 'nonce'>): string {
+  return `${position}-${nonce}`;
+}
+
+/** 0 for the start, and for what is no cursor. */
+export function positionOf(cursor: string): number {
+  return Number(CURSOR.exec(cursor)?.[1] ?? 0);
+}
+
+export async function lastCursor(db: Queries, orgId: string): Promise<string> {
+  const { feedPosition: position, nonce } = await db
+    .selectFrom('organisations')
+    .leftJoin('feedEvents', (join) =>
+      join.onRef('orgId', '=', 'organisations.id').onRef('position', '=', 'feedPosition'),
+    )
+    .select(['feedPosition', 'nonce'])
+    .where('organisations.id', '=', orgId)
+    .executeTakeFirstOrThrow();
+  return position > 0 ? toCursor({ position, nonce: nonce ?? PURGED_NONCE }) : START;
+}
+
+/** After a restore, positions are given out a second time; their nonces are not. */
+export async function issuedAmong(
+  db: Queries,
+  orgId: string,
+  cursors: string[],
+): Promise<Set<string>> {
+  const issued = new Set([START]);
+  const wellFormed = [...new Set(cursors)].filter(positionOf);
+  if (wellFormed.length === 0) return issued;
+  const rows = await db
+    .selectFrom('organisations')
+    .leftJoin('feedEvents', (join) =>
+      join.on('orgId', '=', orgId).on('position', 'in', wellFormed.map(positionOf)),
+    )
+    .select(['feedPosition', 'position', 'nonce'])
+    .where('organisations.id', '=', orgId)
+    .execute();
+  const end = rows[0]?.feedPosition ?? 0;
+  const nonces = new Map(rows.map(({ position, nonce }) => [position, nonce]));
+  for (const cursor of wellFormed) {
+    const position = positionOf(cursor);
+    const nonce = nonces.get(position);
+    // An issued position without its event has been purged.
+    if (nonce ? toCursor({ position, nonce }) === cursor : position <= end) issued.add(cursor);
+  }
+  return issued;
+}
+
+export function unknownCursor(remedy: string): ApiError {
+  const cause = 'This database never issued that cursor. If it was restored from a backup';
+  return new ApiError(409, 'unknown_cursor', `${cause}, ${remedy}.`);
+}
