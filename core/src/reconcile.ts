@@ -1,7 +1,14 @@
-import type { AssignmentRecord, Origin, Signature, Snapshot, TimeEntry } from './wire';
+import type {
+  AssignmentRecord,
+  CorrectionPayload,
+  Origin,
+  Signature,
+  Snapshot,
+  TimeEntry,
+} from './wire';
 
 /** The state of one thing, with its origin. */
-type State = Snapshot['payload'];
+type State = Snapshot['payload'] | CorrectionPayload;
 
 export interface Verdict {
   stands: 'incoming' | 'stored';
