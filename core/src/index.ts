@@ -12,6 +12,7 @@ export * from './chatClose';
 export * from './leftRunning';
 export * from './limits';
 export * from './notes';
+export * from './reconcile';
 export * from './refreshHeader';
 export * from './snapshotFaults';
 export * from './time/days';
