@@ -3,15 +3,19 @@ import type { Instant, TimeEntry } from '../wire';
 import { EDIT_TOLERANCE } from './editTolerance';
 import { liesWithin, SHORTEST_ENTRY } from './entries';
 import { toMillis } from './instant';
+import { OCCUPATIONS, type Occupation } from './running';
+
+export type Edge = 'start' | 'end';
 
 /** One end of a shift, break or activity, or of an assignment as a whole. */
 export interface EditTarget {
   entity: 'timeEntry' | 'assignment';
   entityId: string;
-  edge: 'start' | 'end';
+  edge: Edge;
 }
 
-export type BoundReason = 'tolerance' | 'order' | 'overlap' | 'shift' | 'break' | 'future';
+export type BoundReason =
+  'tolerance' | 'order' | 'future' | 'shift' | 'break' | 'overlap' | `overlap_${Occupation}`;
 
 export interface Bound {
   at: number;
@@ -32,15 +36,14 @@ export function editRange(work: Work, target: EditTarget, now: number): EditRang
   const time = entry?.[target.edge];
   if (!entry || !time) return undefined;
   const current = toMillis(time);
-  const isStart = target.edge === 'start';
-  const captured = toMillis((isStart ? entry.capturedStart : entry.capturedEnd) ?? time);
-  const { lower, upper } = isStart ? startBounds(work, entry, now) : endBounds(work, entry, time);
-  const tolerance = (sign: number): Bound => ({
-    at: captured + sign * EDIT_TOLERANCE,
+  const captured = capturedAt(entry, target.edge, time);
+  const { lower, upper } =
+    target.edge === 'start' ? startBounds(work, entry) : endBounds(work, entry, time);
+  const earliest = lower.reduce(later, { at: captured - EDIT_TOLERANCE, reason: 'tolerance' });
+  const latest = [...upper, { at: now, reason: 'future' } as const].reduce(earlier, {
+    at: captured + EDIT_TOLERANCE,
     reason: 'tolerance',
   });
-  const earliest = lower.reduce((a, b) => (b.at > a.at ? b : a), tolerance(-1));
-  const latest = upper.reduce((a, b) => (b.at < a.at ? b : a), tolerance(1));
   // After a clock jump the time may already lie beyond a bound. Leaving it there is always allowed.
   return {
     entry,
@@ -49,6 +52,11 @@ export function editRange(work: Work, target: EditTarget, now: number): EditRang
     earliest: { ...earliest, at: Math.min(earliest.at, current) },
     latest: { ...latest, at: Math.max(latest.at, current) },
   };
+}
+
+/** What the clock said, before any edit moved this edge to `time`. */
+export function capturedAt(entry: TimeEntry, edge: Edge, time: Instant): number {
+  return toMillis((edge === 'start' ? entry.capturedStart : entry.capturedEnd) ?? time);
 }
 
 function targetEntry(work: Work, { entity, entityId, edge }: EditTarget): TimeEntry | undefined {
@@ -64,44 +72,76 @@ interface Bounds {
   upper: Bound[];
 }
 
-function startBounds(work: Work, entry: TimeEntry, now: number): Bounds {
-  const { peers, shifts, breaks } = surroundings(work, entry);
-  const earlier = peers.filter(({ end }) => end && end <= entry.start);
-  const own: Bound = entry.end
-    ? { at: toMillis(entry.end) - SHORTEST_ENTRY, reason: 'order' }
-    : { at: now, reason: 'future' };
+function startBounds(work: Work, entry: TimeEntry): Bounds {
+  const { shifts, breaks } = nesting(work, entry);
+  const before = rivalsOf(work, entry).flatMap(({ rival, reason }) => {
+    const { start, end } = rival;
+    if (!end || end > entry.start) return [];
+    const shortest = Math.max(
+      toMillis(start) + SHORTEST_ENTRY,
+      capturedAt(rival, 'end', end) - EDIT_TOLERANCE,
+    );
+    return { at: givesWay(rival, entry) ? shortest : toMillis(end), reason };
+  });
+  const own: Bound[] = entry.end
+    ? [{ at: toMillis(entry.end) - SHORTEST_ENTRY, reason: 'order' }]
+    : [];
   return {
-    lower: [...boundsAt(earlier, 'end', 'overlap'), ...boundsAt(shifts, 'start', 'shift')],
-    upper: [own, ...boundsAt(breaks, 'start', 'break')],
+    lower: [...before, ...boundsAt(shifts, 'start', 'shift')],
+    upper: [...own, ...boundsAt(breaks, 'start', 'break')],
   };
 }
 
-function endBounds(work: Work, entry: TimeEntry, end: Instant): Bounds {
-  const { peers, shifts, breaks } = surroundings(work, entry);
-  const later = peers.filter(({ start }) => start >= end);
+function endBounds(work: Work, entry: TimeEntry, ownEnd: Instant): Bounds {
+  const { shifts, breaks } = nesting(work, entry);
+  const after = rivalsOf(work, entry).flatMap(({ rival, reason }) => {
+    const { start, end } = rival;
+    if (start < ownEnd) return [];
+    const shortest = Math.min(
+      end ? toMillis(end) - SHORTEST_ENTRY : Infinity,
+      capturedAt(rival, 'start', start) + EDIT_TOLERANCE,
+    );
+    return { at: givesWay(rival, entry) ? shortest : toMillis(start), reason };
+  });
   const own: Bound = { at: toMillis(entry.start) + SHORTEST_ENTRY, reason: 'order' };
   return {
     lower: [own, ...boundsAt(breaks, 'end', 'break')],
-    upper: [...boundsAt(later, 'start', 'overlap'), ...boundsAt(shifts, 'end', 'shift')],
+    upper: [...after, ...boundsAt(shifts, 'end', 'shift')],
   };
 }
 
-/** The entries of its kind, the shift around a break, and the breaks inside a shift. */
-function surroundings(
-  work: Work,
-  entry: TimeEntry,
-): Record<'peers' | 'shifts' | 'breaks', TimeEntry[]> {
+/** Start stops the travel, so a Start that was tapped late made both wrong. One edit mends both. */
+export function givesWay(rival: TimeEntry, edited: TimeEntry): boolean {
+  return rival.kind === 'activity' && (edited.kind === 'assignment' || edited.kind === 'break');
+}
+
+/** The entries that cannot cover the same time as this one. */
+function rivalsOf(work: Work, entry: TimeEntry): { rival: TimeEntry; reason: BoundReason }[] {
+  const ofKind = (kind: TimeEntry['kind'], reason: BoundReason) =>
+    entriesOfKind(work, kind)
+      .filter(({ id }) => id !== entry.id)
+      .map((rival) => ({ rival, reason }));
+  if (entry.kind === 'shift') return ofKind('shift', 'overlap');
+  return OCCUPATIONS.flatMap((kind) =>
+    ofKind(kind, kind === entry.kind ? 'overlap' : `overlap_${kind}`),
+  );
+}
+
+/** The shift around a break, and the breaks inside a shift. */
+function nesting(work: Work, entry: TimeEntry): Record<'shifts' | 'breaks', TimeEntry[]> {
   const shifts = entry.kind === 'break' ? entriesOfKind(work, 'shift') : [];
   const breaks = entry.kind === 'shift' ? entriesOfKind(work, 'break') : [];
   return {
-    peers: entriesOfKind(work, entry.kind).filter(({ id }) => id !== entry.id),
     shifts: shifts.filter((shift) => liesWithin(entry, shift)),
     breaks: breaks.filter((rest) => liesWithin(rest, entry)),
   };
 }
 
-function boundsAt(entries: TimeEntry[], edge: EditTarget['edge'], reason: BoundReason): Bound[] {
+function boundsAt(entries: TimeEntry[], edge: Edge, reason: BoundReason): Bound[] {
   return entries
     .flatMap((entry) => entry[edge] ?? [])
     .map((time) => ({ at: toMillis(time), reason }));
 }
+
+const later = (a: Bound, b: Bound): Bound => (b.at > a.at ? b : a);
+const earlier = (a: Bound, b: Bound): Bound => (b.at < a.at ? b : a);

@@ -1,13 +1,16 @@
 import {
+  breakWarnings,
   editRange,
   endAssignment,
   endBreak,
   endShift,
   pauseAssignment,
   setService,
+  startActivity,
   startAssignment,
   startBreak,
   startShift,
+  workTotals,
   type EditTarget,
 } from '..';
 import { Carer, instant, millis, pick, planFor, WASH } from '../testing/carer';
@@ -18,6 +21,12 @@ const rangeOf = (carer: Carer, target: EditTarget) => {
   return { earliest, latest };
 };
 const bound = (time: string, reason: string) => ({ at: millis(time), reason });
+const edge = (which: 'start' | 'end'): EditTarget => ({
+  entity: 'assignment',
+  entityId: 'A',
+  edge: which,
+});
+const visit = [startAssignment('A'), setService(planFor('A'), WASH, 1)];
 
 test('an edit is flagged and keeps the captured time', () => {
   const carer = shift('08:00', '12:00');
@@ -69,7 +78,7 @@ test.each([
   ['02:55+02:00', '02:05', '02:05+01:00'],
 ])('in the repeated autumn hour, an end at %s edited to %s means %s', (end, picked, meant) => {
   const carer = shift('2027-10-31T02:10+02:00', `2027-10-31T${end}`);
-  carer.tries(pick(carer.edge('shift', 'end'), picked));
+  carer.at('2027-10-31T04:00', pick(carer.edge('shift', 'end'), picked));
   expect(carer.entries('shift')[0]).toMatchObject({
     start: instant('2027-10-31T02:10+02:00'),
     end: instant(`2027-10-31T${meant}`),
@@ -101,11 +110,6 @@ test("an assignment's edits move its first and last stretch, and not into anothe
     .at('08:00', startAssignment('A'), setService(planFor('A'), WASH, 1))
     .at('08:10', pauseAssignment('A'));
   carer.at('08:20', startAssignment('A')).at('08:30', endAssignment('A'));
-  const edge = (which: 'start' | 'end'): EditTarget => ({
-    entity: 'assignment',
-    entityId: 'A',
-    edge: which,
-  });
   expect(carer.tries(pick(edge('start'), '07:54'))).toBe('edit_out_of_range');
   carer.at('08:45', pick(edge('start'), '07:55'), pick(edge('end'), '08:35'));
   expect(carer.record('A')).toMatchObject({
@@ -116,4 +120,51 @@ test("an assignment's edits move its first and last stretch, and not into anothe
       { start: instant('08:20'), edited: true },
     ],
   });
+});
+
+test('an end cannot move into the future, where it would push the next visit', () => {
+  const carer = new Carer()
+    .at('08:10', ...visit)
+    .at('08:40', endAssignment('A'))
+    .at('08:42');
+  expect(carer.tries(pick(edge('end'), '08:55'))).toBe('edit_out_of_range');
+  expect(rangeOf(carer, edge('end')).latest).toEqual(bound('08:42', 'future'));
+});
+
+test('a visit cannot move into a break, nor a break into a visit', () => {
+  const carer = new Carer()
+    .at('07:00', startShift)
+    .at('08:00', startBreak)
+    .at('08:30', ...visit);
+  carer.at('09:00', endAssignment('A')).at('09:05', startBreak).at('10:00');
+  expect(carer.tries(pick(edge('start'), '08:15'))).toBe('edit_out_of_range');
+  expect([
+    rangeOf(carer, edge('start')).earliest,
+    rangeOf(carer, edge('end')).latest,
+    rangeOf(carer, carer.edge('break', 'end')).latest,
+    rangeOf(carer, carer.edge('break', 'start', 1)).earliest,
+  ]).toEqual([
+    bound('08:30', 'overlap_break'),
+    bound('09:05', 'overlap_break'),
+    bound('08:30', 'overlap_assignment'),
+    bound('09:00', 'overlap_assignment'),
+  ]);
+});
+
+test('the travel on either side gives way to a visit, but is never swallowed', () => {
+  const carer = new Carer().at('07:50', startActivity('travel')).at('08:00', ...visit);
+  carer.at('08:30', endAssignment('A'), startActivity('travel')).at('08:50');
+  expect(rangeOf(carer, edge('start')).earliest).toEqual(bound('07:50:01', 'overlap_activity'));
+  carer.at('08:50', pick(edge('start'), '07:55'), pick(edge('end'), '08:35'));
+  expect(carer.entries('activity')).toMatchObject([
+    { end: instant('07:55'), capturedEnd: instant('08:00'), edited: true },
+    { start: instant('08:35'), capturedStart: instant('08:30'), edited: true },
+  ]);
+});
+
+test('a break edited to 12:00 – 12:30 is 30 minutes, and enough', () => {
+  const carer = new Carer().at('08:00', startShift).at('12:00:40', startBreak);
+  carer.at('12:25', endBreak).at('15:00', endShift, pick(carer.edge('break', 'end'), '12:30'));
+  const totals = workTotals(carer.entries('shift'), carer.entries('break'), carer.now);
+  expect([totals.breakMinutes, breakWarnings(totals)]).toEqual([30, []]);
 });

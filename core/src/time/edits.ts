@@ -1,8 +1,16 @@
 import { withStretches } from '../assignment/record';
 import type { TimeEntry } from '../wire';
-import { recordOf, withEntry, withRecord, type Rule } from '../work';
-import { editRange, type Bound, type EditRange, type EditTarget } from './editRange';
-import { MINUTE, toInstant, wholeMinutes } from './instant';
+import { recordOf, withEntry, withRecord, type Rule, type Work } from '../work';
+import {
+  capturedAt,
+  editRange,
+  givesWay,
+  type Bound,
+  type Edge,
+  type EditRange,
+  type EditTarget,
+} from './editRange';
+import { MINUTE, toInstant, toMillis, wholeMinutes } from './instant';
 
 const MINUTES_A_DAY = 24 * 60;
 
@@ -43,23 +51,41 @@ export function editTime(target: EditTarget, picked: number): Rule {
     if (brokenBound(range, picked)) return { violation: 'edit_out_of_range' };
     if (wholeMinutes(picked) === wholeMinutes(range.current)) return work;
 
-    const entry = movedEntry(range, target.edge, picked);
-    if (target.entity === 'timeEntry') return withEntry(work, entry);
+    const time = exactTime(range, picked);
+    const entry = moved(range.entry, target.edge, time, range.captured);
+    const cleared = shortenedActivities(work, range, target.edge, time).reduce(withEntry, work);
+    if (target.entity === 'timeEntry') return withEntry(cleared, entry);
     const record = recordOf(work, target.entityId);
     const stretches = record.timeEntries.map((other) => (other.id === entry.id ? entry : other));
-    return withRecord(work, target.entityId, withStretches(record, record.status, stretches));
+    return withRecord(cleared, target.entityId, withStretches(record, record.status, stretches));
   };
 }
 
-/** Picking the captured minute again restores the captured time, and takes the flag away. */
-function movedEntry(range: EditRange, edge: EditTarget['edge'], picked: number): TimeEntry {
+/** Picking the captured minute again restores the captured time, and so takes the flag away. */
+function exactTime(range: EditRange, picked: number): number {
   const minute = wholeMinutes(picked);
   const wanted = minute === wholeMinutes(range.captured) ? range.captured : minute * MINUTE;
-  const time = Math.min(Math.max(wanted, range.earliest.at), range.latest.at);
-  const captured = time === range.captured ? undefined : toInstant(range.captured);
+  return Math.min(Math.max(wanted, range.earliest.at), range.latest.at);
+}
+
+/** The activities that the edge passes into on its way to `time`, cut off there. */
+function shortenedActivities(work: Work, range: EditRange, edge: Edge, time: number): TimeEntry[] {
+  const facing = edge === 'start' ? 'end' : 'start';
+  const isPassed = (at: number): boolean =>
+    edge === 'start' ? time < at && at <= range.current : range.current <= at && at < time;
+  return Object.values(work.entries).flatMap((other) => {
+    const at = other[facing];
+    return at && givesWay(other, range.entry) && isPassed(toMillis(at))
+      ? moved(other, facing, time, capturedAt(other, facing, at))
+      : [];
+  });
+}
+
+function moved(original: TimeEntry, edge: Edge, time: number, capturedTime: number): TimeEntry {
+  const captured = time === capturedTime ? undefined : toInstant(capturedTime);
   const entry =
     edge === 'start'
-      ? { ...range.entry, start: toInstant(time), capturedStart: captured }
-      : { ...range.entry, end: toInstant(time), capturedEnd: captured };
+      ? { ...original, start: toInstant(time), capturedStart: captured }
+      : { ...original, end: toInstant(time), capturedEnd: captured };
   return { ...entry, edited: entry.capturedStart || entry.capturedEnd ? true : undefined };
 }

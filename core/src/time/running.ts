@@ -10,6 +10,10 @@ import {
 } from '../work';
 import { closeEntry } from './entries';
 
+/** A carer does one of these at a time. */
+export const OCCUPATIONS = ['break', 'activity', 'assignment'] as const;
+export type Occupation = (typeof OCCUPATIONS)[number];
+
 export function stopRunning(
   work: Work,
   kind: Exclude<TimeEntry['kind'], 'assignment'>,
@@ -29,7 +33,6 @@ export function pauseRunningAssignment(work: Work, now: number): Work {
   return withRecord(work, id, withStretches(record, 'paused', stretches));
 }
 
-/** A carer does one thing at a time: an assignment, an activity or a break. */
 export function stopCurrentOccupation(work: Work, now: number): Work {
   const idle = stopRunning(stopRunning(work, 'break', now), 'activity', now);
   return { ...pauseRunningAssignment(idle, now), pausedActivity: undefined };

@@ -118,6 +118,14 @@ test('End shift pauses the assignment or closes the break that is running', () =
   expect(resting.entries('break')[0]!.clockAdjusted).toBeUndefined();
 });
 
+test('a night break whose shift is not on this phone is not taken for a wrong clock’s', () => {
+  const carer = shift('2027-01-05T22:00', '06:00', ['03:00', '03:30']);
+  const [rest] = carer.entries('break');
+  carer.work = { records: {}, entries: { [rest!.id]: rest! } };
+  carer.at('20:00', startShift).at('21:00', startBreak).at('21:30', endBreak).at('23:00', endShift);
+  expect(carer.entries('break')[0]).toBe(rest);
+});
+
 describe('with a wrong clock', () => {
   test('a visit during which it was set back an hour ends a second after its start, flagged', () => {
     const carer = new Carer().at('08:00', startAssignment('A'), setService(planFor('A'), WASH, 1));

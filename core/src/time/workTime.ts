@@ -1,4 +1,5 @@
 import type { ActivityType } from '../vocabulary';
+import type { TimeEntry } from '../wire';
 import { entriesOfKind, runningEntry, withEntry, type Rule, type Work } from '../work';
 import { adjusted, beginEntry, liesWithin } from './entries';
 import { stopCurrentOccupation, stopRunning } from './running';
@@ -8,7 +9,7 @@ export const startShift: Rule = (work, stamp) =>
 
 export const endShift: Rule = (work, { now }) =>
   runningEntry(work, 'shift')
-    ? flagStrayBreaks(stopRunning(stopCurrentOccupation(work, now), 'shift', now))
+    ? flagStrayBreaks(work, stopRunning(stopCurrentOccupation(work, now), 'shift', now))
     : work;
 
 export const startBreak: Rule = (work, stamp) => {
@@ -16,10 +17,11 @@ export const startBreak: Rule = (work, stamp) => {
   if (runningEntry(work, 'break')) return work;
   const pausedActivity = runningEntry(work, 'activity')?.activityType ?? work.pausedActivity;
   const idle = { ...stopCurrentOccupation(work, stamp.now), pausedActivity };
-  return flagStrayBreaks(withEntry(idle, beginEntry(idle, stamp, { kind: 'break' })));
+  return flagStrayBreaks(work, withEntry(idle, beginEntry(idle, stamp, { kind: 'break' })));
 };
 
-export const endBreak: Rule = (work, { now }) => flagStrayBreaks(stopRunning(work, 'break', now));
+export const endBreak: Rule = (work, { now }) =>
+  flagStrayBreaks(work, stopRunning(work, 'break', now));
 
 export function startActivity(activityType: ActivityType): Rule {
   return (work, stamp) => {
@@ -32,11 +34,21 @@ export function startActivity(activityType: ActivityType): Rule {
 export const stopActivity: Rule = (work, { now }) =>
   work.pausedActivity ? { ...work, pausedActivity: undefined } : stopRunning(work, 'activity', now);
 
-/** Only a wrong clock puts a break outside every shift. */
-function flagStrayBreaks(work: Work): Work {
-  const shifts = entriesOfKind(work, 'shift');
-  return entriesOfKind(work, 'break')
-    .filter((rest) => !rest.clockAdjusted && !shifts.some((shift) => liesWithin(rest, shift)))
+/**
+ * Only a wrong clock makes a tap put a break outside every shift. One that was outside before may
+ * just have its shift on another phone.
+ */
+function flagStrayBreaks(before: Work, after: Work): Work {
+  const known = new Set(strayBreaks(before).map(({ id }) => id));
+  return strayBreaks(after)
+    .filter((rest) => !rest.clockAdjusted && !known.has(rest.id))
     .map(adjusted)
-    .reduce(withEntry, work);
+    .reduce(withEntry, after);
+}
+
+function strayBreaks(work: Work): TimeEntry[] {
+  const shifts = entriesOfKind(work, 'shift');
+  return entriesOfKind(work, 'break').filter(
+    (rest) => !shifts.some((shift) => liesWithin(rest, shift)),
+  );
 }
