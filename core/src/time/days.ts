@@ -1,6 +1,7 @@
 import type { AssignmentRecord, Day, Instant, TimeEntry } from '../wire';
 import { startsWithin } from './durations';
 import { byStart } from './entries';
+import { HOUR, toMillis } from './instant';
 import type { Period } from './minutes';
 
 /** The calendar day of an instant: in the phone's time zone there, in the provider's at the office. */
@@ -26,4 +27,12 @@ export function billingDayOf(
   dayOf: Calendar,
 ): Day | undefined {
   return actualStart && dayOf(actualStart);
+}
+
+/** A visit that nobody has done stays part of its tour, past midnight too, for this long. */
+const STILL_DUE_FOR = 6 * HOUR;
+
+/** It is still ahead, or was due less than six hours ago. */
+export function isStillDue({ plannedStart }: { plannedStart: Instant }, now: number): boolean {
+  return now - toMillis(plannedStart) < STILL_DUE_FOR;
 }
