@@ -1,4 +1,3 @@
-import { HOUR, MINUTE, SECOND } from '@social-care-shift/core';
 import { i18n } from '.';
 import {
   formatTimeOrDay,
@@ -11,13 +10,13 @@ import {
 afterEach(() => i18n.changeLanguage('en'));
 
 test.each([
-  [59 * SECOND, '0 min', '00:59'],
-  [31 * MINUTE + 5 * SECOND, '31 min', '31:05'],
-  [5 * HOUR + 55 * MINUTE, '5 h 55 min', '5:55:00'],
-  [26 * HOUR, '26 h 0 min', '26:00:00'],
-])('%d ms read %s, and %s on a timer', (millis, duration, timer) => {
-  expect(formatHoursMinutes(millis)).toBe(duration);
-  expect(formatTimer(millis)).toBe(timer);
+  [0, 59.9, '0 min', '00:59'],
+  [31, 5, '31 min', '31:05'],
+  [355, 0, '5 h 55 min', '5:55:00'],
+  [1560, 0, '26 h 0 min', '26:00:00'],
+])('%d min and %d s read %s, and %s on a timer', (minutes, seconds, duration, timer) => {
+  expect(formatHoursMinutes(minutes)).toBe(duration);
+  expect(formatTimer(minutes * 60 + seconds)).toBe(timer);
 });
 
 test('days and quantities follow the language', async () => {

@@ -1,5 +1,4 @@
 import type { TimeEntry } from '@social-care-shift/core';
-import { SECOND, wholeMinutes } from '@social-care-shift/core';
 import moment from 'moment';
 import 'moment/locale/de';
 import { i18n, t } from '.';
@@ -37,15 +36,14 @@ export function formatTimeOrDay(when: When, reference: When): string {
 }
 
 /** "5 h 55 min", or "31 min" under an hour. */
-export function formatHoursMinutes(millis: number): string {
-  const minutes = wholeMinutes(millis);
+export function formatHoursMinutes(minutes: number): string {
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
 
 /** "04:12", or "1:04:12" from the first hour. */
-export function formatTimer(millis: number): string {
-  const minutes = wholeMinutes(millis);
-  const rest = `${twoDigits(minutes % 60)}:${twoDigits(Math.floor(millis / SECOND) % 60)}`;
+export function formatTimer(seconds: number): string {
+  const minutes = Math.floor(seconds / 60);
+  const rest = `${twoDigits(minutes % 60)}:${twoDigits(Math.floor(seconds) % 60)}`;
   return minutes < 60 ? rest : `${Math.floor(minutes / 60)}:${rest}`;
 }
 

@@ -1,4 +1,4 @@
-import { byStart, startsWithin, type Day, type TimeEntry } from '@social-care-shift/core';
+import { byStart, workDayOf, type Day, type TimeEntry } from '@social-care-shift/core';
 import { cacheWindow, dayOf } from '../utils/calendar';
 import type { RootState } from './store';
 
@@ -6,10 +6,7 @@ export function selectIsInWindow({ journal, runtime }: RootState, date: Day): bo
   return cacheWindow(journal.work, runtime.today).includes(date);
 }
 
-/**
- * A day's shifts, breaks and activities in order. What happens during a shift belongs to the day
- * on which the shift began. The phone's own entries take precedence over `fetched` ones.
- */
+/** A work day's shifts, breaks and activities in order. The phone's own replace `fetched` ones. */
 export function entriesOn(
   date: Day,
   own: Record<string, TimeEntry>,
@@ -17,9 +14,5 @@ export function entriesOn(
 ): TimeEntry[] {
   const entries = [...fetched.filter(({ id }) => !own[id]), ...Object.values(own)];
   const shifts = entries.filter(({ kind }) => kind === 'shift');
-  const dayOfEntry = (entry: TimeEntry): Day => {
-    const shift = entry.kind === 'shift' ? entry : shifts.find((one) => startsWithin(entry, one));
-    return dayOf((shift ?? entry).start);
-  };
-  return entries.filter((entry) => dayOfEntry(entry) === date).sort(byStart);
+  return entries.filter((entry) => workDayOf(entry, shifts, dayOf) === date).sort(byStart);
 }

@@ -1,4 +1,4 @@
-import { hasOverlap, hasWrongDate, isTooShort } from '..';
+import { hasOverlap, hasWrongDate, isForgotten, isOverlong, isTooShort } from '..';
 import { instant, millis } from '../testing/carer';
 import { period } from '../testing/period';
 
@@ -37,4 +37,14 @@ test.each([
     ],
   };
   expect(isTooShort(record as Parameters<typeof isTooShort>[0])).toBe(is);
+});
+
+test('an activity is forgotten after two hours, and overlong after three', () => {
+  const travel = { kind: 'activity', ...period('08:00') } as const;
+  const doubtsAt = (now: string) => [isForgotten, isOverlong].map((is) => is(travel, millis(now)));
+  expect(['10:00', '10:01', '11:01'].map(doubtsAt)).toEqual([
+    [false, false],
+    [true, false],
+    [true, true],
+  ]);
 });

@@ -1,10 +1,22 @@
-import type { AssignmentRecord, Instant } from '../wire';
+import type { AssignmentRecord, Instant, TimeEntry } from '../wire';
 import { DAY, toMillis } from './instant';
-import { minutesWithin, totalMinutes, totalSeconds, type Period } from './minutes';
+import { minutesOf, minutesWithin, totalMinutes, totalSeconds, type Period } from './minutes';
 
 /** Longer than a phone lies in a drawer over a holiday or an illness. */
 const LONGEST_DELAY = 90 * DAY;
 const SERVICE_SLACK_MINUTES = 5;
+
+type Timed = Pick<TimeEntry, 'kind' | 'start' | 'end'>;
+
+/** A shift, break or activity that has been running for so long that the carer is reminded of it. */
+export function isForgotten(entry: Timed, now: number): boolean {
+  return !entry.end && minutesOf(entry, now) > (entry.kind === 'shift' ? 12 : 2) * 60;
+}
+
+/** A shift, break or activity too long to be believed without asking. */
+export function isOverlong(entry: Timed, now: number): boolean {
+  return minutesOf(entry, now) > (entry.kind === 'shift' ? 14 : 3) * 60;
+}
 
 /**
  * Recorded more than a day after it arrived, or too long before to have merely come late.

@@ -63,10 +63,6 @@ export function breakWarnings(totals: WorkTotals): BreakWarning[] {
   return warnings;
 }
 
-export function isForgottenShift(shift: Period, now: number): boolean {
-  return shift.end === undefined && durationOf(shift, now) > 12 * HOUR;
-}
-
 export function isOverlongShift(shift: Period, now: number): boolean {
   return durationOf(shift, now) > 14 * HOUR;
 }

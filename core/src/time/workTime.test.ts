@@ -3,7 +3,7 @@ import {
   endAssignment,
   endBreak,
   endShift,
-  isForgottenShift,
+  isForgotten,
   setService,
   startActivity,
   startAssignment,
@@ -60,10 +60,7 @@ test.each<[string, [string, string][], string[]]>([
 
 test('a shift counts as forgotten after 12 hours', () => {
   const [open] = new Carer().at('06:00', startShift).entries('shift');
-  expect(['18:00', '18:01'].map((now) => isForgottenShift(open!, millis(now)))).toEqual([
-    false,
-    true,
-  ]);
+  expect(['18:00', '18:01'].map((now) => isForgotten(open!, millis(now)))).toEqual([false, true]);
 });
 
 describe('a break', () => {

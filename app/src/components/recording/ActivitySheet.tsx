@@ -1,10 +1,9 @@
 import type { ActivityType } from '@social-care-shift/core';
-import { ACTIVITY_TYPES, durationOf, stopActivity } from '@social-care-shift/core';
+import { ACTIVITY_TYPES, stopActivity, totalSeconds } from '@social-care-shift/core';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useJustChanged } from '../../hooks/useJustChanged';
 import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { formatTimer } from '../../i18n/format';
@@ -26,7 +25,6 @@ export function ActivitySheet({ onClose }: { onClose: () => void }): ReactNode {
   const work = useAppSelector((state) => state.journal.work);
   const [choice, setChoice] = useState<ActivityType>();
   const { running, chosen, caption, start, canStop } = activityView(work, choice);
-  const locked = useJustChanged(running?.id);
 
   const buttons = (
     <ButtonRow>
@@ -36,7 +34,6 @@ export function ActivitySheet({ onClose }: { onClose: () => void }): ReactNode {
           kind={start ? 'outlined' : 'filled'}
           icon={Square}
           label={t('workTime.sheet.stop')}
-          locked={locked}
           onPress={() => record(stopActivity)}
         />
       )}
@@ -44,7 +41,6 @@ export function ActivitySheet({ onClose }: { onClose: () => void }): ReactNode {
         <Button
           icon={Play}
           label={t(`workTime.sheet.${start}`)}
-          locked={locked}
           onPress={() => startActivity(chosen)}
         />
       )}
@@ -62,7 +58,7 @@ export function ActivitySheet({ onClose }: { onClose: () => void }): ReactNode {
           centered
           maxFontSizeMultiplier={1.3}
         >
-          <Ticking text={(now) => formatTimer(running ? durationOf(running, now) : 0)} />
+          <Ticking text={(now) => formatTimer(running ? totalSeconds([running], now) : 0)} />
         </Text>
         <Text variant="secondary" color="muted" centered>
           {caption}

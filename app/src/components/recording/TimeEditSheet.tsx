@@ -54,6 +54,7 @@ function TimeForm({ range, onSave }: FormProps): ReactNode {
     <>
       <View style={styles.stepper}>
         <IconButton
+          repeats
           kind="raised"
           icon={Minus}
           label={t('timeEdit.earlier')}
@@ -64,6 +65,7 @@ function TimeForm({ range, onSave }: FormProps): ReactNode {
           <ClockPicker value={picked} onPick={(time) => setPicked(instantOfPick(range, time))} />
         </View>
         <IconButton
+          repeats
           kind="raised"
           icon={Plus}
           label={t('timeEdit.later')}

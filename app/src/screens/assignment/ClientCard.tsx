@@ -1,4 +1,4 @@
-import { totalDuration } from '@social-care-shift/core';
+import { totalSeconds } from '@social-care-shift/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
@@ -35,7 +35,7 @@ export function ClientCard({ assignment }: { assignment: CarerAssignment }): Rea
           <Fact icon={Clock} text={describePlan(assignment, today)} />
           {(status === 'in_progress' || isPaused) && (
             <Text role="timer" variant="heading" color={isPaused ? 'muted' : 'text'} tabular>
-              <Ticking text={(now) => formatTimer(totalDuration(record.timeEntries, now))} />
+              <Ticking text={(now) => formatTimer(totalSeconds(record.timeEntries, now))} />
             </Text>
           )}
         </View>

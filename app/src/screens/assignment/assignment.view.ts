@@ -2,14 +2,14 @@ import {
   entriesOfKind,
   isUnfinished,
   toMillis,
-  totalDuration,
+  totalMinutes,
   type AssignmentRecord,
   type EditTarget,
   type Signature,
   type Work,
 } from '@social-care-shift/core';
 import { t } from '../../i18n';
-import { formatTimeOrDay, formatTimeRange, formatDay, formatHoursMinutes } from '../../i18n/format';
+import { formatHoursMinutes, formatTimeOfDay, formatTimeOrDay } from '../../i18n/format';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 
 /** Where the visit stands, which decides the order of the cards and the buttons at the bottom. */
@@ -33,11 +33,10 @@ export function offersTravel({ signature }: AssignmentRecord, work: Work): boole
 
 /** "Planned 07:20 – 07:50", with the day if it is not today. */
 export function describePlan(
-  { date, plannedStart, plannedEnd }: Pick<CarerAssignment, 'date' | 'plannedStart' | 'plannedEnd'>,
+  { plannedStart, plannedEnd }: Pick<CarerAssignment, 'plannedStart' | 'plannedEnd'>,
   today: string,
 ): string {
-  const clock = formatTimeRange(plannedStart, plannedEnd);
-  const window = date === today ? clock : `${formatDay(date, 'short')}, ${clock}`;
+  const window = `${formatTimeOrDay(plannedStart, today)} – ${formatTimeOfDay(plannedEnd)}`;
   return t('assignment.planned', { window });
 }
 
@@ -62,7 +61,7 @@ export function timeLines(record: AssignmentRecord, date: string): TimeLine[] {
 
 /** The time spent with the client, without pauses. Undefined until the visit has ended. */
 export function describeDuration({ actualEnd, timeEntries }: AssignmentRecord): string | undefined {
-  return actualEnd && formatHoursMinutes(totalDuration(timeEntries, toMillis(actualEnd)));
+  return actualEnd && formatHoursMinutes(totalMinutes(timeEntries, toMillis(actualEnd)));
 }
 
 export function describeSignature(

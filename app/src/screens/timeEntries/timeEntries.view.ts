@@ -1,4 +1,4 @@
-import { durationOf, totalDuration, workTotals, type TimeEntry } from '@social-care-shift/core';
+import { minutesOf, totalMinutes, workTotals, type TimeEntry } from '@social-care-shift/core';
 import { t } from '../../i18n';
 import { entryName, formatHoursMinutes, formatTimeOrDay } from '../../i18n/format';
 
@@ -6,11 +6,11 @@ export type DayTotals = Record<'worked' | 'breaks' | 'activities', string>;
 
 export function dayTotals(entries: TimeEntry[], now: number): DayTotals {
   const ofKind = (kind: TimeEntry['kind']) => entries.filter((entry) => entry.kind === kind);
-  const { workedMillis, breakMillis } = workTotals(ofKind('shift'), entries, now);
+  const { workedMinutes, breakMinutes } = workTotals(ofKind('shift'), entries, now);
   return {
-    worked: formatHoursMinutes(workedMillis),
-    breaks: formatHoursMinutes(breakMillis),
-    activities: formatHoursMinutes(totalDuration(ofKind('activity'), now)),
+    worked: formatHoursMinutes(workedMinutes),
+    breaks: formatHoursMinutes(breakMinutes),
+    activities: formatHoursMinutes(totalMinutes(ofKind('activity'), now)),
   };
 }
 
@@ -22,7 +22,7 @@ export interface EntryView {
 }
 
 export function entryView(entry: TimeEntry, date: string, now: number): EntryView {
-  const duration = formatHoursMinutes(durationOf(entry, now));
+  const duration = formatHoursMinutes(minutesOf(entry, now));
   return {
     name: entryName(entry),
     duration: entry.end ? duration : `${duration} · ${t('workTime.entries.running')}`,

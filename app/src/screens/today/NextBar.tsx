@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { totalDuration } from '@social-care-shift/core';
+import { totalSeconds } from '@social-care-shift/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Play from 'lucide-react-native/icons/play';
 import Signature from 'lucide-react-native/icons/signature';
@@ -37,7 +37,7 @@ export function NextBar({ assignment }: { assignment: NextAssignment }): ReactNo
         <Text variant="secondary" color="muted" tabular maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
           {`${t(`today.bar.state.${status}`)} · `}
           {status === 'in_progress' ? (
-            <Ticking text={(now) => formatTimer(totalDuration(record.timeEntries, now))} />
+            <Ticking text={(now) => formatTimer(totalSeconds(record.timeEntries, now))} />
           ) : (
             formatTimeOrDay(assignment.plannedStart, today)
           )}

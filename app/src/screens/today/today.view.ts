@@ -1,6 +1,6 @@
 import {
   compareText,
-  isForgottenShift,
+  isForgotten,
   runningAssignmentId,
   runningEntry,
   workStatus,
@@ -20,7 +20,7 @@ import { dayOf, dayPlus } from '../../utils/calendar';
 export function workingDay(work: Work, today: Day, now: number): Day {
   const shift = runningEntry(work, 'shift');
   const isNightShift =
-    shift && !isForgottenShift(shift, now) && dayOf(shift.start) === dayPlus(today, -1);
+    shift && !isForgotten(shift, now) && dayOf(shift.start) === dayPlus(today, -1);
   return isNightShift ? dayPlus(today, -1) : today;
 }
 
@@ -112,7 +112,7 @@ export function rowView(assignment: CarerAssignment, shownDay: Day): RowView {
 
 export function shiftHint(work: Work, now: number): 'forgottenShift' | 'noShift' | undefined {
   const shift = runningEntry(work, 'shift');
-  if (shift) return isForgottenShift(shift, now) ? 'forgottenShift' : undefined;
+  if (shift) return isForgotten(shift, now) ? 'forgottenShift' : undefined;
   return runningAssignmentId(work) === undefined ? undefined : 'noShift';
 }
 

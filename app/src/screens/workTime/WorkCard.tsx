@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  durationOf,
   endBreak,
   endShift,
   runningEntry,
   startBreak,
   startShift,
   stopActivity,
+  totalSeconds,
   type TimeEntry,
 } from '@social-care-shift/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -29,7 +29,6 @@ import {
   Touchable,
 } from '../../components';
 import { useRecording } from '../../components/recording/useRecording';
-import { useJustChanged } from '../../hooks/useJustChanged';
 import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { entryName, formatTimer } from '../../i18n/format';
@@ -53,7 +52,7 @@ export function WorkCard(): ReactNode {
   const { status, detail, date, figure } = workCardView(work, today);
   const activity = runningEntry(work, 'activity');
   const endedShift = endedShiftId && work.entries[endedShiftId];
-  const button = { kind: 'outlined', large: false, locked: useJustChanged(status) } as const;
+  const button = { kind: 'outlined', large: false } as const;
 
   async function finishShift() {
     const shift = runningEntry(work, 'shift');
@@ -112,7 +111,7 @@ export function WorkCard(): ReactNode {
 
 function RunningActivity({ activity, onStop }: { activity: TimeEntry; onStop: () => unknown }) {
   const text = (now: number) =>
-    `${entryName(activity)} · ${formatTimer(durationOf(activity, now))}`;
+    `${entryName(activity)} · ${formatTimer(totalSeconds([activity], now))}`;
   return (
     <Banner
       tone="blue"

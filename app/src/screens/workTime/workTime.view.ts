@@ -1,9 +1,9 @@
 import {
   breakWarnings,
   byStart,
-  durationOf,
-  isOverlongShift,
+  isOverlong,
   runningEntry,
+  totalSeconds,
   workStatus,
   workTotals,
   type BreakWarning,
@@ -30,14 +30,14 @@ export function workCardView(work: Work, today: string): WorkCardView {
   const shift = runningEntry(work, 'shift');
   const rest = runningEntry(work, 'break');
   const worked = (shifts: TimeEntry[]) => (now: number) =>
-    formatHoursMinutes(workTotals(shifts, entries, now).workedMillis);
+    formatHoursMinutes(workTotals(shifts, entries, now).workedMinutes);
 
   if (shift) {
     return {
       status,
       date: dayOf(shift.start),
       detail: t('workTime.since', { time: formatTimeOrDay((rest ?? shift).start, today) }),
-      figure: rest ? (now) => formatTimer(durationOf(rest, now)) : worked([shift]),
+      figure: rest ? (now) => formatTimer(totalSeconds([rest], now)) : worked([shift]),
     };
   }
   const shifts = shiftsOf(entries, today);
@@ -68,15 +68,15 @@ export function shiftSummaryView(
   const end = shift.end ?? now;
   return {
     period: `${formatTimeOrDay(shift.start, end)} – ${formatTimeOrDay(end, end)}`,
-    worked: formatHoursMinutes(totals.workedMillis),
-    breaks: formatHoursMinutes(totals.breakMillis),
+    worked: formatHoursMinutes(totals.workedMinutes),
+    breaks: formatHoursMinutes(totals.breakMinutes),
     workedThatDay:
       shifts.length > 1
-        ? formatHoursMinutes(workTotals(shifts, entries, now).workedMillis)
+        ? formatHoursMinutes(workTotals(shifts, entries, now).workedMinutes)
         : undefined,
     warnings: breakWarnings(totals),
-    overlong: isOverlongShift(shift, now)
-      ? t('workTime.summary.overlong', { duration: formatHoursMinutes(totals.shiftMillis) })
+    overlong: isOverlong(shift, now)
+      ? t('workTime.summary.overlong', { duration: formatHoursMinutes(totals.shiftMinutes) })
       : undefined,
   };
 }
