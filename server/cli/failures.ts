@@ -1,5 +1,7 @@
 import { CommanderError } from 'commander';
+import { remarkLines } from '../office/import/remarkLines';
 import { Refusal, Unreachable } from './gatewayClient';
+import { tell } from './terminal';
 
 const EXIT = { done: 0, failed: 1, usage: 2, unreachable: 3 };
 
@@ -8,20 +10,18 @@ export const EXIT_CODES_HELP =
 
 type SystemError = NodeJS.ErrnoException & { address?: string; port?: number };
 
-/** Prints a failure as one line, or one line per faulty path, and returns its exit code. */
+/** Prints a failure as one line, or one line per kind of fault, and returns its exit code. */
 export function report(error: unknown): number {
   // Commander has printed its own.
   if (error instanceof CommanderError) return error.exitCode === 0 ? EXIT.done : EXIT.usage;
-  for (const line of explain(error as SystemError)) {
-    console.error(`error: ${line.replace(/\s+/g, ' ')}`);
-  }
+  for (const line of explain(error as SystemError)) tell('error', line);
   return error instanceof Unreachable ? EXIT.unreachable : EXIT.failed;
 }
 
 function explain(error: SystemError): string[] {
   if (error instanceof Refusal) {
     const { details = [{ path: '', message: error.message }] } = error.error;
-    return details.map(({ path, message }) => (path ? `${path}: ${message}` : message));
+    return remarkLines(details);
   }
   if (error.code === 'EADDRINUSE') {
     return [`Port ${error.port} on ${error.address} is taken. Stop what uses it, or set PORT.`];

@@ -42,7 +42,7 @@ describe('import', () => {
     [
       'two faults',
       EXAMPLE.replaceAll('"clientId": "k-', '"clientId": "x-'),
-      /^error: assignments.0.clientId: .*\nerror: assignments.1.clientId: .*\n$/,
+      /^error: assignments.0.clientId \(id a-1001\): .* \(2 times: also a-1002\)\n$/,
     ],
   ])('refuses a file with %s and names the cause', async (_name, content, message) => {
     const { importFile, office } = await asOffice({});
@@ -54,6 +54,45 @@ describe('import', () => {
     expect((await office.get('/office/assignments/a-1001')).status).toBe(404);
   });
 
+  test('takes several files as one import, and says what it would do in a dry run', async () => {
+    const { cli, folder, office } = await asOffice();
+    const client = { id: 'c2', displayName: 'Otto', addressText: 'Am Bach 12' };
+    writeFileSync(join(folder, 'new.json'), JSON.stringify({ clients: [client] }));
+    writeFileSync(
+      join(folder, 'week.csv'),
+      'id;date;start;end;client;carer;services;note\nb;6.1.2027;9:00;9:30;c2;ben;wash;',
+    );
+    const args = [
+      'office',
+      'import',
+      'week.csv',
+      'new.json',
+      '--list',
+      'assignments',
+      '--replace',
+      '6.1.2027..6.1.2027',
+    ];
+
+    expect((await cli.run([...args, '--dry-run'])).stderr).toMatch(
+      /^warning: week.csv, line 1: "note".*In assignments, 2 would be withdrawn: a1, a2\n/s,
+    );
+    expect((await office.get('/office/assignments/b')).status).toBe(404);
+    expect(JSON.parse(await cli.output(args))).toMatchObject({ withdrawn: 2 });
+    expect(await office.read('/office/assignments/b')).toMatchObject({ client });
+  });
+
+  test('reads Windows-1252 when told to, and never garbles an umlaut', async () => {
+    const { cli, folder, office } = await asOffice();
+    const importAs = (saved: BufferEncoding, ...options: string[]) => {
+      writeFileSync(join(folder, 'clients.csv'), 'id;displayName;addressText\nc1;Müßig;Weg', saved);
+      return cli.run(['office', 'import', 'clients.csv', ...options]);
+    };
+    expect((await importAs('latin1')).stderr).toMatch(/line 2: .*--encoding windows-1252/);
+    expect((await importAs('utf8', '--encoding', 'windows-1252')).stderr).toMatch(/without --enc/);
+    await importAs('latin1', '--encoding', 'windows-1252');
+    expect((await office.read('/office/assignments/a1')).client.displayName).toBe('Müßig');
+  });
+
   test('counts a plan that is too large for the proxy as refused, not as an outage', async () => {
     const proxy = createServer((_request, response) => response.writeHead(413).end('<html>'));
     await once(proxy.listen(0, '127.0.0.1'), 'listening');
@@ -61,7 +100,9 @@ describe('import', () => {
     const GATEWAY_URL = `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`;
     const { command } = await inEmptyFolder();
     expect(
-      await command.with({ GATEWAY_URL }).run(['office', 'import', EXAMPLE_FILE]),
+      await command
+        .with({ GATEWAY_URL, OFFICE_KEY: 'key' })
+        .run(['office', 'import', EXAMPLE_FILE]),
     ).toMatchObject({ status: 1, stderr: expect.stringMatching(/^error: .*too large.*\n$/) });
   });
 });
@@ -90,6 +131,25 @@ test('export and record pass on the bytes of their routes', async () => {
   expect(await cli.output(['office', 'record', 'a1', '--lang', 'en'])).toBe(
     (await office.get('/office/assignments/a1/record?lang=en')).text,
   );
+});
+
+test("a carer's text cannot command the terminal", async () => {
+  const { cli, signIn } = await asOffice();
+  const note = '\x1b[2J\x9b31m\x07\rgone';
+  const item = signedVisit('a1');
+  await (await signIn('anna')).send('/outbox', { ...item, payload: { ...item.payload, note } });
+
+  const feed = await cli.output(['office', 'feed']);
+  const services = await cli.output(['office', 'export', 'services']);
+  expect(JSON.parse(feed).data.note).toBe(note);
+  expect(services).toContain('gone');
+  expect((feed + services).replace(/\r?\n/g, '')).not.toMatch(/\p{Cc}/u);
+});
+
+test('says so when it falls back to the demo', async () => {
+  const { cli } = await asOffice();
+  const { stderr } = await cli.with({ OFFICE_KEY: '' }).run(['office', 'feed']);
+  expect(stderr).toMatch(/^note: OFFICE_KEY is not set, so this talks to the demo/);
 });
 
 test('say writes to a thread, and password replaces a password', async () => {

@@ -1,7 +1,8 @@
 import { Argument, Option, type Command } from 'commander';
 import { EXPORT_NAMES } from '../office/exports/names';
 import { parseDay } from './arguments';
-import { exportCsv, importPlan, printFeed, printRecord, say, setPassword } from './office';
+import { importFiles } from './importFiles';
+import { exportCsv, printFeed, printRecord, say, setPassword } from './office';
 
 const CONNECTION_HELP = `
 Talks to GATEWAY_URL with OFFICE_KEY. Without them, it talks to the demo on this machine.`;
@@ -15,8 +16,18 @@ export function addOfficeCommands(program: Command): void {
   office
     .command('import')
     .description('send a plan; all of it is applied, or nothing')
-    .argument('<file>', 'JSON, saved as UTF-8 or UTF-16')
-    .action(importPlan);
+    .argument('<files...>', 'JSON or CSV; together they are one import')
+    .option(
+      '--list <name>',
+      'what the CSV files hold: employees, clients, catalogue or assignments',
+    )
+    .option('--encoding <name>', 'how the files are saved, such as windows-1252', 'utf-8')
+    .option(
+      '--replace <from..to>',
+      'withdraw the unstarted visits of these days that the plan lacks',
+    )
+    .option('--dry-run', 'change nothing, and show what would change')
+    .action(importFiles);
 
   office
     .command('feed')

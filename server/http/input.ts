@@ -4,6 +4,8 @@ import { ApiError, faulty, type Detail } from './apiError';
 /** No route reads this deep, and deeper values could overflow the stack. */
 const MAX_DEPTH = 32;
 const MAX_DETAILS = 100;
+/** Parsed, three bytes of JSON can take a hundred. No real request comes near this. */
+const MAX_VALUES = 2_500_000;
 /** PostgreSQL cannot store NUL, and half a surrogate pair is not UTF-8. */
 const UNSTORABLE = /[\0\p{Surrogate}]/gu;
 
@@ -11,6 +13,10 @@ const utf8 = new TextDecoder('utf-8', { fatal: true });
 
 /** The decoder drops the byte order mark that Windows tools write. */
 export function parseJson(bytes: Buffer): unknown {
+  if (hasTooManyValues(bytes)) {
+    const limit = `${MAX_VALUES.toLocaleString('en')} values`;
+    throw new ApiError(413, 'too_large', `The request is larger than the limit of ${limit}.`);
+  }
   try {
     return tidy(JSON.parse(utf8.decode(bytes)));
   } catch (error) {
@@ -20,6 +26,16 @@ export function parseJson(bytes: Buffer): unknown {
       `This is not valid JSON in UTF-8: ${(error as Error).message}`,
     );
   }
+}
+
+/** Counts what can stand before a value, without parsing. */
+function hasTooManyValues(bytes: Buffer): boolean {
+  if (bytes.length <= MAX_VALUES) return false;
+  const [comma, brace, bracket] = Buffer.from(',{[');
+  let count = 0;
+  return bytes.some(
+    (byte) => (byte === comma || byte === brace || byte === bracket) && ++count > MAX_VALUES,
+  );
 }
 
 /** Makes `null` mean absent, and all text storable. */

@@ -20,11 +20,17 @@ export const instantSchema = z.iso
   .overwrite((text) => (IN_UTC_MILLIS.test(text) ? text : new Date(text).toISOString()));
 export type Instant = string;
 
+export const detailSchema = z.object({
+  path: z.string(),
+  id: z.string().optional().describe('In an import, the id of the item.'),
+  message: z.string(),
+});
+
 export const errorReplySchema = z.object({
   error: z.object({
     code: z.string(),
     message: z.string(),
-    details: z.array(z.object({ path: z.string(), message: z.string() })).optional(),
+    details: z.array(detailSchema).optional(),
     kept: z.boolean().optional().describe('The office has a copy of the refused outbox item.'),
   }),
   cursor: z.string().optional().describe("With a kept outbox item: the feed's end."),

@@ -1,10 +1,13 @@
 import type { Detail } from '../../http/apiError';
 import type { Listed, Reading } from './readPlan';
+import { remark, type Located } from './rows';
 import type { List } from './schema';
 import type { Stored } from './stored';
 import { isActive } from './employees';
 
 type Faults = Generator<Detail, void>;
+
+const LEADING_ZEROS = Array.from({ length: 9 }, (_, index) => '0'.repeat(index + 1));
 
 /** Where a well-formed plan contradicts itself or what is stored. */
 export function* findConflicts(reading: Reading, stored: Stored): Faults {
@@ -21,27 +24,36 @@ export function* findConflicts(reading: Reading, stored: Stored): Faults {
 }
 
 function* unknownIds({ plan, ids }: Reading, stored: Stored): Faults {
-  function* need(list: List, id: string | undefined, path: string): Faults {
-    if (id === undefined || ids[list].has(id) || stored[list].has(id)) return;
-    yield { path, message: `"${id}" is not in ${list}, neither here nor from an earlier import.` };
+  const isKnown = (list: List, id: string): boolean => ids[list].has(id) || stored[list].has(id);
+
+  function* need(list: List, id: string | undefined, item: Located, field: string): Faults {
+    if (id === undefined || isKnown(list, id)) return;
+    const padded = LEADING_ZEROS.map((zeros) => zeros + id).find((each) => isKnown(list, each));
+    const message = padded
+      ? `"${id}" is not in ${list}, but "${padded}" is. A spreadsheet keeps such zeros only in a column formatted as text.`
+      : `"${id}" is not in ${list}, neither here nor from an earlier import.`;
+    yield remark(item, field, message);
   }
 
-  for (const { path, ownerEmployeeId } of [...plan.tours, ...plan.assignments]) {
-    yield* need('employees', ownerEmployeeId, `${path}.ownerEmployeeId`);
+  // A tour from CSV stands on the line of its first assignment, whose carer is checked already.
+  const lines = new Set(plan.assignments.map(({ locate }) => locate));
+  for (const item of [
+    ...plan.tours.filter(({ locate }) => !lines.has(locate)),
+    ...plan.assignments,
+  ]) {
+    yield* need('employees', item.ownerEmployeeId, item, 'ownerEmployeeId');
   }
-  for (const { path, tourId, clientId, plannedServices } of plan.assignments) {
-    yield* need('tours', tourId, `${path}.tourId`);
-    yield* need('clients', clientId, `${path}.clientId`);
-    for (const [index, { code }] of plannedServices.entries()) {
-      yield* need('catalogue', code, `${path}.plannedServices.${index}.code`);
+  for (const item of plan.assignments) {
+    yield* need('tours', item.tourId, item, 'tourId');
+    yield* need('clients', item.clientId, item, 'clientId');
+    for (const [index, { code }] of item.plannedServices.entries()) {
+      yield* need('catalogue', code, item, `plannedServices.${index}.code`);
     }
   }
-  for (const { path, employeeId } of plan.tasks) {
-    yield* need('employees', employeeId, `${path}.employeeId`);
-  }
-  for (const { path, memberIds } of plan.threads) {
-    for (const [index, id] of memberIds.entries()) {
-      yield* need('employees', id, `${path}.memberIds.${index}`);
+  for (const item of plan.tasks) yield* need('employees', item.employeeId, item, 'employeeId');
+  for (const item of plan.threads) {
+    for (const [index, id] of item.memberIds.entries()) {
+      yield* need('employees', id, item, `memberIds.${index}`);
     }
   }
 }
@@ -60,10 +72,7 @@ function* sharedSignInNames({ plan, ids }: Reading, stored: Stored): Faults {
       const holder = holders.get(name) ?? employee.id;
       holders.set(name, holder);
       if (holder === employee.id) continue;
-      yield {
-        path: `${employee.path}.${field}`,
-        message: `Employee "${holder}" signs in with this.`,
-      };
+      yield remark(employee, field, `Employee "${holder}" signs in with this.`);
     }
   }
 }
@@ -71,16 +80,18 @@ function* sharedSignInNames({ plan, ids }: Reading, stored: Stored): Faults {
 function* serviceFaults(assignment: Listed<'assignments'>, maxima: Map<string, number>): Faults {
   const seen = new Set<string>();
   for (const [index, { code, quantity }] of assignment.plannedServices.entries()) {
-    const path = `${assignment.path}.plannedServices.${index}`;
+    const field = `plannedServices.${index}`;
     const max = maxima.get(code) ?? Infinity;
     if (seen.has(code)) {
-      yield {
-        path: `${path}.code`,
-        message: `"${code}" is planned twice. Raise its quantity instead.`,
-      };
+      const message = `"${code}" is planned twice. Raise its quantity instead.`;
+      yield remark(assignment, `${field}.code`, message);
     }
-    if (quantity > max) {
-      yield { path: `${path}.quantity`, message: `The catalogue allows at most ${max}.` };
+    if (quantity && quantity > max) {
+      yield remark(
+        assignment,
+        `${field}.quantity`,
+        `The catalogue allows at most ${max} of "${code}".`,
+      );
     }
     seen.add(code);
   }

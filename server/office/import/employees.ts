@@ -5,7 +5,7 @@ import type { Database } from '../../db/database';
 import { inBatches } from '../../db/batches';
 import { toBit, type EmployeeRow } from '../../db/tables';
 import { saveChanged, type Import } from './save';
-import type { Item, Tally } from './schema';
+import type { Item } from './schema';
 import { loadEmployees } from './stored';
 
 /** A plan that does not mention `active` must not let a leaver back in. */
@@ -36,7 +36,7 @@ export async function saveEmployees(
   job: Import,
   db: Database,
   newHashes: Map<string, string>,
-): Promise<Tally> {
+): Promise<void> {
   const rows: EmployeeRow[] = [];
   for (const employee of job.plan.employees) {
     const { id, displayName, personnelNo, username, email = null, team = null } = employee;

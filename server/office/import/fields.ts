@@ -1,4 +1,4 @@
-import { daySchema, idSchema, instantSchema, quantitySchema } from '@social-care-shift/core/wire';
+import { idSchema, quantitySchema } from '@social-care-shift/core/wire';
 import { z } from 'zod';
 
 // Back offices spell the same value in many ways. Whatever has one possible meaning is accepted.
@@ -39,28 +39,15 @@ export function choice<Output>(schema: z.ZodType<Output>): z.ZodType<Output> {
 export const id = lenient(idSchema);
 
 const TRUTH = new Map([
-  ['true', true],
-  ['1', true],
-  ['false', false],
-  ['0', false],
+  ...['true', '1', 'yes', 'y', 'x', 'ja', 'j', 'wahr'].map((word) => [word, true] as const),
+  ...['false', '0', 'no', 'n', 'nein', 'falsch'].map((word) => [word, false] as const),
 ]);
-export const yesOrNo = lenient(z.boolean(), (text) => TRUTH.get(text.toLowerCase()) ?? text);
+export const yesOrNo = lenient(
+  z.boolean('Expected yes or no.'),
+  (text) => TRUTH.get(text.toLowerCase()) ?? text,
+);
 
 /** `1,000` could be one or a thousand, so text with three decimals is not read as a number. */
 export const quantity = lenient(quantitySchema, (text) =>
   /^-?\d+([.,]\d{1,2})?$/.test(text) ? Number(text.replace(',', '.')) : text,
-);
-
-export const day = lenient(daySchema, (text) =>
-  text.replace(/^(\d\d)\.(\d\d)\.(\d{4})$/, '$3-$2-$1'),
-);
-
-export const instant = lenient(instantSchema, (text) =>
-  text
-    .toUpperCase()
-    .replace(/^([\d-]{10}) /, '$1T')
-    .replace(/(T\d\d:\d\d)(?!:)/, '$1:00')
-    .replace(/(T[\d:.]+) ?([+-]\d\d):?(\d\d)?$/, (_, time, hours, minutes = '00') => {
-      return `${time}${hours}:${minutes}`;
-    }),
 );

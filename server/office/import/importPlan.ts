@@ -1,47 +1,101 @@
 import type { Organisation } from '../../auth/organisations';
+import { announceChange, daysOnPhones } from '../../chat/announce';
 import type { Context } from '../../context';
 import type { Queries } from '../../db/tables';
-import { faulty } from '../../http/apiError';
+import { ApiError } from '../../http/apiError';
+import { completePlan } from './completePlan';
 import { findConflicts } from './conflicts';
 import { hashNewPasswords, saveEmployees } from './employees';
 import { saveCatalogue, saveClients, saveTasks, saveThreads } from './lists';
-import { MAX_FAULTS, readPlan, type Reading } from './readPlan';
+import { carersWithNews } from './notices';
+import { readPlan, type Reading } from './readPlan';
+import { remarkLines } from './remarkLines';
+import { replyTo, type ImportReply } from './reply';
+import { MAX_REMARKS } from './rows';
+import type { Import } from './save';
 import { saveSchedule } from './schedule';
-import type { ImportReply } from './schema';
-import { loadStored, type Stored } from './stored';
+import { perList } from './schema';
+import { loadStored } from './stored';
+import { withdrawnByAbsence, withdrawnByName, type Days } from './withdraw';
+
+export interface ImportOptions {
+  /** The plan is complete for these days. */
+  replace?: Days;
+  dryRun?: boolean;
+}
+
+/** Thrown, so that the transaction is rolled back. */
+class DryRun extends Error {
+  constructor(readonly reply: ImportReply) {
+    super('Dry run');
+  }
+}
 
 /** Applies all of the plan in `body`, or none of it. */
 export async function importPlan(
   context: Context,
   organisation: Organisation,
   body: unknown,
+  { replace, dryRun }: ImportOptions,
 ): Promise<ImportReply> {
   const { db } = context;
-  const reading = readPlan(body);
-  const { plan } = reading;
+  const reading = await readPlan(body, organisation.timeZone);
+  if (replace && reading.ids.assignments.size === 0) {
+    const message =
+      'The plan has no assignments, so this would withdraw every visit of those days.';
+    reading.faults.push({ path: 'replace', message });
+  }
   // Hashing is slow on purpose, so it happens before carers have to wait for the transaction.
-  const newHashes = await hashNewPasswords(context, organisation.id, plan.employees);
-  return db.write(organisation.id, async (tx) => {
-    const job = { tx, organisation, plan, stored: await verify(tx, organisation.id, reading) };
-    return {
-      employees: await saveEmployees(job, db, newHashes),
-      clients: await saveClients(job),
-      catalogue: await saveCatalogue(job),
-      ...(await saveSchedule(job)),
-      tasks: await saveTasks(job),
-      threads: await saveThreads(job),
-    };
-  });
+  const newHashes = await hashNewPasswords(context, organisation.id, reading.plan.employees);
+  try {
+    return await db.write(organisation.id, async (tx) => {
+      const job = await verify(tx, organisation, reading);
+      const days = await save(context, job, newHashes, replace);
+      const reply = await replyTo(job, days, dryRun);
+      if (dryRun) throw new DryRun(reply);
+      return reply;
+    });
+  } catch (error) {
+    if (error instanceof DryRun) return error.reply;
+    throw error;
+  }
 }
 
-async function verify(tx: Queries, orgId: string, reading: Reading): Promise<Stored> {
-  const stored = await loadStored(tx, orgId, reading.plan);
+/** Resolves to the days that the plan's assignments span. */
+async function save(
+  { db, now }: Context,
+  job: Import,
+  newHashes: Map<string, string>,
+  replace: Days | undefined,
+): Promise<Days | undefined> {
+  const { id: orgId, timeZone } = job.organisation;
+  await saveEmployees(job, db, newHashes);
+  await saveClients(job);
+  await saveCatalogue(job);
+  const absent = replace ? await withdrawnByAbsence(job, replace) : [];
+  const days = await saveSchedule(job, [...withdrawnByName(job), ...absent]);
+  await saveTasks(job);
+  const members = await saveThreads(job);
+
+  const carers = await carersWithNews(job, daysOnPhones(now(), timeZone));
+  await announceChange(db, job.tx, { type: 'plan', orgId, employeeIds: carers });
+  await announceChange(db, job.tx, { type: 'threads', orgId, employeeIds: members });
+  return days;
+}
+
+async function verify(tx: Queries, organisation: Organisation, asSent: Reading): Promise<Import> {
+  const stored = await loadStored(tx, organisation.id, asSent);
+  const reading = await completePlan(asSent, stored);
   const faults = [...reading.faults];
   for (const conflict of findConflicts(reading, stored)) {
-    if (faults.length >= MAX_FAULTS) break;
+    if (faults.length >= MAX_REMARKS) break;
     faults.push(conflict);
   }
-  if (reading.faults.length > 0) throw faulty(400, 'invalid_request', faults);
-  if (faults.length > 0) throw faulty(422, 'invalid_plan', faults);
-  return stored;
+  const [first, ...others] = remarkLines(faults);
+  if (!first) return { ...reading, tx, organisation, stored, changes: perList(() => new Map()) };
+
+  const message = others.length > 0 ? `${first} (and ${others.length} more)` : first;
+  throw reading.faults.length > 0
+    ? new ApiError(400, 'invalid_request', message, faults)
+    : new ApiError(422, 'invalid_plan', message, faults);
 }

@@ -2,9 +2,9 @@ import { inBatches } from '../../db/batches';
 import { toBit } from '../../db/tables';
 import { withFormerOwner } from '../../plan/ownership';
 import { saveChanged, type Import } from './save';
-import type { Item, Tally } from './schema';
+import type { Item } from './schema';
 
-export function saveClients(job: Import): Promise<Tally> {
+export function saveClients(job: Import): Promise<void> {
   const orgId = job.organisation.id;
   const rows = job.plan.clients.map(({ id, displayName, addressText, careNotes = '' }) => {
     return { orgId, id, displayName, addressText, careNotes };
@@ -12,7 +12,7 @@ export function saveClients(job: Import): Promise<Tally> {
   return saveChanged(job, 'clients', rows);
 }
 
-export function saveCatalogue(job: Import): Promise<Tally> {
+export function saveCatalogue(job: Import): Promise<void> {
   const orgId = job.organisation.id;
   const rows = job.plan.catalogue.map(({ code, label, unit, maxQuantity, active = true }) => {
     return { orgId, code, label, unit, maxQuantity, active: toBit(active) };
@@ -20,7 +20,7 @@ export function saveCatalogue(job: Import): Promise<Tally> {
   return saveChanged(job, 'catalogue', rows);
 }
 
-export function saveTasks(job: Import): Promise<Tally> {
+export function saveTasks(job: Import): Promise<void> {
   const orgId = job.organisation.id;
   const rows = job.plan.tasks.map((task) => {
     const { id, employeeId, title, body = '', dueAt = null, priority = 'normal' } = task;
@@ -35,27 +35,27 @@ export function saveTasks(job: Import): Promise<Tally> {
   return saveChanged(job, 'tasks', rows);
 }
 
-export async function saveThreads(job: Import): Promise<Tally> {
+/** Resolves to the employees whose list of threads has changed. */
+export async function saveThreads(job: Import): Promise<string[]> {
   const orgId = job.organisation.id;
-  const rows = job.plan.threads.map(({ id, title }) => {
-    return { orgId, id, title, position: job.stored.threads.get(id)?.position ?? 0 };
-  });
-  const tally = await saveChanged(job, 'threads', rows);
+  const affected: string[][] = [];
   for (const thread of job.plan.threads) {
-    const membersChanged = await saveMembers(job, thread);
-    if (membersChanged && job.stored.threads.get(thread.id)?.title === thread.title) {
-      tally.changed += 1;
-      tally.unchanged -= 1;
-    }
+    const { id, title } = thread;
+    const before = job.stored.threads.get(id);
+    const after = { orgId, id, title, position: before?.position ?? 0 };
+    await saveChanged(job, 'threads', [after]);
+    const moving = await saveMembers(job, thread);
+    if (moving.length > 0) job.changes.threads.set(id, { before, after });
+    affected.push(moving, title === before?.title ? [] : thread.memberIds);
   }
-  return tally;
+  return affected.flat();
 }
 
-/** Those who stay keep their read mark. True if anybody joined or left. */
+/** Those who stay keep their read mark. Resolves to those who joined or left. */
 async function saveMembers(
   { tx, organisation: { id: orgId } }: Import,
   { id: threadId, memberIds }: Item<'threads'>,
-): Promise<boolean> {
+): Promise<string[]> {
   const members = await tx
     .selectFrom('threadMembers')
     .select('employeeId')
@@ -76,5 +76,5 @@ async function saveMembers(
       .values(ids.map((employeeId) => ({ orgId, threadId, employeeId, readPosition: 0 })))
       .execute(),
   );
-  return joining.size + leaving.length > 0;
+  return [...joining, ...leaving];
 }

@@ -1,58 +1,148 @@
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
-import type { Detail } from '../../http/apiError';
+import { ApiError } from '../../http/apiError';
 import { check, validate } from '../../http/input';
+import { paced } from '../../paced';
+import { readCsvFile } from './csvFile';
+import { countLines } from './csvTable';
 import { id } from './fields';
-import { ITEM_SCHEMAS, perList, type Item, type List } from './schema';
+import { MAX_REMARKS, remark, type Locate, type Remarks, type Row } from './rows';
+import {
+  cancellationSchema,
+  csvFilesSchema,
+  fieldsOf,
+  itemSchemas,
+  LISTS,
+  perList,
+  type Item,
+  type List,
+} from './schema';
+import { unknownFields } from './unknownNames';
 
-/** Reading stops here: more would cost much memory and tell nothing new. */
-export const MAX_FAULTS = 50_000;
+/** Carers' records wait while a plan is written, and must not run into their timeout. */
+export const MAX_ITEMS = 120_000;
 
-/** An item with its path in the request, such as `assignments.3`. */
-export type Listed<Name extends List> = Item<Name> & { path: string };
+export type Listed<Name extends List> = Item<Name> & { locate: Locate };
 export type Plan = { [Name in List]: Listed<Name>[] };
 
-export interface Reading {
+/** An assignment that the plan names only to take it off the carer's tour. */
+export interface Withdrawal {
+  id: string;
+  locate: Locate;
+  reason: 'cancelled' | 'no_carer';
+}
+
+export interface Reading extends Remarks {
   /** The well-formed items. */
   plan: Plan;
+  withdrawals: Withdrawal[];
   /** The ids of all items, so that a faulty item is not also reported as missing. */
   ids: Record<List, Set<string>>;
-  faults: Detail[];
 }
 
-const listsSchema = z.object(perList(() => z.array(z.unknown()).default([])));
+const bodySchema = z.object({
+  ...perList(() => z.custom<unknown[]>(Array.isArray, 'Invalid input: expected array').default([])),
+  csv: csvFilesSchema.default([]),
+});
 
 /** Reads item by item, so that one reply can name faults of shape and of reference together. */
-export function readPlan(body: unknown): Reading {
-  const lists = validate(listsSchema, body);
-  const ids = perList(() => new Set<string>());
-  const faults: Detail[] = [];
-  const plan = perList((list) => readList(list, lists[list], ids[list], faults)) as Plan;
-  return { plan, ids, faults };
+export async function readPlan(body: unknown, timeZone: string): Promise<Reading> {
+  const reading: Reading = {
+    plan: perList(() => []),
+    withdrawals: [],
+    ids: perList(() => new Set()),
+    faults: [],
+    warnings: [],
+  };
+  const rows = await collectRows(body, reading);
+  const schemas = itemSchemas(timeZone);
+  for (const list of LISTS) await readList(reading, list, schemas[list], rows[list]);
+  return reading;
 }
 
-function readList(list: List, rows: unknown[], ids: Set<string>, faults: Detail[]): object[] {
+async function collectRows(body: unknown, remarks: Remarks): Promise<Record<List, Row[]>> {
+  const { csv, ...lists } = validate(bodySchema, body);
+  const sizes = [
+    ...LISTS.map((list) => lists[list].length),
+    ...csv.map(({ text }) => countLines(text, MAX_ITEMS + 1)),
+  ];
+  if (sizes.reduce((a, b) => a + b) > MAX_ITEMS) {
+    const limit = `${MAX_ITEMS.toLocaleString('en')} items or lines`;
+    throw new ApiError(
+      413,
+      'too_large',
+      `The plan is larger than the limit of ${limit}. Split it.`,
+    );
+  }
+
+  const rows = perList((list) =>
+    lists[list].flatMap((value, index): Row[] =>
+      isEmpty(value)
+        ? []
+        : [{ value, locate: (field) => `${list}.${index}${field ? `.${field}` : ''}` }],
+    ),
+  );
+  const whole: Row = { value: body, locate: (field = '') => field };
+  const unknown = perList((list) => unknownFields(rows[list], fieldsOf(list).all));
+  remarks.warnings.push(
+    ...unknownFields([whole], Object.keys(bodySchema.shape)),
+    ...Object.values(unknown).flat(),
+  );
+  // A misspelt name must not pass for "no carer", which would withdraw every visit.
+  const namesCarers = lists.assignments.some((item) => 'ownerEmployeeId' in Object(item));
+  if (!namesCarers && unknown.assignments.length > 0) {
+    for (const row of rows.assignments)
+      row.faults = [{ path: 'ownerEmployeeId', message: 'This is required.' }];
+  }
+  for (const file of csv) {
+    const added = await readCsvFile(file, remarks);
+    for (const list of LISTS) rows[list] = rows[list].concat(added[list] ?? []);
+  }
+  return rows;
+}
+
+async function readList(
+  reading: Reading,
+  list: List,
+  schema: z.ZodType<object>,
+  rows: Row[],
+): Promise<void> {
   const key = list === 'catalogue' ? 'code' : 'id';
-  const items = new Map<string, { item: object; path: string }>();
-  for (const [index, row] of rows.entries()) {
-    if (faults.length >= MAX_FAULTS) break;
-    if (isEmptyRow(row)) continue;
-    const path = `${list}.${index}`;
-    const itemId = id.safeParse((row as Record<string, unknown>)[key]).data ?? '';
-    const { data: item, details } = check<object>(ITEM_SCHEMAS[list], row, [list, index]);
-    const earlier = items.get(itemId);
-    ids.add(itemId);
-    if (details) faults.push(...details);
-    else if (!earlier) items.set(itemId, { item, path });
-    else if (!isDeepStrictEqual(item, earlier.item)) {
-      const message = `${earlier.path} has this ${key} too, with other content.`;
-      faults.push({ path: `${path}.${key}`, message });
+  const contents = new Map<string | undefined, unknown>();
+  for await (const { value, locate, faults } of paced(rows)) {
+    if (reading.faults.length >= MAX_REMARKS) return;
+    const place = { id: id.safeParse((value as Record<string, unknown>)[key]).data, locate };
+    const { data: item, details = [] } = faults
+      ? { data: undefined, details: faults }
+      : check(schema, value);
+    const reason = list === 'assignments' ? withdrawalReason(value, item) : undefined;
+    const content = reason ?? item;
+    if (place.id) reading.ids[list].add(place.id);
+
+    if (!content) {
+      reading.faults.push(...details.map(({ path, message }) => remark(place, path, message)));
+    } else if (!contents.has(place.id)) {
+      contents.set(place.id, content);
+      if (reason) reading.withdrawals.push({ id: place.id ?? '', locate, reason });
+      else (reading.plan[list] as object[]).push({ ...item, locate });
+    } else if (!isDeepStrictEqual(content, contents.get(place.id))) {
+      reading.faults.push(
+        remark(place, key, `An earlier item has this ${key} too, with other content.`),
+      );
     }
   }
-  return [...items.values()].map(({ item, path }) => ({ ...item, path }));
 }
 
-function isEmptyRow(row: unknown): boolean {
+function withdrawalReason(
+  value: unknown,
+  item: { ownerEmployeeId?: string } | undefined,
+): Withdrawal['reason'] | undefined {
+  if (item?.ownerEmployeeId) return undefined;
+  if (cancellationSchema.safeParse(value).success) return 'cancelled';
+  return item && 'no_carer';
+}
+
+function isEmpty(row: unknown): boolean {
   if (typeof row !== 'object') return row === undefined;
   return Object.values(row ?? {}).every((value) => value === undefined || value === '');
 }

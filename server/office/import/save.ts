@@ -1,16 +1,22 @@
 import type { Organisation } from '../../auth/organisations';
 import { upsert } from '../../db/batches';
 import type { Queries, Tables } from '../../db/tables';
-import type { Plan } from './readPlan';
-import type { List, Tally } from './schema';
+import type { Reading } from './readPlan';
+import type { List } from './schema';
 import type { Stored } from './stored';
 
+export interface Change<Row> {
+  before?: Row;
+  after: Row;
+}
+
 /** A plan without faults, inside its transaction. */
-export interface Import {
+export interface Import extends Omit<Reading, 'faults'> {
   tx: Queries;
   organisation: Organisation;
-  plan: Plan;
   stored: Stored;
+  /** What has been written so far, by id. */
+  changes: { [Name in List]: Map<string, Change<Tables[Name]>> };
 }
 
 export function differs<Row extends object>(next: Row, before: Row | undefined): boolean {
@@ -19,15 +25,15 @@ export function differs<Row extends object>(next: Row, before: Row | undefined):
 
 /** Writes those of `rows` that are new or differ from what is stored. */
 export async function saveChanged<Name extends List>(
-  { tx, stored }: Import,
+  { tx, stored, changes }: Import,
   list: Name,
   rows: Tables[Name][],
-): Promise<Tally> {
+): Promise<void> {
   const key = (list === 'catalogue' ? 'code' : 'id') as keyof Tables[Name] & string;
-  const before = (row: Tables[Name]): Tables[Name] | undefined =>
-    stored[list].get(String(row[key]));
-  const written = rows.filter((row) => differs(row, before(row)));
+  const written = rows.filter((row) => differs(row, stored[list].get(String(row[key]))));
   await upsert(tx, list, ['orgId', key], written);
-  const created = written.filter((row) => !before(row)).length;
-  return { created, changed: written.length - created, unchanged: rows.length - written.length };
+  for (const after of written) {
+    const id = String(after[key]);
+    changes[list].set(id, { before: stored[list].get(id), after });
+  }
 }

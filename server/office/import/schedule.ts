@@ -1,48 +1,44 @@
 import { BLANK_RECORD } from '@social-care-shift/core';
 import { dayOf } from '../../days';
-import { inBatches } from '../../db/batches';
 import { toBit, type AssignmentRow, type TourRow } from '../../db/tables';
+import { paced } from '../../paced';
 import { movesWithTour, progressOf, withOwner } from '../../plan/ownership';
 import { differs, saveChanged, type Import } from './save';
-import type { ImportReply, Item } from './schema';
+import type { Item } from './schema';
+import { addAssignments } from './stored';
+import type { Days } from './withdraw';
 
 // Offices resend their whole plan, and carers change owners and tours in between. So these two
 // fields are applied only when they differ from their last imported value, or with `reassign`.
 
 type Tours = Map<string, TourRow>;
 
+/** Resolves to the days that the plan's assignments span. */
 export async function saveSchedule(
   job: Import,
-): Promise<Pick<ImportReply, 'tours' | 'assignments'>> {
+  withdrawn: AssignmentRow[],
+): Promise<Days | undefined> {
   const { plan, stored } = job;
   const tours: Tours = new Map(stored.tours);
   for (const tour of plan.tours) tours.set(tour.id, nextTour(job, tour));
 
-  const listed: AssignmentRow[] = [];
-  for (const item of plan.assignments) listed.push(await nextAssignment(job, tours, item));
-  const carried: AssignmentRow[] = [];
-  for (const before of await loadCarriedAlong(job, tours)) {
-    stored.assignments.set(before.id, before);
-    carried.push(await settle(job, tours, before, inheritedOwner(job, tours, before)));
+  const rows: AssignmentRow[] = [];
+  for await (const item of paced(plan.assignments))
+    rows.push(await nextAssignment(job, tours, item));
+  const [from, ...later] = [...new Set(rows.map(({ day }) => day))].sort();
+
+  const cancelled = withdrawn.map((row) => ({ ...row, cancelled: toBit(true) }));
+  for await (const row of paced([...cancelled, ...(await loadCarriedAlong(job, tours))])) {
+    rows.push(await settle(job, tours, row, inheritedOwner(job, tours, row)));
   }
 
-  const regrouped = regroupedTourIds(job, listed);
-  const named = new Set(plan.tours.map(({ id }) => id));
+  const regrouped = regroupedTourIds(job, rows);
   const tourRows = [...tours.values()].map((tour) =>
     withVersion(tour, stored.tours.get(tour.id), regrouped.has(tour.id)),
   );
-  await saveChanged(
-    job,
-    'tours',
-    tourRows.filter(({ id }) => !named.has(id)),
-  );
-  const tourTally = await saveChanged(
-    job,
-    'tours',
-    tourRows.filter(({ id }) => named.has(id)),
-  );
-  await saveChanged(job, 'assignments', carried);
-  return { tours: tourTally, assignments: await saveChanged(job, 'assignments', listed) };
+  await saveChanged(job, 'tours', tourRows);
+  await saveChanged(job, 'assignments', rows);
+  return from ? { from, to: later.at(-1) ?? from } : undefined;
 }
 
 function nextTour({ organisation, stored }: Import, item: Item<'tours'>): TourRow {
@@ -141,24 +137,18 @@ function withVersion<Row extends TourRow | AssignmentRow>(
 }
 
 /** The assignments that the plan leaves out, of the tours that it changes. */
-async function loadCarriedAlong(
+function loadCarriedAlong(
   { tx, organisation, stored }: Import,
   tours: Tours,
 ): Promise<AssignmentRow[]> {
   const changed = [...stored.tours.values()].filter((tour) => differs(tour, tours.get(tour.id)));
-  const rows = await inBatches(changed, (batch) =>
-    tx
-      .selectFrom('assignments')
-      .selectAll()
-      .where('orgId', '=', organisation.id)
-      .where(
-        'tourId',
-        'in',
-        batch.map(({ id }) => id),
-      )
-      .execute(),
+  return addAssignments(
+    tx,
+    organisation.id,
+    stored,
+    'tourId',
+    changed.map(({ id }) => id),
   );
-  return rows.filter(({ id }) => !stored.assignments.has(id));
 }
 
 /** The tours that gain or lose an assignment. */

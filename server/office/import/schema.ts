@@ -1,4 +1,4 @@
-import { LIMITS } from '@social-care-shift/core';
+import { LIMITS, type Instant } from '@social-care-shift/core';
 import {
   catalogueItemSchema,
   nameSchema,
@@ -8,15 +8,18 @@ import {
 import { z } from 'zod';
 import { toSignInName } from '../../auth/organisations';
 import { newPasswordSchema } from '../../auth/passwords';
-import { choice, day, id, instant, lenient, listOf, optional, quantity, yesOrNo } from './fields';
+import { choice, id, lenient, listOf, optional, quantity, yesOrNo } from './fields';
+import { day, instantIn } from './times';
 
 const MAX_THREAD_MEMBERS = 5000;
+const MAX_CSV_FILES = 100;
+const MAX_FILE_NAME_LENGTH = 500;
 
 const name = lenient(nameSchema);
 const text = lenient(textSchema);
 const signInName = lenient(nameSchema, toSignInName);
 
-export const ITEM_SCHEMAS = {
+const WITHOUT_TIMES = {
   employees: z.object({
     id,
     displayName: name,
@@ -42,17 +45,27 @@ export const ITEM_SCHEMAS = {
     ownerEmployeeId: id,
     reassign: optional(yesOrNo).describe('Sets the owner even after a takeover.'),
   }),
+  threads: z.object({ id, title: name, memberIds: listOf(id, MAX_THREAD_MEMBERS) }),
+};
+
+/** A bare code stands for its usual quantity. */
+const plannedService = z.preprocess(
+  (value) => (typeof value === 'string' ? { code: value, quantity: null } : value),
+  z.object({ code: id, quantity: quantity.nullable() }),
+);
+
+const withTimes = (instant: z.ZodType<Instant>) => ({
   assignments: z
     .object({
       id,
       tourId: optional(id),
       clientId: id,
-      ownerEmployeeId: id,
+      ownerEmployeeId: optional(id).describe('Without it, the visit is left out or withdrawn.'),
       plannedStart: instant,
       plannedEnd: instant,
-      plannedServices: listOf(z.object({ code: id, quantity }), LIMITS.servicesPerAssignment),
+      plannedServices: listOf(plannedService, LIMITS.servicesPerAssignment),
       notes: optional(text),
-      cancelled: optional(yesOrNo),
+      cancelled: optional(yesOrNo).describe('To cancel, this and the id are enough.'),
       reassign: optional(yesOrNo).describe('Sets the owner and the tour even after a takeover.'),
     })
     .refine(({ plannedStart, plannedEnd }) => plannedEnd > plannedStart, {
@@ -67,21 +80,54 @@ export const ITEM_SCHEMAS = {
     dueAt: optional(instant),
     priority: optional(choice(taskSchema.shape.priority)),
   }),
-  threads: z.object({ id, title: name, memberIds: listOf(id, MAX_THREAD_MEMBERS) }),
-};
+});
 
-export type List = keyof typeof ITEM_SCHEMAS;
-export type Item<Name extends List> = z.infer<(typeof ITEM_SCHEMAS)[Name]>;
-const LISTS = Object.keys(ITEM_SCHEMAS) as List[];
+export const CSV_LISTS = ['employees', 'clients', 'catalogue', 'assignments'] as const;
+export type CsvList = (typeof CSV_LISTS)[number];
+export const LISTS = [
+  'employees',
+  'clients',
+  'catalogue',
+  'tours',
+  'assignments',
+  'tasks',
+  'threads',
+] as const;
+export type List = (typeof LISTS)[number];
+
+type ItemSchemas = typeof WITHOUT_TIMES & ReturnType<typeof withTimes>;
+export type Item<Name extends List> = z.infer<ItemSchemas[Name]> &
+  (Name extends 'assignments' ? { ownerEmployeeId: string } : unknown);
+
+export function itemSchemas(timeZone: string): ItemSchemas {
+  return { ...WITHOUT_TIMES, ...withTimes(instantIn(timeZone)) };
+}
 
 export function perList<Value>(valueFor: (list: List) => Value): Record<List, Value> {
   return Object.fromEntries(LISTS.map((list) => [list, valueFor(list)])) as Record<List, Value>;
 }
 
-export const planSchema = z.object(perList((list) => z.array(ITEM_SCHEMAS[list]).optional()));
+const IN_ANY_ZONE = itemSchemas('UTC');
 
-const tallySchema = z.object({ created: z.int(), changed: z.int(), unchanged: z.int() });
-export type Tally = z.infer<typeof tallySchema>;
+export function fieldsOf(list: List): Record<'all' | 'needed', string[]> {
+  const fields = Object.entries<z.ZodType>(IN_ANY_ZONE[list].shape);
+  return {
+    all: fields.map(([field]) => field),
+    needed: fields.flatMap(([field, schema]) => (schema instanceof z.ZodOptional ? [] : field)),
+  };
+}
 
-export const importReplySchema = z.object(perList(() => tallySchema));
-export type ImportReply = z.infer<typeof importReplySchema>;
+export const cancellationSchema = z.object({ id, cancelled: yesOrNo.refine(Boolean) });
+
+const csvFileSchema = z.object({
+  name: z.string().max(MAX_FILE_NAME_LENGTH).describe('Says what it holds, unless `list` does.'),
+  list: z.enum(CSV_LISTS).optional(),
+  text: z.string(),
+});
+export type CsvFile = z.infer<typeof csvFileSchema>;
+export const csvFilesSchema = listOf(csvFileSchema, MAX_CSV_FILES);
+
+export const planSchema = z.object({
+  ...perList((list) => z.array(IN_ANY_ZONE[list]).optional()),
+  csv: csvFilesSchema.optional(),
+});

@@ -1,52 +1,68 @@
 import { byId, inBatches } from '../../db/batches';
-import type { Queries, Tables } from '../../db/tables';
+import type { AssignmentRow, Queries, Tables } from '../../db/tables';
+import type { Reading } from './readPlan';
 import type { List } from './schema';
-import type { Plan } from './readPlan';
 
 /** The rows that a plan names or refers to, as they were before it, by id. */
 export type Stored = { [Name in List]: Map<string, Tables[Name]> };
 
-export async function loadStored(tx: Queries, orgId: string, plan: Plan): Promise<Stored> {
-  async function find<Table extends 'clients' | 'tours' | 'assignments' | 'tasks' | 'threads'>(
-    table: Table,
-    referred: (string | undefined)[] = [],
-  ): Promise<Map<string, Tables[Table]>> {
-    const ids = new Set([
-      ...plan[table].map(({ id }) => id),
-      ...referred.flatMap((id) => id ?? []),
-    ]);
-    const rows = await inBatches(ids, (batch) =>
-      tx
-        .selectFrom(table as 'threads')
-        .selectAll()
-        .where('orgId', '=', orgId)
-        .where('id', 'in', batch)
-        .execute(),
-    );
-    return byId(rows) as Map<string, Tables[Table]>;
-  }
-
+export async function loadStored(
+  tx: Queries,
+  orgId: string,
+  { plan, ids }: Reading,
+): Promise<Stored> {
   const catalogue = await tx
     .selectFrom('catalogue')
     .selectAll()
     .where('orgId', '=', orgId)
     .execute();
-  const assignments = await find('assignments');
-  const tourIds = [...plan.assignments, ...assignments.values()].map(
-    ({ tourId }) => tourId ?? undefined,
-  );
-  return {
+  const tourIds = [...ids.tours, ...plan.assignments.flatMap(({ tourId }) => tourId ?? [])];
+  const stored: Stored = {
     employees: await loadEmployees(tx, orgId),
     catalogue: new Map(catalogue.map((item) => [item.code, item])),
-    clients: await find(
-      'clients',
-      plan.assignments.map(({ clientId }) => clientId),
-    ),
-    tours: await find('tours', tourIds),
-    assignments,
-    tasks: await find('tasks'),
-    threads: await find('threads'),
+    clients: byId(await tx.selectFrom('clients').selectAll().where('orgId', '=', orgId).execute()),
+    tours: byId(await load(tx, orgId, 'tours', tourIds)),
+    assignments: new Map(),
+    tasks: byId(await load(tx, orgId, 'tasks', ids.tasks)),
+    threads: byId(await load(tx, orgId, 'threads', ids.threads)),
   };
+  await addAssignments(tx, orgId, stored, 'id', ids.assignments);
+  return stored;
+}
+
+/** Adds assignments to `stored`, with their tours. Resolves to those that it did not have. */
+export async function addAssignments(
+  tx: Queries,
+  orgId: string,
+  stored: Stored,
+  column: 'id' | 'tourId',
+  values: Iterable<string>,
+): Promise<AssignmentRow[]> {
+  const found = await load(tx, orgId, 'assignments', values, column);
+  const added = found.filter(({ id }) => !stored.assignments.has(id));
+  const tourIds = added.flatMap(({ tourId }) =>
+    tourId && !stored.tours.has(tourId) ? tourId : [],
+  );
+  for (const row of added) stored.assignments.set(row.id, row);
+  for (const row of await load(tx, orgId, 'tours', tourIds)) stored.tours.set(row.id, row);
+  return added;
+}
+
+function load<Table extends 'tours' | 'assignments' | 'tasks' | 'threads'>(
+  tx: Queries,
+  orgId: string,
+  table: Table,
+  values: Iterable<string>,
+  column: keyof Tables[Table] = 'id',
+): Promise<Tables[Table][]> {
+  return inBatches(new Set(values), (batch) =>
+    tx
+      .selectFrom(table as 'threads')
+      .selectAll()
+      .where('orgId', '=', orgId)
+      .where(column as 'id', 'in', batch)
+      .execute(),
+  ) as Promise<Tables[Table][]>;
 }
 
 export async function loadEmployees(db: Queries, orgId: string): Promise<Stored['employees']> {

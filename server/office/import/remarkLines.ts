@@ -1,0 +1,26 @@
+import type { Detail } from '../../http/apiError';
+
+const NAMED_PER_LINE = 10;
+
+/** One line for each kind of remark: the first in full, then how often it comes, and where else. */
+export function remarkLines(remarks: Detail[]): string[] {
+  const kinds = new Map<string, [Detail, ...Detail[]]>();
+  for (const remark of remarks) {
+    const kind = remark.path.replace(/\d+/g, '') + remark.message.replace(/"[^"]*"/g, '');
+    const alike = kinds.get(kind);
+    if (alike) alike.push(remark);
+    else kinds.set(kind, [remark]);
+  }
+  return [...kinds.values()].map(([first, ...others]) => inFull(first) + repeats(others));
+}
+
+function inFull({ path, id, message }: Detail): string {
+  return path ? `${path}${id ? ` (id ${id})` : ''}: ${message}` : message;
+}
+
+function repeats(others: Detail[]): string {
+  if (others.length === 0) return '';
+  const named = others.slice(0, NAMED_PER_LINE).map(({ path, id }) => id ?? path);
+  const more = others.length > NAMED_PER_LINE ? ', …' : '';
+  return ` (${others.length + 1} times: also ${[...new Set(named)].join(', ')}${more})`;
+}
