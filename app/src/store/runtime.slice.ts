@@ -4,6 +4,8 @@ import type { Day } from '@social-care-shift/core';
 /** How things stand right now. None of it is stored. */
 export interface Runtime {
   today: Day;
+  /** The day that the carer chose for Today, and the working day on which she chose it. */
+  picked?: { home: Day; date: Day };
   online: boolean;
   sending: boolean;
   /** While the outbox is backing off, in milliseconds since the epoch. */

@@ -37,3 +37,12 @@ test('the language changes at once', async () => {
   expect(screen.getByText('Mi, 6. Januar')).toBeOnTheScreen();
   expect(screen.getByText('0 von 2 erledigt')).toBeOnTheScreen();
 });
+
+test('a change of language keeps the chosen day', async () => {
+  await renderApp();
+  await tap(/7 January/, 'radio');
+  await tap('Settings');
+  await tap('Deutsch', 'radio');
+  await tap('Zurück');
+  expect(screen.getByText('Do, 7. Januar')).toBeOnTheScreen();
+});

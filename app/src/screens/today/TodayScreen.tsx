@@ -14,10 +14,11 @@ import { AssignmentList } from './AssignmentList';
 import { DaysOfWeek } from './DaysOfWeek';
 import { NextBar } from './NextBar';
 import { PlanState } from './PlanState';
-import { useListedTour, useOwnRefresh, useRevealRow, useShownDay } from './today.hooks';
+import { useListedTour, useOwnRefresh, useRevealRow } from './today.hooks';
 import { needsAttention, weekOf } from './today.view';
 import { TodayBanners } from './TodayBanners';
 import { TodayHeader } from './TodayHeader';
+import { useShownDay } from './useShownDay';
 
 export function TodayScreen(): ReactNode {
   const navigation = useNavigation();

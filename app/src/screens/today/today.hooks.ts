@@ -8,31 +8,14 @@ import {
   selectUnfinishedAssignments,
   type CarerAssignment,
 } from '../../store/assignments.selectors';
-import { nextAssignment, workingDay, type NextAssignment } from './today.view';
-
-interface ShownDay {
-  date: string;
-  /** It is the working day, and not one that the carer has picked. */
-  isHome: boolean;
-  pick: (date: string) => void;
-}
+import { nextAssignment, type NextAssignment } from './today.view';
+import type { ShownDay } from './useShownDay';
 
 interface ListedTour {
   day: CarerDay;
   listedDate: string;
   leftOver: CarerAssignment[];
   next?: NextAssignment;
-}
-
-/** A picked day holds until the working day changes, so that next morning opens on the new day. */
-export function useShownDay(now: number): ShownDay {
-  const home = useAppSelector(({ journal, runtime }) =>
-    workingDay(journal.work, runtime.today, now),
-  );
-  const [picked, setPicked] = useState({ home, date: home });
-  const pick = (date: string) => setPicked({ home, date });
-  const date = picked.home === home ? picked.date : home;
-  return { date, isHome: date === home, pick };
 }
 
 /** Deferred, because most changes come from a screen on top, which must not wait for this list. */

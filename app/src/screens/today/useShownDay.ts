@@ -1,0 +1,22 @@
+import { useAppSelector, useSession } from '../../hooks/useSession';
+import { runtimeChanged } from '../../store/runtime.slice';
+import { workingDay } from './today.view';
+
+export interface ShownDay {
+  date: string;
+  /** It is the working day, and not one that the carer has picked. */
+  isHome: boolean;
+  pick: (date: string) => void;
+}
+
+/** A picked day holds until the working day changes, so that next morning opens on the new day. */
+export function useShownDay(now: number): ShownDay {
+  const { store } = useSession();
+  const home = useAppSelector(({ journal, runtime }) =>
+    workingDay(journal.work, runtime.today, now),
+  );
+  const picked = useAppSelector((state) => state.runtime.picked);
+  const pick = (date: string) => void store.dispatch(runtimeChanged({ picked: { home, date } }));
+  const date = picked?.home === home ? picked.date : home;
+  return { date, isHome: date === home, pick };
+}
