@@ -23,7 +23,6 @@ export interface Stamp {
 
 export type ViolationCode =
   | 'not_started'
-  | 'already_ended'
   | 'not_ended'
   | 'read_only'
   | 'no_service'

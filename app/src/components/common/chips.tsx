@@ -5,7 +5,7 @@ import { Chip } from 'react-native-paper';
 import { t } from '../../i18n';
 import { TYPE_SCALE, useActiveTheme, useStyles, type Theme, type Tone } from '../../theme';
 
-type Status = AssignmentStatus | 'rejected';
+type Status = AssignmentStatus | 'missed' | 'rejected';
 
 const TONES: Record<Status, Tone> = {
   planned: 'neutral',
@@ -14,6 +14,7 @@ const TONES: Record<Status, Tone> = {
   ended: 'amber',
   signed: 'green',
   transmitted: 'purple',
+  missed: 'accent',
   rejected: 'red',
 };
 

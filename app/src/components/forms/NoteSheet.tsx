@@ -1,14 +1,10 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { LIMITS } from '@social-care-shift/core';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { object, string } from 'yup';
 import { t } from '../../i18n';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
-import { useAsk } from '../overlays/questions';
 import { Sheet } from '../overlays/Sheet';
 import { FormField } from './FormField';
+import { useNoteForm } from './useNoteForm';
 
 interface Props {
   note?: string;
@@ -19,31 +15,12 @@ interface Props {
   onClose: () => void;
 }
 
-/** A note to the office. Typed text is never dropped without a question. */
+/** A note to the office. */
 export function NoteSheet({ note = '', hint, onSave, onClose }: Props): ReactNode {
-  const ask = useAsk();
-  const max = LIMITS.textLength;
-  const schema = object({
-    note: string().trim().defined().max(max, t('common.note.tooLong', { max })),
-  });
-  const form = useForm({ defaultValues: { note }, resolver: yupResolver(schema) });
-
+  const { form, leave } = useNoteForm(note, onClose);
   const save = form.handleSubmit(async (values) => {
     if (await onSave(values.note)) onClose();
   });
-
-  async function leave() {
-    const mayLeave =
-      form.getValues('note').trim() === note ||
-      (await ask({
-        title: t('common.note.discardTitle'),
-        message: t('common.note.discardMessage'),
-        confirm: t('common.note.discard'),
-        cancel: t('common.note.keep'),
-        destructive: true,
-      }));
-    if (mayLeave) onClose();
-  }
 
   return (
     <Sheet

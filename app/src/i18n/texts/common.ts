@@ -23,6 +23,7 @@ export const common = bilingual(
       ended: 'Ended',
       signed: 'Signed',
       transmitted: 'Transmitted',
+      missed: 'Did not take place',
       rejected: 'Rejected',
     },
     note: {
@@ -68,6 +69,7 @@ export const common = bilingual(
       ended: 'Beendet',
       signed: 'Unterschrieben',
       transmitted: 'Übertragen',
+      missed: 'Ausgefallen',
       rejected: 'Abgelehnt',
     },
     note: {

@@ -5,11 +5,10 @@ import { bilingual } from '../bilingual';
 export const refusal = bilingual(
   {
     not_started: 'Start the assignment first.',
-    already_ended: 'This assignment has already ended.',
     not_ended: 'End the assignment before it is signed.',
     read_only: 'This assignment is signed. Only the office can correct it.',
     no_service: 'Record at least one service',
-    has_services: 'Untick all services before you undo the start.',
+    has_services: 'A service is recorded, so this visit took place.',
     quantity_not_positive: 'The quantity must be greater than 0.',
     quantity_not_whole: 'The quantity must be a whole number.',
     quantity_above_max: 'The quantity is above the maximum for this service.',
@@ -24,11 +23,10 @@ export const refusal = bilingual(
   } as const satisfies Record<ViolationCode, string>,
   {
     not_started: 'Beginnen Sie zuerst den Einsatz.',
-    already_ended: 'Dieser Einsatz ist schon beendet.',
     not_ended: 'Beenden Sie den Einsatz vor der Unterschrift.',
     read_only: 'Dieser Einsatz ist unterschrieben. Nur das Büro kann ihn korrigieren.',
     no_service: 'Erfassen Sie mindestens eine Leistung',
-    has_services: 'Entfernen Sie alle Leistungen, bevor Sie den Beginn zurücknehmen.',
+    has_services: 'Eine Leistung ist erfasst, also ist der Einsatz nicht ausgefallen.',
     quantity_not_positive: 'Die Menge muss größer als 0 sein.',
     quantity_not_whole: 'Die Menge muss eine ganze Zahl sein.',
     quantity_above_max: 'Die Menge liegt über der Höchstmenge dieser Leistung.',

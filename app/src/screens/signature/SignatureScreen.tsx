@@ -13,7 +13,7 @@ import { TextScaleLimit } from '../../components';
 import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
 import { useRecording } from '../../components/recording/useRecording';
 import { useAssignment } from '../../hooks/usePlan';
-import { useAppSelector, useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { holdOrientation } from '../../platform/orientation';
 import type { CarerAssignment } from '../../store/assignments.selectors';
@@ -50,7 +50,6 @@ function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode
   const { width, height, fontScale } = useWindowDimensions();
   const { recorder } = useSession();
   const { report } = useRecording();
-  const catalogue = useAppSelector((state) => state.plan.catalogue);
   const form = useSignerForm(assignment.clientName);
   const [ink, setInk] = useState<Ink>();
   const [isGivingReason, setGivingReason] = useState(false);
@@ -79,7 +78,7 @@ function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode
         <SafeAreaView style={[styles.desk, isLandscape && styles.sideBySide]}>
           <View style={[styles.part, isLandscape ? styles.left : styles.top]}>
             <SignerPanel
-              summary={signingSummary(assignment, catalogue)}
+              summary={signingSummary(assignment)}
               form={form}
               onClose={navigation.goBack}
             />

@@ -1,5 +1,4 @@
 import type { AssignmentRecord } from '@social-care-shift/core';
-import { todaysFixtures } from '../../testing/fixtures';
 import { signingSummary } from './signature.view';
 
 test('the signer sees the times and what was recorded, and no note', () => {
@@ -7,15 +6,13 @@ test('the signer sees the times and what was recorded, and no note', () => {
     actualStart: '2027-01-06T06:17:00.000Z',
     actualEnd: '2027-01-06T06:48:00.000Z',
     services: [
-      { code: '032301', quantity: 2 },
-      { code: 'LK31', quantity: 12.5 },
+      { code: '032301', quantity: 2, label: 'Insulin injection', unit: 'count' },
+      { code: 'LK31', quantity: 12.5, label: 'Companionship', unit: 'minutes' },
     ],
     note: 'For the office only',
   } as AssignmentRecord;
 
-  expect(
-    signingSummary({ clientName: 'Gisela Muster', record }, todaysFixtures().catalogue),
-  ).toEqual({
+  expect(signingSummary({ clientName: 'Gisela Muster', record })).toEqual({
     clientName: 'Gisela Muster',
     when: '6 Jan · 07:17 – 07:48',
     services: [

@@ -1,9 +1,9 @@
-import { catalogueItemFor, type ServiceCatalogItem } from '@social-care-shift/core';
+import { catalogueItemFor } from '@social-care-shift/core';
 import { formatTimeRange, formatDay } from '../../i18n/format';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { describeQuantity } from '../assignment/services.view';
 
-/** What the signer vouches for. It leaves out the carer's and the office's notes. */
+/** What the signer vouches for, in the record's own words. It leaves out all notes. */
 export interface SigningSummary {
   clientName: string;
   /** "6 Jan · 07:17 – 07:48" */
@@ -11,10 +11,10 @@ export interface SigningSummary {
   services: { code: string; label: string; quantity: string }[];
 }
 
-export function signingSummary(
-  { clientName, record }: Pick<CarerAssignment, 'clientName' | 'record'>,
-  catalogue: readonly ServiceCatalogItem[],
-): SigningSummary {
+export function signingSummary({
+  clientName,
+  record,
+}: Pick<CarerAssignment, 'clientName' | 'record'>): SigningSummary {
   const { actualStart, actualEnd, services } = record;
   return {
     clientName,
@@ -23,7 +23,7 @@ export function signingSummary(
         ? `${formatDay(actualStart, 'short')} · ${formatTimeRange(actualStart, actualEnd)}`
         : '',
     services: services.map((service) => {
-      const item = catalogueItemFor(catalogue, service);
+      const item = catalogueItemFor([], service);
       return {
         code: item.code,
         label: item.label,
