@@ -15,11 +15,8 @@ export const assignment = bilingual(
     end: 'End',
     sign: 'Sign',
     startTravel: 'Start travel',
-    undo: {
-      action: 'Undo start',
-      title: 'Undo the start?',
-      message: 'The assignment goes back to planned, and its time and note so far are removed.',
-    },
+    call: 'Call {{number}}',
+    cannotCall: 'The call was not started.',
     overlong:
       'This visit ran much longer than planned. If you left earlier, tell the office the true time.',
     times: {
@@ -71,12 +68,8 @@ export const assignment = bilingual(
     end: 'Beenden',
     sign: 'Unterschreiben',
     startTravel: 'Fahrt beginnen',
-    undo: {
-      action: 'Beginn zurücknehmen',
-      title: 'Beginn zurücknehmen?',
-      message:
-        'Der Einsatz gilt wieder als geplant, und die bisherige Zeit und Notiz werden entfernt.',
-    },
+    call: '{{number}} anrufen',
+    cannotCall: 'Der Anruf wurde nicht gestartet.',
     overlong:
       'Dieser Einsatz lief viel länger als geplant. Falls Sie früher gegangen sind, nennen Sie dem Büro die richtige Zeit.',
     times: {

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { noteAssignment, type Signature } from '@social-care-shift/core';
+import { noteAssignment } from '@social-care-shift/core';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import PenOff from 'lucide-react-native/icons/pen-off';
-import SignatureIcon from 'lucide-react-native/icons/signature';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
@@ -11,26 +9,27 @@ import {
   Banner,
   BlankSlate,
   Button,
-  Card,
   NoteSheet,
   Screen,
-  TileLine,
   useContentStyle,
 } from '../../components';
 import { useRecording } from '../../components/recording/useRecording';
-import { useJustChanged } from '../../hooks/useJustChanged';
 import { useAssignment } from '../../hooks/usePlan';
 import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import type { ScreenProps } from '../routes';
-import { describeSignature, offersTravel, stageOf } from './assignment.view';
+import { offersTravel, stageOf } from './assignment.view';
 import { ClientCard } from './ClientCard';
 import { LowerCards } from './LowerCards';
 import { NextStep } from './NextStep';
+import { OmissionsCard } from './OmissionsCard';
+import { OutcomeCard } from './OutcomeCard';
+import { checklistLines } from './services.view';
 import { ServicesCard } from './ServicesCard';
 import { TimesCard } from './TimesCard';
 import { useVisitScroll } from './useVisitScroll';
+import { WaysOut } from './WaysOut';
 
 export function AssignmentScreen({ route, navigation }: ScreenProps<'Assignment'>): ReactNode {
   const assignment = useAssignment(route.params.assignmentId, route.params.date);
@@ -48,22 +47,26 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
   const { record } = useRecording();
   const contentStyle = useContentStyle();
   const [noteRequest, setNoteRequest] = useState<{ hint?: string }>();
-  const { id, date, rejection } = assignment;
-  const { note, signature, actualEnd } = assignment.record;
+  const catalogue = useAppSelector((state) => state.plan.catalogue);
+  const { id, plannedServices, rejection } = assignment;
+  const { note, actualEnd, services, omitted } = assignment.record;
   const stage = stageOf(assignment);
-  const locked = useJustChanged(stage);
+  const lines = checklistLines(plannedServices, services, catalogue);
   const hasNextStep = useAppSelector(
     ({ journal }) => stage !== 'complete' || offersTravel(assignment.record, journal.work),
   );
-  const { scrollProps, contentRef, targetRef, showServices } = useVisitScroll(stage);
+  const { scrollProps, contentRef, targetRef, showTarget } = useVisitScroll(stage, !!omitted);
+  const showServices = () => showTarget({ animated: true });
 
   const nextStep = hasNextStep && (
-    <NextStep
-      assignment={assignment}
-      locked={locked}
-      onEndRefused={showServices}
-      onEndedOverlong={() => setNoteRequest({ hint: t('assignment.overlong') })}
-    />
+    <>
+      <WaysOut assignment={assignment} />
+      <NextStep
+        assignment={assignment}
+        onEndRefused={showServices}
+        onEndedOverlong={() => setNoteRequest({ hint: t('assignment.overlong') })}
+      />
+    </>
   );
 
   return (
@@ -72,10 +75,15 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
         <View ref={contentRef} collapsable={false} style={contentStyle}>
           {rejection && <RejectionBanner />}
           <ClientCard assignment={assignment} />
-          {signature && <SignatureCard signature={signature} date={date} />}
+          <OutcomeCard assignment={assignment} />
+          {omitted && (
+            <View ref={targetRef} collapsable={false}>
+              <OmissionsCard assignment={assignment} lines={lines} />
+            </View>
+          )}
           {actualEnd && <TimesCard assignment={assignment} />}
-          <View ref={targetRef} collapsable={false}>
-            <ServicesCard assignment={assignment} onAllTicked={showServices} />
+          <View ref={omitted ? undefined : targetRef} collapsable={false}>
+            <ServicesCard assignment={assignment} lines={lines} onAllTicked={showServices} />
           </View>
           <LowerCards assignment={assignment} onEditNote={() => setNoteRequest({})} />
         </View>
@@ -104,18 +112,5 @@ function RejectionBanner(): ReactNode {
         onPress: () => navigation.navigate('SyncStatus'),
       }}
     />
-  );
-}
-
-function SignatureCard({ signature, date }: { signature: Signature; date: string }): ReactNode {
-  const isSigned = signature.status === 'signed';
-  return (
-    <Card>
-      <TileLine
-        icon={isSigned ? SignatureIcon : PenOff}
-        tone={isSigned ? 'green' : 'amber'}
-        {...describeSignature(signature, date)}
-      />
-    </Card>
   );
 }

@@ -13,8 +13,9 @@ interface Props {
   line: ChecklistLine;
   editable: boolean;
   onSet: (quantity: number) => unknown;
-  onRemove: () => unknown;
-  onType: () => void;
+  /** These two are for a line that is ticked. */
+  onRemove?: () => unknown;
+  onType?: () => void;
 }
 
 export function ChecklistRow({ line, editable, onSet, onRemove, onType }: Props): ReactNode {
@@ -27,7 +28,7 @@ export function ChecklistRow({ line, editable, onSet, onRemove, onType }: Props)
         role="checkbox"
         aria-checked={ticked}
         disabled={!editable}
-        onPress={() => (ticked ? onRemove() : onSet(whenTicked))}
+        onPress={() => (ticked ? onRemove?.() : onSet(whenTicked))}
         style={[styles.toggle, !editable && styles.besideQuantity]}
       >
         <View style={[styles.box, ticked && styles.ticked, !editable && styles.locked]}>
@@ -67,6 +68,7 @@ function QuantityStepper({ line: { item }, quantity, onSet, onType }: StepperPro
     <View style={styles.stepper}>
       <IconButton
         kind="raised"
+        repeats
         icon={Minus}
         label={t('assignment.services.less', { label })}
         disabled={less === undefined}
@@ -75,7 +77,7 @@ function QuantityStepper({ line: { item }, quantity, onSet, onType }: StepperPro
       {item.unit === 'minutes' ? (
         <Touchable
           aria-label={t('assignment.services.type', { label, quantity: formatQuantity(quantity) })}
-          onPress={onType}
+          onPress={() => onType?.()}
           style={styles.typable}
         >
           {value}
@@ -85,6 +87,7 @@ function QuantityStepper({ line: { item }, quantity, onSet, onType }: StepperPro
       )}
       <IconButton
         kind="raised"
+        repeats
         icon={Plus}
         label={t('assignment.services.more', { label })}
         disabled={more === undefined}

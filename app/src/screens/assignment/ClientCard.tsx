@@ -6,12 +6,13 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AssignmentChip, Banner, Card, Icon, Text, Ticking } from '../../components';
+import { AssignmentChip, Card, Icon, Text, Ticking } from '../../components';
 import { useAppSelector } from '../../hooks/useSession';
 import { formatTimer } from '../../i18n/format';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { useStyles, type Theme } from '../../theme';
 import { describePlan } from './assignment.view';
+import { ClientNote } from './ClientNote';
 
 /** In the large type, a longer name would push the services out of sight. */
 const LONG_NAME = 24;
@@ -40,8 +41,8 @@ export function ClientCard({ assignment }: { assignment: CarerAssignment }): Rea
           )}
         </View>
       </View>
-      {careNotes ? <Banner tone="amber" icon={NotebookPen} message={careNotes} /> : null}
-      {notes ? <Banner tone="blue" icon={Info} message={notes} /> : null}
+      {careNotes ? <ClientNote tone="amber" icon={NotebookPen} text={careNotes} /> : null}
+      {notes ? <ClientNote tone="blue" icon={Info} text={notes} /> : null}
     </Card>
   );
 }

@@ -1,5 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { endAssignment, isOverlongVisit, pauseAssignment } from '@social-care-shift/core';
+import {
+  endAssignment,
+  hasWorkedOnInPause,
+  isOverlongVisit,
+  pauseAssignment,
+  recordOf,
+  type Rule,
+} from '@social-care-shift/core';
 import Car from 'lucide-react-native/icons/car';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -10,45 +17,50 @@ import { StyleSheet, View } from 'react-native';
 import { ActivitySheet, Button } from '../../components';
 import { useRecording } from '../../components/recording/useRecording';
 import { useStartActivity, useStartAssignment } from '../../components/recording/useStart';
-import { useSessionManager } from '../../hooks/useSession';
+import { useSession, useSessionManager } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { stageOf } from './assignment.view';
+import { LateEndSheet } from './LateEndSheet';
 
 interface Props {
   assignment: CarerAssignment;
-  /** The stage has only just changed, so a tap is the second half of a double tap. */
-  locked: boolean;
   /** No service is recorded yet. */
   onEndRefused: () => void;
   onEndedOverlong: () => void;
 }
 
 /** The buttons at the bottom. */
-export function NextStep({ assignment, locked, onEndRefused, onEndedOverlong }: Props): ReactNode {
+export function NextStep({ assignment, onEndRefused, onEndedOverlong }: Props): ReactNode {
   const navigation = useNavigation();
   const { device } = useSessionManager();
+  const { store } = useSession();
   const { record } = useRecording();
   const startAssignment = useStartAssignment();
   const startActivity = useStartActivity();
-  const [isChoosingActivity, setChoosingActivity] = useState(false);
+  const [sheet, setSheet] = useState<'activity' | 'lateEnd'>();
   const { id, date } = assignment;
   const stage = stageOf(assignment);
+  const closeSheet = () => setSheet(undefined);
+  const toToday = () => navigation.dispatch(StackActions.popTo('Tabs'));
 
   async function pause() {
-    if (await record(pauseAssignment(id))) setChoosingActivity(true);
+    if (await record(pauseAssignment(id))) setSheet('activity');
   }
 
-  async function end() {
-    const isOverlong = isOverlongVisit(assignment.record.timeEntries, assignment, device.now());
-    if (!(await record(endAssignment(id)))) onEndRefused();
-    else if (isOverlong) onEndedOverlong();
+  async function endBy(rule: Rule) {
+    closeSheet();
+    if (!(await record(rule))) return onEndRefused();
+    const { timeEntries } = recordOf(store.getState().journal.work, id);
+    if (isOverlongVisit(timeEntries, assignment, device.now())) onEndedOverlong();
   }
 
   async function travel() {
-    if (await startActivity('travel')) navigation.dispatch(StackActions.popTo('Tabs'));
+    if (await startActivity('travel')) toToday();
   }
 
+  const end = () =>
+    hasWorkedOnInPause(assignment.record) ? setSheet('lateEnd') : endBy(endAssignment(id));
   const start = () => startAssignment(assignment);
   const sign = () => navigation.navigate('Signature', { assignmentId: id, date });
   const steps = {
@@ -61,8 +73,15 @@ export function NextStep({ assignment, locked, onEndRefused, onEndedOverlong }: 
       { name: 'resume', icon: Play, kind: 'filled', onPress: start },
       { name: 'end', icon: Square, kind: 'outlined', onPress: end },
     ],
-    ended: [{ name: 'sign', icon: Signature, kind: 'filled', onPress: sign }],
+    ended: [
+      { name: 'resume', kind: 'outlined', onPress: start },
+      { name: 'sign', icon: Signature, kind: 'filled', onPress: sign },
+    ],
     complete: [{ name: 'startTravel', icon: Car, kind: 'filled', onPress: travel }],
+    missed: [
+      { name: 'start', kind: 'outlined', onPress: start },
+      { name: 'toToday', kind: 'filled', onPress: toToday },
+    ],
   } as const;
 
   return (
@@ -74,12 +93,14 @@ export function NextStep({ assignment, locked, onEndRefused, onEndedOverlong }: 
             {...step}
             large
             style={styles[step.kind]}
-            locked={locked}
             label={t(`assignment.${name}`)}
           />
         ))}
       </View>
-      {isChoosingActivity && <ActivitySheet onClose={() => setChoosingActivity(false)} />}
+      {sheet === 'activity' && <ActivitySheet onClose={closeSheet} />}
+      {sheet === 'lateEnd' && (
+        <LateEndSheet assignment={assignment} onEnd={endBy} onClose={closeSheet} />
+      )}
     </>
   );
 }

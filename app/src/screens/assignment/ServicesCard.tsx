@@ -20,21 +20,22 @@ import type { CarerAssignment } from '../../store/assignments.selectors';
 import { CatalogueSheet } from './CatalogueSheet';
 import { ChecklistRow } from './ChecklistRow';
 import { MinutesSheet } from './MinutesSheet';
-import { checklistLines, type ChecklistLine } from './services.view';
+import type { ChecklistLine } from './services.view';
 
 interface Props {
   assignment: CarerAssignment;
+  lines: ChecklistLine[];
   /** Below long notes, the ticks may lie out of sight. */
   onAllTicked: () => void;
 }
 
-export function ServicesCard({ assignment, onAllTicked }: Props): ReactNode {
+export function ServicesCard({ assignment, lines, onAllTicked }: Props): ReactNode {
   const { record } = useRecording();
   const catalogue = useAppSelector((state) => state.plan.catalogue);
   const [isAdding, setAdding] = useState(false);
   const [typing, setTyping] = useState<ChecklistLine>();
-  const { services } = assignment.record;
-  const lines = checklistLines(assignment.plannedServices, services, catalogue);
+  const { services, omitted } = assignment.record;
+  const listed = lines.filter(({ item }) => !omitted?.some(({ code }) => code === item.code));
   const editable = isUnfinished(assignment.record);
 
   const set = (item: ServiceCatalogItem, quantity: number) =>
@@ -42,13 +43,14 @@ export function ServicesCard({ assignment, onAllTicked }: Props): ReactNode {
 
   async function add(item: ServiceCatalogItem) {
     const planned = lines.find((line) => line.item.code === item.code);
-    if (await set(item, planned?.whenTicked ?? tickedQuantity(item))) setAdding(false);
+    const tick = planned ? set(planned.item, planned.whenTicked) : set(item, tickedQuantity(item));
+    if (await tick) setAdding(false);
   }
 
   return (
     <Card rows>
       <CardHeading icon={ClipboardCheck} title={t('assignment.services.title')}>
-        {editable && lines.some(({ quantity }) => quantity === undefined) && (
+        {editable && listed.some(({ quantity }) => quantity === undefined) && (
           <Button
             kind="plain"
             icon={CheckCheck}
@@ -59,7 +61,7 @@ export function ServicesCard({ assignment, onAllTicked }: Props): ReactNode {
         )}
       </CardHeading>
       {lines.length === 0 && <CardRow label={t('assignment.services.none')} />}
-      {lines.map((line) => (
+      {listed.map((line) => (
         <Fragment key={line.item.code}>
           <Divider bold />
           <ChecklistRow

@@ -5,12 +5,12 @@ import {
   type TimeEntry,
 } from '@social-care-shift/core';
 import {
-  canUndoStart,
   describeDuration,
   describePlan,
   describeSignature,
   offersTravel,
   timeLines,
+  undoQuestion,
 } from './assignment.view';
 
 const DAY = '2027-01-06';
@@ -58,11 +58,14 @@ test('the duration leaves out pauses, and waits for the end', () => {
   expect(describeDuration({ ...ENDED, actualEnd: undefined })).toBeUndefined();
 });
 
-test('a start can be undone only while no service is recorded', () => {
-  const running = { ...BLANK_RECORD, status: 'in_progress' } as const;
-  expect(canUndoStart(BLANK_RECORD)).toBe(false);
-  expect(canUndoStart(running)).toBe(true);
-  expect(canUndoStart({ ...running, services: [{}] } as AssignmentRecord)).toBe(false);
+test('a start can be undone until signing, and the question names client and services', () => {
+  const ask = (record: AssignmentRecord) => undoQuestion({ clientName: 'Eva Muster', record });
+  expect(ask(BLANK_RECORD)).toBeUndefined();
+  expect(ask({ ...ENDED, status: 'signed' })).toBeUndefined();
+  expect(ask({ ...ENDED, services: [{}, {}] } as AssignmentRecord)).toMatchObject({
+    title: 'Undo the start for Eva Muster?',
+    message: 'The 2 recorded services, the time and the note are removed.',
+  });
 });
 
 test('a signature names its signer, and a refusal only its reason', () => {

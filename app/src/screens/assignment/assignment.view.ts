@@ -8,19 +8,44 @@ import {
   type Signature,
   type Work,
 } from '@social-care-shift/core';
+import type { Question } from '../../components/overlays/questions';
 import { t } from '../../i18n';
 import { formatHoursMinutes, formatTimeOfDay, formatTimeOrDay } from '../../i18n/format';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 
 /** Where the visit stands, which decides the order of the cards and the buttons at the bottom. */
-export type Stage = 'planned' | 'in_progress' | 'paused' | 'ended' | 'complete';
+export type Stage = 'planned' | 'in_progress' | 'paused' | 'ended' | 'complete' | 'missed';
 
 export function stageOf({ status }: Pick<CarerAssignment, 'status'>): Stage {
   return status === 'signed' || status === 'transmitted' ? 'complete' : status;
 }
 
-export function canUndoStart(record: AssignmentRecord): boolean {
-  return isUnfinished(record) && record.services.length === 0;
+/** An extra visit that did not take place is simply undone. */
+export function canBeMissed({ status, record }: CarerAssignment): boolean {
+  const isOpen = status === 'planned' || isUnfinished(record);
+  return isOpen && record.services.length === 0;
+}
+
+/** Names the client and what would go. Undefined while there is nothing to undo. */
+export function undoQuestion({
+  clientName: client,
+  record,
+}: Pick<CarerAssignment, 'clientName' | 'record'>): Question | undefined {
+  if (record.missed) {
+    return {
+      title: t('outcome.undo.missedTitle'),
+      message: t('outcome.undo.missedMessage', { client }),
+      confirm: t('outcome.missed.takeBack'),
+    };
+  }
+  if (!isUnfinished(record)) return undefined;
+  const count = record.services.length;
+  return {
+    title: t('outcome.undo.title', { client }),
+    message: count > 0 ? t('outcome.undo.withServices', { count }) : t('outcome.undo.message'),
+    confirm: t('outcome.undo.action'),
+    destructive: true,
+  };
 }
 
 /** Travel follows a signature. Once the carer has gone on to something else, it is not offered. */

@@ -50,6 +50,30 @@ test('only a quantity that can vary has a stepper', () => {
   expect(items.map(hasStepper)).toEqual([false, false, true, true]);
 });
 
+test('a flat service planned twice says so, and can be lowered', () => {
+  const item = { ...WASH, maxQuantity: 2 };
+  expect(checklistLines([{ code: 'LK 2', quantity: 2 }], [], [item])).toMatchObject([
+    { detail: 'LK 2 · flat · 2 × planned', whenTicked: 2 },
+  ]);
+  expect(hasStepper(item)).toBe(true);
+  expect(stepsFrom(item, 2)).toEqual({ less: 1, more: undefined });
+});
+
+test('a tick keeps its unit when plan and catalogue change theirs', () => {
+  const errand = { ...COMPANY, label: 'Errand', unit: 'count' } as const;
+  const tick = { ...recorded('LK 31', 15), label: 'Company', unit: 'minutes' } as const;
+  expect(checklistLines([{ ...errand, quantity: 2 }], [tick], [errand])).toMatchObject([
+    { item: { label: 'Company', unit: 'minutes' }, detail: 'LK 31 · max. 15 min', quantity: 15 },
+  ]);
+});
+
+test('a planned service that the catalogue no longer offers has its label and unit', () => {
+  const planned = { code: 'X1', quantity: 45, label: 'Walk', unit: 'minutes' } as const;
+  expect(checklistLines([planned], [], CATALOGUE)).toMatchObject([
+    { item: { label: 'Walk', unit: 'minutes' }, detail: 'X1 · 45 min planned', whenTicked: 45 },
+  ]);
+});
+
 test('German writes a decimal comma', async () => {
   await i18n.changeLanguage('de');
   expect(describeQuantity(COMPANY, 12.5)).toBe('12,5 min');

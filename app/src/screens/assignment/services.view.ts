@@ -1,6 +1,7 @@
 import {
   catalogueItemFor,
   tickedQuantity,
+  type Omission,
   type PlannedService,
   type ServiceCatalogItem,
   type ServiceRecord,
@@ -26,29 +27,37 @@ export function checklistLines(
   recorded: readonly ServiceRecord[],
   catalogue: readonly ServiceCatalogItem[],
 ): ChecklistLine[] {
-  const services = [...planned, ...recorded];
-  return services
-    .filter((service, index) => index === services.findIndex(({ code }) => code === service.code))
-    .map((service) => {
-      const item = catalogueItemFor(catalogue, service);
-      const plannedQuantity = planned.includes(service) ? service.quantity : undefined;
-      const mark = plannedQuantity === undefined ? [t('assignment.services.unplanned')] : [];
-      return {
-        item,
-        detail: [describeItem(item, plannedQuantity), ...mark].join(' · '),
-        quantity: recorded.find(({ code }) => code === item.code)?.quantity,
-        whenTicked: tickedQuantity(item, plannedQuantity),
-      };
-    });
+  const codes = new Set([...planned, ...recorded].map(({ code }) => code));
+  return [...codes].map((code) => {
+    const tick = recorded.find((service) => service.code === code);
+    const plan = planned.find((service) => service.code === code);
+    // A planned quantity means nothing beside a tick that was made in another unit.
+    const plannedQuantity =
+      tick && plan?.unit && plan.unit !== tick.unit ? undefined : plan?.quantity;
+    const most = Math.max(plannedQuantity ?? 0, tick?.quantity ?? 0);
+    const item = catalogueItemFor(catalogue, { ...(tick ?? plan), code, quantity: most });
+    const mark = plan ? [] : [t('assignment.services.unplanned')];
+    return {
+      item,
+      detail: [describeItem(item, plannedQuantity), ...mark].join(' · '),
+      quantity: tick?.quantity,
+      whenTicked: tickedQuantity(item, plannedQuantity),
+    };
+  });
 }
 
 export function describeItem(item: ServiceCatalogItem, plannedQuantity?: number): string {
   const { code, unit, maxQuantity } = item;
-  if (unit === 'flat') return `${code} · ${t('assignment.services.flat')}`;
   const tellsPlan = plannedQuantity !== undefined && plannedQuantity !== 1;
   const quantity = formatQuantity(tellsPlan ? plannedQuantity : maxQuantity);
   const kind = tellsPlan ? 'plannedQuantity' : 'max';
-  return `${code} · ${t(`assignment.services.${kind}.${unit}`, { quantity })}`;
+  if (unit !== 'flat') return `${code} · ${t(`assignment.services.${kind}.${unit}`, { quantity })}`;
+  const times = tellsPlan ? [t('assignment.services.plannedQuantity.count', { quantity })] : [];
+  return [code, t('assignment.services.flat'), ...times].join(' · ');
+}
+
+export function describeOmission({ reason }: Omission): string {
+  return reason ? t(`outcome.omitted.reason.${reason}`) : t('outcome.omitted.noReason');
 }
 
 /** "2 ×" or "12.5 min" */
@@ -69,5 +78,5 @@ export function stepsFrom(
 }
 
 export function hasStepper({ unit, maxQuantity }: ServiceCatalogItem): boolean {
-  return unit === 'minutes' || (unit === 'count' && maxQuantity > 1);
+  return unit === 'minutes' || maxQuantity > 1;
 }

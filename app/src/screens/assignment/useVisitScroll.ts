@@ -1,23 +1,14 @@
-import { useEffect, useRef } from 'react';
-import { DOUBLE_TAP_MILLIS } from '../../hooks/useJustChanged';
+import { useEffect, useEffectEvent } from 'react';
 import { useReveal, type Reveal } from '../../hooks/useReveal';
 import type { Stage } from './assignment.view';
 
-/** Returns to the top after each step, where its result is: the status, the times, the signer. */
-export function useVisitScroll(stage: Stage): Reveal & { showServices: () => void } {
+/** After each step, shows its result: the top with the status, or what End has left out. */
+export function useVisitScroll(stage: Stage, hasOmissions: boolean): Reveal {
   const reveal = useReveal();
-  const { showTarget, showTop } = reveal;
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-
-  useEffect(() => {
-    showTop();
-    return () => clearTimeout(timer.current);
-  }, [showTop, stage]);
-
-  // Not at once, or the second half of a double tap would land on a checkbox.
-  function showServices() {
-    clearTimeout(timer.current);
-    timer.current = setTimeout(() => showTarget({ animated: true }), DOUBLE_TAP_MILLIS);
-  }
-  return { ...reveal, showServices };
+  const showResult = useEffectEvent(() => {
+    if (stage === 'ended' && hasOmissions) reveal.showTarget({ animated: false });
+    else reveal.showTop();
+  });
+  useEffect(() => showResult(), [stage]);
+  return reveal;
 }

@@ -1,0 +1,41 @@
+import { undoStart } from '@social-care-shift/core';
+import { useState, type ReactNode } from 'react';
+import { Button, ButtonRow, TextScaleLimit, useAsk } from '../../components';
+import { useRecording } from '../../components/recording/useRecording';
+import { t } from '../../i18n';
+import type { CarerAssignment } from '../../store/assignments.selectors';
+import { PINNED_TEXT_SCALE } from '../../theme';
+import { canBeMissed, undoQuestion } from './assignment.view';
+import { MissedSheet } from './MissedSheet';
+
+/** The quiet buttons above the next step, where they are found without scrolling. */
+export function WaysOut({ assignment }: { assignment: CarerAssignment }): ReactNode {
+  const ask = useAsk();
+  const { record } = useRecording();
+  const [isExplaining, setExplaining] = useState(false);
+  const question = undoQuestion(assignment);
+  const isMissable = canBeMissed(assignment);
+  if (!question && !isMissable) return null;
+
+  async function undo() {
+    if (question && (await ask(question))) await record(undoStart(assignment.id));
+  }
+
+  return (
+    <>
+      <TextScaleLimit value={PINNED_TEXT_SCALE}>
+        <ButtonRow>
+          {question && <Button kind="plain" label={question.confirm} onPress={undo} />}
+          {isMissable && (
+            <Button
+              kind="plain"
+              label={t('outcome.missed.title')}
+              onPress={() => setExplaining(true)}
+            />
+          )}
+        </ButtonRow>
+      </TextScaleLimit>
+      {isExplaining && <MissedSheet assignment={assignment} onClose={() => setExplaining(false)} />}
+    </>
+  );
+}
