@@ -1,5 +1,5 @@
-import { byStart, workDayOf, type Day, type TimeEntry } from '@social-care-shift/core';
-import { cacheWindow, dayOf } from '../utils/calendar';
+import type { Day, TimeEntry } from '@social-care-shift/core';
+import { cacheWindow, onWorkDay } from '../utils/calendar';
 import type { RootState } from './store';
 
 export function selectIsInWindow({ journal, runtime }: RootState, date: Day): boolean {
@@ -12,7 +12,5 @@ export function entriesOn(
   own: Record<string, TimeEntry>,
   fetched: readonly TimeEntry[] = [],
 ): TimeEntry[] {
-  const entries = [...fetched.filter(({ id }) => !own[id]), ...Object.values(own)];
-  const shifts = entries.filter(({ kind }) => kind === 'shift');
-  return entries.filter((entry) => workDayOf(entry, shifts, dayOf) === date).sort(byStart);
+  return onWorkDay(date, [...fetched.filter(({ id }) => !own[id]), ...Object.values(own)]);
 }

@@ -1,5 +1,13 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { runningEntry, type Day, type Instant, type Work } from '@social-care-shift/core';
+import {
+  byStart,
+  runningEntry,
+  workDayOf,
+  type Day,
+  type Instant,
+  type TimeEntry,
+  type Work,
+} from '@social-care-shift/core';
 import moment from 'moment';
 
 /** The calendar day on this phone. Formatted in English, whose digits are the wire's. */
@@ -14,6 +22,12 @@ export const dayPlus: (day: Day, days: number) => Day = weakMapMemoize((day: Day
 
 export function startOfDay(day: Day): Instant {
   return moment(day).toISOString();
+}
+
+/** Those of a carer's entries that belong to one work day, in order. */
+export function onWorkDay(date: Day, entries: TimeEntry[]): TimeEntry[] {
+  const shifts = entries.filter(({ kind }) => kind === 'shift');
+  return entries.filter((entry) => workDayOf(entry, shifts, dayOf) === date).sort(byStart);
 }
 
 export function openShiftDay(work: Work): Day | undefined {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   endBreak,
   endShift,
@@ -7,14 +6,15 @@ import {
   startShift,
   stopActivity,
   totalSeconds,
+  workStatus,
   type TimeEntry,
 } from '@social-care-shift/core';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Timer from 'lucide-react-native/icons/timer';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import {
   ActivitySheet,
   Banner,
@@ -22,18 +22,16 @@ import {
   ButtonRow,
   Card,
   ENTRY_ICONS,
-  Icon,
-  Text,
   Ticking,
   TileLine,
-  Touchable,
 } from '../../components';
 import { useRecording } from '../../components/recording/useRecording';
 import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { entryName, formatTimer } from '../../i18n/format';
 import { ShiftSummary } from './ShiftSummary';
-import { workCardView } from './workTime.view';
+import { TimeLink } from './TimeLink';
+import { statusLine, type WorkLine } from './workTime.view';
 
 const LOOKS = {
   off: { icon: TimerOff, tone: 'neutral' },
@@ -41,15 +39,21 @@ const LOOKS = {
   on_break: { icon: Coffee, tone: 'amber' },
 } as const;
 
+interface Props {
+  /** The time of a day that the carer has picked, which then takes the place of today's. */
+  pickedDay?: WorkLine;
+}
+
 /** Whether the carer is off, working or on break, and the buttons that change it. */
-export function WorkCard(): ReactNode {
-  const navigation = useNavigation();
+export function WorkCard({ pickedDay }: Props): ReactNode {
   const { record } = useRecording();
   const work = useAppSelector((state) => state.journal.work);
   const today = useAppSelector((state) => state.runtime.today);
   const [isChoosing, setChoosing] = useState(false);
   const [endedShiftId, setEndedShiftId] = useState<string>();
-  const { status, detail, date, figure } = workCardView(work, today);
+  const status = workStatus(work);
+  const look = { ...LOOKS[status], title: t(`workTime.status.${status}`) };
+  const current = statusLine(work, today);
   const activity = runningEntry(work, 'activity');
   const endedShift = endedShiftId && work.entries[endedShiftId];
   const button = { kind: 'outlined', large: false } as const;
@@ -61,22 +65,20 @@ export function WorkCard(): ReactNode {
 
   return (
     <Card>
-      <Touchable
-        accessibilityHint={t('workTime.entries.title')}
-        onPress={() => navigation.navigate('TimeEntries', { date })}
-        style={styles.status}
-      >
-        <View style={styles.line}>
-          <TileLine {...LOOKS[status]} title={t(`workTime.status.${status}`)} detail={detail}>
-            {figure && (
-              <Text variant="heading" tabular>
-                <Ticking text={figure} />
-              </Text>
-            )}
-          </TileLine>
-        </View>
-        <Icon icon={ChevronRight} color="muted" size={18} />
-      </Touchable>
+      {pickedDay ? (
+        <>
+          <TimeLink
+            icon={CalendarClock}
+            tone="accent"
+            title={t('workTime.summary.worked')}
+            {...pickedDay}
+          />
+          <Divider bold />
+          <TileLine {...look} detail={current.detail} />
+        </>
+      ) : (
+        <TimeLink {...look} {...current} />
+      )}
       {activity && <RunningActivity activity={activity} onStop={() => record(stopActivity)} />}
       <ButtonRow>
         {status === 'off' && (
@@ -121,16 +123,3 @@ function RunningActivity({ activity, onStop }: { activity: TimeEntry; onStop: ()
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // Reaches into the card's padding, for a target of full height.
-  status: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    margin: -6,
-    padding: 6,
-    borderRadius: 12,
-  },
-  line: { flex: 1 },
-});

@@ -1,10 +1,11 @@
-import type { TimeEntry } from '@social-care-shift/core';
+import { workStatus, type TimeEntry } from '@social-care-shift/core';
 import { entry, local, workOf } from '../../testing/timeEntries';
-import { shiftSummaryView, workCardView } from './workTime.view';
+import { dayLine, shiftSummaryView, statusLine } from './workTime.view';
 
 function card(now: string, ...entries: TimeEntry[]) {
-  const { status, detail, figure } = workCardView(workOf(...entries), '2027-01-06');
-  return [status, detail, figure?.(local(now))];
+  const work = workOf(...entries);
+  const { detail, figure } = statusLine(work, '2027-01-06');
+  return [workStatus(work), detail, figure?.(local(now))];
 }
 
 const summary = (shift: TimeEntry, ...others: TimeEntry[]) =>
@@ -32,6 +33,21 @@ test('after midnight the card says on which day the shift began', () => {
     'since 5 Jan, 22:00',
     '3 h 0 min',
   ]);
+});
+
+test('in the second shift of a split day the card counts both', () => {
+  expect(card('17:00', entry('shift', '06:00', '10:00'), entry('shift', '16:00'))).toEqual([
+    'working',
+    'since 16:00',
+    '5 h 0 min',
+  ]);
+});
+
+test('a night shift’s hours stand under the day on which it began', () => {
+  const night = [entry('shift', '2027-01-05T22:00', '06:00'), entry('break', '03:00', '03:30')];
+  expect(card('07:00', ...night)).toEqual(['off', 'Shift ended at 06:00', undefined]);
+  const { detail, figure } = dayLine(night, '2027-01-05');
+  expect([detail, figure!(local('07:00'))]).toEqual(['22:00 – 06:00', '7 h 30 min']);
 });
 
 test('the summary takes the breaks off, and warns only of too little rest', () => {

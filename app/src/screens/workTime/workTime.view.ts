@@ -1,50 +1,70 @@
 import {
   breakWarnings,
-  byStart,
+  entriesOfKind,
   isOverlong,
+  lastEnd,
   runningEntry,
   totalSeconds,
-  workStatus,
   workTotals,
   type BreakWarning,
+  type Day,
   type TimeEntry,
   type Work,
-  type WorkStatus,
 } from '@social-care-shift/core';
 import { t } from '../../i18n';
-import { formatHoursMinutes, formatTimeOrDay, formatTimer } from '../../i18n/format';
-import { dayOf } from '../../utils/calendar';
+import {
+  formatHoursMinutes,
+  formatTimeOfDay,
+  formatTimeOrDay,
+  formatTimer,
+  formatTimeRange,
+} from '../../i18n/format';
+import { dayOf, onWorkDay } from '../../utils/calendar';
 
-export interface WorkCardView {
-  status: WorkStatus;
+export interface WorkLine {
   detail: string;
-  /** The day whose time entries the card opens. */
-  date: string;
-  /** The worked time, or the length of the break. Absent before the day's first shift. */
+  /** The day whose time entries the line opens. */
+  date: Day;
+  /** That day's worked time, or the length of the break. Absent before the day's first shift. */
   figure?: (now: number) => string;
 }
 
-export function workCardView(work: Work, today: string): WorkCardView {
+/** How things stand now. */
+export function statusLine(work: Work, today: Day): WorkLine {
   const entries = Object.values(work.entries);
-  const status = workStatus(work);
   const shift = runningEntry(work, 'shift');
   const rest = runningEntry(work, 'break');
-  const worked = (shifts: TimeEntry[]) => (now: number) =>
-    formatHoursMinutes(workTotals(shifts, entries, now).workedMinutes);
+  const date = shift ? dayOf(shift.start) : today;
+  const { figure } = dayLine(entries, date);
 
   if (shift) {
     return {
-      status,
-      date: dayOf(shift.start),
+      date,
       detail: t('workTime.since', { time: formatTimeOrDay((rest ?? shift).start, today) }),
-      figure: rest ? (now) => formatTimer(totalSeconds([rest], now)) : worked([shift]),
+      figure: rest ? (now) => formatTimer(totalSeconds([rest], now)) : figure,
     };
   }
-  const shifts = shiftsOf(entries, today);
-  const end = shifts[shifts.length - 1]?.end;
-  if (!end) return { status, date: today, detail: t('workTime.notStarted') };
-  const detail = t('workTime.until', { time: formatTimeOrDay(end, today) });
-  return { status, date: today, detail, figure: worked(shifts) };
+  const end = lastEnd(
+    entriesOfKind(work, 'shift').filter(({ end }) => end && dayOf(end) === today),
+  );
+  const detail = end
+    ? t('workTime.until', { time: formatTimeOfDay(end) })
+    : t('workTime.notStarted');
+  return { date, detail, figure };
+}
+
+/** All the shifts of one work day. */
+export function dayLine(entries: TimeEntry[], date: Day): WorkLine {
+  const shifts = shiftsOf(entries, date);
+  if (shifts.length === 0) return { date, detail: t('workTime.noShift') };
+  const periods = shifts.map(({ start, end }) =>
+    end ? formatTimeRange(start, end) : t('workTime.since', { time: formatTimeOfDay(start) }),
+  );
+  return {
+    date,
+    detail: periods.join('\n'),
+    figure: (now) => formatHoursMinutes(workTotals(shifts, entries, now).workedMinutes),
+  };
 }
 
 export interface ShiftSummaryView {
@@ -81,9 +101,9 @@ export function shiftSummaryView(
   };
 }
 
-/** A shift belongs to the day on which it started. */
-function shiftsOf(entries: TimeEntry[], date: string): TimeEntry[] {
-  return entries
-    .filter(({ kind, start }) => kind === 'shift' && dayOf(start) === date)
-    .sort(byStart);
+function shiftsOf(entries: TimeEntry[], date: Day): TimeEntry[] {
+  return onWorkDay(
+    date,
+    entries.filter(({ kind }) => kind === 'shift'),
+  );
 }
