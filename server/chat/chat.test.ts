@@ -181,6 +181,11 @@ describe('a socket', () => {
     expect(await bens.receive(1)).toMatchObject([{ text: 'Still here' }]);
   });
 
+  it('answers a ping', async () => {
+    annas.send({ type: 'ping' });
+    expect(await annas.receive(1)).toEqual([{ type: 'pong' }]);
+  });
+
   it.each([
     ['messages', () => annas.send(say('€'.repeat(LIMITS.textLength), { clientId: 'same' }))],
     ['pings', () => Array.from({ length: 100 }, () => annas.socket.ping('x'.repeat(125)))],

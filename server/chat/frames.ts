@@ -50,6 +50,7 @@ async function obey(
   input: unknown,
 ): Promise<void> {
   const frame = validate(appFrameSchema, input);
+  if (frame.type === 'ping') return sendFrame(socket, { type: 'pong' });
   if (frame.type === 'read') return markRead(context.db, carer, frame);
   const { message, repeated } = await postAsCarer(context, carer, frame);
   if (repeated) sendFrame(socket, { type: 'message', ...message });

@@ -4,6 +4,7 @@ import type { Session } from '../session/session';
 import { SessionManager } from '../session/sessionManager';
 import { signedInPhone } from '../testing/testPhone';
 import { Chat } from './chat';
+import { NO_DRAFTS, upgradeDrafts } from './drafts.slice';
 
 const wait = (millis = 0) => jest.advanceTimersByTimeAsync(millis);
 
@@ -21,6 +22,7 @@ async function setUp() {
   return {
     ...{ device, session, socket, listener, chat, chatOf, stop },
     draft: () => session.store.getState().drafts.byThread.office,
+    unconfirmed: () => session.store.getState().drafts.unconfirmed,
     stored: () => gateway.fixtures.messages.map(({ text }) => text),
     async send(text: string) {
       chat.type('office', 'Office', text);
@@ -30,19 +32,20 @@ async function setUp() {
   };
 }
 
-test('a message stays a draft until it is echoed', async () => {
-  const { chat, draft, stored } = await setUp();
+test('a sent message leaves the composer, and is unconfirmed until it is echoed', async () => {
+  const { chat, draft, unconfirmed, stored } = await setUp();
   chat.type('office', 'Office', ' Running late ');
   chat.send('office');
-  expect(draft()?.text).toBe(' Running late ');
+  expect(draft()).toBeUndefined();
+  expect(unconfirmed()).toMatchObject([{ text: 'Running late' }]);
 
   await wait();
-  expect(draft()).toBeUndefined();
+  expect(unconfirmed()).toEqual([]);
   expect(stored()).toEqual(['Running late']);
 });
 
 test('a message whose echo is lost is resent under its id, and stored once', async () => {
-  const { socket, send, draft, stored } = await setUp();
+  const { socket, send, unconfirmed, stored } = await setUp();
   socket.behaviour = 'silent';
   await send('Running late');
   socket.behaviour = 'answer';
@@ -51,18 +54,34 @@ test('a message whose echo is lost is resent under its id, and stored once', asy
 
   expect(socket.received).toEqual([socket.received[0], socket.received[0]]);
   expect(stored()).toEqual(['Running late']);
-  expect(draft()).toBeUndefined();
+  expect(unconfirmed()).toEqual([]);
 });
 
 test('a socket that falls silent without closing is replaced', async () => {
-  const { socket, send, draft } = await setUp();
+  const { socket, send, unconfirmed } = await setUp();
   socket.behaviour = 'silent';
   await send('Running late');
   socket.behaviour = 'answer';
   await wait(16 * SECOND);
 
   expect(socket.connections).toBe(2);
-  expect(draft()).toBeUndefined();
+  expect(unconfirmed()).toEqual([]);
+});
+
+test('a quiet socket that still answers is kept', async () => {
+  const { socket } = await setUp();
+  await wait(10 * MINUTE);
+  expect(socket.connections).toBe(1);
+});
+
+test('the plan is fetched when the gateway says so, and when it may have said so unheard', async () => {
+  const { session, socket } = await setUp();
+  const refresh = jest.spyOn(session, 'refreshPlan');
+  socket.emit({ type: 'plan' });
+  expect(refresh).toHaveBeenCalledTimes(1);
+  socket.drop();
+  await wait(SECOND);
+  expect(refresh).toHaveBeenCalledTimes(2);
 });
 
 test('an unconfirmed message survives a restart and is still stored once', async () => {
@@ -80,7 +99,15 @@ test('an unconfirmed message survives a restart and is still stored once', async
 
   expect(socket.received).toHaveLength(2);
   expect(stored()).toEqual(['Running late']);
-  expect(restarted.session!.store.getState().drafts.byThread).toEqual({});
+  expect(restarted.session!.store.getState().drafts).toEqual(NO_DRAFTS);
+});
+
+test('a message that format 1 had sent is still unconfirmed, and a draft still a draft', () => {
+  const byThread = { office: { text: 'Sent', clientId: 'c-1' }, team: { text: 'Typed' } };
+  expect(upgradeDrafts({ byThread })).toEqual({
+    byThread: { team: { text: 'Typed' } },
+    unconfirmed: [{ threadId: 'office', text: 'Sent', clientId: 'c-1' }],
+  });
 });
 
 test('a draft that was never sent is not sent by a reconnect', async () => {
@@ -100,15 +127,17 @@ test('text changed after sending is a new message, which the old echo does not c
   expect(draft()).toEqual({ text: 'Stuck in traffic', title: 'Office' });
 });
 
-test('a refused message is kept as a plain draft', async () => {
-  const { socket, send, draft, listener } = await setUp();
+test('a refused message is a draft again, with what was typed since', async () => {
+  const { chat, socket, send, draft, unconfirmed, listener } = await setUp();
   socket.behaviour = 'silent';
   await send('Running late');
   socket.behaviour = 'answer';
+  chat.type('office', 'Office', 'Sorry');
   const error = { code: 'not_found', message: 'No such thread' };
-  socket.emit({ type: 'error', error, clientId: draft()!.clientId });
+  socket.emit({ type: 'error', error, clientId: unconfirmed()[0]!.clientId });
 
-  expect(draft()).toEqual({ text: 'Running late', title: 'Office' });
+  expect(draft()).toEqual({ text: 'Running late\nSorry', title: 'Office' });
+  expect(unconfirmed()).toEqual([]);
   expect(listener.onRefusal).toHaveBeenCalledTimes(1);
 });
 

@@ -3,7 +3,7 @@ import type { OpenChatSocket } from '../backend/chatSocket';
 import type { Device } from '../platform/device';
 import type { Session } from '../session/session';
 import { ChatLink, type LinkStatus } from './chatLink';
-import { draftActions, type Draft } from './drafts.slice';
+import { draftActions, type Drafts, type UnconfirmedMessage } from './drafts.slice';
 
 export const CHAT_QUERY_KEY = ['chat'];
 export const THREADS_QUERY_KEY = [...CHAT_QUERY_KEY, 'threads'];
@@ -11,11 +11,11 @@ export const THREADS_QUERY_KEY = [...CHAT_QUERY_KEY, 'threads'];
 export interface ChatListener {
   onStatus(status: LinkStatus): void;
   onMessage(message: ChatMessage): void;
-  /** The gateway will not take a message. Its text is still the thread's draft. */
+  /** The gateway will not take a message. Its text is back in the composer. */
   onRefusal(): void;
 }
 
-/** The signed-in employee's chat. A message stays a draft until the gateway has echoed it. */
+/** The signed-in employee's chat, whose socket also brings word of a changed plan. */
 export class Chat {
   private readonly link: ChatLink;
 
@@ -30,6 +30,7 @@ export class Chat {
         listener.onStatus(status);
         if (status === 'open') this.catchUp();
       },
+      onRecovered: () => void session.refreshPlan(),
       onFrame: (frame) => this.receive(frame),
     });
   }
@@ -50,44 +51,47 @@ export class Chat {
     this.link.connect();
   }
 
-  /** Changed text is a new message, so it gives up the id under which it may have been sent. */
   type(threadId: string, title: string, text: string): void {
-    if (text) this.keep(threadId, { text, title });
-    else this.session.store.dispatch(draftActions.draftCleared(threadId));
+    this.session.store.dispatch(draftActions.draftSaved({ threadId, draft: { text, title } }));
   }
 
+  /** The message is kept, and sent again on each new socket, until the gateway has echoed it. */
   send(threadId: string): void {
-    const draft = lookUp(this.drafts(), threadId);
-    if (!draft?.text.trim()) return;
-    const { text, clientId = this.device.newId() } = draft;
-    this.keep(threadId, { ...draft, clientId });
-    this.link.send({ type: 'send', threadId, text: text.trim(), clientId });
+    const draft = lookUp(this.drafts().byThread, threadId);
+    const text = draft?.text.trim();
+    if (!text) return;
+    const message = { ...draft, text, threadId, clientId: this.device.newId() };
+    this.session.store.dispatch(draftActions.messageSent(message));
+    this.transmit(message);
   }
 
-  markRead(threadId: string): void {
-    this.link.send({ type: 'read', threadId });
+  markRead(threadId: string, messageId: string): void {
+    this.link.send({ type: 'read', threadId, messageId });
+  }
+
+  private transmit({ threadId, text, clientId }: UnconfirmedMessage): void {
+    this.link.send({ type: 'send', threadId, text, clientId });
   }
 
   private catchUp(): void {
     void this.refetch(CHAT_QUERY_KEY);
-    for (const [threadId, { clientId }] of Object.entries(this.drafts())) {
-      if (clientId) this.send(threadId);
-    }
+    for (const message of this.drafts().unconfirmed) this.transmit(message);
   }
 
   private receive(frame: GatewayFrame): void {
-    if (frame.type === 'message') {
-      this.listener.onMessage(frame);
-      const sent = this.sentAs(frame.clientId);
-      if (sent) this.session.store.dispatch(draftActions.draftCleared(sent.threadId));
-    }
-    if (frame.type === 'error') {
-      const sent = this.sentAs(frame.clientId);
-      if (!sent) return;
-      this.keep(sent.threadId, { ...sent.draft, clientId: undefined });
-      this.listener.onRefusal();
-    }
+    if (frame.type === 'pong') return;
+    if (frame.type === 'plan') return void this.session.refreshPlan();
+    if (frame.type === 'message') this.listener.onMessage(frame);
+    if ('clientId' in frame) this.settle(frame);
     void this.refetch(THREADS_QUERY_KEY);
+  }
+
+  private settle({ type, clientId }: Extract<GatewayFrame, { type: 'message' | 'error' }>): void {
+    const sent = this.drafts().unconfirmed.find((message) => message.clientId === clientId);
+    if (!sent) return;
+    const outcome = type === 'error' ? draftActions.messageRefused : draftActions.messageConfirmed;
+    this.session.store.dispatch(outcome(sent));
+    if (type === 'error') this.listener.onRefusal();
   }
 
   /** A reply that is already under way may be older than the news. */
@@ -96,17 +100,7 @@ export class Chat {
     await this.session.queryClient.invalidateQueries({ queryKey });
   }
 
-  private sentAs(clientId: string | undefined): { threadId: string; draft: Draft } | undefined {
-    return Object.entries(this.drafts())
-      .map(([threadId, draft]) => ({ threadId, draft }))
-      .find(({ draft }) => clientId !== undefined && draft.clientId === clientId);
-  }
-
-  private keep(threadId: string, draft: Draft): void {
-    this.session.store.dispatch(draftActions.draftSaved({ threadId, draft }));
-  }
-
-  private drafts(): Record<string, Draft> {
-    return this.session.store.getState().drafts.byThread;
+  private drafts(): Drafts {
+    return this.session.store.getState().drafts;
   }
 }

@@ -10,6 +10,7 @@ import type { Device } from '../platform/device';
 import { succeeds } from '../utils/promises';
 
 const PATIENCE = 15 * SECOND;
+const PING_AFTER = 30 * SECOND;
 const LONGEST_WAIT = 30 * SECOND;
 /** A socket that is closed again at once, as for a bad token, must not reset the backoff. */
 const STEADY_AFTER = 10 * SECOND;
@@ -18,6 +19,8 @@ export type LinkStatus = 'connecting' | 'open' | 'down';
 
 export interface LinkListener {
   onStatus(status: LinkStatus): void;
+  /** It is open again after a failure, and what the gateway pushed meanwhile is lost. */
+  onRecovered(): void;
   onFrame(frame: GatewayFrame): void;
 }
 
@@ -26,6 +29,7 @@ export class ChatLink {
   private socket: ChatSocket | undefined;
   private retry: ReturnType<typeof setTimeout> | undefined;
   private watchdog: ReturnType<typeof setTimeout> | undefined;
+  private nextPing: ReturnType<typeof setTimeout> | undefined;
   private failures = 0;
   private openedAt: number | undefined;
   private renewal: Promise<boolean> | undefined;
@@ -54,7 +58,7 @@ export class ChatLink {
   send(frame: AppFrame): void {
     if (this.openedAt === undefined) return;
     this.socket?.send(frame);
-    if (frame.type === 'send') this.startWatchdog();
+    this.startWatchdog();
   }
 
   private open(): void {
@@ -62,12 +66,13 @@ export class ChatLink {
     this.startWatchdog();
     this.socket = this.openSocket(this.api.chatUrl(), {
       onOpen: () => {
-        this.stopWatchdog();
+        this.noteSignOfLife();
         this.openedAt = this.device.now();
         this.listener.onStatus('open');
+        if (this.failures > 0) this.listener.onRecovered();
       },
       onFrame: (frame) => {
-        if (frame.type !== 'unread') this.stopWatchdog();
+        this.noteSignOfLife();
         this.listener.onFrame(frame);
       },
       onClose: (code) => void this.recover(code),
@@ -92,12 +97,18 @@ export class ChatLink {
     this.retry = setTimeout(() => this.open(), wait * (0.75 + this.device.random() / 2));
   }
 
-  /** Without signal a socket does not close. It only falls silent. */
+  /** Without signal a socket does not close. It only falls silent, so a quiet one is asked. */
+  private noteSignOfLife(): void {
+    this.stopWatchdog();
+    this.nextPing = setTimeout(() => this.send({ type: 'ping' }), PING_AFTER);
+  }
+
   private startWatchdog(): void {
     this.watchdog ??= setTimeout(() => void this.recover(), PATIENCE);
   }
 
   private stopWatchdog(): void {
+    clearTimeout(this.nextPing);
     clearTimeout(this.watchdog);
     this.watchdog = undefined;
   }

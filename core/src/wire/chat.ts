@@ -29,6 +29,7 @@ export const appFrameSchema = z.discriminatedUnion('type', [
     clientId: idSchema,
   }),
   z.object({ type: z.literal('read'), threadId: idSchema, messageId: idSchema.optional() }),
+  z.object({ type: z.literal('ping') }),
 ]);
 export type AppFrame = z.infer<typeof appFrameSchema>;
 
@@ -36,6 +37,6 @@ export const gatewayFrameSchema = z.discriminatedUnion('type', [
   chatMessageSchema.extend({ type: z.literal('message') }),
   z.object({ type: z.literal('unread'), threadId: idSchema, count: z.int() }),
   errorReplySchema.extend({ type: z.literal('error'), clientId: idSchema.optional() }),
-  z.object({ type: z.enum(['plan', 'threads']) }),
+  z.object({ type: z.enum(['plan', 'threads', 'pong']) }),
 ]);
 export type GatewayFrame = z.infer<typeof gatewayFrameSchema>;

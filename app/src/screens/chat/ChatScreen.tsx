@@ -28,7 +28,7 @@ import { ConnectionBanner } from './ConnectionBanner';
 export function ChatScreen(): ReactNode {
   const { employee } = useSession();
   const { data: threads = [] } = useThreads();
-  const drafts = useAppSelector((state) => state.drafts.byThread);
+  const drafts = useAppSelector((state) => state.drafts);
   const now = useNow(MINUTE);
   const lines = threadLines(threads, drafts, employee.id);
   return (

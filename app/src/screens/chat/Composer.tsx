@@ -2,50 +2,48 @@ import { LIMITS, lookUp } from '@social-care-shift/core';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Text, TextField } from '../../components';
+import { IconButton, TextField } from '../../components';
 import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import { useChat } from './ChatScope';
 
-export function Composer({ threadId, title }: { threadId: string; title: string }): ReactNode {
+interface Props {
+  threadId: string;
+  title: string;
+  onSend: () => void;
+}
+
+export function Composer({ threadId, title, onSend }: Props): ReactNode {
   const styles = useStyles(stylesFor);
   const { chat, status } = useChat();
   const draft = useAppSelector((state) => lookUp(state.drafts.byThread, threadId));
   const text = draft?.text ?? '';
   const { length } = text.trim();
   const isTooLong = length > LIMITS.textLength;
-  const isUnderWay = draft?.clientId !== undefined;
   return (
-    <>
-      {isUnderWay && status !== 'open' && (
-        <Text variant="secondary" color="muted">
-          {t('chat.underWay')}
-        </Text>
-      )}
-      <View style={styles.row}>
-        <View style={styles.field}>
-          <TextField
-            label={t('chat.message')}
-            placeholder={t('chat.message')}
-            labelHidden
-            multiline
-            value={text}
-            onChangeText={(typed) => chat.type(threadId, title, typed)}
-            error={isTooLong ? t('chat.tooLong', { max: LIMITS.textLength }) : undefined}
-          />
-        </View>
-        <View style={styles.send}>
-          <IconButton
-            kind="filled"
-            icon={SendHorizontal}
-            label={t('chat.send')}
-            disabled={status !== 'open' || length === 0 || isTooLong || isUnderWay}
-            onPress={() => chat.send(threadId)}
-          />
-        </View>
+    <View style={styles.row}>
+      <View style={styles.field}>
+        <TextField
+          label={t('chat.message')}
+          placeholder={t('chat.message')}
+          labelHidden
+          multiline
+          value={text}
+          onChangeText={(typed) => chat.type(threadId, title, typed)}
+          error={isTooLong ? t('chat.tooLong', { max: LIMITS.textLength }) : undefined}
+        />
       </View>
-    </>
+      <View style={styles.send}>
+        <IconButton
+          kind="filled"
+          icon={SendHorizontal}
+          label={t('chat.send')}
+          disabled={status !== 'open' || length === 0 || isTooLong}
+          onPress={onSend}
+        />
+      </View>
+    </View>
   );
 }
 

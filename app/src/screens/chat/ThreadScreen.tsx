@@ -1,43 +1,62 @@
 import { useIsFocused } from '@react-navigation/native';
-import { MINUTE, type ChatMessage } from '@social-care-shift/core';
+import { MINUTE } from '@social-care-shift/core';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useEffect, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
 import {
   BackHeader,
   BlankSlate,
   Button,
   Screen,
   SkeletonRows,
-  Text,
   useContentStyle,
 } from '../../components';
 import { useNow } from '../../hooks/useNow';
-import { useSession } from '../../hooks/useSession';
+import { useAppSelector, useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
-import { formatTimeOrDay } from '../../i18n/format';
-import { useStyles, type Theme } from '../../theme';
 import type { ScreenProps } from '../routes';
+import { Bubble, type ShownMessage } from './Bubble';
 import { useHistory } from './chat.queries';
 import { threadMessages } from './chat.view';
 import { useChat } from './ChatScope';
 import { Composer } from './Composer';
 import { ConnectionBanner } from './ConnectionBanner';
 
+/** Scrolled no further than this, the list still shows its newest message. */
+const AT_END = 24;
+const HOLD_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: AT_END };
+
 export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
   const { threadId, title } = route.params;
   const contentStyle = useContentStyle();
   const { chat, status, pushed } = useChat();
+  const { employee } = useSession();
   const history = useHistory(threadId);
   const now = useNow(MINUTE);
   const messages = threadMessages(threadId, history.data ?? [], pushed);
+  // A fetched history can hold a message whose echo is still on its way.
+  const unconfirmed = useAppSelector((state) => state.drafts.unconfirmed)
+    .filter((sent) => sent.threadId === threadId)
+    .filter((sent) => !messages.some(({ clientId }) => clientId === sent.clientId))
+    .reverse();
+  const list = useRef<FlatList<ShownMessage>>(null);
+  const [isAtEnd, setAtEnd] = useState(true);
 
   const newestId = messages[0]?.id;
-  const isReading = useIsFocused() && status === 'open' && history.isSuccess;
+  const isReading = useIsFocused() && isAtEnd && status === 'open' && history.isSuccess;
   useEffect(() => {
-    if (isReading && newestId) chat.markRead(threadId);
+    if (isReading && newestId) chat.markRead(threadId, newestId);
   }, [chat, threadId, isReading, newestId]);
 
+  function send() {
+    chat.send(threadId);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  // An own message keeps its key when it is confirmed, so that the list does not jump.
+  const keyOf = (message: ShownMessage): string =>
+    'from' in message && message.from.id !== employee.id ? message.id : message.clientId;
+  const shown = [...unconfirmed, ...messages];
   const earlier = (history.hasNextPage || history.isError) && status === 'open' && (
     <Button
       kind="plain"
@@ -50,21 +69,25 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
   return (
     <Screen
       header={<BackHeader title={title} />}
-      scrolls={messages.length === 0}
+      scrolls={shown.length === 0}
       footer={
         <>
           <ConnectionBanner />
-          <Composer threadId={threadId} title={title} />
+          <Composer threadId={threadId} title={title} onSend={send} />
         </>
       }
     >
-      {messages.length === 0 ? (
+      {shown.length === 0 ? (
         <NoMessages history={history} />
       ) : (
         <FlatList
           inverted
-          data={messages}
+          ref={list}
+          data={shown}
+          keyExtractor={keyOf}
           renderItem={({ item }) => <Bubble message={item} now={now} />}
+          onScroll={({ nativeEvent }) => setAtEnd(nativeEvent.contentOffset.y <= AT_END)}
+          maintainVisibleContentPosition={HOLD_POSITION}
           ListFooterComponent={earlier || null}
           contentContainerStyle={[contentStyle, LIST_END]}
           keyboardShouldPersistTaps="handled"
@@ -87,38 +110,5 @@ function NoMessages({ history }: { history: ReturnType<typeof useHistory> }): Re
   );
 }
 
-function Bubble({ message, now }: { message: ChatMessage; now: number }): ReactNode {
-  const styles = useStyles(stylesFor);
-  const isOwn = useSession().employee.id === message.from.id;
-  const sender = isOwn ? t('chat.you') : message.from.displayName;
-  return (
-    <View accessible style={[styles.bubble, isOwn ? styles.own : styles.other]}>
-      <Text variant="small" color={isOwn ? 'accent' : 'muted'}>
-        {`${sender} · ${formatTimeOrDay(message.sentAt, now)}`}
-      </Text>
-      <Text selectable>{message.text}</Text>
-    </View>
-  );
-}
-
 // The list is upside down, so its top is the end next to the composer.
 const LIST_END = { paddingTop: 12 };
-
-const stylesFor = ({ colors, washes, radius, space }: Theme) =>
-  StyleSheet.create({
-    bubble: {
-      maxWidth: '86%',
-      gap: 2,
-      paddingHorizontal: space.md,
-      paddingVertical: space.sm,
-      borderRadius: radius.card,
-    },
-    own: { alignSelf: 'flex-end', borderBottomRightRadius: 4, backgroundColor: washes.accent },
-    other: {
-      alignSelf: 'flex-start',
-      borderBottomLeftRadius: 4,
-      borderWidth: 1,
-      borderColor: colors.border,
-      backgroundColor: colors.card,
-    },
-  });

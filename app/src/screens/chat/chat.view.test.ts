@@ -17,7 +17,7 @@ test('a preview shows the draft, or else the last message and who wrote it', () 
     { id: 'c', title: 'C', unread: 0, lastMessage: message(3) },
     { id: 'constructor', title: 'D', unread: 0 },
   ];
-  const lines = threadLines(threads, { c: { text: 'Late' } }, 'me');
+  const lines = threadLines(threads, { byThread: { c: { text: 'Late' } }, unconfirmed: [] }, 'me');
   expect(lines.map(({ preview }) => preview)).toEqual([
     'Ben: Text 1',
     'You: Text 2',
@@ -26,9 +26,12 @@ test('a preview shows the draft, or else the last message and who wrote it', () 
   ]);
 });
 
-test('a draft can be reached without the list', () => {
-  expect(threadLines([], { office: { text: 'Late', title: 'Office' } }, 'me')).toEqual([
+test('a draft and an unconfirmed message can be reached without the list', () => {
+  const byThread = { office: { text: 'Late', title: 'Office' } };
+  const unconfirmed = [{ threadId: 'team', title: 'Team', text: 'Here', clientId: 'c-1' }];
+  expect(threadLines([], { byThread, unconfirmed }, 'me')).toEqual([
     { id: 'office', title: 'Office', unread: 0, preview: 'Draft: Late' },
+    { id: 'team', title: 'Team', unread: 0, preview: 'Not confirmed yet: Here' },
   ]);
 });
 

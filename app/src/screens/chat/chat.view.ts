@@ -1,5 +1,5 @@
-import { lookUp, type ChatMessage, type ChatThread } from '@social-care-shift/core';
-import type { Draft } from '../../chat/drafts.slice';
+import type { ChatMessage, ChatThread } from '@social-care-shift/core';
+import type { Draft, Drafts } from '../../chat/drafts.slice';
 import { t } from '../../i18n';
 
 export interface ThreadLine extends Pick<ChatThread, 'id' | 'title' | 'unread'> {
@@ -7,24 +7,32 @@ export interface ThreadLine extends Pick<ChatThread, 'id' | 'title' | 'unread'> 
   lastSentAt?: string;
 }
 
-/** A thread with a draft is listed even when the list could not be loaded. */
+/** A thread with undelivered text is listed even when the list could not be loaded. */
 export function threadLines(
   threads: readonly ChatThread[],
-  drafts: Record<string, Draft>,
+  drafts: Drafts,
   employeeId: string,
 ): ThreadLine[] {
-  const draftsOnly = Object.entries(drafts)
-    .filter(([id]) => !threads.some((thread) => thread.id === id))
-    .map(([id, { title = '' }]): ChatThread => ({ id, title, unread: 0 }));
-  return [...draftsOnly, ...threads].map(({ lastMessage, ...thread }) => ({
+  const undelivered = undeliveredLines(drafts);
+  const listed = threads.map(({ lastMessage, ...thread }) => ({
     ...thread,
-    preview: previewOf(lookUp(drafts, thread.id), lastMessage, employeeId),
+    preview: undelivered.get(thread.id)?.preview ?? previewOf(lastMessage, employeeId),
     lastSentAt: lastMessage?.sentAt,
   }));
+  const isListed = (line: ThreadLine): boolean => threads.some(({ id }) => id === line.id);
+  return [...[...undelivered.values()].filter((line) => !isListed(line)), ...listed];
 }
 
-function previewOf(draft: Draft | undefined, last: ChatMessage | undefined, employeeId: string) {
-  if (draft) return t('chat.draft', { text: draft.text });
+function undeliveredLines({ byThread, unconfirmed }: Drafts): Map<string, ThreadLine> {
+  const lines = new Map<string, ThreadLine>();
+  const add = (id: string, { title = '', text }: Draft, state: string): unknown =>
+    lines.set(id, { id, title, unread: 0, preview: `${state}: ${text}` });
+  for (const [id, draft] of Object.entries(byThread)) add(id, draft, t('chat.draft'));
+  for (const message of unconfirmed) add(message.threadId, message, t('chat.unconfirmed'));
+  return lines;
+}
+
+function previewOf(last: ChatMessage | undefined, employeeId: string): string {
   if (!last) return t('chat.noMessages');
   const sender = last.from.id === employeeId ? t('chat.you') : last.from.displayName;
   return `${sender}: ${last.text}`;

@@ -1,4 +1,4 @@
-import { NO_DRAFTS, type Drafts } from '../../chat/drafts.slice';
+import { NO_DRAFTS, upgradeDrafts, type Drafts } from '../../chat/drafts.slice';
 import { documentWriter, readDocument } from '../../storage/document.storage';
 import type { KeyValueStorage } from '../../storage/keyValue';
 import { UnreadableError } from '../../storage/keyValue';
@@ -69,7 +69,7 @@ export async function openEmployeeStorage(
   const writePlan = documentWriter<PlanCache>(storage, keys.plan);
   const writeDrafts = documentWriter<Drafts>(storage, keys.drafts);
   return {
-    stored: { journal, plan, drafts },
+    stored: { journal, plan, drafts: upgradeDrafts(drafts) },
     saveJournal: (changed) => writer.save(changed),
     async saveCaches(caches) {
       await writePlan(caches.plan);
