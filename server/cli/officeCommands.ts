@@ -1,5 +1,6 @@
 import { Argument, Option, type Command } from 'commander';
 import { EXPORT_NAMES } from '../office/exports/names';
+import { CSV_LISTS } from '../office/import/listNames';
 import { parseDay } from './arguments';
 import { importFiles } from './importFiles';
 import { exportCsv, printFeed, printRecord, say, setPassword } from './office';
@@ -17,10 +18,7 @@ export function addOfficeCommands(program: Command): void {
     .command('import')
     .description('send a plan; all of it is applied, or nothing')
     .argument('<files...>', 'JSON or CSV; together they are one import')
-    .option(
-      '--list <name>',
-      'what the CSV files hold: employees, clients, catalogue or assignments',
-    )
+    .addOption(new Option('--list <name>', 'what the CSV files hold').choices(CSV_LISTS))
     .option('--encoding <name>', 'how the files are saved, such as windows-1252', 'utf-8')
     .option(
       '--replace <from..to>',

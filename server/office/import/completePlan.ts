@@ -3,7 +3,7 @@ import type { Detail } from '../../http/apiError';
 import { paced } from '../../paced';
 import type { Listed, Reading } from './readPlan';
 import { remark } from './rows';
-import type { List } from './schema';
+import type { List } from './listNames';
 import type { Stored } from './stored';
 
 /** Settles what needs the other lists: an id's letter case, and a quantity that was left out. */

@@ -1,7 +1,7 @@
 import type { Detail } from '../../http/apiError';
 import type { Listed, Reading } from './readPlan';
 import { remark, type Located } from './rows';
-import type { List } from './schema';
+import type { List } from './listNames';
 import type { Stored } from './stored';
 import { isActive } from './employees';
 

@@ -144,6 +144,7 @@ it.each([
   ],
   ['line 2: A quotation mark', [HEADER, line({ notes: '"oh' }), line({ id: 2, notes: '' })]],
   ['line 2: A quotation mark', [HEADER, line({ notes: '"oh' }), line({ id: 2 })]],
+  ['line 2, id (id 1.0): A spreadsheet has made a number', [HEADER, line({ id: '1.0' })]],
   ['line 1: The header lacks: carer', [HEADER.replace('carer', 'who'), line()]],
   ['line 1: "notes" and "Hinweise" both mean', [`${HEADER};Hinweise`, line()]],
   ['line 1: There is no header', [line()]],

@@ -17,7 +17,14 @@ const COLUMN_OF_FIELD: Record<string, string> = {
   name: 'tour',
 };
 
-const windowSchema = z.object({ date: day, start: clock, end: clock });
+/** Taken as it stands, `4711.0` would plan visit 4711 a second time. */
+const notANumber = z
+  .string()
+  .refine(
+    (id) => !/^\d+[.,](0+|\d+E\+\d+)$/i.test(id),
+    'A spreadsheet has made a number of this id. Format its column as text.',
+  );
+const cellsSchema = z.object({ id: notANumber, date: day, start: clock, end: clock });
 const DAY_AND_MONTH = /^(\d\d?)[-/](\d\d?)[-/](?=\d{4}\b)/;
 
 export interface Cells {
@@ -38,7 +45,7 @@ export async function toSchedule(lines: Cells[]): Promise<Record<'tours' | 'assi
     const { date = '', start, end, client, carer, services, tour, ...sameNames } = line.value;
     const locate: Locate = (field = '') => line.locate(columnOf(field));
     const dated = isDayFirst ? date.replace(DAY_AND_MONTH, '$1.$2.') : date;
-    const { data: window, details } = check(windowSchema, { date: dated, start, end });
+    const { data: window, details } = check(cellsSchema, { ...sameNames, date: dated, start, end });
     if (details) {
       assignments.push({ value: sameNames, locate, faults: details });
       continue;
@@ -70,7 +77,7 @@ function columnOf(field: string): string {
 
 /** Many carers have a tour called "Früh" on one day, so the carer is part of what it is. */
 function tourIdFor(date: string, carer: string, name: string): string {
-  return `${date}-${sha256(JSON.stringify([carer, name]).toLowerCase()).slice(0, 12)}`;
+  return `${date}-${sha256(JSON.stringify([carer, ...name.split(/\s+/)]).toLowerCase()).slice(0, 12)}`;
 }
 
 /** Offsets count only if both have one, as in the hour that autumn repeats. */

@@ -1,5 +1,6 @@
 import { UnreadableLine, type Line } from './csvTable';
-import { fieldsOf, type CsvList } from './schema';
+import type { CsvList } from './listNames';
+import { fieldsOf } from './schema';
 import { plainName, unknownName } from './unknownNames';
 
 /** Each column, with the other names that it goes by. */

@@ -2,15 +2,9 @@ import { toSchedule, type Cells } from './csvAssignments';
 import { Columns } from './csvColumns';
 import { findSeparator, linesOf, UnreadableLine, type Line } from './csvTable';
 import type { Remarks, Row } from './rows';
-import { CSV_LISTS, type CsvFile, type CsvList, type List } from './schema';
+import { CSV_LISTS, listNamedBy, type CsvList, type List } from './listNames';
+import type { CsvFile } from './schema';
 import { MOST_UNKNOWN_NAMES } from './unknownNames';
-
-const IN_FILE_NAME: Record<CsvList, RegExp> = {
-  employees: /employee|mitarbeiter/i,
-  clients: /client|klient/i,
-  catalogue: /catalog|katalog/i,
-  assignments: /assignment|eins(a|ä|ae)tz/i,
-};
 
 /** The rows that a CSV file adds to the plan. What is wrong with the file goes to `remarks`. */
 export async function readCsvFile(
@@ -31,12 +25,6 @@ export async function readCsvFile(
     remarks.faults.push({ path: pathOf(file, error.number), message: error.message });
     return {};
   }
-}
-
-function listNamedBy(fileName: string): CsvList | undefined {
-  const name = fileName.normalize().split(/[\\/]/).pop() ?? '';
-  const [list, another] = CSV_LISTS.filter((each) => IN_FILE_NAME[each].test(name));
-  return another ? undefined : list;
 }
 
 async function readLines(file: CsvFile, list: CsvList, remarks: Remarks): Promise<Cells[]> {

@@ -80,7 +80,7 @@ export function countLines(text: string, atMost = Infinity): number {
 }
 
 function tidyCell(cell: string): string {
-  return cell.trim().replace(TEXT_FORMULA, '$1').replace(LINE_BREAK, '\n');
+  return cell.normalize().trim().replace(TEXT_FORMULA, '$1').replace(LINE_BREAK, '\n');
 }
 
 function* chunksOf(bytes: Buffer): Generator<Buffer> {

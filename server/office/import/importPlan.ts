@@ -14,7 +14,7 @@ import { replyTo, type ImportReply } from './reply';
 import { MAX_REMARKS } from './rows';
 import type { Import } from './save';
 import { saveSchedule } from './schedule';
-import { perList } from './schema';
+import { perList } from './listNames';
 import { loadStored } from './stored';
 import { withdrawnByAbsence, withdrawnByName, type Days } from './withdraw';
 

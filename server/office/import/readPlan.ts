@@ -7,16 +7,8 @@ import { readCsvFile } from './csvFile';
 import { countLines } from './csvTable';
 import { id } from './fields';
 import { MAX_REMARKS, remark, type Locate, type Remarks, type Row } from './rows';
-import {
-  cancellationSchema,
-  csvFilesSchema,
-  fieldsOf,
-  itemSchemas,
-  LISTS,
-  perList,
-  type Item,
-  type List,
-} from './schema';
+import { LISTS, perList, type List } from './listNames';
+import { cancellationSchema, csvFilesSchema, fieldsOf, itemSchemas, type Item } from './schema';
 import { unknownFields } from './unknownNames';
 
 /** Carers' records wait while a plan is written, and must not run into their timeout. */

@@ -2,7 +2,7 @@ import { detailSchema } from '@social-care-shift/core/wire';
 import { z } from 'zod';
 import { MAX_REMARKS } from './rows';
 import type { Change, Import } from './save';
-import { LISTS, perList, type List } from './schema';
+import { LISTS, perList, type List } from './listNames';
 import { findLacking, type Days } from './withdraw';
 
 const tallySchema = z.object({ created: z.int(), changed: z.int(), unchanged: z.int() });

@@ -2,7 +2,7 @@ import type { Organisation } from '../../auth/organisations';
 import { upsert } from '../../db/batches';
 import type { Queries, Tables } from '../../db/tables';
 import type { Reading } from './readPlan';
-import type { List } from './schema';
+import type { List } from './listNames';
 import type { Stored } from './stored';
 
 export interface Change<Row> {

@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { toSignInName } from '../../auth/organisations';
 import { newPasswordSchema } from '../../auth/passwords';
 import { choice, id, lenient, listOf, optional, quantity, yesOrNo } from './fields';
+import { CSV_LISTS, perList, type List } from './listNames';
 import { day, instantIn } from './times';
 
 const MAX_THREAD_MEMBERS = 5000;
@@ -82,29 +83,12 @@ const withTimes = (instant: z.ZodType<Instant>) => ({
   }),
 });
 
-export const CSV_LISTS = ['employees', 'clients', 'catalogue', 'assignments'] as const;
-export type CsvList = (typeof CSV_LISTS)[number];
-export const LISTS = [
-  'employees',
-  'clients',
-  'catalogue',
-  'tours',
-  'assignments',
-  'tasks',
-  'threads',
-] as const;
-export type List = (typeof LISTS)[number];
-
 type ItemSchemas = typeof WITHOUT_TIMES & ReturnType<typeof withTimes>;
 export type Item<Name extends List> = z.infer<ItemSchemas[Name]> &
   (Name extends 'assignments' ? { ownerEmployeeId: string } : unknown);
 
 export function itemSchemas(timeZone: string): ItemSchemas {
   return { ...WITHOUT_TIMES, ...withTimes(instantIn(timeZone)) };
-}
-
-export function perList<Value>(valueFor: (list: List) => Value): Record<List, Value> {
-  return Object.fromEntries(LISTS.map((list) => [list, valueFor(list)])) as Record<List, Value>;
 }
 
 const IN_ANY_ZONE = itemSchemas('UTC');

@@ -1,7 +1,7 @@
 import { byId, inBatches } from '../../db/batches';
 import type { AssignmentRow, Queries, Tables } from '../../db/tables';
 import type { Reading } from './readPlan';
-import type { List } from './schema';
+import type { List } from './listNames';
 
 /** The rows that a plan names or refers to, as they were before it, by id. */
 export type Stored = { [Name in List]: Map<string, Tables[Name]> };

@@ -5,6 +5,11 @@ import { lenient } from './fields';
 import { readClock, readDay, type Clock } from './spelling';
 
 const DAY_AND_CLOCK = /^(.*?\d)(?:T|,?\s+)(\d\d?[:.]\d\d(?![.\d]).*)$/i;
+const NO_DAY_BECAUSE: [RegExp, string][] = [
+  [/^((0?[1-9]|1[0-2])[-/]){2}\d+$/, 'is ambiguous: day and month could be swapped'],
+  [/^(0?[1-9]|1[0-2])[-/]\d\d[-/]\d+$/, 'has the month first'],
+  [/^\d{5}$/, "is a spreadsheet's number for a date"],
+];
 
 export const day: z.ZodType<Day> = spelt(
   'date',
@@ -54,9 +59,8 @@ function spelt<Value>(
 }
 
 function noDay(text: string): string {
-  return /^(0?[1-9]|1[0-2])([-/])(0?[1-9]|1[0-2])\2\d+$/.test(text)
-    ? `"${text}" is ambiguous: day and month could be swapped. Write it like 31.01.2027 or 2027-01-31.`
-    : `"${text}" is no date that exists. Write it like 31.01.2027 or 2027-01-31.`;
+  const [, cause] = NO_DAY_BECAUSE.find(([form]) => form.test(text)) ?? [];
+  return `"${text}" ${cause ?? 'is no date that exists'}. Write it like 31.01.2027 or 2027-01-31.`;
 }
 
 function offsetText(minutesAheadOfUtc: number): string {
