@@ -31,11 +31,13 @@ export async function createOrganisation(
   if (!zone) throw new Error(`"${details.timeZone}" is not a time zone such as Europe/Berlin.`);
 
   const { officeKey = newSecret() } = details;
-  const created = await db.query
-    .insertInto('organisations')
-    .values({ id, name, timeZone: zone.name, officeKeyHash: sha256(officeKey), feedPosition: 0 })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .executeTakeFirst();
+  const created = await db.write(id, (tx) =>
+    tx
+      .insertInto('organisations')
+      .values({ id, name, timeZone: zone.name, officeKeyHash: sha256(officeKey), feedPosition: 0 })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .executeTakeFirst(),
+  );
   if (!created.numInsertedOrUpdatedRows)
     throw new Error(`The organisation "${id}" already exists.`);
   return { orgCode: id, officeKey };
@@ -44,11 +46,13 @@ export async function createOrganisation(
 export async function rotateOfficeKey(db: Database, code: string): Promise<OfficeAccess> {
   const id = toSignInName(code);
   const officeKey = newSecret();
-  const { numUpdatedRows } = await db.query
-    .updateTable('organisations')
-    .set({ officeKeyHash: sha256(officeKey) })
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const { numUpdatedRows } = await db.write(id, (tx) =>
+    tx
+      .updateTable('organisations')
+      .set({ officeKeyHash: sha256(officeKey) })
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
   if (!numUpdatedRows) throw new Error(`There is no organisation "${id}".`);
   return { orgCode: id, officeKey };
 }

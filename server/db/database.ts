@@ -1,62 +1,65 @@
 import { join } from 'node:path';
+import { SECOND } from '@social-care-shift/core';
 import type { Settings } from '../settings';
-import type { Engine } from './engine';
+import type { Engine, Notice } from './engine';
 import { migrate } from './migrate';
 import { openPostgres } from './postgres';
-import { IN_MEMORY, openSqlite } from './sqlite';
+import { openSqlite, openSqliteInMemory } from './sqlite';
 import type { Queries } from './tables';
+import { Writes } from './writes';
 
-export interface Database extends Omit<Engine, 'lock'> {
+/** A silent holder of a lock, and then a silent waiter for it, are both gone within 30 seconds. */
+const GATEWAY_PATIENCE = 12 * SECOND;
+/** For a migration or a purge, whose statements take as long as the data is large. */
+export const ENDLESS_PATIENCE = 0;
+
+export interface Database extends Omit<Engine, 'transact'> {
   /**
-   * Runs `work` as one transaction, and an organisation's transactions one after the other. So
-   * what `work` reads stays true until it commits, and feed events commit in their order.
-   * Inside it, use `tx` only: on SQLite, `query` would wait for it for ever.
-   * A running gateway makes all its changes here, since `query` does not recover from a busy file.
+   * Applies all of `work` or none, and settles after the commit. An organisation's writes run in
+   * the order of their calls, so what `work` reads stays true and feed events commit in order.
+   * Those that are waiting share a commit. If another ends that transaction, `work` runs again: so
+   * it acts through `tx` only, one query at a time.
    */
   write: <Result>(orgId: string, work: (tx: Queries) => Promise<Result>) => Promise<Result>;
-  close: () => Promise<void>;
+  /** Listeners on every process hear of it if, and after, this write commits. */
+  announce: (tx: Queries, notice: Notice) => Promise<void>;
 }
 
 export function sqliteFile(dataDir: string): string {
   return join(dataDir, 'gateway.db');
 }
 
-/** Opens the database that the settings name, and creates or migrates it. */
-export async function openDatabase({
-  dataDir,
-  databaseUrl,
-}: Pick<Settings, 'dataDir' | 'databaseUrl'>): Promise<Database> {
-  return prepare(databaseUrl ? openPostgres(databaseUrl) : openSqlite(sqliteFile(dataDir)));
+/**
+ * Opens the database that the settings name, and creates or migrates it. `patience` is how many
+ * milliseconds to wait for PostgreSQL's answer to a statement.
+ */
+export async function openDatabase(
+  { dataDir, databaseUrl }: Pick<Settings, 'dataDir' | 'databaseUrl'>,
+  patience = GATEWAY_PATIENCE,
+): Promise<Database> {
+  const open = (millis: number): Engine =>
+    databaseUrl ? openPostgres(databaseUrl, millis) : openSqlite(sqliteFile(dataDir));
+  const migrating = open(ENDLESS_PATIENCE);
+  await migrate(migrating).finally(migrating.close);
+  return databaseOn(open(patience));
 }
 
 export async function openMemoryDatabase(): Promise<Database> {
-  return prepare(openSqlite(IN_MEMORY));
+  const engine = openSqliteInMemory();
+  await migrate(engine);
+  return databaseOn(engine);
 }
 
-async function prepare(engine: Engine): Promise<Database> {
-  const { lock, ...shared } = engine;
-  try {
-    await migrate(engine);
-  } catch (error) {
-    await engine.query.destroy();
-    throw error;
-  }
-  // Writers wait here and not at the lock, where each would keep a connection from the readers.
-  const lastWrites = new Map<string, Promise<unknown>>();
-  const write: Database['write'] = (orgId, work) => {
-    const run = (): ReturnType<typeof work> =>
-      engine.query.transaction().execute(async (tx) => {
-        await lock(tx, `organisation ${orgId}`);
-        return work(tx);
-      });
-    const result = Promise.resolve(lastWrites.get(orgId)).then(run, run);
-    lastWrites.set(orgId, result);
-    return result;
-  };
-  const close = async (): Promise<void> => {
+function databaseOn(engine: Engine): Database {
+  const { dialect, query, listen } = engine;
+  const writes = new Writes(engine);
+  return {
+    dialect,
+    query,
+    listen,
+    write: (orgId, work) => writes.add(orgId, work),
+    announce: async (tx, notice) => writes.announce(tx, notice),
     // A phone that gave up waiting has left no connection to wait for, only its write.
-    await Promise.allSettled(lastWrites.values());
-    await engine.query.destroy();
+    close: () => writes.finish().then(engine.close),
   };
-  return { ...shared, close, write };
 }

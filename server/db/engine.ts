@@ -25,11 +25,17 @@ export interface Listener {
 /** The little that SQLite and PostgreSQL do differently. */
 export interface Engine {
   dialect: Dialect;
+  /** For reading. It sees what is committed, and waits for no write. */
   query: Queries;
-  /** Waits until no other transaction holds this name, and holds it until `tx` ends. */
-  lock: (tx: Queries, name: string) => Promise<void>;
-  /** A query that a listener makes in answer sees all that `tx` wrote. */
-  announce: (tx: Queries, notice: Notice) => Promise<void>;
+  /**
+   * Runs `work` as one transaction, once no other of that name is running. The notices that it adds
+   * go out with the commit, so a query that a listener makes in answer sees all that it wrote.
+   */
+  transact: (
+    name: string,
+    work: (tx: Queries, notices: Notice[]) => Promise<void>,
+  ) => Promise<void>;
   /** Resolves, once listening, to the function that stops it. */
   listen: (listener: Listener) => Promise<() => Promise<void>>;
+  close: () => Promise<void>;
 }

@@ -1,6 +1,6 @@
 import { mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import Libsql from 'libsql';
+import { DatabaseSync } from '@photostructure/sqlite';
 import { emptyStore, PLAN, startInstance } from '../testing';
 import { sqliteFile } from './database';
 import saved from './fixtures/format-1.json';
@@ -8,7 +8,7 @@ import saved from './fixtures/format-1.json';
 it('opens a database of format 1 whole', async () => {
   const { DATA_DIR } = await emptyStore();
   mkdirSync(DATA_DIR);
-  const file = new Libsql(sqliteFile(DATA_DIR));
+  const file = new DatabaseSync(sqliteFile(DATA_DIR));
   file.exec(readFileSync(join(__dirname, 'fixtures/format-1.sql'), 'utf8'));
   file.close();
 

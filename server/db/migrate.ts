@@ -7,9 +7,8 @@ import { initial } from './migrations/initial';
 const MIGRATIONS = [initial, format2];
 
 /** Runs in one locked transaction, so that of two processes the second finds the work done. */
-export async function migrate({ query, lock, dialect }: Engine): Promise<void> {
-  await query.transaction().execute(async (tx) => {
-    await lock(tx, 'migrations');
+export async function migrate({ transact, dialect }: Engine): Promise<void> {
+  await transact('migrations', async (tx) => {
     await sql`create table if not exists migrations (version integer primary key)`.execute(tx);
     const applied = await tx.selectFrom('migrations').select('version').execute();
     const current = Math.max(0, ...applied.map(({ version }) => version));
