@@ -6,7 +6,7 @@ it('has safe defaults, also for variables that are empty', () => {
     port: 8080,
     host: '127.0.0.1',
     dataDir: resolve('data'),
-    trustProxy: false,
+    trustProxy: ['loopback'],
     accessTokenTtlSeconds: 900,
     refreshTokenTtlSeconds: 14 * 86_400,
     logLevel: 'info',

@@ -24,7 +24,8 @@ const environmentSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://, or be unset for SQLite')
     .optional(),
-  TRUST_PROXY: z.union([z.stringbool(), addresses]).default(false),
+  // Behind a proxy that is not trusted, all callers would share one limit on failed sign-ins.
+  TRUST_PROXY: z.union([z.stringbool(), addresses]).default(['loopback']),
   ACCESS_TOKEN_TTL_SECONDS: wholeNumber(1, 365 * DAY_SECONDS).default(900),
   REFRESH_TOKEN_TTL_SECONDS: wholeNumber(1, 365 * DAY_SECONDS).default(14 * DAY_SECONDS),
   LOG_LEVEL: z

@@ -98,6 +98,51 @@ describe('guessing passwords', () => {
     expect(statuses.sort()).toEqual([...Array(10).fill(401), ...Array(20).fill(429)]);
   });
 
+  const loginFrom = (address, fields) =>
+    gateway.as().request({
+      method: 'POST',
+      url: '/auth/login',
+      headers: { 'x-forwarded-for': address },
+      payload: { orgCode: 'north', username: 'anna', password: PASSWORD, ...fields },
+    });
+  const spray = async (count, addressOf = (_index) => '192.0.2.1') => {
+    const guesses = Array.from({ length: count }, (_, index) =>
+      loginFrom(addressOf(index), { username: `carer${index}` }),
+    );
+    return (await Promise.all(guesses)).map(({ status }) => status).sort();
+  };
+
+  it.each([
+    ['one address', () => '192.0.2.1', '192.0.2.2'],
+    [
+      'one address in two spellings',
+      (index) => `${index % 2 ? '::ffff:' : ''}192.0.2.1`,
+      '::ffff:192.0.2.2',
+    ],
+    ['one IPv6 network', (index) => `2001:db8::${index}`, '2001:db8:0:1::1'],
+  ])('judges only 50 guesses at 60 accounts from %s', async (_name, addressOf, elsewhere) => {
+    expect(await spray(60, addressOf)).toEqual([...Array(50).fill(401), ...Array(10).fill(429)]);
+    expect(await loginFrom(addressOf(0))).toMatchObject(refusal(429, 'too_many_attempts'));
+    expect((await loginFrom(elsewhere)).status).toBe(200);
+    gateway.clock.now += 15 * MINUTE;
+    expect((await loginFrom(addressOf(0))).status).toBe(200);
+  });
+
+  it("does not let one known password clear an address's failures", async () => {
+    await spray(49);
+    expect((await loginFrom('192.0.2.1')).status).toBe(200);
+    expect(await spray(2)).toEqual([401, 429]);
+  });
+
+  it('never shuts out a station that mistypes twice a minute all morning', async () => {
+    for (let minutes = 0; minutes < 120; minutes += 10) {
+      const slips = Array.from({ length: 20 }, (_, index) => ({ username: `${minutes}.${index}` }));
+      await Promise.all(slips.map((slip) => loginFrom('192.0.2.1', slip)));
+      expect((await loginFrom('192.0.2.1')).status).toBe(200);
+      gateway.clock.now += 10 * MINUTE;
+    }
+  });
+
   it('starts counting anew after a sign-in', async () => {
     await guess(9);
     await login();

@@ -18,7 +18,7 @@ export function signInRoutes(app: Server, context: Context): void {
         response: { 200: loginReplySchema },
       },
     },
-    ({ body }) => signIn(context, body),
+    ({ body, ip }) => signIn(context, body, ip),
   );
 
   app.post(

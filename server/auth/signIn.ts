@@ -6,23 +6,34 @@ import { ApiError } from '../http/apiError';
 import { toSignInName } from './organisations';
 import { matchesPassword } from './passwords';
 import { endSessions, startSession } from './sessions';
-import { accountHash, assertNotThrottled, countFailure, forgetFailures } from './throttle';
+import {
+  accountHash,
+  addressHash,
+  assertNotThrottled,
+  countFailure,
+  forgetFailures,
+} from './throttle';
 
-export async function signIn(context: Context, credentials: Credentials): Promise<LoginReply> {
+export async function signIn(
+  context: Context,
+  credentials: Credentials,
+  address: string,
+): Promise<LoginReply> {
   const { db, passwordCost } = context;
   const orgId = toSignInName(credentials.orgCode);
   const name = toSignInName(credentials.username);
   const employee = await findAccount(db.query, orgId, name);
   const account = accountHash(orgId, employee ? { id: employee.id } : { name });
+  const attempt = { account, address: addressHash(address) };
 
-  await assertNotThrottled(context, account);
+  await assertNotThrottled(context, attempt);
   const matches = await matchesPassword(credentials.password, employee?.passwordHash, passwordCost);
   if (!employee || !matches) {
-    await countFailure(context, account);
+    await countFailure(context, attempt);
     throw signInFailed();
   }
   // Guesses sent all at once pass the first check together.
-  await assertNotThrottled(context, account);
+  await assertNotThrottled(context, attempt);
 
   return db.write(orgId, async (tx) => {
     // The office may have shut the account while the password was being checked.
