@@ -7,6 +7,7 @@ import type { Context } from './context';
 import type { LogStream } from './http/logging';
 import { serveOpenApi } from './http/openapi';
 import { createServer, type Server } from './http/server';
+import { compressReplies, tagReplies } from './http/smallReplies';
 import { statusRoutes } from './http/statusRoutes';
 import { OFFICE_ROUTES } from './office/routes';
 import { outboxRoute } from './outbox/routes';
@@ -30,6 +31,7 @@ export async function buildGateway(options: GatewayOptions): Promise<Server> {
 
   const mount = (...features: ((scope: Server, context: Context) => void)[]): void => {
     void app.register(async (scope: Server) => {
+      await compressReplies(scope);
       scope.addHook('onRequest', (_request, reply, done) => {
         reply.header('cache-control', 'no-store');
         done();
@@ -40,6 +42,7 @@ export async function buildGateway(options: GatewayOptions): Promise<Server> {
   mount(statusRoutes, signInRoutes, chatSocketRoute);
   mount(
     requireCarer,
+    tagReplies,
     signOutRoute,
     planRoutes,
     taskRoutes,
