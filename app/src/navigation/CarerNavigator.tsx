@@ -17,6 +17,7 @@ import { TimeEntriesScreen } from '../screens/timeEntries/TimeEntriesScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { InCurrentLanguage } from './InCurrentLanguage';
 import { TabBar } from './TabBar';
+import { useOrientation } from './useOrientation';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -26,10 +27,12 @@ const NO_BACK_SWIPE = { gestureEnabled: false };
 
 /** Every screen of a signed-in carer. Each draws its own header. */
 export function CarerNavigator(): ReactNode {
+  const orientation = useOrientation();
   return (
     <ChatScope>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
+        screenListeners={orientation}
         screenLayout={({ children }) => <InCurrentLanguage>{children}</InCurrentLanguage>}
       >
         <Stack.Screen name="Tabs" component={Tabs} />

@@ -5,11 +5,11 @@ import { ActivityIndicator } from 'react-native-paper';
 import { useActiveTheme, useStyles, type TextColor, type Theme } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchHabits } from './Touchable';
 
 type Kind = 'filled' | 'outlined' | 'plain' | 'danger';
 
-interface Props {
+interface Props extends TouchHabits {
   label: string;
   /** A promise is not awaited: pass `busy` to show that it is under way. */
   onPress: () => unknown;

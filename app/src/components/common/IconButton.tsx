@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useStyles, type TextColor, type Theme } from '../../theme';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchHabits } from './Touchable';
 
-interface Props {
+interface Props extends TouchHabits {
   icon: LucideIcon;
   /** What a screen reader says. */
   label: string;
@@ -17,8 +17,6 @@ interface Props {
   badge?: number;
   alarming?: boolean;
   disabled?: boolean;
-  /** Takes every one of several quick taps, as a stepper's button must. */
-  repeats?: boolean;
 }
 
 export function IconButton({

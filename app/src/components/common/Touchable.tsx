@@ -10,10 +10,17 @@ import { TouchableRipple } from 'react-native-paper';
 import { useActiveTheme } from '../../theme';
 import { useSingleTap } from './doubleTap';
 
-interface Props extends AccessibilityProps, Pick<ViewProps, 'onLayout' | 'hitSlop'> {
-  onPress: () => void;
+export interface TouchHabits {
   /** Takes every one of several quick taps, as a stepper's button must. */
   repeats?: boolean;
+  /** Lies where a writing hand rests, so a touch that stays for long is no press. */
+  underHand?: boolean;
+}
+
+const IGNORE_RESTING = { delayLongPress: 1000, onLongPress: () => undefined };
+
+interface Props extends TouchHabits, AccessibilityProps, Pick<ViewProps, 'onLayout' | 'hitSlop'> {
+  onPress: () => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -25,6 +32,7 @@ export function Touchable({
   role = 'button',
   onPress,
   repeats,
+  underHand,
   style,
   ...rest
 }: Props): ReactNode {
@@ -33,6 +41,7 @@ export function Touchable({
   return (
     <TouchableRipple
       {...rest}
+      {...(underHand && IGNORE_RESTING)}
       role={role}
       onPress={press}
       style={[styles.touchable, style]}

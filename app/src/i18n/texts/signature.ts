@@ -19,6 +19,13 @@ export const signature = bilingual(
       confirm: 'Confirm without signature',
       hint: 'This completes the assignment. Only the office can change it afterwards.',
     },
+    strokes: 'Signature of {{name}}',
+    otherName: {
+      title: 'Client or representative?',
+      message: 'The client is {{clientName}}, but the name entered is {{signerName}}.',
+      client: 'Confirm as client',
+      representative: 'Confirm as representative',
+    },
     discard: {
       title: 'Discard the signature?',
       message: 'It has not been confirmed, so the assignment stays unsigned.',
@@ -47,6 +54,13 @@ export const signature = bilingual(
       title: 'Warum fehlt die Unterschrift?',
       confirm: 'Ohne Unterschrift bestätigen',
       hint: 'Damit ist der Einsatz abgeschlossen. Danach kann ihn nur das Büro ändern.',
+    },
+    strokes: 'Unterschrift von {{name}}',
+    otherName: {
+      title: 'Klient oder Vertretung?',
+      message: 'Der Einsatz ist für {{clientName}}, eingetragen ist aber {{signerName}}.',
+      client: 'Als Klient bestätigen',
+      representative: 'Als Vertretung bestätigen',
     },
     discard: {
       title: 'Unterschrift verwerfen?',

@@ -17,7 +17,7 @@ interface Props {
 
 export function PadActions({ compact, canConfirm, ...on }: Props): ReactNode {
   const styles = useStyles(stylesFor);
-  const clear = { icon: Eraser, label: t('signature.clear'), onPress: on.onClear };
+  const clear = { icon: Eraser, label: t('signature.clear'), onPress: on.onClear, underHand: true };
   return (
     <View style={styles.row}>
       {compact ? (
@@ -29,6 +29,7 @@ export function PadActions({ compact, canConfirm, ...on }: Props): ReactNode {
         large={!compact}
         kind="outlined"
         label={t('signature.without.action')}
+        underHand
         onPress={on.onNoSignature}
         style={styles.minor}
       />
@@ -36,6 +37,7 @@ export function PadActions({ compact, canConfirm, ...on }: Props): ReactNode {
         icon={compact ? undefined : Check}
         label={t('signature.confirm')}
         disabled={!canConfirm}
+        underHand
         onPress={on.onConfirm}
         style={styles.main}
       />

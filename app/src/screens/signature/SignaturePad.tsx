@@ -1,89 +1,80 @@
-import { useMemo, useRef, useState } from 'react';
-import type { Dispatch, ReactNode, SetStateAction } from 'react';
-import { Keyboard, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import type { Dispatch, ReactNode, RefObject, SetStateAction } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components';
 import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
-import { addToInk, boxFor, toPath, type Ink, type Point, type Size } from './ink';
+import { addToInk, boxFor, PAPER, toPath, type Ink, type Point, type Size } from './ink';
 import { InkLayer, LiveInkLayer, type LiveInk } from './InkLayer';
 import { createPen } from './pen';
+import type { PadHandle } from './PenArea';
 
-// Dark ink on white paper in both themes, as the office will print it.
-const PAPER = { ground: '#ffffff', line: '#cbd5e1', hint: '#475569' };
 // The keyboard can squeeze the paper until the hint would cover the ink.
 const SMALLEST_WITH_HINT = 0.35;
 
 interface Props {
   ink?: Ink;
   setInk: Dispatch<SetStateAction<Ink | undefined>>;
+  /** For the PenArea around it, which brings the touches. */
+  ref: RefObject<PadHandle | null>;
 }
 
 /** Fills the room that it is given with the largest paper of the ink's shape. */
-export function SignaturePad({ ink, setInk }: Props): ReactNode {
+export function SignaturePad({ ink, setInk, ref }: Props): ReactNode {
   const styles = useStyles(stylesFor);
   const [room, setRoom] = useState<Size>({ width: 1, height: 1 });
   const box = ink?.box ?? boxFor(room);
   const scale = Math.min(room.width / box.width, room.height / box.height);
+  // A browser measures too late for the touch that asks.
+  useEffect(() => ref.current?.locate(), [ref, room, box.height]);
   return (
     <View
       style={styles.room}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)}
     >
-      <Paper key={box.height} {...box} scale={scale} path={ink?.path ?? ''} setInk={setInk} />
+      <Paper ref={ref} {...box} scale={scale} path={ink?.path ?? ''} setInk={setInk} />
     </View>
   );
 }
 
-type PaperProps = Size & Pick<Props, 'setInk'> & { scale: number; path: string };
+type PaperProps = Size & Omit<Props, 'ink'> & { scale: number; path: string };
 
-function Paper({ width, height, scale, path, setInk }: PaperProps): ReactNode {
+function Paper({ width, height, scale, path, setInk, ref }: PaperProps): ReactNode {
   const styles = useStyles(stylesFor);
+  const paper = useRef<View>(null);
+  const corner = useRef<Point>({ x: 0, y: 0 });
   const [piece, setPiece] = useState<LiveInk | null>(null);
   const [stroke, setStroke] = useState<LiveInk | null>(null);
-  const origin = useRef<Point>({ x: 0, y: 0 });
   const pen = useMemo(() => {
     const box = { width, height };
     return createPen(box, {
       onDraw: (points) => piece?.show(toPath(points)),
       onPiece: (points) => stroke?.show((drawn) => drawn + toPath(points)),
-      onStroke(pieces) {
-        setInk((ink) => addToInk(ink, box, pieces));
-        stroke?.show('');
-      },
+      onWipe: () => [piece, stroke].forEach((layer) => layer?.show('')),
+      onStroke: (pieces) => setInk((ink) => addToInk(ink, box, pieces)),
     });
   }, [width, height, piece, stroke, setInk]);
 
-  // `locationX` goes wrong once a touch leaves the view, so it only serves to find the corner.
-  function begin({ nativeEvent: { pageX, pageY, locationX, locationY } }: GestureResponderEvent) {
-    origin.current = { x: pageX - locationX, y: pageY - locationY };
-    // On Android, true keeps native views from taking the gesture.
-    return true;
+  function locate() {
+    paper.current?.measure((_x, _y, _width, _height, x, y) => (corner.current = { x, y }));
   }
 
-  function follow(action: 'press' | 'move' | 'lift', { nativeEvent }: GestureResponderEvent) {
-    for (const { identifier, pageX, pageY } of nativeEvent.changedTouches) {
-      const point = {
-        x: (pageX - origin.current.x) / scale,
-        y: (pageY - origin.current.y) / scale,
-      };
-      pen[action](identifier, point);
-    }
-  }
+  useImperativeHandle(ref, () => ({
+    pen,
+    locate,
+    pointOf: ({ pageX, pageY }) => ({
+      x: (pageX - corner.current.x) / scale,
+      y: (pageY - corner.current.y) / scale,
+    }),
+  }));
 
   return (
     <View
+      ref={paper}
       accessible
       role="img"
       aria-label={t('signature.pad')}
       style={[styles.paper, { width: width * scale, height: height * scale }]}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={begin}
-      onResponderStart={(event) => follow('press', event)}
-      onResponderMove={(event) => follow('move', event)}
-      onResponderEnd={(event) => follow('lift', event)}
-      onResponderTerminate={() => pen.lift()}
-      onResponderRelease={Keyboard.dismiss}
     >
       {scale >= SMALLEST_WITH_HINT && (
         <View style={styles.line}>

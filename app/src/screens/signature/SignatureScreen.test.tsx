@@ -1,5 +1,5 @@
 import { runningEntry } from '@social-care-shift/core';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { pass, renderApp, tap, type } from '../../testing/renderApp';
 import { draw } from './testing/draw';
@@ -47,15 +47,68 @@ test('a representative signs under their own name, which a wrong tap does not lo
   expect(signature()?.strokesSvg).toContain('viewBox="0 0 600 300"><path d="M20 100l380 60"');
 });
 
+test('a name that is typed before choosing Representative is kept', async () => {
+  await openSignature();
+  await type('Signer name', 'Eva Muster');
+  await tap('Representative', 'radio');
+  expect(screen.getByLabelText('Signer name')).toHaveDisplayValue('Eva Muster');
+  await tap('Client', 'radio');
+  expect(screen.getByLabelText('Signer name')).toHaveDisplayValue('Gisela Muster');
+});
+
+test.each(['client', 'representative'])('another name is a %s only on request', async (role) => {
+  const { signature } = await openSignature();
+  await type('Signer name', 'Eva Muster');
+  draw([10, 50], [200, 80]);
+  await tap('Confirm');
+  await tap('Close');
+  expect(signature()).toBeUndefined();
+
+  await tap('Confirm');
+  await tap(`Confirm as ${role}`);
+  expect(signature()).toMatchObject({ signerName: 'Eva Muster', signerRole: role });
+  expect(signature()?.strokesSvg).toContain('M20 100l380 60');
+});
+
+test("the client's name in another order raises no question", async () => {
+  const { signature } = await openSignature();
+  await type('Signer name', 'muster, Gisela ');
+  draw([10, 50], [200, 80]);
+  await tap('Confirm');
+  expect(signature()?.signerRole).toBe('client');
+});
+
+test('a hand that rests on Confirm does not press it, but a slow finger does', async () => {
+  const { signature } = await openSignature();
+  draw([10, 50], [200, 80]);
+  await userEvent.longPress(confirm(), { duration: 2000 });
+  await pass(500);
+  expect(signature()).toBeUndefined();
+
+  await userEvent.longPress(confirm(), { duration: 800 });
+  await pass(500);
+  expect(signature()?.status).toBe('signed');
+});
+
+test('the display turns only once a screen has slid in', async () => {
+  await openSignature();
+  expect(lockAsync).toHaveBeenLastCalledWith(OrientationLock.PORTRAIT_UP);
+  fireEvent(screen.getByLabelText('Signature pad'), 'appear');
+  expect(lockAsync).toHaveBeenLastCalledWith(OrientationLock.LANDSCAPE);
+
+  await tap('Close');
+  expect(lockAsync).toHaveBeenLastCalledWith(OrientationLock.LANDSCAPE);
+  fireEvent(screen.getByRole('heading', { name: 'Assignment' }), 'appear');
+  expect(lockAsync).toHaveBeenLastCalledWith(OrientationLock.PORTRAIT_UP);
+});
+
 test('three taps on Confirm return to the visit, which offers travel', async () => {
   const { work } = await openSignature();
-  expect(lockAsync).toHaveBeenLastCalledWith(OrientationLock.LANDSCAPE);
   draw([10, 50], [200, 80]);
   const button = confirm();
   [1, 2, 3].forEach(() => fireEvent.press(button));
   await pass(0);
   await pass(500);
-  expect(lockAsync).toHaveBeenLastCalledWith(OrientationLock.PORTRAIT_UP);
 
   await tap('Start travel');
   expect(runningEntry(work(), 'activity')?.activityType).toBe('travel');

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Signing } from '@social-care-shift/core';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -15,13 +15,14 @@ import { useRecording } from '../../components/recording/useRecording';
 import { useAssignment } from '../../hooks/usePlan';
 import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
-import { holdOrientation } from '../../platform/orientation';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { PINNED_TEXT_SCALE, useStyles, type Theme } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { svgOf, type Ink } from './ink';
 import { NoSignatureSheet } from './NoSignatureSheet';
+import { OtherSignerSheet } from './OtherSignerSheet';
 import { PadActions } from './PadActions';
+import { PenArea, type PadHandle } from './PenArea';
 import { signingSummary } from './signature.view';
 import { SignaturePad } from './SignaturePad';
 import { SignerPanel } from './SignerPanel';
@@ -31,12 +32,10 @@ import { useSignerForm } from './useSignerForm';
 const PORTRAIT_PAD_HEIGHT = 0.32;
 const ROOMY_WIDTH = 760;
 
+type Outcome = Pick<Signing, 'status' | 'strokesSvg'>;
+
 export function SignatureScreen({ route, navigation }: ScreenProps<'Signature'>): ReactNode {
   const assignment = useAssignment(route.params.assignmentId, route.params.date);
-  useEffect(() => {
-    holdOrientation('landscape');
-    return () => holdOrientation('portrait');
-  }, []);
   // The office has withdrawn it meanwhile, which the screen beneath explains.
   useEffect(() => {
     if (!assignment) navigation.goBack();
@@ -53,6 +52,8 @@ function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode
   const form = useSignerForm(assignment.clientName);
   const [ink, setInk] = useState<Ink>();
   const [isGivingReason, setGivingReason] = useState(false);
+  const [inDoubt, setInDoubt] = useState<Outcome>();
+  const pad = useRef<PadHandle>(null);
   const leave = useLeaveGuard(ink !== undefined, {
     title: t('signature.discard.title'),
     message: t('signature.discard.message'),
@@ -61,8 +62,16 @@ function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode
     destructive: true,
   });
 
-  async function sign(outcome: Pick<Signing, 'status' | 'strokesSvg'>) {
-    if (await report(recorder.sign(assignment.id, { ...form.signer, ...outcome }))) leave();
+  async function file(outcome: Outcome, signerRole = form.signer.signerRole) {
+    if (await report(recorder.sign(assignment.id, { ...form.signer, ...outcome, signerRole })))
+      leave();
+  }
+
+  function sign(outcome: Outcome) {
+    if (!form.isDoubtful) return file(outcome);
+    Keyboard.dismiss();
+    setGivingReason(false);
+    setInDoubt(outcome);
   }
 
   function askForReason() {
@@ -75,32 +84,44 @@ function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <TextScaleLimit value={PINNED_TEXT_SCALE}>
-        <SafeAreaView style={[styles.desk, isLandscape && styles.sideBySide]}>
-          <View style={[styles.part, isLandscape ? styles.left : styles.top]}>
-            <SignerPanel
-              summary={signingSummary(assignment)}
-              form={form}
-              onClose={navigation.goBack}
-            />
-          </View>
-          <View style={[styles.part, isLandscape ? styles.right : styles.bottom]}>
-            <View style={[styles.pad, !isLandscape && { flexBasis: height * PORTRAIT_PAD_HEIGHT }]}>
-              <SignaturePad ink={ink} setInk={setInk} />
+        <PenArea pad={pad}>
+          <SafeAreaView style={[styles.desk, isLandscape && styles.sideBySide]}>
+            <View style={[styles.part, isLandscape ? styles.left : styles.top]}>
+              <SignerPanel
+                summary={signingSummary(assignment)}
+                form={form}
+                onClose={navigation.goBack}
+              />
             </View>
-            <PadActions
-              compact={width < ROOMY_WIDTH * Math.min(fontScale, PINNED_TEXT_SCALE)}
-              canConfirm={ink !== undefined && form.isComplete}
-              onClear={() => setInk(undefined)}
-              onNoSignature={askForReason}
-              onConfirm={() => ink && sign({ status: 'signed', strokesSvg: svgOf(ink) })}
-            />
-          </View>
-        </SafeAreaView>
+            <View style={[styles.part, isLandscape ? styles.right : styles.bottom]}>
+              <View
+                style={[styles.pad, !isLandscape && { flexBasis: height * PORTRAIT_PAD_HEIGHT }]}
+              >
+                <SignaturePad ref={pad} ink={ink} setInk={setInk} />
+              </View>
+              <PadActions
+                compact={width < ROOMY_WIDTH * Math.min(fontScale, PINNED_TEXT_SCALE)}
+                canConfirm={ink !== undefined && form.isComplete}
+                onClear={() => setInk(undefined)}
+                onNoSignature={askForReason}
+                onConfirm={() => ink && sign({ status: 'signed', strokesSvg: svgOf(ink) })}
+              />
+            </View>
+          </SafeAreaView>
+        </PenArea>
       </TextScaleLimit>
       {isGivingReason && (
         <NoSignatureSheet
           onConfirm={(status) => sign({ status })}
           onClose={() => setGivingReason(false)}
+        />
+      )}
+      {inDoubt && (
+        <OtherSignerSheet
+          signerName={form.signer.signerName.trim()}
+          clientName={assignment.clientName}
+          onChoose={(role) => file(inDoubt, role)}
+          onClose={() => setInDoubt(undefined)}
         />
       )}
     </KeyboardAvoidingView>

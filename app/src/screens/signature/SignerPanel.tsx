@@ -55,6 +55,8 @@ export function SignerPanel({ summary, form, onClose }: Props): ReactNode {
         autoCorrect={false}
         enterKeyHint="done"
         disableFullscreenUI
+        // Or on iOS, a hand that rests here would keep the touches from the pen.
+        rejectResponderTermination={false}
       />
     </>
   );

@@ -17,9 +17,12 @@ export interface Ink {
   path: string;
 }
 
+/** Dark ink on white paper in both themes, as the office will print it. */
+export const PAPER = { ground: '#ffffff', line: '#cbd5e1', hint: '#475569' };
+export const SHORTEST_STROKE = 8;
+
 const BOX_WIDTH = 600;
 const BOX_HEIGHTS = { min: 240, max: 480 };
-const SHORTEST_STROKE = 8;
 /** A third of the line's width. */
 const TOLERANCE = 1;
 const CORNER_RADIUS = 7;
@@ -46,7 +49,7 @@ export function svgOf({ box, path }: Ink): string {
   return toStrokesSvg(box, path);
 }
 
-export function hasMoved(points: Point[]): boolean {
+function hasMoved(points: Point[]): boolean {
   const [first] = points;
   return !!first && points.some((point) => distance(first, point) >= SHORTEST_STROKE);
 }

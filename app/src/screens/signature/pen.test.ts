@@ -10,6 +10,7 @@ function paper() {
   const pen = createPen(BOX, {
     onDraw: (points) => (sheet.mostRedrawn = Math.max(sheet.mostRedrawn, points.length)),
     onPiece: () => undefined,
+    onWipe: () => undefined,
     onStroke: (pieces) => (sheet.ink = addToInk(sheet.ink, BOX, pieces)),
   });
   const draw = ([first, ...rest]: Point[]) => {
@@ -79,6 +80,27 @@ test('a resting hand neither draws nor interrupts the writing finger', () => {
   pen.lift('hand');
   pen.move('finger', at(200, 100));
   pen.lift('finger');
+  expect(sheet.ink?.path).toBe('M100 100l100 0');
+});
+
+test('a hand that rolls as it settles gives way, and does not write as it slides along', () => {
+  const { sheet, pen, draw } = paper();
+  pen.press('hand', at(500, 300));
+  pen.move('hand', at(480, 290));
+  draw([at(100, 100), at(110, 100), at(200, 100)]);
+  pen.move('hand', at(300, 300));
+  draw([at(250, 100), at(250, 120)]);
+  pen.lift('hand');
+  expect(sheet.ink?.path).toBe('M100 100l100 0M250 100l0 20');
+});
+
+test('a hand that comes down just after the finger does not take its stroke', () => {
+  const { sheet, pen } = paper();
+  pen.press('finger', at(100, 100));
+  pen.press('hand', at(500, 300));
+  pen.move('finger', at(200, 100));
+  pen.lift('finger');
+  pen.lift('hand');
   expect(sheet.ink?.path).toBe('M100 100l100 0');
 });
 

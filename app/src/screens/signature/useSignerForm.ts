@@ -14,6 +14,8 @@ export interface SignerForm {
   control: Control<Signer>;
   signer: Signer;
   isComplete: boolean;
+  /** The role says client, but the name is somebody else's. */
+  isDoubtful: boolean;
   chooseRole(role: SignerRole): void;
 }
 
@@ -31,14 +33,31 @@ export function useSignerForm(clientName: string): SignerForm {
   const [signerName, signerRole] = useWatch({ control, name: ['signerName', 'signerRole'] });
   const names = useRef<Record<SignerRole, string>>({ client: clientName, representative: '' });
   const signer = { signerName, signerRole };
+  const isDoubtful = signerRole === 'client' && isOtherName(signerName, clientName);
 
   return {
     control,
     signer,
     isComplete: schema.isValidSync(signer),
+    isDoubtful,
     chooseRole(role) {
-      names.current[signerRole] = signerName;
+      if (role === signerRole) return;
+      // A relative's name is often typed first, and their role chosen afterwards.
+      names.current[isDoubtful ? role : signerRole] = signerName;
       reset({ signerRole: role, signerName: names.current[role] });
     },
   };
+}
+
+/** "muster, gisela" is no other name than "Gisela Muster", and a blank is none at all. */
+function isOtherName(typed: string, clientName: string): boolean {
+  const wordsOf = (name: string): string =>
+    name
+      .normalize()
+      .toLowerCase()
+      .split(/[\s,.-]+/)
+      .filter(Boolean)
+      .sort()
+      .join(' ');
+  return ![wordsOf(clientName), ''].includes(wordsOf(typed));
 }
