@@ -2,7 +2,7 @@ import { bilingual } from '../bilingual';
 
 export const today = bilingual(
   {
-    days: { yesterday: 'Yesterday', today: 'Today', tomorrow: 'Tomorrow' },
+    days: { yesterday: 'Yesterday', today: 'Today', tonight: 'Tonight', tomorrow: 'Tomorrow' },
     week: 'Week',
     backToToday: 'Back to today',
     takeOver: 'Take over',
@@ -22,6 +22,8 @@ export const today = bilingual(
     withdrawn: 'The office cancelled or moved: {{assignments}}',
     forgottenShift:
       'Your shift has been open for over 12 hours. If you forgot to end it, end it now.',
+    forgottenEntry:
+      '“{{name}}” has been running for over 2 hours. If you forgot to end it, end it now.',
     noShift: 'You are working without an open shift. Start it, so that your time counts.',
     bar: {
       state: {
@@ -34,7 +36,7 @@ export const today = bilingual(
     },
   },
   {
-    days: { yesterday: 'Gestern', today: 'Heute', tomorrow: 'Morgen' },
+    days: { yesterday: 'Gestern', today: 'Heute', tonight: 'Heute Nacht', tomorrow: 'Morgen' },
     week: 'Woche',
     backToToday: 'Zurück zu heute',
     takeOver: 'Übernehmen',
@@ -54,6 +56,8 @@ export const today = bilingual(
     withdrawn: 'Vom Büro abgesagt oder verlegt: {{assignments}}',
     forgottenShift:
       'Ihr Dienst läuft seit über 12 Stunden. Falls Sie das Dienstende vergessen haben, beenden Sie ihn jetzt.',
+    forgottenEntry:
+      '„{{name}}“ läuft seit über 2 Stunden. Falls Sie das Beenden vergessen haben, holen Sie es jetzt nach.',
     noShift: 'Sie arbeiten ohne laufenden Dienst. Beginnen Sie ihn, damit Ihre Zeit zählt.',
     bar: {
       state: {

@@ -4,7 +4,7 @@ import { Text, Touchable } from '../../components';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
 import { useStyles, type Theme } from '../../theme';
-import { weekOf } from './today.view';
+import { weekOf } from './days.view';
 
 interface Props {
   date: string;
@@ -19,7 +19,7 @@ export const DaysOfWeek = memo(function DaysOfWeek({ date, today, onPick }: Prop
   const styles = useStyles(stylesFor);
   return (
     <View role="radiogroup" aria-label={t('today.week')} style={styles.strip}>
-      {weekOf(date).map((day) => {
+      {weekOf(date, today).map((day) => {
         const chosen = day === date;
         const text = {
           color: chosen ? 'accent' : 'text',

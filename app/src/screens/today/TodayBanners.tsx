@@ -9,7 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { useAppSelector, useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { planActions } from '../../store/plan.slice';
-import { shiftHint, withdrawalsText } from './today.view';
+import { withdrawalsText, workHint } from './today.view';
 
 /** What the carer should know before going on. */
 export function TodayBanners({ isStale }: { isStale: boolean }): ReactNode {
@@ -19,7 +19,7 @@ export function TodayBanners({ isStale }: { isStale: boolean }): ReactNode {
   const online = useAppSelector((state) => state.runtime.online);
   const clockSkewed = useAppSelector((state) => state.runtime.clockSkewed);
   const withdrawals = useAppSelector((state) => state.plan.withdrawals);
-  const hint = useAppSelector((state) => shiftHint(state.journal.work, now));
+  const hint = useAppSelector((state) => workHint(state.journal.work, now));
   return (
     <>
       <OfflineBanner />
@@ -34,7 +34,7 @@ export function TodayBanners({ isStale }: { isStale: boolean }): ReactNode {
           onClose={() => store.dispatch(planActions.withdrawalsSeen())}
         />
       )}
-      {hint && <Banner tone="amber" icon={Timer} message={t(`today.${hint}`)} />}
+      {hint && <Banner tone="amber" icon={Timer} message={hint} />}
     </>
   );
 }

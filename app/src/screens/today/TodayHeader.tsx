@@ -5,19 +5,20 @@ import { DayPicker, Icon, TabHeader, Text, Touchable } from '../../components';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
 import { PINNED_TEXT_SCALE } from '../../theme';
-import { dayTitle } from './today.view';
+import { dayTitle } from './days.view';
 
 interface Props {
   date: string;
   today: string;
+  isHome: boolean;
   onPick: (date: string) => void;
 }
 
-export function TodayHeader({ date, today, onPick }: Props): ReactNode {
+export function TodayHeader({ date, today, isHome, onPick }: Props): ReactNode {
   const [isPicking, setPicking] = useState(false);
   return (
     <>
-      <TabHeader title={dayTitle(date, today)}>
+      <TabHeader title={dayTitle(date, today, isHome)}>
         <Touchable
           aria-label={`${formatDay(date)}, ${t('common.picker.title')}`}
           onPress={() => setPicking(true)}

@@ -10,12 +10,14 @@ import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { useActiveTheme } from '../../theme';
 import { WorkCard } from '../workTime/WorkCard';
+import { dayLine } from '../workTime/workTime.view';
 import { AssignmentList } from './AssignmentList';
+import { weekOf } from './days.view';
 import { DaysOfWeek } from './DaysOfWeek';
 import { NextBar } from './NextBar';
 import { PlanState } from './PlanState';
 import { useListedTour, useOwnRefresh, useRevealRow } from './today.hooks';
-import { needsAttention, weekOf } from './today.view';
+import { needsAttention } from './today.view';
 import { TodayBanners } from './TodayBanners';
 import { TodayHeader } from './TodayHeader';
 import { useShownDay } from './useShownDay';
@@ -27,9 +29,9 @@ export function TodayScreen(): ReactNode {
   const now = useNow(MINUTE);
   const today = useAppSelector((state) => state.runtime.today);
   const shown = useShownDay(now);
-  const { date, pick } = shown;
+  const { date, home, isHome, pick } = shown;
   const current = useOwnRefresh(useDay(date));
-  const { day, listedDate, leftOver, next } = useListedTour(shown, current);
+  const { day, listedDate, leftOver, next } = useListedTour(shown, current, now);
   // Before the first visit and after the last, the shift's buttons at the top come next.
   const isUnderWay = day.assignments.some(({ status }) => status !== 'planned');
   const opensAtTop = useAppSelector((state) => needsAttention(state, now)) || !isUnderWay;
@@ -38,7 +40,7 @@ export function TodayScreen(): ReactNode {
   return (
     <Screen
       scrolls={false}
-      header={<TodayHeader date={date} today={today} onPick={pick} />}
+      header={<TodayHeader isHome={isHome} date={date} today={today} onPick={pick} />}
       footer={next && <NextBar assignment={next} />}
     >
       <ScrollView
@@ -57,10 +59,14 @@ export function TodayScreen(): ReactNode {
         <View ref={contentRef} collapsable={false} style={contentStyle}>
           <TodayBanners isStale={day.plan === 'known' && day.hasFailed} />
           <DaysOfWeek date={date} today={today} onPick={pick} />
-          {!weekOf(date).includes(today) && (
-            <Button kind="plain" label={t('today.backToToday')} onPress={() => pick(today)} />
+          {!weekOf(date, today).includes(today) && (
+            <Button kind="plain" label={t('today.backToToday')} onPress={() => pick(home)} />
           )}
-          <WorkCard />
+          <WorkCard
+            pickedDay={
+              isHome ? undefined : dayLine(current.entries, date, current.plan === 'known')
+            }
+          />
           <AssignmentList
             date={listedDate}
             day={day}

@@ -2,15 +2,10 @@ import { BLANK_RECORD, NO_WORK, type AssignmentStatus, type Work } from '@social
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { headingOf } from '../../sync/state/journal';
 import { plannedAssignment } from '../../testing/fixtures';
-import {
-  dayTitle,
-  nextAssignment,
-  rowView,
-  shiftHint,
-  tourGroups,
-  weekOf,
-  workingDay,
-} from './today.view';
+import { entry, local, workOf } from '../../testing/timeEntries';
+import { followingOn, stillRunning } from './acrossMidnight';
+import { dayTitle, weekOf, workingDay } from './days.view';
+import { nextAssignment, rowView, tourGroups, workHint } from './today.view';
 
 const DAY = '2027-01-06';
 
@@ -96,16 +91,15 @@ test('a row of another day names that day', () => {
   });
 });
 
-test('a week runs from Monday to Sunday, across a change of the clocks', () => {
-  expect(weekOf('2027-03-28').map((day) => day.slice(8))).toEqual([
-    '22',
-    '23',
-    '24',
-    '25',
-    '26',
-    '27',
-    '28',
-  ]);
+test.each([
+  ['runs from Monday to Sunday, across a change of the clocks', '28', '24', '22 23 24 25 26 27 28'],
+  ['has tomorrow on a Sunday', '21', '21', '16 17 18 19 20 21 22'],
+  ['stays put when that tomorrow is picked', '22', '21', '16 17 18 19 20 21 22'],
+  ['has yesterday on a Monday', '22', '22', '21 22 23 24 25 26 27'],
+  ['follows a day that lies far off', '03', '22', '01 02 03 04 05 06 07'],
+])('the week %s', (_, date, today, days) => {
+  const week = weekOf(`2027-03-${date}`, `2027-03-${today}`);
+  expect(week.map((day) => day.slice(8)).join(' ')).toBe(days);
 });
 
 test('the title names the day that is shown', () => {
@@ -116,12 +110,47 @@ test('the title names the day that is shown', () => {
 test('a night shift keeps its day after midnight, but a forgotten shift does not', () => {
   const night = onShiftSince('2027-01-05T22:00');
   const [atThree, atEleven] = [Date.parse(`${DAY}T03:00`), Date.parse(`${DAY}T11:00`)];
-  expect([workingDay(night, DAY, atThree), shiftHint(night, atThree)]).toEqual([
+  expect([workingDay(night, DAY, atThree), workHint(night, atThree)]).toEqual([
     '2027-01-05',
     undefined,
   ]);
-  expect([workingDay(night, DAY, atEleven), shiftHint(night, atEleven)]).toEqual([
+  expect([workingDay(night, DAY, atEleven), workHint(night, atEleven)]).toEqual([
     DAY,
-    'forgottenShift',
+    expect.stringContaining('open for over 12 hours'),
   ]);
+});
+
+test('an activity that was left running is pointed out', () => {
+  const travelling = workOf(entry('shift', '06:00'), entry('activity', '08:00'));
+  expect(workHint(travelling, local('09:00'))).toBeUndefined();
+  expect(workHint(travelling, local('10:30'))).toMatch(/^“Travel” has been running for over 2/);
+});
+
+describe('around midnight', () => {
+  const due = (time: string, fields: Partial<CarerAssignment> = {}): CarerAssignment => {
+    const plannedStart = new Date(local(`2027-01-0${time}`)).toISOString();
+    return { ...visit(time), plannedStart, plannedEnd: plannedStart, ...fields };
+  };
+  const ids = (visits: CarerAssignment[]) => visits.map(({ id }) => id);
+  const tour = [due('6T22:30', { status: 'signed' }), due('7T02:00')];
+
+  test('a row names the day on which it is due, not its tour’s', () => {
+    expect(rowView(tour[1]!, DAY).detail).toMatch(/^Thu, 7 January/);
+  });
+
+  test('an open shift takes in the next day’s visits up to the first long gap', () => {
+    const nextDay = ['7T01:00', '7T05:30', '7T21:00'].map((time) => due(time));
+    expect(ids(followingOn(tour, nextDay, true, local('22:00')))).toEqual(['7T01:00', '7T05:30']);
+    expect(ids(followingOn(tour, nextDay, false, local('22:00')))).toEqual(['7T01:00']);
+  });
+
+  test('a late shift does not take in the next morning', () => {
+    expect(followingOn([due('6T21:30')], [due('7T06:00')], true, local('22:30'))).toEqual([]);
+  });
+
+  test('yesterday’s tour stays whole until its last open visit is six hours overdue', () => {
+    const yesterday = [due('6T08:00', { tourId: 'early' }), ...tour];
+    expect(stillRunning(yesterday, local('2027-01-07T07:59'))).toEqual(tour);
+    expect(stillRunning(yesterday, local('2027-01-07T08:00'))).toEqual([]);
+  });
 });

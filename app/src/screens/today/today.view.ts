@@ -8,34 +8,12 @@ import {
   type Tour,
   type Work,
 } from '@social-care-shift/core';
-import moment from 'moment';
 import { t } from '../../i18n';
-import { formatDay, formatTimeOfDay, formatTimeOrDay } from '../../i18n/format';
+import { entryName, formatDay, formatTimeOfDay, formatTimeOrDay } from '../../i18n/format';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import type { Withdrawal } from '../../store/plan.slice';
 import type { RootState } from '../../store/store';
-import { dayOf, dayPlus } from '../../utils/calendar';
-
-/** The day that Today opens on: after midnight in a night shift, still the shift's. */
-export function workingDay(work: Work, today: Day, now: number): Day {
-  const shift = runningEntry(work, 'shift');
-  const isNightShift =
-    shift && !isForgotten(shift, now) && dayOf(shift.start) === dayPlus(today, -1);
-  return isNightShift ? dayPlus(today, -1) : today;
-}
-
-/** Monday to Sunday. */
-export function weekOf(date: Day): Day[] {
-  const monday = dayPlus(date, 1 - moment(date).isoWeekday());
-  return Array.from({ length: 7 }, (_, index) => dayPlus(monday, index));
-}
-
-export function dayTitle(date: Day, today: Day): string {
-  if (date === today) return t('today.days.today');
-  if (date === dayPlus(today, 1)) return t('today.days.tomorrow');
-  if (date === dayPlus(today, -1)) return t('today.days.yesterday');
-  return formatDay(date, 'weekdayName');
-}
+import { dayOf } from '../../utils/calendar';
 
 export interface AssignmentGroup {
   key: string;
@@ -90,7 +68,7 @@ function latestStarted(assignments: CarerAssignment[]): CarerAssignment | undefi
     .pop();
 }
 
-function isDone({ status }: CarerAssignment): boolean {
+export function isDone({ status }: CarerAssignment): boolean {
   return status === 'signed' || status === 'transmitted';
 }
 
@@ -100,9 +78,10 @@ export interface RowView {
   detail?: string;
 }
 
-/** A row from another day says which. */
+/** A row that is due on another day says which. */
 export function rowView(assignment: CarerAssignment, shownDay: Day): RowView {
-  const day = assignment.date === shownDay ? undefined : formatDay(assignment.date);
+  const dueOn = dayOf(assignment.plannedStart);
+  const day = dueOn === shownDay ? undefined : formatDay(dueOn);
   return {
     start: formatTimeOfDay(assignment.plannedStart),
     end: formatTimeOfDay(assignment.plannedEnd),
@@ -110,10 +89,15 @@ export function rowView(assignment: CarerAssignment, shownDay: Day): RowView {
   };
 }
 
-export function shiftHint(work: Work, now: number): 'forgottenShift' | 'noShift' | undefined {
-  const shift = runningEntry(work, 'shift');
-  if (shift) return isForgotten(shift, now) ? 'forgottenShift' : undefined;
-  return runningAssignmentId(work) === undefined ? undefined : 'noShift';
+/** What was left running, or else not started. */
+export function workHint(work: Work, now: number): string | undefined {
+  const forgotten = (['shift', 'break', 'activity'] as const)
+    .flatMap((kind) => runningEntry(work, kind) ?? [])
+    .find((entry) => isForgotten(entry, now));
+  if (forgotten?.kind === 'shift') return t('today.forgottenShift');
+  if (forgotten) return t('today.forgottenEntry', { name: entryName(forgotten) });
+  const lacksShift = runningAssignmentId(work) !== undefined && workStatus(work) === 'off';
+  return lacksShift ? t('today.noShift') : undefined;
 }
 
 export function withdrawalsText(withdrawals: Withdrawal[], today: Day): string {
@@ -128,7 +112,7 @@ export function needsAttention({ runtime, plan, journal }: RootState, now: numbe
   return (
     runtime.clockSkewed ||
     plan.withdrawals.length > 0 ||
-    shiftHint(journal.work, now) !== undefined ||
+    workHint(journal.work, now) !== undefined ||
     workStatus(journal.work) === 'on_break'
   );
 }

@@ -1,10 +1,11 @@
 import { useAppSelector, useSession } from '../../hooks/useSession';
 import { runtimeChanged } from '../../store/runtime.slice';
-import { workingDay } from './today.view';
+import { workingDay } from './days.view';
 
 export interface ShownDay {
   date: string;
-  /** It is the working day, and not one that the carer has picked. */
+  /** The working day, which is shown unless the carer has picked another. */
+  home: string;
   isHome: boolean;
   pick: (date: string) => void;
 }
@@ -18,5 +19,5 @@ export function useShownDay(now: number): ShownDay {
   const picked = useAppSelector((state) => state.runtime.picked);
   const pick = (date: string) => void store.dispatch(runtimeChanged({ picked: { home, date } }));
   const date = picked?.home === home ? picked.date : home;
-  return { date, isHome: date === home, pick };
+  return { date, home, isHome: date === home, pick };
 }

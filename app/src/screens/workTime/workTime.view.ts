@@ -53,10 +53,11 @@ export function statusLine(work: Work, today: Day): WorkLine {
   return { date, detail, figure };
 }
 
-/** All the shifts of one work day. */
-export function dayLine(entries: TimeEntry[], date: Day): WorkLine {
+/** All the shifts of one work day. Only a day that is known can be said to have none. */
+export function dayLine(entries: TimeEntry[], date: Day, isKnown = true): WorkLine {
   const shifts = shiftsOf(entries, date);
-  if (shifts.length === 0) return { date, detail: t('workTime.noShift') };
+  if (shifts.length === 0)
+    return { date, detail: t(isKnown ? 'workTime.noShift' : 'workTime.notLoaded') };
   const periods = shifts.map(({ start, end }) =>
     end ? formatTimeRange(start, end) : t('workTime.since', { time: formatTimeOfDay(start) }),
   );
