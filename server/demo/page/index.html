@@ -23,7 +23,7 @@
           <h2><i data-lucide="user-round"></i>Carers</h2>
           <div id="carers" class="rows"></div>
           <p>
-            Tap one to fill in the sign-in form. Organisation <code id="org-code"></code>, password
+            Tap one to pick up their phone. Organisation <code id="org-code"></code>, password
             <code id="password"></code>.
           </p>
         </section>

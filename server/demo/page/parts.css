@@ -90,6 +90,9 @@ h2 .chip {
   background: none;
   text-align: left;
 }
+.row[aria-pressed='true'] {
+  border-color: var(--accent);
+}
 
 .tile,
 .logo {
