@@ -162,6 +162,15 @@ it('tells the same fault once, with a count', async () => {
   ]);
 });
 
+it.each([
+  ['120,000 items or lines', '\n'.repeat(120_001)],
+  ['2,000,000 cells', 'a+'.repeat(2_000_001)],
+])('refuses more than %s', async (limit, text) => {
+  expect(await postLines(HEADER, text)).toMatchObject(
+    refusal(413, 'too_large', { message: expect.stringContaining(limit) }),
+  );
+});
+
 it('asks what a file holds if its name does not say', async () => {
   expect(await post({ 'week9.csv': HEADER })).toMatchObject(
     refusal(400, 'invalid_request', { message: expect.stringContaining('--list') }),

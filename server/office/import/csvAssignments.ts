@@ -42,12 +42,12 @@ export async function toSchedule(lines: Cells[]): Promise<Record<'tours' | 'assi
   const assignments: Row[] = [];
 
   for await (const line of paced(lines)) {
-    const { date = '', start, end, client, carer, services, tour, ...sameNames } = line.value;
+    const { id, date = '', start, end, client, carer, services, tour, ...sameNames } = line.value;
     const locate: Locate = (field = '') => line.locate(columnOf(field));
     const dated = isDayFirst ? date.replace(DAY_AND_MONTH, '$1.$2.') : date;
-    const { data: window, details } = check(cellsSchema, { ...sameNames, date: dated, start, end });
+    const { data: window, details } = check(cellsSchema, { id, date: dated, start, end });
     if (details) {
-      assignments.push({ value: sameNames, locate, faults: details });
+      assignments.push({ value: { id, ...sameNames }, locate, faults: details });
       continue;
     }
     const tourId = tour && carer && tourIdFor(window.date, carer, tour);
@@ -57,13 +57,14 @@ export async function toSchedule(lines: Cells[]): Promise<Record<'tours' | 'assi
     }
     const lastDay = isBefore(window.end, window.start) ? dayPlus(window.date, 1) : window.date;
     const value = {
-      ...sameNames,
+      id,
       tourId,
       clientId: client,
       ownerEmployeeId: carer,
       plannedStart: `${window.date} ${start}`,
       plannedEnd: `${lastDay} ${end}`,
       plannedServices: toServices(services),
+      ...sameNames,
     };
     assignments.push({ value, locate });
   }

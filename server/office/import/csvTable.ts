@@ -8,7 +8,7 @@ const SEPARATORS = [';', ',', '\t', '|'];
 const HEAD_LENGTH = 32 * 1024;
 const CHUNK_BYTES = 32 * 1024;
 const COLUMNS_OF_A_SPREADSHEET = 16_384;
-const LINE_BREAK = /\r\n?|\n/g;
+export const LINE_BREAK = /\r\n?|\n/g;
 /** How programs keep Excel from dropping leading zeros. */
 const TEXT_FORMULA = /^="(.*)"$/;
 
@@ -61,7 +61,7 @@ export async function linesOf(text: string, delimiter: string): Promise<Line[]> 
     if (cells.some((cell) => /^".*\n/.test(cell) && cell.includes(delimiter)))
       throw unclosedQuote();
     if (cells.some(Boolean)) lines.push({ number, cells });
-    number += countLines(record.join());
+    number += 1 + countMatches(record.join(), LINE_BREAK);
     return null;
   }
 
@@ -72,10 +72,11 @@ export async function linesOf(text: string, delimiter: string): Promise<Line[]> 
   return lines;
 }
 
-export function countLines(text: string, atMost = Infinity): number {
-  const breaks = text.matchAll(LINE_BREAK);
-  let count = 1;
-  while (count < atMost && !breaks.next().done) count++;
+/** Counts no further than one beyond `limit`. */
+export function countMatches(text: string, pattern: RegExp, limit = Infinity): number {
+  const matches = text.matchAll(pattern);
+  let count = 0;
+  while (count <= limit && !matches.next().done) count++;
   return count;
 }
 

@@ -4,7 +4,7 @@ import { ApiError } from '../../http/apiError';
 import { check, validate } from '../../http/input';
 import { paced } from '../../paced';
 import { readCsvFile } from './csvFile';
-import { countLines } from './csvTable';
+import { countMatches, LINE_BREAK } from './csvTable';
 import { id } from './fields';
 import { MAX_REMARKS, remark, type Locate, type Remarks, type Row } from './rows';
 import { LISTS, perList, type List } from './listNames';
@@ -12,7 +12,8 @@ import { cancellationSchema, csvFilesSchema, fieldsOf, itemSchemas, type Item } 
 import { unknownFields } from './unknownNames';
 
 /** Carers' records wait while a plan is written, and must not run into their timeout. */
-export const MAX_ITEMS = 120_000;
+const MAX_ITEMS = 120_000;
+const MAX_CELLS = 2_000_000;
 
 export type Listed<Name extends List> = Item<Name> & { locate: Locate };
 export type Plan = { [Name in List]: Listed<Name>[] };
@@ -54,19 +55,7 @@ export async function readPlan(body: unknown, timeZone: string): Promise<Reading
 
 async function collectRows(body: unknown, remarks: Remarks): Promise<Record<List, Row[]>> {
   const { csv, ...lists } = validate(bodySchema, body);
-  const sizes = [
-    ...LISTS.map((list) => lists[list].length),
-    ...csv.map(({ text }) => countLines(text, MAX_ITEMS + 1)),
-  ];
-  if (sizes.reduce((a, b) => a + b) > MAX_ITEMS) {
-    const limit = `${MAX_ITEMS.toLocaleString('en')} items or lines`;
-    throw new ApiError(
-      413,
-      'too_large',
-      `The plan is larger than the limit of ${limit}. Split it.`,
-    );
-  }
-
+  assertWithinLimits(Object.values(lists), csv.map(({ text }) => text).join(''));
   const rows = perList((list) =>
     lists[list].flatMap((value, index): Row[] =>
       isEmpty(value)
@@ -93,6 +82,20 @@ async function collectRows(body: unknown, remarks: Remarks): Promise<Record<List
   return rows;
 }
 
+function assertWithinLimits(lists: unknown[][], csv: string): void {
+  const tooLarge = (limit: number, of: string): ApiError =>
+    new ApiError(
+      413,
+      'too_large',
+      `The plan is larger than the limit of ${limit.toLocaleString('en')} ${of}. Split it.`,
+    );
+  const lines = countMatches(csv, LINE_BREAK, MAX_ITEMS);
+  const items = lists.reduce((sum, list) => sum + list.length, lines);
+  if (items > MAX_ITEMS) throw tooLarge(MAX_ITEMS, 'items or lines');
+  if (countMatches(csv, /[;,\t|+]/g, MAX_CELLS) > MAX_CELLS)
+    throw tooLarge(MAX_CELLS, 'cells and services');
+}
+
 async function readList(
   reading: Reading,
   list: List,
@@ -116,7 +119,7 @@ async function readList(
     } else if (!contents.has(place.id)) {
       contents.set(place.id, content);
       if (reason) reading.withdrawals.push({ id: place.id ?? '', locate, reason });
-      else (reading.plan[list] as object[]).push({ ...item, locate });
+      else (reading.plan[list] as object[]).push({ locate, ...item });
     } else if (!isDeepStrictEqual(content, contents.get(place.id))) {
       reading.faults.push(
         remark(place, key, `An earlier item has this ${key} too, with other content.`),

@@ -77,14 +77,14 @@ function nextAssignment(
   };
   const owner = item.reassign ? item.ownerEmployeeId : nextOwner(job, tours, planned, before);
   const fresh = {
-    ...progressOf(BLANK_RECORD),
     orgId: job.organisation.id,
     day: '',
     ownerEmployeeId: owner,
     formerOwnerIds: '[]',
     version: 1,
+    ...progressOf(BLANK_RECORD),
   };
-  return settle(job, tours, { ...(before ?? fresh), ...planned }, owner);
+  return settle(job, tours, Object.assign(fresh, before, planned), owner);
 }
 
 function nextOwner(
