@@ -34,7 +34,7 @@ export function nextMove(carer: Carer, visit: CarerAssignment | undefined, dice:
   const tap =
     (rule: Rule): Move =>
     () =>
-      Promise.all((dice.chance(0.05) ? [rule, rule] : [rule]).map((one) => carer.tap(one, visit)));
+      Promise.all((dice.chance(0.05) ? [rule, rule] : [rule]).map((one) => carer.tap(one)));
 
   function edit(entity: EditTarget['entity'], entityId: string): Move {
     const target = { entity, entityId, edge: dice.pick(['start', 'end'] as const) };
@@ -45,7 +45,7 @@ export function nextMove(carer: Carer, visit: CarerAssignment | undefined, dice:
   function atTheVisit(visit: CarerAssignment): Odds<Move> {
     const { id, status, record } = visit;
     const item = dice.pick(CATALOGUE);
-    const start = tap(startAssignment(id));
+    const start = tap(startAssignment(id, visit.copy));
     const corrections: Odds<Move> = [
       [6, tap(setService(visit, item, dice.between(1, item.maxQuantity)))],
       [3, tap(removeService(id, item.code))],

@@ -42,9 +42,7 @@ async function carryOn(carer: Carer, dice: Dice): Promise<void> {
 }
 
 function currentVisit({ state }: Carer): CarerAssignment | undefined {
-  const planned = Object.entries(state.plan.days).flatMap(([date, day]) =>
-    selectAssignmentsOn(state, date, day),
-  );
+  const planned = Object.keys(state.plan.days).flatMap((date) => selectAssignmentsOn(state, date));
   return [...selectUnfinishedAssignments(state), ...planned].find(
     ({ status, record }) => status === 'planned' || isUnfinished(record),
   );

@@ -69,14 +69,14 @@ export class Carer {
     await this.handset.unlessKilled(this.session.refreshPlan());
   }
 
-  tap(rule: Rule, visit?: CarerAssignment): Promise<Outcome> {
+  tap(rule: Rule): Promise<Outcome> {
     const facts: Fact[] = [];
     const watched: Rule = (work, stamp) => {
       const outcome = rule(work, stamp);
       if (!isViolation(outcome)) facts.push(...changedFacts(this.id, work, outcome));
       return outcome;
     };
-    return this.report(this.session.recorder.apply(watched, visit), facts);
+    return this.report(this.session.recorder.apply(watched), facts);
   }
 
   sign(visitId: string, signing = this.newSigning()): Promise<Outcome> {
@@ -92,7 +92,7 @@ export class Carer {
   /** The four taps that record an ordinary visit. */
   tapsFor(visitId: string): (() => Promise<Outcome>)[] {
     return [
-      () => this.tap(startAssignment(visitId), this.sees(visitId)),
+      () => this.tap(startAssignment(visitId, this.sees(visitId).copy)),
       () => this.tap(recordAllAsPlanned(this.sees(visitId), CATALOGUE)),
       () => this.tap(endAssignment(visitId)),
       () => this.sign(visitId),
@@ -121,7 +121,7 @@ export class Carer {
   private async report(tap: Promise<TapResult>, facts: Fact[]): Promise<Outcome> {
     const { handset, session } = this;
     const outcome = await handset.unlessKilled(tap);
-    this.oracle.witness({ handset, session: session, facts, outcome });
+    this.oracle.witness({ handset, session, facts, outcome });
     return outcome;
   }
 }

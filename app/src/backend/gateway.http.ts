@@ -1,7 +1,8 @@
-import type { Acknowledgement, Instant, LoginReply, OpenTakeovers } from '@social-care-shift/core';
+import type { Instant, LoginReply, OpenTakeovers } from '@social-care-shift/core';
 import type { AxiosAdapter } from 'axios';
 import type { Gateway, GatewayApi } from './gateway';
-import { createRequest, type Request } from './httpRequest';
+import { cursorHeader, sendItems } from './httpOutbox';
+import { createRequest, type Request, type TaggedReplies } from './httpRequest';
 import { createHttpSession, hasTokens, type HttpSession } from './httpSession';
 
 export function createHttpGateway(baseUrl: string, adapter?: AxiosAdapter): Gateway {
@@ -15,6 +16,7 @@ export function createHttpGateway(baseUrl: string, adapter?: AxiosAdapter): Gate
 
 function createApi(baseUrl: string, anonymous: Request, session: HttpSession): GatewayApi {
   const { request } = session;
+  const tagged: TaggedReplies = new Map();
   const list = <Item>(url: string, params?: object): Promise<Item[]> =>
     request<Item[]>({ url, params, accepts: Array.isArray });
 
@@ -26,24 +28,24 @@ function createApi(baseUrl: string, anonymous: Request, session: HttpSession): G
       const { now } = await anonymous<{ now: Instant }>({ url: '/time', accepts: has('now') });
       return now;
     },
-    getDay: (date) =>
-      request({ url: '/tours', params: { date }, accepts: (day) => day.date === date }),
-    getCatalogue: () => list('/catalogue'),
-    getTasks: () => list('/tasks'),
-    async send({ id, entity, entityId, createdAt, payload }, signal) {
-      await request<Acknowledgement>({
-        method: 'post',
-        url: '/outbox',
-        data: { id, entity, entityId, createdAt, payload },
+    getDay: (date, cursor, signal) =>
+      request({
+        url: '/tours',
+        params: { date },
+        headers: cursorHeader(cursor),
         signal,
-        urgent: true,
-        accepts: (reply) => reply.id === id,
-      });
-    },
+        tagged,
+        accepts: (day) => day.date === date,
+      }),
+    getCatalogue: (signal) =>
+      request({ url: '/catalogue', signal, tagged, accepts: Array.isArray }),
+    getTasks: (signal) => request({ url: '/tasks', signal, tagged, accepts: Array.isArray }),
+    send: (items, cursor, signal) => sendItems(session, items, cursor, signal),
     getOpenTakeovers: () =>
       request<OpenTakeovers>({ url: '/takeovers/open', accepts: has('assignments') }),
     takeOver: (data) =>
       request({ method: 'post', url: '/takeovers', data, accepts: ({ id }) => id === data.id }),
+    getTakeover: (id) => request({ url: `/takeovers/${id}`, accepts: (reply) => reply.id === id }),
     getThreads: () => list('/chat/threads'),
     getMessages: (threadId, before) =>
       list(`/chat/threads/${encodeURIComponent(threadId)}/messages`, { before }),

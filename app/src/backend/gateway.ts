@@ -14,6 +14,7 @@ import type {
   Task,
   Tokens,
 } from '@social-care-shift/core';
+import type { GatewayError } from './gatewayError';
 
 /** Every call rejects with a `GatewayError`. */
 export interface Gateway {
@@ -28,17 +29,27 @@ export interface TokenKeeper {
   onExpired(): void;
 }
 
+/** What the gateway itself has said of each item of a request. */
+export interface Answer {
+  acknowledged: string[];
+  /** By item id. */
+  failures: Map<string, GatewayError>;
+  cursor?: string;
+}
+
 /** The gateway as one signed-in employee sees it. */
 export interface GatewayApi {
   checkHealth(): Promise<void>;
   getTime(): Promise<Instant>;
-  getDay(date: Day): Promise<DayPlan>;
-  getCatalogue(): Promise<ServiceCatalogItem[]>;
-  getTasks(): Promise<Task[]>;
-  /** Resolves only on the gateway's acknowledgement of this very item. */
-  send(snapshot: Snapshot, signal: AbortSignal): Promise<void>;
+  /** Like `send`, it fails as `restored` if the gateway never issued `cursor`. */
+  getDay(date: Day, cursor?: string, signal?: AbortSignal): Promise<DayPlan>;
+  getCatalogue(signal?: AbortSignal): Promise<ServiceCatalogItem[]>;
+  getTasks(signal?: AbortSignal): Promise<Task[]>;
+  /** Rejects unless the gateway has answered for each of these very items. */
+  send(items: Snapshot[], cursor?: string, signal?: AbortSignal): Promise<Answer>;
   getOpenTakeovers(): Promise<OpenTakeovers>;
   takeOver(request: TakeoverRequest): Promise<Takeover>;
+  getTakeover(id: string): Promise<Takeover>;
   getThreads(): Promise<ChatThread[]>;
   getMessages(threadId: string, before?: string): Promise<ChatMessage[]>;
   /** Carries the current access token. */

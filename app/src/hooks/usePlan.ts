@@ -1,14 +1,15 @@
-import { MINUTE, type Day, type DayPlan, type TimeEntry, type Tour } from '@social-care-shift/core';
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { type Day, type TimeEntry, type Tour } from '@social-care-shift/core';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
-import { dayQueryKey, PLAN_QUERY_KEY } from '../backend/queries';
+import { PLAN_QUERY_KEY } from '../backend/queries';
 import {
   selectAssignment,
   selectAssignmentsOn,
+  selectDay,
   type CarerAssignment,
 } from '../store/assignments.selectors';
-import { entriesOn, selectIsInWindow } from '../store/time.selectors';
+import { entriesOn } from '../store/time.selectors';
 import { useAppSelector, useSession } from './useSession';
 
 const NO_TOURS: Tour[] = [];
@@ -22,30 +23,17 @@ export interface CarerDay extends PlanRefresh {
   entries: TimeEntry[];
 }
 
-/** A day of the cache window comes from the store. Any other is loaded online and kept in memory. */
+/** A day outside the cache window is loaded online, and kept in memory only. */
 export function useDay(date: Day): CarerDay {
-  const isInWindow = useAppSelector((state) => selectIsInWindow(state, date));
+  useWatchedDay(date);
   const online = useAppSelector((state) => state.runtime.online);
-  const cached = useAppSelector((state) => state.plan.days[date]);
-  const windowRefresh = usePlanRefresh();
-  const query = useFetchedDay(date);
-  const fetched = isInWindow ? undefined : query.data;
-  const day = fetched ?? cached;
-
-  const assignments = useAppSelector(
-    (state) => selectAssignmentsOn(state, date, day),
-    shallowEqual,
-  );
+  const day = useAppSelector((state) => selectDay(state, date));
+  const assignments = useAppSelector((state) => selectAssignmentsOn(state, date), shallowEqual);
   const own = useAppSelector((state) => state.journal.work.entries);
-  const entries = useMemo(() => entriesOn(date, own, fetched?.timeEntries), [date, own, fetched]);
+  const fetched = useAppSelector((state) => state.runtime.otherDays[date]?.timeEntries);
+  const entries = useMemo(() => entriesOn(date, own, fetched), [date, own, fetched]);
 
-  const refreshing: PlanRefresh = isInWindow
-    ? windowRefresh
-    : {
-        refresh: async () => void (await query.refetch()),
-        isRefreshing: query.isFetching,
-        hasFailed: query.isError,
-      };
+  const refreshing = usePlanRefresh({ showsProgress: !day });
   const unknown = refreshing.hasFailed && !refreshing.isRefreshing ? 'failed' : 'loading';
   const plan = day ? 'known' : online ? unknown : 'offline';
   return { ...refreshing, plan, tours: day?.tours ?? NO_TOURS, assignments, entries };
@@ -53,19 +41,13 @@ export function useDay(date: Day): CarerDay {
 
 /** Undefined once the office has withdrawn it untouched. */
 export function useAssignment(id: string, date: Day): CarerAssignment | undefined {
-  const { data } = useFetchedDay(date);
-  return useAppSelector((state) => selectAssignment(state, id, data));
+  useWatchedDay(date);
+  return useAppSelector((state) => selectAssignment(state, id));
 }
 
-function useFetchedDay(date: Day): UseQueryResult<DayPlan> {
-  const { fetchDay } = useSession();
-  const enabled = useAppSelector((state) => state.runtime.online && !selectIsInWindow(state, date));
-  return useQuery({
-    queryKey: dayQueryKey(date),
-    queryFn: () => fetchDay(date),
-    enabled,
-    staleTime: MINUTE,
-  });
+function useWatchedDay(date: Day): void {
+  const { watchDay } = useSession();
+  useEffect(() => watchDay(date), [watchDay, date]);
 }
 
 export interface PlanRefresh {
@@ -74,12 +56,13 @@ export interface PlanRefresh {
   hasFailed: boolean;
 }
 
-/** Follows the refresh of the cached days, catalogue and tasks, whoever started it. */
-export function usePlanRefresh(): PlanRefresh {
+/** Follows the plan's refresh, whoever started it. Without `showsProgress`, only a failure renders. */
+export function usePlanRefresh({ showsProgress } = { showsProgress: true }): PlanRefresh {
   const { refreshPlan } = useSession();
   const { isFetching, isError } = useQuery({
     queryKey: PLAN_QUERY_KEY,
     queryFn: skipToken,
+    notifyOnChangeProps: showsProgress ? ['isError', 'isFetching'] : ['isError'],
   });
   return { refresh: refreshPlan, isRefreshing: isFetching, hasFailed: isError };
 }

@@ -1,7 +1,6 @@
 import type { Device } from '../platform/device';
 import { openLocalStore, type LocalStore } from '../sync/localStore';
 import { keyPrefixesIn } from '../sync/storage/keys';
-import { dayOf } from '../utils/calendar';
 
 /** The local stores of everybody who uses this phone, each open at most once. */
 export class LocalStores {
@@ -29,7 +28,7 @@ export class LocalStores {
       // What cannot be read stays as it is, and its owner is told on signing in.
       const localStore = await this.take(prefix).catch(() => undefined);
       if (!localStore) continue;
-      await localStore.purge(dayOf(this.device.now()));
+      await localStore.purge();
       unsent.set(prefix, localStore.store.getState().journal.outbox.length);
       await this.release(prefix);
     }

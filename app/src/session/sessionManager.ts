@@ -4,6 +4,7 @@ import { asGatewayError } from '../backend/gatewayError';
 import type { Device } from '../platform/device';
 import { UnreadableError } from '../storage/keyValue';
 import { planActions } from '../store/plan.slice';
+import { runtimeChanged } from '../store/runtime.slice';
 import { keyPrefixOf } from '../sync/storage/keys';
 import { createTurns, succeeds } from '../utils/promises';
 import { LocalStores } from './localStores';
@@ -139,6 +140,7 @@ export class SessionManager {
     this.session = undefined;
     this.update({ ...change, phase: 'signed_out' });
     session.store.dispatch(planActions.planCleared());
+    session.store.dispatch(runtimeChanged({ otherDays: {} }));
     await succeeds(removeTokens(this.device.secrets));
     await this.saveSettings();
     await this.localStores.release(keyPrefixOf(session.employee));

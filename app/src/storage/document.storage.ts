@@ -4,10 +4,11 @@ import type { KeyValueStorage } from './keyValue';
 // redux-persist's reader and writer are used without its `persistReducer`, which answers a slow or
 // failed read by writing the initial state over what is stored, and which writes on a timer.
 
-/** Raise it only together with a migration in `readDocument`. */
-const FORMAT_VERSION = 1;
+/** Raise it only together with a conversion, as in `sync/storage/format1.ts`. */
+const FORMAT_VERSION = 2;
+const READABLE_VERSIONS: unknown[] = [1, FORMAT_VERSION];
 
-/** Reads a key that is known to exist. Rejects unless it is whole and of this format. */
+/** Reads a key that is known to exist. A `SyntaxError` means that its text is of no known format. */
 export async function readDocument<Content>(
   storage: KeyValueStorage,
   key: string,
@@ -18,7 +19,8 @@ export async function readDocument<Content>(
     storage,
   });
   const { formatVersion, ...content } = stored ?? {};
-  if (formatVersion !== FORMAT_VERSION) throw new Error(`Unknown format under ${key}`);
+  if (!READABLE_VERSIONS.includes(formatVersion))
+    throw new SyntaxError(`Unknown format under ${key}`);
   return content as Content;
 }
 

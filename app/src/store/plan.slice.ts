@@ -1,5 +1,6 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { Day, DayPlan, Instant, ServiceCatalogItem, Task } from '@social-care-shift/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { dayPlus } from '../utils/calendar';
 import { keepWhere } from '../utils/tables';
 
@@ -27,15 +28,18 @@ export const planSlice = createSlice({
   name: 'plan',
   initialState: EMPTY_PLAN,
   reducers: {
-    planFetched: (plan, { payload }: PayloadAction<PlanCache>) => ({
-      ...payload,
-      withdrawals: [...plan.withdrawals, ...payload.withdrawals],
-    }),
+    /** What is unchanged keeps its identity, and so is neither written nor drawn again. */
+    planFetched(draft, { payload }: PayloadAction<PlanCache>) {
+      const plan = current(draft);
+      const withdrawals = [...plan.withdrawals, ...payload.withdrawals];
+      return replaceEqualDeep(plan, { ...payload, withdrawals });
+    },
     withdrawalsSeen(plan) {
       plan.withdrawals = [];
     },
     oldPlanPurged(plan, { payload }: PayloadAction<{ today: Day; window: Day[] }>) {
-      plan.days = keepWhere(plan.days, (_, date) => payload.window.includes(date));
+      const days = keepWhere(plan.days, (_, date) => payload.window.includes(date));
+      if (Object.keys(days).length < Object.keys(plan.days).length) plan.days = days;
       if (plan.fetchedOn !== payload.today) plan.withdrawals = [];
       if (plan.fetchedOn && plan.fetchedOn < dayPlus(payload.today, -1)) {
         plan.tasks = [];
@@ -54,6 +58,6 @@ export function toPlannedDay({ date, tours, assignments }: DayPlan): PlannedDay 
     tours,
     assignments: assignments
       .filter((assignment) => assignment.date === date)
-      .map((assignment) => ({ ...assignment, record: undefined })),
+      .map(({ record, ...assignment }) => assignment),
   };
 }

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Day } from '@social-care-shift/core';
+import type { Day, DayPlan } from '@social-care-shift/core';
 
 /** How things stand right now. None of it is stored. */
 export interface Runtime {
@@ -13,10 +13,22 @@ export interface Runtime {
   clockSkewed: boolean;
   /** Some work is in memory only. */
   saveFailed: boolean;
+  /** How many stored values with records in them could not be read, and were set aside. */
+  setAside: number;
+  /** Days outside the cache window that were fetched for a screen. */
+  otherDays: Record<Day, DayPlan>;
 }
 
 export function initialRuntime(today: Day): Runtime {
-  return { today, online: true, sending: false, clockSkewed: false, saveFailed: false };
+  return {
+    today,
+    online: true,
+    sending: false,
+    clockSkewed: false,
+    saveFailed: false,
+    setAside: 0,
+    otherDays: {},
+  };
 }
 
 export const runtimeSlice = createSlice({

@@ -1,6 +1,6 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import { draftsSlice } from '../chat/drafts.slice';
-import { journalSlice } from '../sync/state/journal.slice';
+import { journalSlice } from '../sync/state/journal';
 import { planSlice } from './plan.slice';
 import { runtimeSlice } from './runtime.slice';
 

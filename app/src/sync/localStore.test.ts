@@ -1,4 +1,4 @@
-import { SECOND, startShift, workStatus } from '@social-care-shift/core';
+import { HOUR, SECOND, startShift, workStatus } from '@social-care-shift/core';
 import { SessionManager } from '../session/sessionManager';
 import { SIGNING } from '../testing/fixtures';
 import { signedInPhone } from '../testing/testPhone';
@@ -64,7 +64,7 @@ test('three taps on Confirm before the first is stored make one signature', asyn
   expect(device.storage.text.match(/<svg/g)).toHaveLength(1);
 });
 
-test('strokes are written once, by no later tap, and leave the phone once transmitted', async () => {
+test('strokes are written once, by no later tap, and leave the phone two days after they are sent', async () => {
   const { session, device } = await signedInPhone();
   const written: string[] = [];
   device.storage.before = (_operation, _key, value = '') => written.push(value);
@@ -73,6 +73,17 @@ test('strokes are written once, by no later tap, and leave the phone once transm
   await endVisit(session, 'a-2');
   await session.syncNow();
   expect(written.filter((value) => value.includes('<svg'))).toHaveLength(1);
+  session.stop();
+
+  const restarted = new SessionManager(device);
+  await restarted.start();
+  expect(shown(restarted.session!, 'a-1')).toMatchObject({
+    status: 'transmitted',
+    record: { signature: SIGNING },
+  });
+  jest.setSystemTime(Date.now() + 48 * HOUR);
+  device.bringToForeground();
+  await pass();
   expect(device.storage.text).not.toContain('<svg');
 });
 
@@ -107,7 +118,7 @@ describe('at start-up', () => {
     ['an empty text', () => ''],
     [
       'a newer format',
-      (text: string) => text.replace('"formatVersion":"1"', '"formatVersion":"2"'),
+      (text: string) => text.replace('"formatVersion":"2"', '"formatVersion":"3"'),
     ],
   ])('%s is reported and not overwritten, even after going on without it', async (_, damage) => {
     const { sessionManager, device, keyOf } = await closedPhone();
@@ -143,6 +154,22 @@ describe('at start-up', () => {
       ]);
     },
   );
+
+  test('a damaged plan is fetched again without a word, and a damaged record is counted', async () => {
+    const { sessionManager, device, keyOf } = await closedPhone();
+    device.storage.items.set(keyOf('plan'), '{"days');
+    await sessionManager.start();
+    expect(sessionManager.session!.store.getState().runtime.setAside).toBe(0);
+    sessionManager.session!.stop();
+
+    device.storage.items.set(keyOf('sealed'), '{"item');
+    const restarted = new SessionManager(device);
+    await restarted.start();
+    await restarted.setAsideUnreadable();
+    await restarted.session!.refreshPlan();
+    expect(restarted.session!.store.getState().runtime.setAside).toBe(1);
+    expect(shown(restarted.session!, 'a-2').addressText).toBe('Gartenstraße 31');
+  });
 
   test('missing tokens ask for a sign-in and wipe nothing', async () => {
     const { sessionManager, device } = await closedPhone();

@@ -1,14 +1,15 @@
-import { SECOND, type Day } from '@social-care-shift/core';
+import { SECOND } from '@social-care-shift/core';
+import { shallowEqual } from 'react-redux';
 import type { Device } from '../platform/device';
+import { selectCacheWindow } from '../store/cacheWindow';
 import { planActions } from '../store/plan.slice';
 import { initialRuntime, runtimeChanged } from '../store/runtime.slice';
 import { createAppStore, type AppStore } from '../store/store';
-import { cacheWindow, dayOf } from '../utils/calendar';
+import { dayOf } from '../utils/calendar';
 import { createTurns, succeeds } from '../utils/promises';
-import type { Journal } from './state/journal';
-import { journalActions, journalSlice, type JournalAction } from './state/journal.slice';
-import { isUnanswered } from './state/outbox';
-import { leftAfterSignOut } from './state/retention';
+import { journalSlice, type Journal } from './state/journal';
+import { blocksSignOut } from './state/outbox';
+import { leftAfterSignOut, withoutOldWork } from './state/retention';
 import { openEmployeeStorage, type EmployeeStorage } from './storage/employee.storage';
 
 const RETRY_SAVE_AFTER = 5 * SECOND;
@@ -16,7 +17,7 @@ const RETRY_SAVE_AFTER = 5 * SECOND;
 /** More snapshots than a phone makes while its storage is failing. */
 const REVISION_GAP = 10_000;
 
-type Decide = (journal: Journal) => JournalAction[] | Promise<JournalAction[]>;
+type Change = (journal: Journal) => Journal | Promise<Journal>;
 
 /**
  * The only way to change an employee's journal: one change at a time, written to storage first and
@@ -24,12 +25,15 @@ type Decide = (journal: Journal) => JournalAction[] | Promise<JournalAction[]>;
  */
 export interface LocalStore {
   store: AppStore;
-  /** `decide` sees every earlier change. Resolves to whether the result is on disk. */
-  commit(decide: Decide): Promise<boolean>;
-  purge(today: Day): Promise<void>;
+  /** `change` sees every earlier change. Resolves to whether the result is on disk. */
+  commit(change: Change): Promise<boolean>;
+  /** A change that drops what the phone need no longer keep. */
+  withoutOld(journal: Journal): Journal;
+  /** Commits that change, and drops the days that have left the cache window. */
+  purge(): Promise<void>;
   /** Stops writing, unless some work is in memory only. Resolves to whether it did. */
   close(): Promise<boolean>;
-  /** Removes the employee's data and closes, unless items are unanswered. Resolves to their count. */
+  /** Removes the employee's data and closes, unless items block that. Resolves to their count. */
   erase(): Promise<number>;
 }
 
@@ -38,26 +42,26 @@ export async function openLocalStore(device: Device, prefix: string): Promise<Lo
   const store = createAppStore({
     ...disk.stored,
     journal: await withFreshRevisions(disk, device),
-    runtime: initialRuntime(dayOf(device.now())),
+    runtime: { ...initialRuntime(dayOf(device.now())), setAside: disk.setAside },
   });
   const inTurn = createTurns();
   let isOpen = true;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
-  async function write(decide: Decide): Promise<boolean> {
+  async function write(change: Change): Promise<boolean> {
     if (!isOpen) return false;
     const { journal, runtime } = store.getState();
-    const actions = await decide(journal);
-    if (actions.length === 0 && !runtime.saveFailed) return true;
-    const saved = await succeeds(disk.saveJournal(actions.reduce(journalSlice.reducer, journal)));
-    store.dispatch(runtimeChanged({ saveFailed: !saved }));
-    for (const action of actions) store.dispatch(action);
+    const changed = await change(journal);
+    const isOnDisk = !runtime.saveFailed && !isWorthWriting(changed, journal);
+    const saved = isOnDisk || (await succeeds(disk.saveJournal(changed)));
+    if (saved === runtime.saveFailed) store.dispatch(runtimeChanged({ saveFailed: !saved }));
+    if (changed !== journal) store.dispatch(journalSlice.actions.journalChanged(changed));
     clearTimeout(retry);
-    if (!saved) retry = setTimeout(() => void commit(() => []), RETRY_SAVE_AFTER);
+    if (!saved) retry = setTimeout(() => void commit((same) => same), RETRY_SAVE_AFTER);
     return saved;
   }
 
-  const commit = (decide: Decide): Promise<boolean> => inTurn(() => write(decide));
+  const commit = (change: Change): Promise<boolean> => inTurn(() => write(change));
 
   // Plan and drafts follow the store instead. If their write fails, the next change repeats it.
   let savedCaches = disk.stored;
@@ -72,29 +76,42 @@ export async function openLocalStore(device: Device, prefix: string): Promise<Lo
     if (plan !== savedCaches.plan || drafts !== savedCaches.drafts) void saveCaches();
   });
 
+  function withoutOld(journal: Journal): Journal {
+    const now = device.now();
+    const [firstDay] = selectCacheWindow({ ...store.getState(), journal }, now);
+    return withoutOldWork(journal, firstDay, now);
+  }
+
   return {
     store,
     commit,
-    async purge(today) {
-      await commit(() => [journalActions.oldWorkPurged(today)]);
-      const window = cacheWindow(store.getState().journal.work, today);
-      store.dispatch(planActions.oldPlanPurged({ today, window }));
+    withoutOld,
+    async purge() {
+      await commit(withoutOld);
+      const window = selectCacheWindow(store.getState(), device.now());
+      store.dispatch(planActions.oldPlanPurged({ today: dayOf(device.now()), window }));
     },
     close: () =>
       inTurn(async () => {
-        isOpen &&= !(await write(() => []));
+        isOpen &&= !(await write((same) => same));
         return !isOpen;
       }),
     erase: () =>
       inTurn(async () => {
         const { journal } = store.getState();
-        const unanswered = journal.outbox.filter(isUnanswered).length;
-        if (unanswered > 0) return unanswered;
+        const blocking = journal.outbox.filter(blocksSignOut).length;
+        if (blocking > 0) return blocking;
         await disk.erase(leftAfterSignOut(journal));
         isOpen = false;
         return 0;
       }),
   };
+}
+
+/** A refresh that brings nothing new only moves the time of the last sync. That can wait. */
+function isWorthWriting(changed: Journal, journal: Journal): boolean {
+  const { lastSyncAt = changed.lastSyncAt } = journal;
+  return changed !== journal && !shallowEqual({ ...changed, lastSyncAt }, journal);
 }
 
 /**

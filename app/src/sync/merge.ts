@@ -1,67 +1,123 @@
 import {
+  comesAfter,
   endWorkLeftRunning,
+  followingPlan,
+  hasThing,
   isUnfinished,
   lookUp,
+  NO_WORK,
+  payloadOf,
+  reconcile,
   recordOf,
-  type Assignment,
+  withRecord,
+  withStates,
   type DayPlan,
+  type Origin,
+  type ServiceCatalogItem,
   type Stamp,
-  type TimeEntry,
-  type Work,
+  type ThingState,
 } from '@social-care-shift/core';
-import { headingOf, recordIn, type AssignmentHeading, type Journal } from './state/journal';
-import { journalActions, type JournalAction } from './state/journal.slice';
-import { idsInOutbox } from './state/outbox';
-import { changesBetween, toSnapshots } from './state/snapshots';
+import { originsOf, withWork, type Journal } from './state/journal';
+import { keyOf, keysOf } from './state/outbox';
+
+/** What one refresh has fetched. */
+export interface FetchedDays {
+  cached: readonly DayPlan[];
+  /** Days outside the cache window, which a screen is showing. */
+  other: readonly DayPlan[];
+}
 
 /**
- * Takes on work that only the gateway knows, as on a replacement phone. What this phone knows, or
- * knew when it `asked`, only ever moves forward: to signed or closed, and if nothing of it is unsent.
+ * With nothing unsent for a thing, the phone follows the gateway's state of it, unless it has
+ * itself sent a later one. `asked` is the journal as it was when the days were asked for.
  */
 export function mergeFromGateway(
   journal: Journal,
   asked: Journal,
-  days: readonly DayPlan[],
+  days: FetchedDays,
   stamp: Stamp,
-): JournalAction {
-  const unsentRecords = idsInOutbox(journal.outbox, 'assignment');
-  const unsentEntries = idsInOutbox(journal.outbox, 'timeEntry');
-  const isNewRecord = ({ id, record }: Assignment): boolean => {
-    const own = lookUp(journal.work.records, id);
-    if (!own) return record?.status !== 'planned' && !lookUp(asked.work.records, id);
-    return record?.status === 'signed' && own.status !== 'signed' && !unsentRecords.has(id);
-  };
-  const isNewEntry = ({ id, end }: TimeEntry): boolean => {
-    const own = journal.work.entries[id];
-    return own ? !!end && !own.end && !unsentEntries.has(id) : !asked.work.entries[id];
-  };
-
-  const incoming: Work = { records: {}, entries: {} };
-  const headings: AssignmentHeading[] = [];
-  for (const assignment of days.flatMap((day) => day.assignments)) {
-    if (!assignment.record || !isNewRecord(assignment)) continue;
-    incoming.records[assignment.id] = recordIn(assignment.record);
-    const transmitted = assignment.record.status === 'signed' || undefined;
-    headings.push({ ...headingOf(assignment), transmitted });
-  }
-  for (const entry of days.flatMap((day) => day.timeEntries).filter(isNewEntry)) {
-    incoming.entries[entry.id] = entry;
-  }
-
+): Journal {
+  const states = statesIn(days, journal).filter(isNewsTo(journal, asked));
+  if (states.length === 0) return journal;
   const merged = {
-    ...journal.work,
-    records: { ...journal.work.records, ...incoming.records },
-    entries: { ...journal.work.entries, ...incoming.entries },
+    ...journal,
+    work: withStates(journal.work, states),
+    origins: { ...journal.origins, ...originsOf(states) },
   };
-  const work = endWorkLeftRunning(merged, incoming, stamp.now);
-  const snapshots = toSnapshots(journal, changesBetween(merged, work), stamp);
-  return journalActions.workChanged({ work, headings, snapshots });
+  const work = endWorkLeftRunning(merged.work, withStates(NO_WORK, states), stamp.now);
+  return withWork(merged, work, stamp);
+}
+
+/** Of another day, only what can still be worked on comes onto the phone. The rest is looked at. */
+function statesIn({ cached, other }: FetchedDays, { work, deviceId }: Journal): ThingState[] {
+  return [...cached, ...other].flatMap((day) => {
+    const isCached = cached.includes(day);
+    const states: ThingState[] = [];
+    const take = (state: ThingState, isWanted: boolean): void => {
+      if (isWanted || hasThing(work, state)) states.push(state);
+    };
+    for (const { id: entityId, record: payload } of day.assignments) {
+      if (!payload) continue;
+      const isWanted = isCached ? !!payload.client : isUnfinished(payload);
+      take({ entity: 'assignment', entityId, payload }, isWanted);
+    }
+    for (const { id: entityId, record: payload } of day.unlistedRecords ?? []) {
+      take({ entity: 'assignment', entityId, payload }, false);
+    }
+    for (const entry of day.timeEntries) {
+      const origin = day.timeEntryOrigins?.[entry.id] ?? { deviceId, revision: 0 };
+      take({ entity: 'timeEntry', entityId: entry.id, payload: { entry, ...origin } }, isCached);
+    }
+    return states;
+  });
+}
+
+function isNewsTo(journal: Journal, asked: Journal): (state: ThingState) => boolean {
+  const [unsent, unsentWhenAsked] = [keysOf(journal.outbox), keysOf(asked.outbox)];
+  const sentOrigins = originsOf(journal.sent);
+  return (state) => {
+    const key = keyOf(state);
+    if (unsent.has(key)) return false;
+    if (!hasThing(journal.work, state)) {
+      const purged = asked.origins[key] ?? sentOrigins[key];
+      return !purged || !comesAfter(purged, state.payload);
+    }
+    const own = journal.origins[key];
+    if (!own) return true;
+    if (isSameOrigin(own, state.payload)) return false;
+    // A reply that crossed this phone's item on the way does not know of it yet.
+    const hasCrossed = unsentWhenAsked.has(key) || own !== asked.origins[key];
+    if (!hasCrossed && !comesAfter(own, state.payload)) return true;
+    return reconcile(payloadOf(journal.work, state, own), state.payload).stands === 'stored';
+  };
+}
+
+function isSameOrigin(a: Origin, b: Origin): boolean {
+  return a.deviceId === b.deviceId && a.revision === b.revision;
+}
+
+/**
+ * A visit's copy follows the plan until End. That makes no item, which on a second phone would
+ * start a second history. The next tap sends it.
+ */
+export function withCopiesUpdated(
+  journal: Journal,
+  days: readonly DayPlan[],
+  catalogue: ServiceCatalogItem[],
+): Journal {
+  let { work } = journal;
+  for (const assignment of days.flatMap((day) => day.assignments)) {
+    const record = lookUp(work.records, assignment.id);
+    const updated = record && followingPlan(record, assignment, catalogue);
+    if (updated && updated !== record) work = withRecord(work, assignment.id, updated);
+  }
+  return work === journal.work ? journal : { ...journal, work };
 }
 
 /** Left unfinished on an earlier day, cancelled since, and with the office in full. */
-export function abandonedAssignments(journal: Journal, today: DayPlan): AssignmentHeading[] {
-  const unsent = idsInOutbox(journal.outbox, 'assignment');
-  return today.cancelledAssignmentIds
-    .filter((id) => !unsent.has(id) && isUnfinished(recordOf(journal.work, id)))
-    .flatMap((id) => lookUp(journal.headings, id) ?? []);
+export function abandonedAssignmentIds(journal: Journal, firstDay: DayPlan): string[] {
+  const unsent = keysOf(journal.outbox);
+  return firstDay.cancelledAssignmentIds
+    .filter((entityId) => !unsent.has(keyOf({ entity: 'assignment', entityId })))
+    .filter((id) => isUnfinished(recordOf(journal.work, id)));
 }

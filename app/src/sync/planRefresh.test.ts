@@ -29,11 +29,11 @@ test('a refresh that another one replaces ends only once the plan is there', asy
 
 test('a withdrawn assignment goes with a notice, unless it was started', async () => {
   const { session, gateway } = await signedInPhone();
-  await session.recorder.apply(startAssignment('a-1'), shown(session, 'a-1'));
+  await session.recorder.apply(startAssignment('a-1', shown(session, 'a-1').copy));
   gateway.fixtures.assignments = [];
   await session.refreshPlan();
   const state = session.store.getState();
-  expect(selectAssignmentsOn(state, '2027-01-06', state.plan.days['2027-01-06'])).toMatchObject([
+  expect(selectAssignmentsOn(state, '2027-01-06')).toMatchObject([
     { id: 'a-1', status: 'in_progress' },
   ]);
   expect(state.plan.withdrawals).toMatchObject([{ clientName: 'Otto Normal' }]);
@@ -52,7 +52,7 @@ test("after midnight in a night shift, last evening's tour is still there offlin
 
 test("yesterday's unfinished visit stays, by name alone, until the office cancels it", async () => {
   const { session, device, gateway } = await signedInPhone();
-  await session.recorder.apply(startAssignment('a-1'), shown(session, 'a-1'));
+  await session.recorder.apply(startAssignment('a-1', shown(session, 'a-1').copy));
   await pass();
   jest.setSystemTime(new Date('2027-01-07T06:00'));
   device.bringToForeground();

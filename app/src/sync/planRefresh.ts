@@ -1,107 +1,110 @@
-import {
-  isClockSkewed,
-  recordOf,
-  toInstant,
-  toMillis,
-  type Day,
-  type DayPlan,
-} from '@social-care-shift/core';
+import { isClockSkewed, toMillis, type Day } from '@social-care-shift/core';
+import type { QueryClient } from '@tanstack/react-query';
 import type { GatewayApi } from '../backend/gateway';
+import { asGatewayError } from '../backend/gatewayError';
+import { PLAN_QUERY_KEY } from '../backend/queries';
 import type { Device } from '../platform/device';
-import { planActions, toPlannedDay } from '../store/plan.slice';
+import { selectCacheWindow } from '../store/cacheWindow';
 import { runtimeChanged } from '../store/runtime.slice';
-import type { RootState } from '../store/store';
-import { cacheWindow, dayOf } from '../utils/calendar';
 import type { LocalStore } from './localStore';
-import { abandonedAssignments, mergeFromGateway } from './merge';
 import { stampNow } from './recorder';
-import { headingOf, type AssignmentHeading } from './state/journal';
-import { journalActions } from './state/journal.slice';
+import { afterRestore } from './state/delivery';
+import { takePlan } from './takePlan';
 
-export interface PlanFetcher {
-  /** Fetches all that is cached. Once `signal` aborts, the reply is stale and is dropped. */
-  fetchWindow(signal: AbortSignal): Promise<void>;
-  /** A day outside the window, which is not cached. */
-  fetchDay(date: Day): Promise<DayPlan>;
-}
+/** The plan's one way in: the cached days, any other day on a screen, catalogue and tasks. */
+export class PlanRefresher {
+  /** A day is listed once for each screen that shows it. */
+  private readonly shownDays: Day[] = [];
+  private latest: Promise<void> | undefined;
+  private isStopped = false;
 
-export function createPlanFetcher(
-  device: Device,
-  localStore: LocalStore,
-  api: GatewayApi,
-  employeeId: string,
-): PlanFetcher {
-  const { store } = localStore;
+  constructor(
+    private readonly device: Device,
+    private readonly localStore: LocalStore,
+    private readonly api: GatewayApi,
+    private readonly queryClient: QueryClient,
+    private readonly employeeId: string,
+    private readonly onFetched: () => void,
+  ) {}
 
-  async function checkClock(): Promise<void> {
-    const askedAt = device.now();
-    const serverNow = toMillis(await api.getTime());
-    // Both, or a reply that waited while the app was in the background would look like skew.
-    const clockSkewed = [askedAt, device.now()].every((now) => isClockSkewed(now, serverNow));
-    store.dispatch(runtimeChanged({ clockSkewed }));
+  /** The last refresh has failed, and no other is under way. */
+  get hasFailed(): boolean {
+    const query = this.queryClient.getQueryState(PLAN_QUERY_KEY);
+    return query?.status === 'error' && query.fetchStatus === 'idle';
   }
 
-  async function fetchWindow(signal: AbortSignal): Promise<void> {
-    const asked = store.getState().journal;
-    const today = dayOf(device.now());
-    const window = cacheWindow(asked.work, today);
-    const [days, catalogue, tasks] = await Promise.all([
-      Promise.all(window.map((date) => api.getDay(date))),
-      api.getCatalogue(),
-      api.getTasks(),
-      checkClock(),
-    ]);
-    if (signal.aborted) return;
+  readonly refresh = async (): Promise<void> => {
+    this.latest = this.query();
+    // A later refresh cuts this one short, and the caller must not go on before that one is done.
+    let awaited: Promise<void> | undefined;
+    while (awaited !== this.latest) await (awaited = this.latest);
+  };
 
-    let abandoned: AssignmentHeading[] = [];
-    await localStore.commit((journal) => {
-      const stamp = stampNow(device, employeeId);
-      abandoned = days
-        .filter(({ date }) => date === window[0])
-        .flatMap((day) => abandonedAssignments(journal, day));
-      return [
-        mergeFromGateway(journal, asked, days, stamp),
-        journalActions.recordsWithdrawn(abandoned.map(({ id }) => id)),
-        journalActions.planSynced(toInstant(stamp.now)),
-      ];
+  readonly watchDay = (date: Day): (() => void) => {
+    const isNew = ![...this.window(), ...this.shownDays].includes(date);
+    this.shownDays.push(date);
+    if (isNew && this.localStore.store.getState().runtime.online) void this.refresh();
+    return () => void this.shownDays.splice(this.shownDays.indexOf(date), 1);
+  };
+
+  stop(): void {
+    this.isStopped = true;
+    void this.queryClient.cancelQueries({ queryKey: PLAN_QUERY_KEY });
+  }
+
+  private async query(): Promise<void> {
+    await this.queryClient.cancelQueries({ queryKey: PLAN_QUERY_KEY });
+    if (this.isStopped) return;
+    await this.queryClient.prefetchQuery({
+      queryKey: PLAN_QUERY_KEY,
+      queryFn: async ({ signal }) => {
+        await this.fetchAcrossRestore(signal);
+        if (!signal.aborted) this.onFetched();
+        return null;
+      },
     });
-    const withdrawals = [...abandoned, ...vanishedAssignments(store.getState(), days)].map(
-      ({ id, clientName, plannedStart }) => ({ id, clientName, plannedStart }),
-    );
-    const planned = Object.fromEntries(days.map((day) => [day.date, toPlannedDay(day)]));
-    store.dispatch(
-      planActions.planFetched({ days: planned, catalogue, tasks, withdrawals, fetchedOn: today }),
-    );
-    // An adopted night shift brings yesterday into the window.
-    const [firstDay] = cacheWindow(store.getState().journal.work, today);
-    if (firstDay !== window[0]) await fetchWindow(signal);
   }
 
-  async function fetchDay(date: Day): Promise<DayPlan> {
-    const asked = store.getState().journal;
-    const day = await api.getDay(date);
-    // What can still be worked on has to be in the journal. The rest is only looked at.
-    const unfinished = {
-      ...day,
-      assignments: day.assignments.filter(({ record }) => record?.status !== 'signed'),
-      timeEntries: [],
-    };
-    await localStore.commit((journal) => [
-      mergeFromGateway(journal, asked, [unfinished], stampNow(device, employeeId)),
+  /** What a restored gateway has lost is queued first, so that its older states are not followed. */
+  private async fetchAcrossRestore(signal: AbortSignal): Promise<void> {
+    const { cursor } = this.localStore.store.getState().journal;
+    try {
+      await this.fetch(signal);
+    } catch (error) {
+      if (asGatewayError(error).kind !== 'restored' || signal.aborted) throw error;
+      await this.localStore.commit((journal) => afterRestore(journal, cursor));
+      await this.fetchAcrossRestore(signal);
+    }
+  }
+
+  private async fetch(signal: AbortSignal): Promise<void> {
+    const { api, localStore } = this;
+    const asked = localStore.store.getState().journal;
+    const window = this.window();
+    const getDays = (dates: Day[]) =>
+      Promise.all([...new Set(dates)].map((date) => api.getDay(date, asked.cursor, signal)));
+    const [cached, other, catalogue, tasks] = await Promise.all([
+      getDays(window),
+      getDays(this.shownDays.filter((date) => !window.includes(date))),
+      api.getCatalogue(signal),
+      api.getTasks(signal),
+      this.checkClock(),
     ]);
-    return day;
+    const stamp = stampNow(this.device, this.employeeId);
+    await takePlan(localStore, { asked, cached, other, catalogue, tasks }, stamp, signal);
+    // A night shift that another phone began brings yesterday into the window.
+    if (!signal.aborted && this.window()[0] !== window[0]) await this.fetchAcrossRestore(signal);
   }
 
-  return { fetchWindow, fetchDay };
-}
+  private async checkClock(): Promise<void> {
+    const askedAt = this.device.now();
+    const serverNow = toMillis(await this.api.getTime());
+    // Both, or a reply that waited while the app was in the background would look like skew.
+    const clockSkewed = [askedAt, this.device.now()].every((now) => isClockSkewed(now, serverNow));
+    this.localStore.store.dispatch(runtimeChanged({ clockSkewed }));
+  }
 
-/** Untouched assignments that were on a cached day and no longer are. */
-function vanishedAssignments(state: RootState, days: DayPlan[]): AssignmentHeading[] {
-  return days.flatMap(({ date, assignments }) => {
-    const stillPlanned = new Set(assignments.map(({ id }) => id));
-    return (state.plan.days[date]?.assignments ?? [])
-      .filter(({ id }) => !stillPlanned.has(id))
-      .filter(({ id }) => recordOf(state.journal.work, id).status === 'planned')
-      .map(headingOf);
-  });
+  private window(): [Day, Day] {
+    return selectCacheWindow(this.localStore.store.getState(), this.device.now());
+  }
 }

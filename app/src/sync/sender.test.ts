@@ -38,7 +38,7 @@ test('items go in the order they were made, even if the clock is set back', asyn
   device.setOnline(false);
   await session.recorder.apply(startShift);
   device.clockOffset = -HOUR;
-  await session.recorder.apply(startAssignment('a-1'), shown(session, 'a-1'));
+  await session.recorder.apply(startAssignment('a-1', shown(session, 'a-1').copy));
   device.setOnline(true);
   await pass();
   const [shift, visit] = gateway.received;
@@ -53,13 +53,13 @@ test('an item waits 2, 4, 8 and 16 seconds, is then rejected, and the queue move
   const { session, send, outbox, gateway } = await setUp();
   const [start, times] = [Date.now(), [] as number[]];
   const realSend = gateway.connect({} as never).send;
-  send.mockImplementation(async (item, signal) => {
-    if (item.entity !== 'timeEntry') return realSend(item, signal);
-    times.push((Date.now() - start) / SECOND);
+  send.mockImplementation(async (items) => {
+    if (items[0].entity !== 'timeEntry') return realSend(items);
+    if (items.length === 1) times.push((Date.now() - start) / SECOND);
     throw new GatewayError('unreachable');
   });
   await session.recorder.apply(startShift);
-  await session.recorder.apply(startAssignment('a-1'), shown(session, 'a-1'));
+  await session.recorder.apply(startAssignment('a-1', shown(session, 'a-1').copy));
   await pass(29 * SECOND);
   expect(gateway.received).toEqual([]);
   await pass(SECOND);
@@ -112,7 +112,8 @@ test('Sync now without a connection tries once and counts nothing', async () => 
 test('a reconnect does not wait for a request that hangs from before', async () => {
   const { session, device, send, outbox } = await setUp();
   send.mockImplementationOnce(
-    (_, signal) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    (_items, _cursor, signal) =>
+      new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
   );
   await session.recorder.apply(startShift);
   await pass();
@@ -125,14 +126,19 @@ test('a reconnect does not wait for a request that hangs from before', async () 
 test('the acknowledgement of a replaced snapshot does not settle its successor', async () => {
   const { session, device, send, outbox } = await setUp();
   let acknowledge = () => {};
-  send.mockImplementationOnce(() => new Promise((resolve) => (acknowledge = resolve)));
+  send.mockImplementationOnce(
+    ([{ id }]) =>
+      new Promise((resolve) => {
+        acknowledge = () => resolve({ acknowledged: [id], failures: new Map() });
+      }),
+  );
   await session.recorder.apply(startShift);
   await pass(10 * SECOND);
   device.setOnline(false);
   await session.recorder.apply(endShift);
   acknowledge();
   await pass();
-  const [first] = send.mock.calls[0];
+  const [[first]] = send.mock.calls[0];
   const [second] = outbox();
   expect(second.id).not.toBe(first.id);
   expect(second.payload).toMatchObject({

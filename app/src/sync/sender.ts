@@ -1,48 +1,84 @@
 import { SECOND, toInstant } from '@social-care-shift/core';
-import type { GatewayApi } from '../backend/gateway';
-import { asGatewayError, type GatewayError } from '../backend/gatewayError';
+import type { Answer, GatewayApi } from '../backend/gateway';
+import { asGatewayError, GatewayError } from '../backend/gatewayError';
 import type { Device } from '../platform/device';
 import { runtimeChanged, type Runtime } from '../store/runtime.slice';
+import type { RootState } from '../store/store';
+import { Batching } from './batching';
 import type { LocalStore } from './localStore';
-import { acknowledgement, journalActions } from './state/journal.slice';
-import { isUnanswered, MAX_ATTEMPTS, type OutboxItem } from './state/outbox';
+import { afterRestore, withAnswer } from './state/delivery';
+import {
+  isCurableByPlan,
+  isUnanswered,
+  MAX_ATTEMPTS,
+  snapshotIn,
+  type OutboxItem,
+} from './state/outbox';
 
 /** Sends the outbox, oldest first and one request at a time. `docs/sync.md` has the promises. */
 export class Sender {
+  private readonly batching = new Batching();
+  /** Rejected items that are due one more attempt. */
+  private readonly extraAttempts = new Set<string>();
+  private readonly silenceListeners: (() => void)[] = [];
+  private readonly unsubscribe: () => void;
   private draining: Promise<void> | undefined;
   private inFlight: AbortController | undefined;
   private backoff: ReturnType<typeof setTimeout> | undefined;
-  /** Items that have used up their attempts and are due one more. */
-  private readonly extraAttempts = new Set<string>();
+  private isGatewayHealthy = false;
   private ignoresOffline = false;
   private isStopped = false;
-  private readonly unsubscribe: () => void;
 
   constructor(
     private readonly device: Device,
     private readonly localStore: LocalStore,
     private readonly api: GatewayApi,
+    private readonly onAcknowledged: () => void,
   ) {
-    this.unsubscribe = localStore.store.subscribe(() => void this.wake());
+    let { revision } = this.state.journal;
+    this.unsubscribe = localStore.store.subscribe(() => {
+      // Older items get their turn before a new one, in case the gateway is back.
+      if (revision !== this.state.journal.revision && !this.backoff)
+        this.grantAttempts(isUnanswered);
+      revision = this.state.journal.revision;
+      void this.wake();
+    });
   }
 
   /** Skips the wait, and gives every item that the gateway has not answered another chance. */
   retry(): Promise<void> {
-    this.grantExtraAttempts();
+    this.grantAttempts(isUnanswered);
     this.endBackoff();
     return this.wake();
   }
 
-  /** The phone's idea of being offline is only a hint, so Sync now tries regardless. */
-  retryEvenOffline(): Promise<void> {
+  /** With the gateway known to be up, an item that gets no answer says nothing of the others. */
+  retryEach(): Promise<void> {
+    if (this.isGatewayHealthy) return this.wake();
+    this.isGatewayHealthy = true;
+    return this.retry().finally(() => (this.isGatewayHealthy = false));
+  }
+
+  /**
+   * For a carer who asks and waits. It tries also if the phone believes itself offline, which is
+   * only a hint, and ends with the first request that gets no answer.
+   */
+  async retryNow(): Promise<void> {
     this.ignoresOffline = true;
-    return this.retry().finally(() => (this.ignoresOffline = false));
+    const silence = new Promise<void>((resolve) => this.silenceListeners.push(resolve));
+    await Promise.race([this.retry(), silence]);
+    this.ignoresOffline = false;
   }
 
   /** A request from before the connection was lost would only run into its timeout. */
   reconnected(): Promise<void> {
     this.inFlight?.abort();
     return this.retry();
+  }
+
+  planRefreshed(): void {
+    this.grantAttempts(isCurableByPlan);
+    void this.wake();
   }
 
   stop(): void {
@@ -52,70 +88,105 @@ export class Sender {
     this.endBackoff();
   }
 
+  private get state(): RootState {
+    return this.localStore.store.getState();
+  }
+
   private wake(): Promise<void> {
     // Started a tick later, so that what it dispatches finds `draining` set.
-    if (!this.draining && this.nextItem()) this.draining = Promise.resolve().then(this.drain);
+    if (!this.draining && this.due().length > 0) this.draining = Promise.resolve().then(this.drain);
     return this.draining ?? Promise.resolve();
   }
 
   private readonly drain = async (): Promise<void> => {
-    this.report({ sending: true });
-    for (let item = this.nextItem(); item; item = this.nextItem()) await this.attempt(item);
-    this.draining = undefined;
-    this.report({ sending: false });
+    try {
+      this.report({ sending: true });
+      for (let due = this.due(); due.length > 0; due = this.due()) {
+        await this.attempt(this.batching.take(due));
+      }
+    } catch (error) {
+      console.error(error);
+      this.startBackoff(MAX_ATTEMPTS - 1);
+    } finally {
+      this.extraAttempts.clear();
+      this.draining = undefined;
+      this.report({ sending: false });
+    }
   };
 
-  private nextItem(): OutboxItem | undefined {
-    const { journal, runtime } = this.localStore.store.getState();
-    if (this.isStopped || !(runtime.online || this.ignoresOffline)) return undefined;
-    const pending = journal.outbox.find(({ state }) => state === 'pending');
-    if (pending && this.backoff === undefined) return pending;
-    return journal.outbox.find(
-      ({ id, state }) => state === 'rejected' && this.extraAttempts.has(id),
+  private due(): OutboxItem[] {
+    const { journal, runtime } = this.state;
+    if (this.isStopped || !(runtime.online || this.ignoresOffline)) return [];
+    return journal.outbox.filter(({ id, state }) =>
+      state === 'pending' ? !this.backoff : this.extraAttempts.has(id),
     );
   }
 
-  private async attempt(item: OutboxItem): Promise<void> {
+  private async attempt(batch: OutboxItem[]): Promise<void> {
+    const {
+      journal: { cursor },
+      runtime: { online },
+    } = this.state;
     const { signal } = (this.inFlight = new AbortController());
-    const failure = await this.api.send(item, signal).then(() => undefined, asGatewayError);
+    const start = this.device.now();
+    const outcome = await this.api
+      .send(batch.map(snapshotIn), cursor, signal)
+      .catch(asGatewayError);
     this.inFlight = undefined;
-    if (failure && signal.aborted) return;
-    this.extraAttempts.delete(item.id);
-    await (failure ? this.onFailure(item, failure) : this.onAcknowledged(item));
-  }
-
-  private async onAcknowledged(item: OutboxItem): Promise<void> {
-    if (this.ignoresOffline) this.report({ online: true });
-    // The gateway is back, so what gave up during the outage need not wait for the next probe.
-    if (item.state === 'pending' && item.attempts > 0) this.grantExtraAttempts();
-    await this.localStore.commit(() => acknowledgement(item.id, toInstant(this.device.now())));
-  }
-
-  private async onFailure(item: OutboxItem, { kind, reply }: GatewayError): Promise<void> {
-    if (kind === 'signed_out') return this.stop();
-    if (kind === 'refused' && reply) {
-      const { code, message, kept = false } = reply;
-      const error = { cause: 'refused' as const, code, message, kept };
-      await this.localStore.commit(() => [journalActions.itemRefused({ id: item.id, error })]);
-    } else if (!this.localStore.store.getState().runtime.online) {
-      this.ignoresOffline = false;
-    } else if (item.state === 'pending') {
-      if (item.attempts + 1 < MAX_ATTEMPTS) this.startBackoff(item.attempts + 1);
-      await this.localStore.commit(() => [journalActions.attemptFailed(item.id)]);
+    if (!(outcome instanceof GatewayError)) {
+      this.batching.succeeded(batch, this.device.now() - start);
+      if (this.ignoresOffline) this.report({ online: true });
+      await this.settle(batch, outcome);
+    } else if (outcome.kind === 'restored') {
+      await this.localStore.commit((journal) => afterRestore(journal, cursor));
+    } else if (outcome.kind === 'signed_out') {
+      this.stop();
+    } else {
+      if (online) this.batching.failed(batch);
+      if (!signal.aborted) await this.onNoAnswer(batch, outcome);
     }
   }
 
-  private grantExtraAttempts(): void {
-    this.extraAttempts.clear();
-    for (const item of this.localStore.store.getState().journal.outbox) {
-      if (item.state === 'rejected' && isUnanswered(item)) this.extraAttempts.add(item.id);
+  /** Only a lone item can be blamed, and only while the phone has a connection. */
+  private async onNoAnswer(batch: OutboxItem[], failure: GatewayError): Promise<void> {
+    if (!this.state.runtime.online) {
+      this.ignoresOffline = false;
+    } else if (batch.length === 1) {
+      const holdsUpOthers = this.due().some(({ state }) => state === 'pending');
+      if (holdsUpOthers || !this.isGatewayHealthy) this.extraAttempts.clear();
+      const failures = new Map(batch.map(({ id }) => [id, failure]));
+      await this.settle(batch, { acknowledged: [], failures });
+    }
+    if (failure.kind === 'unreachable') this.silenceListeners.splice(0).forEach((tell) => tell());
+  }
+
+  private async settle(batch: OutboxItem[], answer: Answer): Promise<void> {
+    const { localStore } = this;
+    // The gateway is back, so what gave up during the outage need not wait for the next probe.
+    if (batch.some(({ id, attempts }) => attempts > 0 && answer.acknowledged.includes(id))) {
+      this.grantAttempts(isUnanswered);
+    }
+    for (const { id } of batch) this.extraAttempts.delete(id);
+    const failed = batch.find(
+      ({ id, state }) => state === 'pending' && answer.failures.get(id)?.kind === 'unreachable',
+    );
+    if (failed && failed.attempts + 1 < MAX_ATTEMPTS) this.startBackoff(failed.attempts + 1);
+    const at = toInstant(this.device.now());
+    await localStore.commit((journal) => localStore.withoutOld(withAnswer(journal, answer, at)));
+    if (answer.acknowledged.length > 0) this.onAcknowledged();
+  }
+
+  private grantAttempts(deserves: (item: OutboxItem) => boolean): void {
+    for (const item of this.state.journal.outbox) {
+      if (item.state === 'rejected' && deserves(item)) this.extraAttempts.add(item.id);
     }
   }
 
   /** 2, 4, 8 and 16 seconds, each ±25 %, so that a station's phones do not return in step. */
   private startBackoff(failures: number): void {
     const wait = Math.round(2 ** failures * SECOND * (0.75 + this.device.random() / 2));
-    this.backoff = setTimeout(() => this.endBackoff(), wait);
+    clearTimeout(this.backoff);
+    this.backoff = setTimeout(() => void this.retry(), wait);
     this.report({ nextAttemptAt: this.device.now() + wait });
   }
 

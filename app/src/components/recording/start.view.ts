@@ -1,9 +1,12 @@
-import { lookUp, runningAssignmentId, runningEntry } from '@social-care-shift/core';
+import { runningAssignmentId, runningEntry } from '@social-care-shift/core';
 import { t } from '../../i18n';
 import { formatDay, formatTimeOfDay } from '../../i18n/format';
-import { selectStartQuestions } from '../../store/assignments.selectors';
+import {
+  selectAssignment,
+  selectStartQuestions,
+  type CarerAssignment,
+} from '../../store/assignments.selectors';
 import type { RootState } from '../../store/store';
-import type { AssignmentHeading } from '../../sync/state/journal';
 import type { Question } from '../overlays/questions';
 
 /** Undefined unless a break is running. */
@@ -18,9 +21,8 @@ export function endBreakQuestion({ journal }: RootState): Question | undefined {
   );
 }
 
-export function startQuestions(state: RootState, assignment: AssignmentHeading): Question[] {
-  const { work, headings } = state.journal;
-  const running = lookUp(headings, runningAssignmentId(work) ?? '');
+export function startQuestions(state: RootState, assignment: CarerAssignment): Question[] {
+  const running = selectAssignment(state, runningAssignmentId(state.journal.work) ?? '');
   const worded = {
     other_day: {
       title: t('workTime.ask.dayTitle'),

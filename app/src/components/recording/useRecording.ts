@@ -3,12 +3,11 @@ import { useMemo } from 'react';
 import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import type { TapResult } from '../../sync/recorder';
-import type { AssignmentHeading } from '../../sync/state/journal';
 import { useNotify } from '../overlays/toasts';
 
 /** Both resolve to whether the tap took effect, and tell the carer when it did not. */
 export interface Recording {
-  record: (rule: Rule, assignment?: AssignmentHeading) => Promise<boolean>;
+  record: (rule: Rule) => Promise<boolean>;
   /** For the recorder's other actions, such as signing. */
   report: (tap: Promise<TapResult>) => Promise<boolean>;
 }
@@ -24,6 +23,6 @@ export function useRecording(): Recording {
       notify(t(`refusal.${result}`), 'error');
       return false;
     }
-    return { report, record: (rule, assignment) => report(recorder.apply(rule, assignment)) };
+    return { report, record: (rule) => report(recorder.apply(rule)) };
   }, [recorder, notify]);
 }

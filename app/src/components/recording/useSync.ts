@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { PLAN_QUERY_KEY } from '../../backend/queries';
 import { useAppSelector, useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { isUnanswered } from '../../sync/state/outbox';
@@ -18,11 +17,9 @@ export function useSyncNow(): { syncNow: () => Promise<void>; isSyncing: boolean
 
   async function syncNow() {
     setSyncing(true);
-    await session.syncNow();
+    const isInSync = await session.syncNow();
     setSyncing(false);
-    // Syncing also fetches the plan, and that fails whether or not there was anything to send.
-    const fetched = session.queryClient.getQueryState(PLAN_QUERY_KEY);
-    if (fetched?.status === 'error') notify(t('sync.unreachable'), 'error');
+    if (!isInSync) notify(t('sync.unreachable'), 'error');
   }
 
   return { syncNow, isSyncing };

@@ -2,7 +2,7 @@ import { isUnfinished } from '@social-care-shift/core';
 import type { Question } from '../../components/overlays/questions';
 import { t } from '../../i18n';
 import type { Journal } from '../../sync/state/journal';
-import { isUnanswered } from '../../sync/state/outbox';
+import { blocksSignOut } from '../../sync/state/outbox';
 
 export function monogram(name: string): string {
   const letters = name.split(/[\s,]+/).flatMap(([first]) => first ?? []);
@@ -11,7 +11,7 @@ export function monogram(name: string): string {
 
 /** What to confirm before signing out. Nothing, if pending records are going to block it anyway. */
 export function signOutQuestions({ outbox, work }: Journal): Question[] {
-  if (outbox.some(isUnanswered)) return [];
+  if (outbox.some(blocksSignOut)) return [];
   const isAtWork =
     Object.values(work.entries).some(({ end }) => !end) ||
     Object.values(work.records).some(isUnfinished);

@@ -7,7 +7,8 @@ import { shallowEqual } from 'react-redux';
 import { Banner, Button, ButtonRow, Card, ENTRY_ICONS, Ticking, TileLine } from '../../components';
 import { useAppSelector, useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
-import { isKeptByOffice, type OutboxItem } from '../../sync/state/outbox';
+import { selectAssignment } from '../../store/assignments.selectors';
+import { isDismissible, type OutboxItem } from '../../sync/state/outbox';
 import { itemView, rejectionText } from './syncStatus.view';
 
 const ICONS = { ...ENTRY_ICONS, signature: Signature, task: ListChecks };
@@ -21,7 +22,8 @@ interface Props {
 export const OutboxCard = memo(function OutboxCard({ item, nextAttemptAt }: Props): ReactNode {
   const { sendAgain, dismiss } = useSession();
   const { symbol, title, detail } = useAppSelector(
-    ({ journal, runtime }) => itemView(item, journal, runtime.today),
+    (state) =>
+      itemView(item, state.runtime.today, selectAssignment(state, item.entityId)?.clientName),
     shallowEqual,
   );
 
@@ -47,7 +49,7 @@ export const OutboxCard = memo(function OutboxCard({ item, nextAttemptAt }: Prop
       <Banner tone="red" message={rejectionText(item.error)} />
       <ButtonRow>
         <Button kind="outlined" label={t('sync.sendAgain')} onPress={() => sendAgain(item.id)} />
-        {isKeptByOffice(item) && (
+        {isDismissible(item) && (
           <Button kind="outlined" label={t('sync.dismiss')} onPress={() => dismiss(item.id)} />
         )}
       </ButtonRow>

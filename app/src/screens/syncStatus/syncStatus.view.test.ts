@@ -1,5 +1,4 @@
 import { i18n } from '../../i18n';
-import { emptyJournal } from '../../sync/state/journal';
 import type { OutboxItem } from '../../sync/state/outbox';
 import { entry } from '../../testing/timeEntries';
 import { itemView, outboxSections, rejectionText } from './syncStatus.view';
@@ -23,7 +22,7 @@ const refused = (code: string, kept: boolean) =>
 afterEach(() => i18n.changeLanguage('en'));
 
 test('an item is named by what and when, with the day if that is not today', () => {
-  const titleOn = (today: string) => itemView(travel('07:49'), emptyJournal('d'), today).title;
+  const titleOn = (today: string) => itemView(travel('07:49'), today).title;
   expect([titleOn('2027-01-06'), titleOn('2027-01-07')]).toEqual([
     'Travel · 07:49',
     'Travel · 6 Jan, 07:49',

@@ -1,7 +1,6 @@
 import { lookUp, type ActivityType, type TimeEntry } from '@social-care-shift/core';
 import { t } from '../../i18n';
 import { entryName, formatTimeOrDay } from '../../i18n/format';
-import type { Journal } from '../../sync/state/journal';
 import { MAX_ATTEMPTS, type OutboxItem, type Rejection } from '../../sync/state/outbox';
 
 export interface ItemView {
@@ -23,20 +22,19 @@ const REFUSALS = {
   no_service: 'services',
 } as const;
 
-export function itemView(
-  item: OutboxItem,
-  { headings, doneTasks }: Pick<Journal, 'headings' | 'doneTasks'>,
-  today: string,
-): ItemView {
+/** An undone start no longer names its client, so that comes from the plan. */
+export function itemView(item: OutboxItem, today: string, plannedClient?: string): ItemView {
   const at = (name: string | undefined, time: string): string =>
-    `${name ?? item.entityId} · ${formatTimeOrDay(time, today)}`;
+    [name, formatTimeOrDay(time, today)].filter(Boolean).join(' · ');
   switch (item.entity) {
     case 'assignment': {
-      const { status, actualStart } = item.payload;
-      const heading = lookUp(headings, item.entityId);
+      const { status, actualStart, client, planned } = item.payload;
       return {
         symbol: status === 'signed' ? 'signature' : 'assignment',
-        title: at(heading?.clientName, actualStart ?? heading?.plannedStart ?? item.createdAt),
+        title: at(
+          client?.displayName ?? plannedClient,
+          actualStart ?? planned?.start ?? item.createdAt,
+        ),
         detail: t(`sync.what.${status}`),
       };
     }
@@ -49,7 +47,7 @@ export function itemView(
       };
     }
     case 'task': {
-      const title = at(lookUp(doneTasks, item.entityId)?.title, item.createdAt);
+      const title = at(item.payload.title, item.createdAt);
       return { symbol: 'task', title, detail: t('sync.what.task') };
     }
   }

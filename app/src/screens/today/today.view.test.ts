@@ -1,6 +1,5 @@
 import { BLANK_RECORD, NO_WORK, type AssignmentStatus, type Work } from '@social-care-shift/core';
 import type { CarerAssignment } from '../../store/assignments.selectors';
-import { headingOf } from '../../sync/state/journal';
 import { plannedAssignment } from '../../testing/fixtures';
 import { entry, local, workOf } from '../../testing/timeEntries';
 import { followingOn, stillRunning } from './acrossMidnight';
@@ -16,8 +15,8 @@ function visit(
   date = DAY,
 ): CarerAssignment {
   const actualStart = startedAt && `${date}T${startedAt}:00.000Z`;
-  const heading = headingOf(plannedAssignment(id, id, '07:20', date));
-  return { ...heading, status, record: { ...BLANK_RECORD, actualStart } };
+  const planned = plannedAssignment(id, id, '07:20', date);
+  return { ...planned, clientName: id, status, record: { ...BLANK_RECORD, actualStart } };
 }
 
 function onShiftSince(start: string): Work {

@@ -1,32 +1,49 @@
-import type { Entity, Snapshot } from '@social-care-shift/core';
+import { compareText, type Instant, type Snapshot, type Thing } from '@social-care-shift/core';
 
 export const MAX_ATTEMPTS = 5;
 
 export type Rejection =
   { cause: 'unreachable' } | { cause: 'refused'; code: string; message: string; kept: boolean };
 
-/** A snapshot that the gateway has not acknowledged. Once it has, the item leaves the outbox. */
-export type OutboxItem = Snapshot & {
+/** How the sending of an item stands. */
+export interface Delivery {
   attempts: number;
   state: 'pending' | 'rejected';
   error?: Rejection;
-};
+  /** The gateway failed to process it, but has kept a copy for the office. */
+  copyKept?: true;
+}
+
+/** A snapshot that the gateway has not acknowledged. Once it has, the item leaves the outbox. */
+export type OutboxItem = Snapshot & Delivery;
+
+export type SentItem = Snapshot & { sentAt: Instant };
+
+export type SignedSnapshot = Snapshot & { entity: 'assignment' };
+
+/** What goes over the wire, and never changes under its id. */
+export function snapshotIn<Item extends Snapshot>(item: Item): Snapshot & Pick<Item, 'entity'> {
+  const { id, entity, entityId, createdAt, payload } = item;
+  return { id, entity, entityId, createdAt, payload } as Item;
+}
 
 export function toOutboxItem(snapshot: Snapshot): OutboxItem {
-  return { ...snapshot, attempts: 0, state: 'pending' };
+  return { ...snapshotIn(snapshot), attempts: 0, state: 'pending' };
 }
 
-export function isAbout(item: Snapshot, entity: Entity, entityId: string): boolean {
-  return item.entity === entity && item.entityId === entityId;
+export function keyOf({ entity, entityId }: Thing): string {
+  return `${entity}/${entityId}`;
 }
 
-export function idsInOutbox(outbox: readonly Snapshot[], entity: Entity): Set<string> {
-  return new Set(outbox.filter((item) => item.entity === entity).map((item) => item.entityId));
+export function keysOf(things: readonly Thing[]): Set<string> {
+  return new Set(things.map(keyOf));
 }
 
-export type SignedItem = OutboxItem & { entity: 'assignment' };
+export function oldestFirst(a: Snapshot, b: Snapshot): number {
+  return compareText(a.createdAt, b.createdAt);
+}
 
-export function isSigned(item: OutboxItem): item is SignedItem {
+export function isSigned<Item extends Snapshot>(item: Item): item is Item & SignedSnapshot {
   return item.entity === 'assignment' && item.payload.status === 'signed';
 }
 
@@ -35,6 +52,19 @@ export function isUnanswered(item: OutboxItem): boolean {
   return item.error?.cause !== 'refused';
 }
 
-export function isKeptByOffice(item: OutboxItem): boolean {
-  return item.error?.cause === 'refused' && item.error.kept;
+export function isKeptByOffice({ error, copyKept }: OutboxItem): boolean {
+  return error?.cause === 'refused' ? error.kept : !!copyKept;
+}
+
+export function blocksSignOut(item: OutboxItem): boolean {
+  return isUnanswered(item) && !isKeptByOffice(item);
+}
+
+export function isDismissible(item: OutboxItem): boolean {
+  return !isUnanswered(item) && isKeptByOffice(item);
+}
+
+/** The gateway did not know the thing as this carer's, which a later plan can change. */
+export function isCurableByPlan({ error }: OutboxItem): boolean {
+  return error?.cause === 'refused' && ['not_found', 'forbidden'].includes(error.code);
 }

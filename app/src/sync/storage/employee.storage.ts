@@ -4,10 +4,16 @@ import type { KeyValueStorage } from '../../storage/keyValue';
 import { UnreadableError } from '../../storage/keyValue';
 import { EMPTY_PLAN, type PlanCache } from '../../store/plan.slice';
 import { emptyJournal, type Journal } from '../state/journal';
+import {
+  Format1Converter,
+  withShelved,
+  type Format1Main,
+  type Shelf,
+  type StoredSigned,
+} from './format1';
 import { JournalWriter } from './journal.storage';
 import { employeeKeys, setAsideMarker } from './keys';
-import { joinShelved, type Shelf } from './shelving';
-import { joinJournal, type MainPart, type Seal } from './signedVisits';
+import { joinJournal, type MainPart } from './signedVisits';
 
 interface Caches {
   plan: PlanCache;
@@ -16,6 +22,7 @@ interface Caches {
 
 export interface EmployeeStorage {
   stored: Caches & { journal: Journal };
+  setAside: number;
   saveJournal(journal: Journal): Promise<void>;
   saveCaches(caches: Caches): Promise<void>;
   /** Removes everything but `left`, and that too if its outbox is empty. */
@@ -34,16 +41,19 @@ export async function openEmployeeStorage(
   const read = async <Content>(key: string): Promise<Content | undefined> => {
     try {
       return existing.has(key) ? await readDocument<Content>(storage, key) : undefined;
-    } catch {
-      unreadable.push(key);
+    } catch (error) {
+      // A damaged plan is simply fetched again.
+      if (key !== keys.plan || !(error instanceof SyntaxError)) unreadable.push(key);
       return undefined;
     }
   };
-  const [main, plan = EMPTY_PLAN, drafts = NO_DRAFTS, readSeals, readShelves] = await Promise.all([
-    read<MainPart>(keys.journal),
+  const [main, storedPlan, drafts = NO_DRAFTS, signed, shelved] = await Promise.all([
+    read<MainPart | Format1Main>(keys.journal),
     read<PlanCache>(keys.plan),
     read<Drafts>(keys.drafts),
-    Promise.all(keys.seals.map(read<Seal>)),
+    Promise.all(
+      keys.signedItems.map(async (key) => ({ key, stored: await read<StoredSigned>(key) })),
+    ),
     Promise.all(keys.shelves.map(read<Shelf>)),
   ]);
   if (unreadable.length > 0) {
@@ -55,21 +65,23 @@ export async function openEmployeeStorage(
     });
   }
 
-  const seals = readSeals.flatMap((seal) => seal ?? []);
-  const shelves = readShelves.flatMap((shelf) => shelf ?? []);
-  const mainPart = main ?? { ...emptyJournal(newId()), sealRefusals: {} };
-  const journal = joinShelved(joinJournal(mainPart, seals), shelves);
-  const writer = new JournalWriter(storage, newId, {
-    prefix,
-    mainKey: keys.journal,
-    journal,
-    seals,
-    shelves,
-  });
+  const plan = { ...EMPTY_PLAN, ...storedPlan };
+  const convert = new Format1Converter(plan, newId);
+  const signedKeys = signed.flatMap(({ key, stored }) =>
+    stored ? convert.signed(key, stored) : [],
+  );
+  const shelves = shelved.flatMap((shelf) => shelf ?? []);
+  const converted = main && 'headings' in main ? convert.main(main, signedKeys, shelves) : main;
+  const journal = joinJournal(
+    converted ?? withShelved({ ...emptyJournal(newId()), signedItems: {} }, shelves),
+    signedKeys.map(({ item }) => item),
+  );
+  const writer = new JournalWriter(storage, keys, signedKeys);
   const writePlan = documentWriter<PlanCache>(storage, keys.plan);
   const writeDrafts = documentWriter<Drafts>(storage, keys.drafts);
   return {
     stored: { journal, plan, drafts: upgradeDrafts(drafts) },
+    setAside: keys.setAside.length,
     saveJournal: (changed) => writer.save(changed),
     async saveCaches(caches) {
       await writePlan(caches.plan);

@@ -1,90 +1,82 @@
-import { lookUp } from '@social-care-shift/core';
+import { hasThing, HOUR, toMillis } from '@social-care-shift/core';
 import { documentWriter, type DocumentWriter } from '../../storage/document.storage';
 import type { KeyValueStorage } from '../../storage/keyValue';
 import type { Journal } from '../state/journal';
-import { sealKey, shelfKey } from './keys';
-import { itemsToShelve, splitShelved, type Shelf } from './shelving';
-import { splitJournal, type MainPart, type Seal } from './signedVisits';
+import { snapshotIn, type SignedSnapshot } from '../state/outbox';
+import type { EmployeeKeys } from './keys';
+import { splitJournal, type MainPart } from './signedVisits';
 
-export interface StoredJournal {
-  prefix: string;
-  mainKey: string;
-  journal: Journal;
-  seals: readonly Seal[];
-  shelves: readonly Shelf[];
+const LONG_OVERDUE = 48 * HOUR;
+
+export interface SignedKey {
+  key: string;
+  item: SignedSnapshot;
+  /** The key still holds the item as format 1 had it. */
+  isOutdated?: boolean;
 }
 
-/** Keeps storage in line with a journal, across its main key, its seals and its shelves. */
+/** Keeps storage in line with a journal, across its main key and those of its signed items. */
 export class JournalWriter {
-  private readonly prefix: string;
   private readonly writeMain: DocumentWriter<MainPart>;
-  /** Assignment ids by item id. */
-  private readonly sealed: Map<string, string>;
-  private readonly shelves: Set<Shelf>;
-  private saved: Journal;
+  /** By item id. */
+  private readonly signedKeys: Map<string, SignedKey>;
+  private readonly shelfKeys: Set<string>;
 
   constructor(
     private readonly storage: KeyValueStorage,
-    private readonly newId: () => string,
-    { prefix, mainKey, journal, seals, shelves }: StoredJournal,
+    private readonly keys: EmployeeKeys,
+    signedKeys: readonly SignedKey[],
   ) {
-    this.prefix = prefix;
-    this.writeMain = documentWriter(storage, mainKey);
-    this.sealed = new Map(seals.map(({ item }) => [item.id, item.entityId]));
-    this.shelves = new Set(shelves);
-    this.saved = journal;
+    this.writeMain = documentWriter(storage, keys.journal);
+    this.signedKeys = new Map(signedKeys.map((stored) => [stored.item.id, stored]));
+    this.shelfKeys = new Set(keys.shelves);
   }
 
   /**
-   * Rejects if it could not. The order makes a crash between any two writes harmless: new seals and
-   * shelves, then the main key, then those that are done with.
+   * Rejects if it could not. The order makes a crash between any two writes harmless: signed items,
+   * then the main key, then the removal of what is done with.
    */
   async save(journal: Journal): Promise<void> {
-    // What finds no room on a shelf simply stays in the main key.
-    await this.shelve(journal).catch(() => undefined);
-    const { rest, spent } = splitShelved(journal, [...this.shelves]);
-    const { main, seals } = splitJournal(rest);
-    const wanted = new Set(seals.map(({ item }) => item.id));
-    const settled = [...this.sealed].filter(([id]) => !wanted.has(id));
+    const { main, signed } = splitJournal(journal);
     try {
-      await this.seal(seals);
+      for (const item of signed) {
+        if (!this.isWritten(item.id) && !isDispensable(journal, item)) await this.write(item);
+      }
       await this.writeMain(main);
     } catch (error) {
-      // Full storage must be able to empty: these are with the office and no longer on any screen.
-      await this.remove(
-        settled.filter(([, assignmentId]) => !lookUp(journal.headings, assignmentId)),
-        spent.filter(({ items }) => items.every(({ entityId }) => !journal.work.entries[entityId])),
-      );
+      await this.remove((item) => isDispensable(journal, item));
       throw error;
     }
-    this.saved = journal;
-    await this.remove(settled, spent);
+    const wanted = new Set(signed.map(({ id }) => id));
+    await this.remove(({ id }) => !wanted.has(id));
+    for (const key of this.shelfKeys) await this.storage.removeItem(key);
+    this.shelfKeys.clear();
   }
 
-  private async shelve(journal: Journal): Promise<void> {
-    const items = itemsToShelve(journal, this.saved, [...this.shelves]);
-    if (items.length === 0) return;
-    // Never an item's id: an earlier shelf with that item may have been set aside under it.
-    const shelf = { id: this.newId(), items };
-    await documentWriter<Shelf>(this.storage, shelfKey(this.prefix, shelf.id))(shelf);
-    this.shelves.add(shelf);
+  private isWritten(itemId: string): boolean {
+    const stored = this.signedKeys.get(itemId);
+    return !!stored && !stored.isOutdated;
   }
 
-  private async seal(seals: Seal[]): Promise<void> {
-    for (const seal of seals.filter(({ item }) => !this.sealed.has(item.id))) {
-      await documentWriter<Seal>(this.storage, sealKey(this.prefix, seal.item.id))(seal);
-      this.sealed.set(seal.item.id, seal.item.entityId);
-    }
+  private async write(signed: SignedSnapshot): Promise<void> {
+    const item = snapshotIn(signed);
+    const key = this.signedKeys.get(item.id)?.key ?? this.keys.signedItem(item.id);
+    await documentWriter(this.storage, key)({ item });
+    this.signedKeys.set(item.id, { key, item });
   }
 
-  private async remove(seals: [itemId: string, string][], shelves: Shelf[]): Promise<void> {
-    for (const [id] of seals) {
-      await this.storage.removeItem(sealKey(this.prefix, id));
-      this.sealed.delete(id);
-    }
-    for (const shelf of shelves) {
-      await this.storage.removeItem(shelfKey(this.prefix, shelf.id));
-      this.shelves.delete(shelf);
+  private async remove(isSpare: (item: SignedSnapshot) => boolean): Promise<void> {
+    for (const { key, item } of [...this.signedKeys.values()]) {
+      if (!isSpare(item)) continue;
+      await this.storage.removeItem(key);
+      this.signedKeys.delete(item.id);
     }
   }
+}
+
+/** Storage that a backlog has filled must be able to empty, once the office has that backlog. */
+function isDispensable({ work, sent }: Journal, item: SignedSnapshot): boolean {
+  if (hasThing(work, item)) return false;
+  const sentAt = sent.find(({ id }) => id === item.id)?.sentAt;
+  return !sentAt || toMillis(sentAt) - toMillis(item.createdAt) > LONG_OVERDUE;
 }

@@ -17,34 +17,31 @@ export function setAsideMarker(key: string): string {
   return key + SET_ASIDE;
 }
 
-export function sealKey(prefix: string, itemId: string): string {
-  return `${prefix}sealed/${itemId}`;
-}
-
-export function shelfKey(prefix: string, shelfId: string): string {
-  return `${prefix}shelved/${shelfId}`;
-}
-
 export interface EmployeeKeys {
   journal: string;
   plan: string;
   drafts: string;
-  seals: string[];
+  signedItems: string[];
+  signedItem(itemId: string): string;
+  /** Left by format 1. */
   shelves: string[];
+  setAside: string[];
 }
 
 export function employeeKeys(prefix: string, existing: ReadonlySet<string>): EmployeeKeys {
   const isSetAside = (key: string): boolean =>
     key.endsWith(SET_ASIDE) || existing.has(setAsideMarker(key));
-  const under = (prefix: string): string[] =>
-    [...existing].filter((key) => key.startsWith(prefix) && !isSetAside(key));
+  const under = (folder: string): string[] =>
+    [...existing].filter((key) => key.startsWith(folder) && !isSetAside(key));
   let generation = 1;
   while (isSetAside(`${prefix}journal/${generation}`)) generation++;
   return {
     journal: `${prefix}journal/${generation}`,
     plan: `${prefix}plan`,
     drafts: `${prefix}drafts`,
-    seals: under(sealKey(prefix, '')),
-    shelves: under(shelfKey(prefix, '')),
+    signedItems: under(`${prefix}sealed/`),
+    signedItem: (itemId) => `${prefix}sealed/${itemId}`,
+    shelves: under(`${prefix}shelved/`),
+    setAside: [...existing].filter((key) => key.startsWith(prefix) && key.endsWith(SET_ASIDE)),
   };
 }

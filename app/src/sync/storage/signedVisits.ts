@@ -1,50 +1,83 @@
-import { compareText, lookUp } from '@social-care-shift/core';
-import { recordIn, type AssignmentHeading, type Journal } from '../state/journal';
-import { isAbout, isSigned, isUnanswered, type Rejection, type SignedItem } from '../state/outbox';
+import {
+  withoutStrokes,
+  withStates,
+  type AssignmentRecord,
+  type Instant,
+} from '@social-care-shift/core';
+import { mapValues } from '../../utils/tables';
+import { originsOf, type Journal } from '../state/journal';
+import {
+  isSigned,
+  keyOf,
+  keysOf,
+  oldestFirst,
+  toOutboxItem,
+  type Delivery,
+  type SignedSnapshot,
+} from '../state/outbox';
 import { withoutRecords } from '../state/retention';
 
-// A signed assignment is written once, under a key of its own. So no tap rewrites a signature, and
+// A signed visit's item is written once, under a key of its own. So no tap rewrites a signature, and
 // no row grows towards the 2 MB beyond which Android can write it but never read it again.
 
-export interface Seal {
-  item: SignedItem;
-  heading: AssignmentHeading;
-}
-
-/** The journal less its signed, unsent assignments. Of those it keeps the refusals, by item id. */
+/** The journal less its signed items. Of those it says how they stand, by item id. */
 export interface MainPart extends Journal {
-  sealRefusals: Record<string, Rejection | undefined>;
+  /** An item that is not listed has not been tried yet. */
+  signedItems: Record<string, Delivery | { sentAt: Instant }>;
 }
 
-export function splitJournal(journal: Journal): { main: MainPart; seals: Seal[] } {
-  const signed = journal.outbox.filter(isSigned);
-  const refused = signed.filter((item) => !isUnanswered(item));
-  const main = {
-    ...withoutRecords(journal, new Set(signed.map(({ entityId }) => entityId))),
-    outbox: journal.outbox.filter((item) => !isSigned(item)),
-    sealRefusals: Object.fromEntries(refused.map(({ id, error }) => [id, error])),
-  };
-  const seals = signed.flatMap((item) => {
-    const heading = lookUp(journal.headings, item.entityId);
-    return heading ? [{ item, heading }] : [];
-  });
-  return { main, seals };
-}
-
-/** A seal overrides what the main part says of its assignment, short of that being transmitted. */
-export function joinJournal({ sealRefusals, ...main }: MainPart, stored: Seal[]): Journal {
-  const seals = stored.filter(({ heading }) => !lookUp(main.headings, heading.id)?.transmitted);
-  const records = { ...main.work.records };
-  const headings = { ...main.headings };
-  const outbox = main.outbox.filter(
-    (item) => !seals.some(({ heading }) => isAbout(item, 'assignment', heading.id)),
-  );
-  for (const { item, heading } of seals) {
-    const error = sealRefusals[item.id];
-    records[heading.id] = recordIn(item.payload);
-    headings[heading.id] = heading;
-    outbox.push({ ...item, attempts: 0, state: error ? 'rejected' : 'pending', error });
+export function splitJournal(journal: Journal): { main: MainPart; signed: SignedSnapshot[] } {
+  const [unsent, sent] = [journal.outbox.filter(isSigned), journal.sent.filter(isSigned)];
+  const signedItems: MainPart['signedItems'] = {};
+  for (const { id, entity, entityId, createdAt, payload, ...standing } of [...unsent, ...sent]) {
+    if ('sentAt' in standing || standing.error || standing.attempts > 0) signedItems[id] = standing;
   }
-  outbox.sort((a, b) => compareText(a.createdAt, b.createdAt));
-  return { ...main, work: { ...main.work, records }, headings, outbox };
+  const rest = withoutRecords(journal, new Set(unsent.map(({ entityId }) => entityId)));
+  const main = {
+    ...mapRecords(rest, withoutStrokes),
+    outbox: journal.outbox.filter((item) => !isSigned(item)),
+    sent: journal.sent.filter((item) => !isSigned(item)),
+    signedItems,
+  };
+  return { main, signed: [...unsent, ...sent] };
+}
+
+/** An unsent signed item overrides what the main part, which is written later, says of its visit. */
+export function joinJournal(
+  { signedItems, ...main }: MainPart,
+  signed: readonly SignedSnapshot[],
+): Journal {
+  const sent = [...main.sent];
+  const unsent: Journal['outbox'] = [];
+  for (const item of [...signed].sort(oldestFirst)) {
+    const standing = signedItems[item.id];
+    if (standing && 'sentAt' in standing) sent.push({ ...item, ...standing });
+    else unsent.push({ ...toOutboxItem(item), ...standing });
+  }
+  const signatures = new Map(
+    signed.map(({ payload: { signature } }) => [signature?.id, signature]),
+  );
+  const { work } = mapRecords(main, (record) => {
+    const signature = signatures.get(record.signature?.id);
+    return signature ? { ...record, signature } : record;
+  });
+  const overridden = keysOf(unsent);
+  const others = main.outbox.filter((item) => !overridden.has(keyOf(item)));
+  return {
+    ...main,
+    work: withStates(work, unsent),
+    origins: { ...main.origins, ...originsOf(unsent) },
+    outbox: [...others, ...unsent].sort(oldestFirst),
+    sent,
+  };
+}
+
+function mapRecords(
+  journal: Journal,
+  change: (record: AssignmentRecord) => AssignmentRecord,
+): Journal {
+  return {
+    ...journal,
+    work: { ...journal.work, records: mapValues(journal.work.records, change) },
+  };
 }
