@@ -28,7 +28,9 @@ export async function listOpen({ db, now }: Context, carer: Carer): Promise<Open
     .execute();
   const offered = assignments.filter(offeredAt(now(), carer.timeZone));
   const underWay = tourIdsOf(assignments.filter(isUnderWay));
-  const begun = tourIdsOf(assignments.filter(({ status }) => status !== 'planned'));
+  const begun = tourIdsOf(
+    assignments.filter(({ status, missed }) => status !== 'planned' || missed),
+  );
   const toursById = byId(tours);
 
   return {

@@ -1,4 +1,4 @@
-import { HOUR, toMillis } from '@social-care-shift/core';
+import { isStillDue } from '@social-care-shift/core';
 import type { Carer } from '../auth/sessions';
 import { daysOnPhones } from '../chat/announce';
 import type { AssignmentRow, Queries } from '../db/tables';
@@ -28,11 +28,9 @@ export type IsOffered = (assignment: AssignmentRow) => boolean;
 export function offeredAt(now: number, timeZone: string): IsOffered {
   const [yesterday, ...ahead] = daysOnPhones(now, timeZone);
   return (assignment) => {
-    const { status, cancelled, day } = assignment;
-    if (status !== 'planned' || cancelled) return false;
-    return day === yesterday
-      ? toMillis(assignment.plannedEnd) > now - 6 * HOUR
-      : ahead.includes(day);
+    const { status, cancelled, missed, day } = assignment;
+    if (status !== 'planned' || cancelled || missed) return false;
+    return day === yesterday ? isStillDue(assignment, now) : ahead.includes(day);
   };
 }
 

@@ -1,5 +1,6 @@
-import { MINUTE } from '@social-care-shift/core';
-import { screen } from '@testing-library/react-native';
+import { MINUTE, SECOND } from '@social-care-shift/core';
+import { act, screen } from '@testing-library/react-native';
+import { GatewayError } from '../../backend/gatewayError';
 import { plannedAssignment } from '../../testing/fixtures';
 import { pass, renderApp, tap } from '../../testing/renderApp';
 
@@ -45,14 +46,66 @@ test('an unanswered takeover is never fired later, and trying again reuses its i
   gateway.behaviour = 'fail';
   await takeOver();
   await setOnline(false);
-  expect(screen.getByText('Taking over needs a connection.')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Take over Hans Beispiel' })).toBeDisabled();
+  expect(screen.getByText(/^No answer yet/)).toBeOnTheScreen();
 
   gateway.behaviour = 'answer';
   await setOnline(true);
+  await pass(5 * SECOND);
+  expect(screen.getByText(/^Hans Beispiel was not taken over/)).toBeOnTheScreen();
   await pass(MINUTE);
   expect(request).toHaveBeenCalledTimes(1);
 
   await takeOver();
   expect(request.mock.calls[1]).toEqual(request.mock.calls[0]);
+});
+
+test('when the reply is lost, the app finds out by itself, also on another screen', async () => {
+  const { gateway, session, visit } = await openTakeOver();
+  jest.spyOn(session.api, 'takeOver').mockImplementation(async (request) => {
+    gateway.takeovers.push(request);
+    gateway.fixtures.assignments.push(visit);
+    gateway.behaviour = 'fail';
+    throw new GatewayError('unreachable');
+  });
+  await takeOver();
+  await tap('Back');
+
+  gateway.behaviour = 'answer';
+  await pass(5 * SECOND);
+  expect(screen.getByText('Hans Beispiel is now in your plan')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Hans Beispiel, 13:00/ })).toBeOnTheScreen();
+});
+
+test('offline, the button is disabled with a hint', async () => {
+  const { setOnline } = await openTakeOver();
+  await setOnline(false);
+  expect(screen.getByText('Taking over needs a connection.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Take over Hans Beispiel' })).toBeDisabled();
+});
+
+test('the list stays as it is when the plan changes', async () => {
+  const { gateway, socket } = await openTakeOver();
+  gateway.fixtures.openTakeovers.assignments = [];
+  act(() => socket.emit({ type: 'plan' }));
+  await pass(MINUTE);
+  expect(screen.getByRole('button', { name: 'Take over Hans Beispiel' })).toBeOnTheScreen();
+});
+
+test("tomorrow's tour is asked for and reported with its day, which one tap shows", async () => {
+  const { gateway } = await openTakeOver();
+  const { tours, assignments } = gateway.fixtures.openTakeovers;
+  const date = '2027-01-07';
+  const visit = Object.assign(assignments[0]!, { date, tourId: 'early', tourName: 'Früh' });
+  tours.push({ ...visit, id: 'early', name: 'Früh', assignmentIds: [visit.id], begun: true });
+  await tap('Refresh');
+  await tap('Take over Früh');
+  expect(
+    screen.getByText(/^Thu, 7 January: 1 assignment moves from Ben Roth to you/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(/Ben Roth has already begun this tour/)).toBeOnTheScreen();
+
+  await tap('Take over');
+  expect(screen.getByText('Früh is now in your plan for Thu, 7 January')).toBeOnTheScreen();
+  await tap('Show Thu, 7 January');
+  expect(screen.getByRole('radio', { name: /7 January/, checked: true })).toBeOnTheScreen();
 });

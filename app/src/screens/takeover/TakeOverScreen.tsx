@@ -1,34 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { MINUTE, type Day } from '@social-care-shift/core';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { SectionList } from 'react-native';
 import {
   BackHeader,
   Banner,
   BlankSlate,
   Button,
-  Card,
   GroupLabel,
   IconButton,
   Screen,
   SkeletonRows,
-  Text,
   useContentStyle,
 } from '../../components';
+import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
-import { useStyles, type Theme } from '../../theme';
-import { takeoverDays, type TakeoverLine } from './takeover.view';
+import { useShownDay } from '../today/useShownDay';
+import { takeoverDays } from './takeover.view';
+import { TakeoverRow } from './TakeoverRow';
 import { useTakeovers } from './useTakeovers';
 
 export function TakeOverScreen(): ReactNode {
   const contentStyle = useContentStyle();
   const online = useAppSelector((state) => state.runtime.online);
-  const { list, busyKey, takeOver } = useTakeovers();
-  const days = list.data ? takeoverDays(list.data) : [];
+  const { list, attempt, takeOver } = useTakeovers();
+  const busyKey = attempt?.stage === 'accepted' ? undefined : attempt?.offer.key;
+  const [unfolded, setUnfolded] = useState<Record<string, boolean>>({});
+  const days = list.data ? takeoverDays(list.data, unfolded) : [];
   const trouble = !online ? 'offline' : list.isError ? 'failed' : undefined;
   const troubleIcon = online ? CloudAlert : WifiOff;
 
@@ -53,15 +57,18 @@ export function TakeOverScreen(): ReactNode {
       onPress={list.refetch}
     />
   );
-  const hint = trouble && days.length > 0 && (
-    <Banner tone="amber" icon={troubleIcon} message={t(`takeover.${trouble}`)} />
-  );
+
+  function footer() {
+    if (attempt?.stage === 'accepted') return <ShowDayButton date={attempt.offer.date} />;
+    const hint = attempt?.stage === 'unanswered' ? attempt.stage : days.length > 0 && trouble;
+    return hint && <Banner tone="amber" icon={troubleIcon} message={t(`takeover.${hint}`)} />;
+  }
 
   return (
     <Screen
       scrolls={false}
       header={<BackHeader title={t('takeover.title')} action={refresh} />}
-      footer={hint}
+      footer={footer()}
     >
       <SectionList
         sections={days}
@@ -74,9 +81,10 @@ export function TakeOverScreen(): ReactNode {
         renderItem={({ item }) => (
           <TakeoverRow
             line={item}
-            busy={item.key === busyKey}
-            disabled={!online || (busyKey ?? item.key) !== item.key}
-            onPress={() => takeOver(item)}
+            online={online}
+            busyKey={busyKey}
+            onTakeOver={takeOver}
+            onFold={() => setUnfolded({ ...unfolded, [item.key]: !item.isUnfolded })}
           />
         )}
       />
@@ -84,45 +92,12 @@ export function TakeOverScreen(): ReactNode {
   );
 }
 
-interface RowProps {
-  line: TakeoverLine;
-  busy: boolean;
-  disabled: boolean;
-  onPress: () => unknown;
+function ShowDayButton({ date }: { date: Day }): ReactNode {
+  const navigation = useNavigation();
+  const { pick } = useShownDay(useNow(MINUTE));
+  function show() {
+    pick(date);
+    navigation.goBack();
+  }
+  return <Button label={t('takeover.show', { day: formatDay(date) })} onPress={show} />;
 }
-
-function TakeoverRow({ line, ...button }: RowProps): ReactNode {
-  const styles = useStyles(stylesFor);
-  const isTour = line.target.targetType === 'tour';
-  return (
-    <Card style={[styles.row, line.isInTour && styles.inTour]}>
-      <View style={styles.texts}>
-        <Text variant={isTour ? 'heading' : 'strong'}>{line.name}</Text>
-        <Text variant="secondary" color="muted">
-          {line.detail}
-        </Text>
-      </View>
-      <Button
-        {...button}
-        kind={isTour ? 'filled' : 'outlined'}
-        large={false}
-        label={t('takeover.action')}
-        aria-label={t('takeover.actionFor', { name: line.name })}
-        style={styles.button}
-      />
-    </Card>
-  );
-}
-
-const stylesFor = ({ space }: Theme) =>
-  StyleSheet.create({
-    row: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'flex-end',
-    },
-    inTour: { marginLeft: space.lg, paddingVertical: 10 },
-    texts: { flexGrow: 1, flexBasis: 110 },
-    button: { paddingHorizontal: space.md },
-  });

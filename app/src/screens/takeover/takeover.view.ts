@@ -6,68 +6,132 @@ import {
   type OpenTour,
   type TakeoverRequest,
 } from '@social-care-shift/core';
-import { t } from '../../i18n';
-import { formatTimeRange } from '../../i18n/format';
+import type { Question } from '../../components/overlays/questions';
+import { i18n, t } from '../../i18n';
+import { formatDay, formatTimeRange } from '../../i18n/format';
+import { dayOf } from '../../utils/calendar';
 
-export interface TakeoverLine {
+/** A list of no more assignments than fit a screen starts unfolded. */
+const SHORT_LIST = 6;
+
+/** A tour or an assignment that can be taken. */
+export interface Offer {
   key: string;
   /** With the version that the carer is looking at. */
   target: Omit<TakeoverRequest, 'id'>;
   name: string;
   ownerName: string;
-  detail: string;
-  isInTour: boolean;
+  /** The day under which the taker will find it. */
+  date: Day;
+  count: number;
+  begun: boolean;
 }
 
-export interface TakeoverDay {
+export interface TakeoverLine {
+  key: string;
+  name: string;
+  detail: string;
+  offer?: Offer;
+  /** Set on the line that heads a group. */
+  isUnfolded?: boolean;
+  isInGroup?: boolean;
+}
+
+interface TakeoverDay {
   date: Day;
   data: TakeoverLine[];
 }
 
-/** Per day: each tour followed by its assignments, then those that can only be taken alone. */
-export function takeoverDays({ tours, assignments }: OpenTakeovers): TakeoverDay[] {
-  const inOrder = [...assignments].sort((a, b) => compareText(a.plannedStart, b.plannedStart));
-  const tourIds = new Set<string | undefined>(tours.map(({ id }) => id));
-  const withAssignments = (tour: OpenTour): TakeoverLine[] => {
-    const own = inOrder.filter(({ tourId }) => tourId === tour.id);
-    return [tourLine(tour, own.length), ...own.map((one) => assignmentLine(one, true))];
-  };
-  const dates = new Set([...tours, ...assignments].map(({ date }) => date));
-  return [...dates].sort(compareText).map((date) => ({
+/** One colleague's assignments of one tour, or of one day outside any tour. */
+interface Group extends Pick<OpenAssignment, 'date' | 'ownerName' | 'tourName'> {
+  key: string;
+  assignments: OpenAssignment[];
+  /** Set if they can be taken together. */
+  tour?: OpenTour;
+}
+
+/** Per day: the tours in natural order, then what is in none. */
+export function takeoverDays(
+  list: OpenTakeovers,
+  unfolded: Record<string, boolean>,
+): TakeoverDay[] {
+  const groups = groupsOf(list).sort(byTourName);
+  const isShort = list.assignments.length <= SHORT_LIST;
+  return [...new Set(groups.map(({ date }) => date))].sort(compareText).map((date) => ({
     date,
-    data: [
-      ...tours.filter((tour) => tour.date === date).flatMap(withAssignments),
-      ...inOrder
-        .filter((one) => one.date === date && !tourIds.has(one.tourId))
-        .map((one) => assignmentLine(one, false)),
-    ],
+    data: groups
+      .filter((group) => group.date === date)
+      .flatMap((group) => groupLines(group, unfolded[group.key] ?? isShort)),
   }));
 }
 
-function tourLine(tour: OpenTour, count: number): TakeoverLine {
+export function takeoverQuestion({ name, ownerName: owner, date, count, begun }: Offer): Question {
+  const moves = t('takeover.moves', { day: formatDay(date), count, owner });
   return {
-    ...identify('tour', tour),
-    name: tour.name,
-    detail: `${tour.ownerName}\n${t('takeover.assignments', { count })}`,
-    isInTour: false,
+    title: t('takeover.question', { name }),
+    message: `${moves}\n\n${begun ? t('takeover.begun', { owner }) : t('takeover.reminder')}`,
+    confirm: t('takeover.action'),
   };
 }
 
-function assignmentLine(assignment: OpenAssignment, isInTour: boolean): TakeoverLine {
-  const { clientName, addressText, ownerName, plannedStart, plannedEnd } = assignment;
-  const lines = [formatTimeRange(plannedStart, plannedEnd), addressText];
-  return {
-    ...identify('assignment', assignment),
-    name: clientName,
-    detail: (isInTour ? lines : [...lines, ownerName]).join('\n'),
-    isInTour,
+export function acceptedText({ name, date }: Offer, today: Day): string {
+  if (date === today) return t('takeover.accepted', { name });
+  return t('takeover.acceptedFor', { name, day: formatDay(date) });
+}
+
+function groupsOf({ tours, assignments }: OpenTakeovers): Group[] {
+  const groups = new Map<string, Group>();
+  for (const one of [...assignments].sort((a, b) => compareText(a.plannedStart, b.plannedStart))) {
+    const { id, date, ownerName, tourName } = one;
+    const key = JSON.stringify([date, one.ownerEmployeeId, one.tourId]);
+    if (!groups.has(key)) {
+      const tour = tours.find(({ assignmentIds }) => assignmentIds.includes(id));
+      groups.set(key, { key, date, ownerName, tourName, tour, assignments: [] });
+    }
+    groups.get(key)?.assignments.push(one);
+  }
+  return [...groups.values()];
+}
+
+function byTourName({ tourName: a }: Group, { tourName: b }: Group): number {
+  return a && b ? a.localeCompare(b, i18n.language, { numeric: true }) : Number(!a) - Number(!b);
+}
+
+function groupLines(group: Group, isUnfolded: boolean): TakeoverLine[] {
+  const { key, tour, ownerName, assignments } = group;
+  const lines = assignments.map(assignmentLine);
+  if (!tour && lines.length === 1) {
+    return lines.map((line) => ({ ...line, detail: `${line.detail}\n${ownerName}` }));
+  }
+  const count = assignments.length;
+  const head = {
+    key,
+    name: group.tourName ?? t('takeover.alone'),
+    detail: `${ownerName}\n${t('takeover.assignments', { count })}`,
+    offer: tour && {
+      ...identify('tour', tour),
+      name: tour.name,
+      date: tour.date,
+      count,
+      begun: tour.begun,
+    },
+    isUnfolded,
   };
+  return isUnfolded ? [head, ...lines.map((line) => ({ ...line, isInGroup: true }))] : [head];
+}
+
+function assignmentLine(assignment: OpenAssignment): TakeoverLine {
+  const { clientName: name, addressText, plannedStart, plannedEnd } = assignment;
+  const date = dayOf(plannedStart);
+  const offer = { ...identify('assignment', assignment), name, date, count: 1, begun: false };
+  const detail = `${formatTimeRange(plannedStart, plannedEnd)}\n${addressText}`;
+  return { key: offer.key, name, detail, offer };
 }
 
 function identify(
   targetType: TakeoverRequest['targetType'],
   { id, ownerEmployeeId, ownerName, version }: OpenTour | OpenAssignment,
-) {
+): Pick<Offer, 'key' | 'target' | 'ownerName'> {
   return {
     key: `${targetType}/${id}/${version}`,
     target: { targetType, targetId: id, fromEmployeeId: ownerEmployeeId, version },
