@@ -19,6 +19,10 @@ export class CarerApp {
     return this.screen.getByText(text, { exact: true }).filter({ visible: true });
   }
 
+  get pad(): Locator {
+    return this.control('img', /^(Signature pad|Unterschriftsfeld)$/);
+  }
+
   /** An assignment on Today. Its name ends with its status. */
   row(client: string, status = '.*'): Locator {
     return this.button(new RegExp(`^${client}, .*, ${status}$`));
@@ -47,10 +51,9 @@ export class CarerApp {
 
   /** Loops across the pad, as in joined-up writing. */
   async draw(points = 60): Promise<void> {
-    const pad = this.control('img', /^(Signature pad|Unterschriftsfeld)$/);
-    await pad.hover();
+    await this.pad.hover();
     await this.pauseAfterTap();
-    const box = await pad.boundingBox();
+    const box = await this.pad.boundingBox();
     if (!box) throw new Error('The pad is not on the screen');
     const moveTo = (share: number): Promise<void> => {
       const turn = share * 14 * Math.PI;

@@ -12,9 +12,14 @@ export interface RunningGateway {
 }
 
 /** The built command as a process of its own, on a database of its own. */
-export async function runGateway(args: string[], timeZone?: string): Promise<RunningGateway> {
+export async function runGateway(
+  args: string[],
+  timeZone?: string,
+  built = buildFolder('.'),
+): Promise<RunningGateway> {
   const dataDir = mkdtempSync(join(tmpdir(), 'social-care-shift-'));
-  const command = new Command([join(buildFolder('cli'), 'main.js')], {
+  const command = new Command([join(built, 'cli/main.js')], {
+    BUILD_DIR: built,
     DATA_DIR: dataDir,
     ...(timeZone && { TZ: timeZone }),
   });
