@@ -1,4 +1,5 @@
 import {
+  COPY,
   doneTask,
   entry,
   entryItem,
@@ -27,6 +28,7 @@ const CALLS = {
   'GET /catalogue': ['/catalogue'],
   'GET /tasks': ['/tasks'],
   'POST /outbox': ['/outbox', signedVisit('a2'), doneTask('k1'), entryItem(entry('shift'))],
+  'POST /outbox/batch': ['/outbox/batch', { items: [signedVisit('a2', COPY), doneTask('k1')] }],
   'GET /takeovers/open': ['/takeovers/open'],
   'POST /takeovers': ['/takeovers', takeover('tour', 't1'), takeover('assignment', 'a2')],
   'GET /chat': ['/chat'],

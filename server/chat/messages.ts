@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import { dayOf } from '../days';
 import type { MessageRow, Queries } from '../db/tables';
 import { notFound } from '../http/apiError';
-import { appendEvent, stampFor } from '../office/feed/events';
+import { appendEvents } from '../office/feed/events';
 import { findMembership } from './threads';
 import { toMessage, OFFICE_SENDER } from './present';
 
@@ -28,8 +28,9 @@ export function postAsCarer(context: Context, carer: Carer, draft: Draft): Promi
     const posted = await post(context, tx, { ...draft, orgId, senderId, senderName }, timeZone);
     if (!posted.repeated) {
       const data = JSON.stringify(posted.message);
-      const event = { type: 'message', entityId: posted.message.id, data } as const;
-      await appendEvent(tx, stampFor(carer, context.now()), event);
+      await appendEvents({ ...carer, tx, now: context.now() }, [
+        { type: 'message', employeeId: carer.employeeId, entityId: posted.message.id, data },
+      ]);
     }
     return posted;
   });

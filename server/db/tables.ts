@@ -20,7 +20,7 @@ interface InOrganisation {
 }
 
 /** What an employee's phone sent. */
-interface Received extends InOrganisation {
+export interface Received extends InOrganisation {
   employeeId: string;
   /** When this state arrived, by the gateway's clock. */
   receivedAt: Instant;
@@ -74,7 +74,7 @@ export interface ClientRow extends InOrganisation {
   careNotes: string;
 }
 
-interface CatalogueRow extends InOrganisation, ServiceCatalogItem {
+export interface CatalogueRow extends InOrganisation, ServiceCatalogItem {
   active: Bit;
 }
 
@@ -117,7 +117,7 @@ export interface AssignmentRecordRow extends Received {
   assignmentId: string;
   /** The billing day. Unstarted or with a wrong date: the planned day, or else that of arrival. */
   day: Day;
-  /** The date on which its last stretch starts, and never before `day`. */
+  /** The date on which its last stretch starts. Unstarted or with a wrong date: `day`. */
   lastDay: Day;
   /** The day under which its carer finds it: after midnight, a night tour's is before `day`. */
   tourDay: Day;
@@ -141,7 +141,7 @@ export interface AssignmentRecordRow extends Received {
 /** A shift, break or activity. The stretches of an assignment are in its record. */
 export interface TimeEntryRow extends Received, Omit<Origin, 'basedOn'> {
   id: string;
-  /** The date of `start` in the organisation's time zone. With a wrong date, that of arrival. */
+  /** The date of `start` in the organisation's time zone. */
   day: Day;
   kind: TimeEntry['kind'];
   start: Instant;
@@ -156,7 +156,7 @@ export interface TimeEntryRow extends Received, Omit<Origin, 'basedOn'> {
 
 export interface CorrectionRow extends Received {
   id: string;
-  /** The work day that it is about. With a wrong date, that of arrival. */
+  /** The work day that it is about. */
   day: Day;
   /** `CorrectionPayload` */
   payload: Json;
@@ -167,7 +167,7 @@ export interface ConflictRow extends Received {
   entity: Entity;
   entityId: string;
   deviceId: string;
-  /** The day of the standing state. */
+  /** The day of the state that was stored. */
   day: Day;
   /** The payload that lost. An assignment's is a `StoredRecord`. */
   payload: Json;

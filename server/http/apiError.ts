@@ -5,8 +5,8 @@ export type Detail = NonNullable<ErrorReply['error']['details']>[number];
 /** A request that the gateway refuses. Throw it anywhere; it becomes the reply. */
 export class ApiError extends Error {
   readonly headers: Record<string, string> = {};
-  /** The office has a copy of the refused outbox item. */
-  kept?: true;
+  /** The feed has a copy of the refused outbox item, at this cursor or before it. */
+  keptAt?: string;
 
   constructor(
     readonly status: number,
@@ -18,8 +18,8 @@ export class ApiError extends Error {
   }
 
   toReply(): ErrorReply {
-    const { code, message, details, kept } = this;
-    return { error: { code, message, details, kept } };
+    const { code, message, details, keptAt: cursor } = this;
+    return { error: { code, message, details, kept: cursor ? true : undefined }, cursor };
   }
 }
 

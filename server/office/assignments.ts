@@ -1,13 +1,15 @@
-import type { AssignmentPayload } from '@social-care-shift/core';
-import { assignmentPayloadSchema, assignmentSchema, idSchema } from '@social-care-shift/core/wire';
+import { compareText } from '@social-care-shift/core';
+import { assignmentSchema, idSchema, storedRecordSchema } from '@social-care-shift/core/wire';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { Queries } from '../db/tables';
 import { notFound } from '../http/apiError';
 import { idParamsSchema } from '../http/schemas';
 import type { Server } from '../http/server';
-import { FLAGS, type Flag } from '../outbox/flags';
-import { selectAssignments, toAssignment } from '../plan/present';
+import { FLAGS } from '../outbox/flags';
+import { catalogueFor } from '../plan/catalogue';
+import { fromCopy, plannedServicesOf, toAssignment } from '../plan/present';
+import { counts, loadVisits } from '../records/visit';
 
 const officeAssignmentSchema = assignmentSchema.omit({ record: true }).extend({
   cancelled: z.boolean(),
@@ -15,7 +17,7 @@ const officeAssignmentSchema = assignmentSchema.omit({ record: true }).extend({
     .array(
       z.object({
         employeeId: idSchema,
-        payload: assignmentPayloadSchema,
+        payload: storedRecordSchema,
         flags: z.array(z.enum(FLAGS)),
         billable: z.boolean(),
       }),
@@ -44,25 +46,21 @@ export async function findAssignment(
   orgId: string,
   id: string,
 ): Promise<OfficeAssignment> {
-  const row = await selectAssignments(db, orgId)
-    .where('assignments.id', '=', id)
-    .executeTakeFirst();
-  if (!row) throw notFound('assignment');
-  const records = await db
-    .selectFrom('assignmentRecords')
-    .selectAll()
-    .where('orgId', '=', orgId)
-    .where('assignmentId', '=', id)
-    .orderBy('billable', 'desc')
-    .orderBy('employeeId')
-    .execute();
+  const [visit] = await loadVisits(db, orgId, [id]);
+  const { plan, records = [] } = visit ?? {};
+  records.sort((a, b) => b.billable - a.billable || compareText(a.employeeId, b.employeeId));
+  const recorded = records.find(counts);
+  const assignment = plan
+    ? toAssignment(plan, await catalogueFor(db, orgId, plannedServicesOf(plan)))
+    : recorded && fromCopy(recorded);
+  if (!assignment) throw notFound('assignment');
   return {
-    ...toAssignment(row),
-    cancelled: !!row.cancelled,
+    ...assignment,
+    cancelled: !!plan?.cancelled,
     records: records.map(({ employeeId, payload, flags, billable }) => ({
       employeeId,
-      payload: JSON.parse(payload) as AssignmentPayload,
-      flags: JSON.parse(flags) as Flag[],
+      payload,
+      flags,
       billable: !!billable,
     })),
   };

@@ -1,114 +1,113 @@
-import {
-  isOverlongVisit,
-  toInstant,
-  type AssignmentPayload,
-  type ServiceRecord,
-} from '@social-care-shift/core';
-import { toBit } from '../db/tables';
+import { isSecondSignature, type StoredRecord } from '@social-care-shift/core';
+import { byId } from '../db/batches';
+import { rowsWith } from '../db/lookups';
+import { toBit, type CatalogueRow, type EmployeeRow } from '../db/tables';
 import { ApiError, notFound } from '../http/apiError';
-import { progressOf, wasOwner } from '../plan/ownership';
-import { assertSound, isStale, type Arrival, type Outcome, type SnapshotOf } from './arrival';
+import { catalogueFor } from '../plan/catalogue';
+import { isOrWasOwner } from '../plan/ownership';
+import { plannedServicesOf, toVisitPlan } from '../plan/present';
+import { completeCopy } from '../records/copy';
+import { fitsCatalogue, flagRecords, type Case } from '../records/flagging';
+import { saveRecords } from '../records/save';
 import {
-  saveProgress,
-  saveRecord,
-  selectMaxima,
-  selectStanding,
-  type Standing,
-} from './assignment.queries';
-import { raisedFlags, type Flag } from './flags';
+  counts,
+  loadVisits,
+  putRecord,
+  recordBy,
+  toKept,
+  type Kept,
+  type Visit,
+} from '../records/visit';
+import type { Arrival } from './delivery';
+import type { Round } from './round';
+import { purgedAmong } from './tombstones';
 
-export async function applyAssignment(
-  arrival: Arrival,
-  snapshot: SnapshotOf<'assignment'>,
-): Promise<Outcome> {
-  const { orgId, employeeId } = arrival.carer;
-  const { entityId: assignmentId, payload } = snapshot;
-  const assignment = await findOwnAssignment(arrival, assignmentId);
-  assertSound(arrival);
+type Item = Arrival<'assignment'>;
 
-  const own = assignment.ownPayload && (JSON.parse(assignment.ownPayload) as AssignmentPayload);
-  if (own && !replaces(payload, own)) return undefined;
-
-  const flags = await flagsFor(arrival, payload, assignment);
-  const billable = payload.status === 'signed' && assignment.status !== 'signed';
-  const { status } = payload;
-  const receivedAt = toInstant(arrival.stamp.millis);
-  await saveRecord(arrival.tx, {
-    orgId,
-    assignmentId,
-    employeeId,
-    day: assignment.day,
-    status,
-    billable: toBit(billable),
-    lastDay: assignment.day,
-    tourDay: assignment.day,
-    start: payload.actualStart ?? null,
-    end: payload.actualEnd ?? null,
-    clientId: assignment.clientId,
-    missed: toBit(!!payload.missed),
-    receivedAt,
-    flaggedAt: receivedAt,
-    flags: JSON.stringify(flags),
-    payload: arrival.payloadJson,
-  });
-  const leads = assignment.status !== 'signed' && assignment.ownerEmployeeId === employeeId;
-  if (billable || leads) await followRecord(arrival, assignmentId, assignment, payload);
-  return { flags, billable, clientId: assignment.clientId };
+/** What is stored about the items of a round. */
+interface Known {
+  visits: Map<string, Visit>;
+  purged: Map<string, boolean>;
+  carers: Map<string, EmployeeRow>;
+  catalogue: CatalogueRow[];
 }
 
-async function findOwnAssignment({ tx, carer }: Arrival, id: string): Promise<Standing> {
-  const { orgId, employeeId } = carer;
-  const assignment = await selectStanding(tx, { orgId, id, employeeId });
-  if (assignment?.ownerEmployeeId === employeeId) return assignment;
-  if (assignment && wasOwner(assignment, employeeId)) return assignment;
-  throw notFound('assignment');
+interface Replacement extends Case {
+  arrival: Item;
+  replaced: Kept | undefined;
 }
 
-/** A signature is applied whatever its revision, and is final. */
-function replaces(payload: AssignmentPayload, stored: AssignmentPayload): boolean {
-  const { signature } = payload;
-  if (stored.status !== 'signed') return !!signature || !isStale(payload, stored);
-  const first = stored.signature;
-  if (signature && (signature.id !== first?.id || signature.contentHash !== first.contentHash)) {
-    throw new ApiError(409, 'already_signed', 'This assignment already has another signature.');
+export async function applyAssignments(round: Round, arrivals: Item[]): Promise<void> {
+  const known = await loadKnown(round, arrivals);
+  const unflagged = arrivals.flatMap((arrival) => replacementBy(arrival, round, known) ?? []);
+  const replacements = await flagRecords(round.scope, unflagged);
+  const events = await saveRecords(round.scope, replacements);
+
+  for (const [index, { arrival, visit, record, replaced }] of replacements.entries()) {
+    // The office need not hear of an extra visit that was discarded before it knew of it.
+    const isNews = visit.plan || replaced || counts(record);
+    if (isNews && events[index]) {
+      round.publish(arrival, { ...events[index], billable: !!record.billable });
+    }
+    if (visit.records.length > 1) round.sharedVisitIds.push(visit.id);
+    for (const state of [replaced, record]) {
+      if (state?.flags.includes('overlap')) round.changedTimes.push(state);
+    }
   }
-  return false;
 }
 
-async function flagsFor(
-  arrival: Arrival,
-  { status, services, timeEntries }: AssignmentPayload,
-  assignment: Standing,
-): Promise<Flag[]> {
-  const closed = timeEntries.filter(({ end }) => end);
-  return raisedFlags({
-    reassigned: assignment.ownerEmployeeId !== arrival.carer.employeeId,
-    cancelled: !!assignment.cancelled,
-    duplicate: status !== 'planned' && assignment.rivalId !== null,
-    catalogue_mismatch: !(await fitsCatalogue(arrival, services)),
-    clock_adjusted: timeEntries.some(({ clockAdjusted }) => clockAdjusted),
-    overlong: isOverlongVisit(closed, assignment, arrival.stamp.millis),
-  });
+async function loadKnown({ scope }: Round, arrivals: Item[]): Promise<Known> {
+  const { tx, orgId } = scope;
+  const ids = arrivals.map(({ entityId }) => entityId);
+  const senders = arrivals.map(({ employeeId }) => employeeId);
+  const visits = await loadVisits(tx, orgId, ids);
+  const services = [
+    ...arrivals.flatMap(({ payload }) => [
+      ...payload.services,
+      ...(payload.planned?.services ?? []),
+    ]),
+    ...visits.flatMap(({ plan }) => plannedServicesOf(plan)),
+  ];
+  return {
+    visits: byId(visits),
+    purged: await purgedAmong(scope, 'assignment', ids),
+    carers: byId(await rowsWith(tx, orgId, 'employees', 'id', senders)),
+    catalogue: await catalogueFor(tx, orgId, services),
+  };
 }
 
-async function fitsCatalogue({ tx, carer }: Arrival, services: ServiceRecord[]): Promise<boolean> {
-  if (services.length === 0) return true;
-  const codes = services.map(({ code }) => code);
-  const maxima = await selectMaxima(tx, carer.orgId, codes);
-  return services.every(({ code, quantity }) => quantity <= (maxima.get(code) ?? 0));
+/** Nothing, if the item is refused or the stored state stands. */
+function replacementBy(arrival: Item, round: Round, known: Known): Replacement | undefined {
+  const { entityId: id, employeeId } = arrival;
+  const visit = known.visits.get(id) ?? { id, plan: undefined, records: [] };
+  const replaced = recordBy(visit, employeeId);
+  if (!round.admits(arrival, objectionTo(arrival, visit, known))) return undefined;
+
+  const plan = visit.plan && toVisitPlan(visit.plan);
+  const { displayName = '', personnelNo = '' } = known.carers.get(employeeId) ?? {};
+  const payload: StoredRecord = {
+    ...completeCopy(arrival.payload, replaced?.payload, plan, known.catalogue),
+    carer: { displayName, personnelNo },
+  };
+  if (!round.prevails(arrival, payload, replaced)) return undefined;
+
+  const isBilled = known.purged.get(id) || visit.records.some(({ billable }) => billable);
+  const billable = toBit(payload.status === 'signed' && !isBilled);
+  const given = { ...round.received(arrival), assignmentId: id, billable, payload };
+  const record = toKept(given, round.scope.timeZone, replaced?.tourDay ?? plan?.date);
+  putRecord(visit, record);
+  const mismatchesCatalogue = !fitsCatalogue(payload.services, known.catalogue);
+  return { arrival, visit, record, replaced, mismatchesCatalogue };
 }
 
-async function followRecord(
-  { tx, carer: { orgId } }: Arrival,
-  id: string,
-  { status, version }: Standing,
-  record: AssignmentPayload,
-): Promise<void> {
-  const starts = status === 'planned' && record.status !== 'planned';
-  await saveProgress(tx, {
-    orgId,
-    id,
-    ...progressOf(record),
-    version: starts ? version + 1 : version,
-  });
+function objectionTo(arrival: Item, visit: Visit, { purged }: Known): ApiError | undefined {
+  const { employeeId, payload, faults } = arrival;
+  const own = recordBy(visit, employeeId);
+  const isBlank = payload.status === 'planned' && !payload.missed;
+  const mayRecord = visit.plan
+    ? isOrWasOwner(visit.plan, employeeId)
+    : payload.client || isBlank || purged.has(visit.id);
+  if (!mayRecord && !(own && counts(own))) return notFound('assignment');
+  if (!own || faults.length > 0 || !isSecondSignature(payload, own.payload)) return undefined;
+  return new ApiError(409, 'already_signed', 'This assignment already has another signature.');
 }

@@ -14,7 +14,8 @@ export const FLAGS = [
   'too_short',
 ] as const;
 export type Flag = (typeof FLAGS)[number];
+export type FlagChecks = Partial<Record<Flag, boolean>>;
 
-export function raisedFlags(checks: Partial<Record<Flag, boolean>>): Flag[] {
+export function raisedFlags(checks: FlagChecks): Flag[] {
   return FLAGS.filter((flag) => checks[flag]);
 }

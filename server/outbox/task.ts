@@ -1,46 +1,52 @@
-import { toInstant, type TaskPayload } from '@social-care-shift/core';
-import { upsert } from '../db/batches';
+import type { TaskPayload } from '@social-care-shift/core';
+import { dayOf } from '../days';
+import { byId, upsert } from '../db/batches';
+import { rowsWith } from '../db/lookups';
+import type { TaskRecordRow, TaskRow } from '../db/tables';
 import { notFound } from '../http/apiError';
 import { wasOwner } from '../plan/ownership';
-import { isStale, type Arrival, type Outcome, type SnapshotOf } from './arrival';
+import type { Arrival } from './delivery';
 import { raisedFlags } from './flags';
+import type { Round } from './round';
+import { purgedAmong } from './tombstones';
 
-export async function applyTask(
-  { tx, carer: { orgId, employeeId }, stamp }: Arrival,
-  { entityId: taskId, payload }: SnapshotOf<'task'>,
-): Promise<Outcome> {
-  const task = await tx
-    .selectFrom('tasks')
-    .selectAll()
-    .where('orgId', '=', orgId)
-    .where('id', '=', taskId)
-    .executeTakeFirst();
-  const reassigned = task?.employeeId !== employeeId;
-  if (!task || (reassigned && !wasOwner(task, employeeId))) throw notFound('task');
-
-  const records = await tx
-    .selectFrom('taskRecords')
-    .selectAll()
-    .where('orgId', '=', orgId)
-    .where('taskId', '=', taskId)
-    .execute();
-  const own = records.find((record) => record.employeeId === employeeId);
-  if (own && isStale(payload, JSON.parse(own.payload) as TaskPayload)) return undefined;
-
-  const { comment = null } = payload;
-  const record = {
-    orgId,
-    taskId,
-    employeeId,
-    receivedAt: toInstant(stamp.millis),
-    payload: JSON.stringify(payload),
-  };
-  await upsert(tx, 'taskRecords', ['orgId', 'taskId', 'employeeId'], [record]);
-  await upsert(
-    tx,
-    'tasks',
-    ['orgId', 'id'],
-    [{ ...task, comment, doneAt: toInstant(stamp.millis) }],
+export async function applyTasks(round: Round, arrivals: Arrival<'task'>[]): Promise<void> {
+  const { tx, orgId, timeZone } = round.scope;
+  const ids = arrivals.map(({ entityId }) => entityId);
+  const tasks = byId(await rowsWith(tx, orgId, 'tasks', 'id', ids));
+  const stored = await rowsWith(tx, orgId, 'taskRecords', 'taskId', ids);
+  const purged = await purgedAmong(
+    round.scope,
+    'task',
+    ids.filter((id) => !tasks.has(id)),
   );
-  return { flags: raisedFlags({ reassigned, duplicate: records.some((other) => other !== own) }) };
+
+  const records: TaskRecordRow[] = [];
+  const done: TaskRow[] = [];
+  for (const arrival of arrivals.filter(({ entityId }) => !purged.has(entityId))) {
+    const { entityId: taskId, employeeId, payload } = arrival;
+    const task = tasks.get(taskId);
+    const reassigned = task && task.employeeId !== employeeId;
+    const mayRecord = task
+      ? !reassigned || wasOwner(task, employeeId)
+      : payload.title !== undefined;
+    if (!round.admits(arrival, mayRecord ? undefined : notFound('task'))) continue;
+
+    const earlier = stored.filter((record) => record.taskId === taskId);
+    const own = earlier.find((record) => record.employeeId === employeeId);
+    const state = own && {
+      day: dayOf(own.receivedAt, timeZone),
+      payload: JSON.parse(own.payload) as TaskPayload,
+    };
+    if (!round.prevails(arrival, payload, state)) continue;
+
+    const record = { ...round.received(arrival), taskId, payload: JSON.stringify(payload) };
+    records.push(record);
+    if (task) done.push({ ...task, comment: payload.comment ?? null, doneAt: record.receivedAt });
+    const duplicate = earlier.some((other) => other !== own);
+    const flags = raisedFlags({ reassigned, duplicate, not_in_plan: !task });
+    round.publish(arrival, { type: 'task', flags, data: record.payload });
+  }
+  await upsert(tx, 'taskRecords', ['orgId', 'taskId', 'employeeId'], records);
+  await upsert(tx, 'tasks', ['orgId', 'id'], done);
 }

@@ -1,58 +1,63 @@
-import { isOverlongShift, toInstant, type TimeEntryPayload } from '@social-care-shift/core';
+import { hasWrongDate, isOverlong } from '@social-care-shift/core';
 import { dayOf } from '../days';
-import { upsert } from '../db/batches';
+import { byId, upsert } from '../db/batches';
+import { ownRows } from '../db/lookups';
 import type { TimeEntryRow } from '../db/tables';
 import { ApiError } from '../http/apiError';
-import { assertSound, isStale, type Arrival, type Outcome, type SnapshotOf } from './arrival';
+import { toEntryPayload } from '../plan/timeEntriesOfDay';
+import type { Arrival } from './delivery';
 import { raisedFlags } from './flags';
+import type { Round } from './round';
+import { purgedAmong } from './tombstones';
 
-export async function applyTimeEntry(
-  arrival: Arrival,
-  snapshot: SnapshotOf<'timeEntry'>,
-): Promise<Outcome> {
-  const { tx, carer, stamp } = arrival;
-  const { orgId, employeeId, timeZone } = carer;
-  const { entry, deviceId, revision, basedOn } = snapshot.payload;
-  if (entry.employeeId !== employeeId) {
-    throw new ApiError(403, 'forbidden', "This time entry is another employee's.");
+export async function applyTimeEntries(
+  round: Round,
+  arrivals: Arrival<'timeEntry'>[],
+): Promise<void> {
+  const { tx, orgId, timeZone, now } = round.scope;
+  const things = arrivals.map(({ employeeId, entityId }) => ({ employeeId, id: entityId }));
+  const stored = byId(await ownRows(tx, orgId, 'timeEntries', 'id', things));
+  const purged = await purgedAmong(
+    round.scope,
+    'timeEntry',
+    things.map(({ id }) => id),
+  );
+
+  const rows: TimeEntryRow[] = [];
+  for (const arrival of arrivals) {
+    const { entry, deviceId, revision, basedOn } = arrival.payload;
+    const { id, kind, start, end = null } = entry;
+    if (!round.admits(arrival, objectionTo(arrival)) || purged.has(id)) continue;
+    const replaced = stored.get(id);
+    const state = replaced && { day: replaced.day, payload: toEntryPayload(replaced) };
+    if (!round.prevails(arrival, arrival.payload, state)) continue;
+
+    const flags = raisedFlags({
+      clock_adjusted: entry.clockAdjusted,
+      overlong: !!end && isOverlong(entry, now),
+      wrong_date: hasWrongDate([entry], now),
+    });
+    const row = {
+      ...round.received(arrival),
+      id,
+      day: dayOf(start, timeZone),
+      kind,
+      start,
+      end,
+      deviceId,
+      revision,
+      basedOn: basedOn ? JSON.stringify(basedOn) : null,
+      flags: JSON.stringify(flags),
+      entry: JSON.stringify(entry),
+    };
+    rows.push(row);
+    round.publish(arrival, { type: 'timeEntry', flags, data: JSON.stringify(arrival.payload) });
+    for (const each of [replaced, row]) if (each?.kind === 'break') round.changedTimes.push(each);
   }
-  assertSound(arrival);
-
-  const { id, kind, start, end = null } = entry;
-  const stored = await tx
-    .selectFrom('timeEntries')
-    .selectAll()
-    .where('orgId', '=', orgId)
-    .where('employeeId', '=', employeeId)
-    .where('id', '=', id)
-    .executeTakeFirst();
-  if (stored && !replaces(snapshot.payload, stored)) return undefined;
-
-  const flags = raisedFlags({
-    clock_adjusted: entry.clockAdjusted,
-    overlong: kind === 'shift' && !!end && isOverlongShift(entry, stamp.millis),
-  });
-  const row = {
-    orgId,
-    employeeId,
-    id,
-    day: dayOf(start, timeZone),
-    kind,
-    start,
-    end,
-    deviceId,
-    revision,
-    basedOn: basedOn ? JSON.stringify(basedOn) : null,
-    receivedAt: toInstant(stamp.millis),
-    flags: JSON.stringify(flags),
-    entry: JSON.stringify(entry),
-  };
-  await upsert(tx, 'timeEntries', ['orgId', 'employeeId', 'id'], [row]);
-  return { flags };
+  await upsert(tx, 'timeEntries', ['orgId', 'employeeId', 'id'], rows);
 }
 
-/** Whatever the revisions, an end is applied to an open entry, and a closed one never reopens. */
-function replaces(payload: TimeEntryPayload, stored: TimeEntryRow): boolean {
-  const closes = !!payload.entry.end;
-  return closes === !!stored.end ? !isStale(payload, stored) : closes;
+function objectionTo({ employeeId, payload }: Arrival<'timeEntry'>): ApiError | undefined {
+  if (payload.entry.employeeId === employeeId) return undefined;
+  return new ApiError(403, 'forbidden', "This time entry is another employee's.");
 }

@@ -1,89 +1,79 @@
-import {
-  withoutStrokes,
-  type Assignment,
-  type AssignmentPayload,
-  type Day,
-  type DayPlan,
-} from '@social-care-shift/core';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { compareText, type Assignment, type Day, type DayPlan } from '@social-care-shift/core';
+import { sql } from 'kysely';
 import type { Carer } from '../auth/sessions';
-import type { AssignmentRecordRow, Queries, Tables, TourRow } from '../db/tables';
+import { dayPlus } from '../days';
+import { byId } from '../db/batches';
+import type { Queries, TourRow } from '../db/tables';
 import { notFound } from '../http/apiError';
-import { selectAssignments, toAssignment, toTour, type AssignmentWithClient } from './present';
+import { counts, loadVisits, recordBy, type Visit } from '../records/visit';
+import { asSeenBy, isListedFor, toOwnRecord } from './ownView';
+import { toTour } from './present';
 import { timeEntriesOfDay } from './timeEntriesOfDay';
-
-type WithOwnRecord = AssignmentWithClient & {
-  recordStatus: AssignmentRecordRow['status'] | null;
-  payload: string | null;
-};
-
-type IdQuery = SelectQueryBuilder<Tables, 'assignments', { id: string }>;
+import { withdrawalsOf } from './withdrawals';
 
 /** Written out as in the partial index, which a bound parameter would not match. */
 const IS_UNFINISHED = sql<boolean>`status in ('in_progress', 'paused', 'ended')`;
 
-export async function readDayPlan(db: Queries, carer: Carer, date: Day): Promise<DayPlan> {
-  const rows = await withOwnRecords(db, carer, assignmentIdsOfDay(db, carer, date));
-  const shown = rows.filter((row) => isShown(row, carer));
-  const tours = await toursOfDay(db, carer, date, shown);
+export async function readDayPlan(
+  db: Queries,
+  carer: Carer,
+  date: Day,
+): Promise<Required<DayPlan>> {
+  const { current, left } = await visitsOfDay(db, carer, date);
+  const assignments = (await asSeenBy(db, carer, current)).sort(
+    (a, b) => compareText(a.plannedStart, b.plannedStart) || compareText(a.id, b.id),
+  );
+  const unlisted = current
+    .filter((visit) => !isListedFor(carer, visit))
+    .flatMap((visit) => recordBy(visit, carer.employeeId) ?? []);
+  const tours = await toursOfDay(db, carer, date, assignments);
   return {
     date,
-    tours: tours.map((tour) => toTour(tour, shown)),
-    assignments: shown.map(toOwnAssignment),
-    timeEntries: await timeEntriesOfDay(db, carer, date),
-    cancelledAssignmentIds: rows
-      .filter((row) => row.day < date && !isShown(row, carer))
-      .map(({ id }) => id),
+    tours: tours.map((tour) => toTour(tour, assignments)),
+    assignments,
+    ...(await timeEntriesOfDay(db, carer, date)),
+    cancelledAssignmentIds: unlisted
+      .filter((record) => record.tourDay < date && counts(record))
+      .map(({ assignmentId }) => assignmentId),
+    withdrawals: await withdrawalsOf(db, carer, date, [...current, ...left]),
+    unlistedRecords: unlisted.map((own) => ({ id: own.assignmentId, record: toOwnRecord(own) })),
   };
 }
 
 export async function readAssignment(db: Queries, carer: Carer, id: string): Promise<Assignment> {
-  const [row] = await withOwnRecords(db, carer, [id]);
-  if (!row || !isShown(row, carer)) throw notFound('assignment');
-  return toOwnAssignment(row);
+  const [assignment] = await asSeenBy(db, carer, await loadVisits(db, carer.orgId, [id]));
+  if (!assignment) throw notFound('assignment');
+  return assignment;
 }
 
-function isShown(row: WithOwnRecord, { employeeId }: Carer): boolean {
-  if (row.cancelled) return row.recordStatus === 'signed';
-  return row.ownerEmployeeId === employeeId || (row.recordStatus ?? 'planned') !== 'planned';
-}
-
-function toOwnAssignment(row: WithOwnRecord): Assignment {
-  const record = row.payload ? (JSON.parse(row.payload) as AssignmentPayload) : undefined;
-  return { ...toAssignment(row), record: record && withoutStrokes(record) };
-}
-
-function assignmentIdsOfDay(db: Queries, { orgId, employeeId }: Carer, date: Day): IdQuery {
+/** The carer's visits of a day with those unfinished before it, and those that have left the day. */
+async function visitsOfDay(
+  db: Queries,
+  { orgId, employeeId }: Carer,
+  day: Day,
+): Promise<Record<'current' | 'left', Visit[]>> {
   const recorded = db
     .selectFrom('assignmentRecords')
     .select('assignmentId as id')
-    .where('orgId', '=', orgId)
-    .where('employeeId', '=', employeeId);
-  return db
+    .where((eb) => eb.and({ orgId, employeeId }));
+  const current = await db
     .selectFrom('assignments')
     .select('id')
-    .where('orgId', '=', orgId)
-    .where('day', '=', date)
-    .where('ownerEmployeeId', '=', employeeId)
-    .unionAll(recorded.where('day', '=', date).where('status', '!=', 'planned'))
-    .unionAll(recorded.where('day', '<', date).where(IS_UNFINISHED));
-}
-
-function withOwnRecords(
-  db: Queries,
-  { orgId, employeeId }: Carer,
-  ids: string[] | IdQuery,
-): Promise<WithOwnRecord[]> {
-  return selectAssignments(db, orgId)
-    .leftJoin('assignmentRecords as record', (join) =>
-      join
-        .onRef('record.orgId', '=', 'assignments.orgId')
-        .onRef('record.assignmentId', '=', 'assignments.id')
-        .on('record.employeeId', '=', employeeId),
-    )
-    .select(['record.status as recordStatus', 'payload'])
-    .where('assignments.id', 'in', ids)
+    .where((eb) => eb.and({ orgId, day, ownerEmployeeId: employeeId }))
+    .unionAll(recorded.where('day', 'in', [day, dayPlus(day, 1)]).where('tourDay', '=', day))
+    .unionAll(recorded.where('tourDay', '<', day).where(IS_UNFINISHED))
     .execute();
+  const withdrawn = await db
+    .selectFrom('withdrawals')
+    .select('assignmentId as id')
+    .where((eb) => eb.and({ orgId, day, employeeId }))
+    .execute();
+  const currentIds = byId(current);
+  const visits = await loadVisits(db, orgId, [...current, ...withdrawn].map(({ id }) => id).sort());
+  return {
+    current: visits.filter(({ id }) => currentIds.has(id)),
+    left: visits.filter(({ id }) => !currentIds.has(id)),
+  };
 }
 
 /** The carer's own tours, and those that their assignments are in. */
@@ -91,7 +81,7 @@ function toursOfDay(
   db: Queries,
   { orgId, employeeId }: Carer,
   date: Day,
-  assignments: WithOwnRecord[],
+  assignments: Assignment[],
 ): Promise<TourRow[]> {
   const ids = [...new Set(assignments.flatMap(({ tourId }) => tourId ?? []))];
   const tours = db.selectFrom('tours').selectAll().where('orgId', '=', orgId);

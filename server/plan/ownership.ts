@@ -9,6 +9,10 @@ export function wasOwner(thing: Owned, employeeId: string): boolean {
   return formerOwners(thing).includes(employeeId);
 }
 
+export function isOrWasOwner(assignment: AssignmentRow, employeeId: string): boolean {
+  return assignment.ownerEmployeeId === employeeId || wasOwner(assignment, employeeId);
+}
+
 export function withFormerOwner(thing: Owned, employeeId: string): Owned['formerOwnerIds'] {
   return JSON.stringify([...new Set(formerOwners(thing)).add(employeeId)]);
 }
@@ -17,12 +21,13 @@ export function progressOf({ status, actualStart, actualEnd }: AssignmentRecord)
   return { status, actualStart: actualStart ?? null, actualEnd: actualEnd ?? null, missed: 0 };
 }
 
-/** Started work stays with its carer, and so does what the office gave to somebody else. */
+/** Recorded work stays with its carer, and so does what the office gave to somebody else. */
 export function movesWithTour(
-  assignment: Pick<AssignmentRow, 'status' | 'ownerEmployeeId'>,
+  assignment: Pick<AssignmentRow, 'status' | 'missed' | 'ownerEmployeeId'>,
   tourOwnerId: string,
 ): boolean {
-  return assignment.status === 'planned' && assignment.ownerEmployeeId === tourOwnerId;
+  const { status, missed, ownerEmployeeId } = assignment;
+  return status === 'planned' && !missed && ownerEmployeeId === tourOwnerId;
 }
 
 /** The assignment under this owner, with the progress of their record unless it is signed. */

@@ -1,6 +1,14 @@
-import type { Assignment, PlannedService, Tour } from '@social-care-shift/core';
+import {
+  copyOf,
+  type Assignment,
+  type PlannedService,
+  type ServiceCatalogItem,
+  type Tour,
+  type VisitPlan,
+} from '@social-care-shift/core';
 import type { SelectQueryBuilder } from 'kysely';
 import type { AssignmentRow, ClientRow, Queries, Tables, TourRow } from '../db/tables';
+import type { Kept } from '../records/visit';
 
 export type AssignmentWithClient = AssignmentRow & Omit<ClientRow, 'orgId' | 'id'>;
 
@@ -34,25 +42,63 @@ export function toOutline(
     date: row.day,
     plannedStart: row.plannedStart,
     plannedEnd: row.plannedEnd,
-    status: row.status === 'signed' ? 'transmitted' : row.status,
+    status: toStatus(row.status),
     actualStart: row.actualStart ?? undefined,
     actualEnd: row.actualEnd ?? undefined,
     version: row.version,
   };
 }
 
-export function toAssignment(row: AssignmentWithClient): Omit<Assignment, 'record'> {
+export function plannedServicesOf(row: AssignmentRow | undefined): PlannedService[] {
+  return row ? (JSON.parse(row.plannedServices) as PlannedService[]) : [];
+}
+
+export function toVisitPlan(row: AssignmentRow & Pick<ClientRow, 'displayName'>): VisitPlan {
+  const { clientId: id, displayName, day: date, plannedStart, plannedEnd } = row;
+  const plannedServices = plannedServicesOf(row);
+  return { client: { id, displayName }, date, plannedStart, plannedEnd, plannedServices };
+}
+
+export function toAssignment(
+  row: AssignmentWithClient,
+  catalogue: ServiceCatalogItem[],
+): Omit<Assignment, 'record'> {
   const { clientId, displayName, addressText, careNotes } = row;
   return {
     ...toOutline(row),
     client: { id: clientId, displayName, addressText, careNotes },
     notes: row.notes ?? undefined,
-    plannedServices: JSON.parse(row.plannedServices) as PlannedService[],
+    plannedServices: copyOf(toVisitPlan(row), catalogue).planned.services,
   };
 }
 
+/** An assignment made from a record alone. A client without an id gets the assignment's. */
+export function fromCopy(record: Kept): Omit<Assignment, 'record'> {
+  const { status, client, planned, actualStart, actualEnd } = record.payload;
+  const { id: clientId = record.assignmentId, displayName = '' } = client ?? {};
+  const plannedStart = planned?.start ?? actualStart ?? record.receivedAt;
+  return {
+    id: record.assignmentId,
+    clientId,
+    ownerEmployeeId: record.employeeId,
+    date: record.tourDay,
+    plannedStart,
+    plannedEnd: planned?.end ?? actualEnd ?? plannedStart,
+    status: toStatus(status),
+    actualStart,
+    actualEnd,
+    version: 0,
+    client: { id: clientId, displayName, addressText: '', careNotes: '' },
+    plannedServices: planned?.services ?? [],
+  };
+}
+
+function toStatus(status: AssignmentRow['status']): Assignment['status'] {
+  return status === 'signed' ? 'transmitted' : status;
+}
+
 /** The tour, listing those of `assignments` that are in it. */
-export function toTour(row: TourRow, assignments: Pick<AssignmentRow, 'id' | 'tourId'>[]): Tour {
+export function toTour(row: TourRow, assignments: { id: string; tourId?: string | null }[]): Tour {
   const { id, day, ownerEmployeeId, name, version } = row;
   const assignmentIds = assignments.filter(({ tourId }) => tourId === id).map((each) => each.id);
   return { id, date: day, ownerEmployeeId, name, assignmentIds, version };

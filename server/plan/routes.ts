@@ -8,7 +8,8 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { idParamsSchema } from '../http/schemas';
 import type { Server } from '../http/server';
-import { selectActiveCatalogue } from './catalogue';
+import { isIssued, lostRecords, shownCursor } from '../office/feed/cursors';
+import { activeCatalogue } from './catalogue';
 import { readAssignment, readDayPlan } from './dayPlan';
 
 export function planRoutes(app: Server, { db }: Context): void {
@@ -21,7 +22,12 @@ export function planRoutes(app: Server, { db }: Context): void {
         response: { 200: dayPlanSchema },
       },
     },
-    ({ carer, query }) => readDayPlan(db.query, carer, query.date),
+    async (request) => {
+      const plan = await readDayPlan(db.query, request.carer, request.query.date);
+      // A phone must not adopt a state that is older than what it was told had arrived.
+      if (await isIssued(db.query, request.carer.orgId, shownCursor(request))) return plan;
+      throw lostRecords();
+    },
   );
 
   app.get(
@@ -44,6 +50,6 @@ export function planRoutes(app: Server, { db }: Context): void {
         response: { 200: z.array(catalogueItemSchema) },
       },
     },
-    ({ carer }) => selectActiveCatalogue(db.query, carer.orgId).orderBy('code').execute(),
+    ({ carer }) => activeCatalogue(db.query, carer.orgId),
   );
 }

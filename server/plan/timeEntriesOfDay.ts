@@ -1,20 +1,60 @@
-import { compareText, type Day, type TimeEntry } from '@social-care-shift/core';
+import {
+  byStart,
+  compareText,
+  workDayOf,
+  type Day,
+  type DayPlan,
+  type Origin,
+  type TimeEntry,
+  type TimeEntryPayload,
+} from '@social-care-shift/core';
 import type { Carer } from '../auth/sessions';
+import { dayOf, dayPlus } from '../days';
 import { byId } from '../db/batches';
-import type { Queries } from '../db/tables';
+import type { Queries, TimeEntryRow } from '../db/tables';
 
-/**
- * The entries of a day and those left open before it. A shift brings what it holds beyond that
- * day, since its worked time would be wrong without the breaks.
- */
+export function toEntryPayload({
+  entry,
+  deviceId,
+  revision,
+  basedOn,
+}: TimeEntryRow): TimeEntryPayload {
+  const history = basedOn ? (JSON.parse(basedOn) as Origin['basedOn']) : undefined;
+  return { entry: JSON.parse(entry) as TimeEntry, deviceId, revision, basedOn: history };
+}
+
+/** The entries of a work day, and those left open before it. An open shift brings its breaks. */
 export async function timeEntriesOfDay(
+  db: Queries,
+  carer: Carer,
+  date: Day,
+): Promise<Required<Pick<DayPlan, 'timeEntries' | 'timeEntryOrigins'>>> {
+  const near = (await entriesAround(db, carer, date)).map(toEntryPayload);
+  const shifts = near.map(({ entry }) => entry).filter(({ kind }) => kind === 'shift');
+  const calendar = (time: string): Day => dayOf(time, carer.timeZone);
+  const workDay = (entry: TimeEntry): Day => workDayOf(entry, shifts, calendar);
+  const comesWithOpenShift = (entry: TimeEntry): boolean =>
+    (entry.kind === 'break' || calendar(entry.start) === date) &&
+    shifts.some(
+      (shift) => !shift.end && shift.start <= entry.start && workDay(shift) === workDay(entry),
+    );
+  const shown = near
+    .filter(({ entry }) => !entry.end || workDay(entry) === date || comesWithOpenShift(entry))
+    .sort((a, b) => byStart(a.entry, b.entry) || compareText(a.entry.id, b.entry.id));
+  return {
+    timeEntries: shown.map(({ entry }) => entry),
+    timeEntryOrigins: Object.fromEntries(shown.map(({ entry, ...origin }) => [entry.id, origin])),
+  };
+}
+
+async function entriesAround(
   db: Queries,
   { orgId, employeeId }: Carer,
   date: Day,
-): Promise<TimeEntry[]> {
+): Promise<TimeEntryRow[]> {
   const own = db
     .selectFrom('timeEntries')
-    .select(['id', 'day', 'kind', 'start', 'end', 'entry'])
+    .selectAll()
     .where('orgId', '=', orgId)
     .where('employeeId', '=', employeeId);
   const rows = await own
@@ -22,13 +62,13 @@ export async function timeEntriesOfDay(
     .unionAll(own.where('day', '<', date).where('end', 'is', null))
     .execute();
 
-  for (const { day, start, end } of rows.filter(({ kind }) => kind === 'shift')) {
-    const since = own
-      .where('kind', 'in', day === date ? ['break', 'activity'] : ['break'])
-      .where('start', '>=', start);
+  for (const { start, end } of rows.filter(({ kind }) => kind === 'shift')) {
+    const since = own.where('start', '>=', start);
     rows.push(...(await (end ? since.where('start', '<', end) : since).execute()));
   }
-  return [...byId(rows).values()]
-    .sort((a, b) => compareText(a.start, b.start) || compareText(a.id, b.id))
-    .map(({ entry }) => JSON.parse(entry) as TimeEntry);
+  // The night shift that the day's first entries may belong to.
+  rows.push(
+    ...(await own.where('day', '=', dayPlus(date, -1)).where('kind', '=', 'shift').execute()),
+  );
+  return [...byId(rows).values()];
 }

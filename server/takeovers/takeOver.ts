@@ -4,9 +4,11 @@ import { announceChange } from '../chat/announce';
 import type { Context } from '../context';
 import { dayOf } from '../days';
 import { upsert } from '../db/batches';
+import type { WriteScope } from '../db/scope';
 import type { AssignmentRow, Queries, TakeoverRow, TourRow } from '../db/tables';
 import { ApiError, idReused, notFound } from '../http/apiError';
-import { appendEvent, stampFor } from '../office/feed/events';
+import { appendEvents } from '../office/feed/events';
+import { followAssignmentChanges, type AssignmentChange } from '../plan/changes';
 import { movesWithTour, withOwner } from '../plan/ownership';
 import { isUnderWay, offeredAt, teamOf, type IsOffered } from './rules';
 
@@ -15,26 +17,28 @@ export function takeOver(
   carer: Carer,
   request: TakeoverRequest,
 ): Promise<Takeover> {
-  const { orgId, employeeId: toEmployeeId } = carer;
+  const { orgId, employeeId: toEmployeeId, timeZone } = carer;
   const { id, targetType, targetId, fromEmployeeId } = request;
   return context.db.write(orgId, async (tx) => {
     const earlier = await findEarlier(tx, carer, request);
     if (earlier) return toTakeover(earlier);
     if (!(await teamOf(tx, carer)).has(fromEmployeeId)) throw notFound(targetType);
 
-    const stamp = stampFor(carer, context.now());
+    const scope = { tx, orgId, timeZone, now: context.now() };
     const release = targetType === 'tour' ? releaseTour : releaseAssignment;
-    const released = await release(tx, carer, request, offeredAt(stamp.millis, carer.timeZone));
-    await giveTo(tx, toEmployeeId, released);
+    const released = await release(tx, carer, request, offeredAt(scope.now, timeZone));
+    await giveTo(scope, toEmployeeId, released, targetType);
     const employeeIds = [fromEmployeeId, toEmployeeId];
     await announceChange(context.db, tx, { type: 'plan', orgId, employeeIds });
 
-    const when = { day: stamp.day, requestedAt: toInstant(stamp.millis) };
+    const when = { day: dayOf(scope.now, timeZone), requestedAt: toInstant(scope.now) };
     const row = { orgId, id, targetType, targetId, fromEmployeeId, toEmployeeId, ...when };
     await tx.insertInto('takeovers').values(row).execute();
     const assignmentIds = released.map((assignment) => assignment.id);
     const data = JSON.stringify({ ...toTakeover(row), assignmentIds });
-    await appendEvent(tx, stamp, { type: 'takeover', entityId: targetId, data });
+    await appendEvents(scope, [
+      { type: 'takeover', employeeId: toEmployeeId, entityId: targetId, data },
+    ]);
     return toTakeover(row);
   });
 }
@@ -87,14 +91,13 @@ async function releaseTour(
   return unstarted.filter((each) => isOffered(each) || each.cancelled);
 }
 
-/** Takes the assignment out of its tour. */
 async function releaseAssignment(
   tx: Queries,
   carer: Carer,
   request: TakeoverRequest,
   isOffered: IsOffered,
 ): Promise<AssignmentRow[]> {
-  const { orgId, timeZone } = carer;
+  const { orgId } = carer;
   const assignment = await tx
     .selectFrom('assignments')
     .selectAll()
@@ -103,7 +106,7 @@ async function releaseAssignment(
   assertAsSeen(assignment, carer, request);
   if (!isOffered(assignment)) throw conflict();
   if (assignment.tourId) await changeTour(tx, orgId, assignment.tourId);
-  return [{ ...assignment, tourId: null, day: dayOf(assignment.plannedStart, timeZone) }];
+  return [assignment];
 }
 
 function assertAsSeen<Target extends TourRow | AssignmentRow>(
@@ -130,19 +133,29 @@ async function changeTour(
     .execute();
 }
 
+/** An assignment that is taken alone leaves its tour, and so the tour's day. */
 async function giveTo(
-  tx: Queries,
+  scope: WriteScope,
   employeeId: string,
   assignments: AssignmentRow[],
+  targetType: Takeover['targetType'],
 ): Promise<void> {
-  const rows: AssignmentRow[] = [];
-  for (const assignment of assignments) {
-    rows.push({
-      ...(await withOwner(tx, assignment, employeeId)),
-      version: assignment.version + 1,
-    });
+  const changes: AssignmentChange[] = [];
+  for (const before of assignments) {
+    const given = {
+      ...(await withOwner(scope.tx, before, employeeId)),
+      version: before.version + 1,
+    };
+    const alone = { tourId: null, day: dayOf(before.plannedStart, scope.timeZone) };
+    changes.push({ before, after: targetType === 'tour' ? given : { ...given, ...alone } });
   }
-  await upsert(tx, 'assignments', ['orgId', 'id'], rows);
+  await upsert(
+    scope.tx,
+    'assignments',
+    ['orgId', 'id'],
+    changes.map(({ after }) => after),
+  );
+  await followAssignmentChanges(scope, changes, employeeId);
 }
 
 function toTakeover(row: TakeoverRow): Takeover {

@@ -4,14 +4,16 @@ import {
   toStrokesSvg,
   type AssignmentPayload,
   type Origin,
+  type RecordCopy,
   type ServiceRecord,
   type Signature,
   type Snapshot,
+  type StoredRecord,
   type TimeEntry,
 } from '@social-care-shift/core';
 import { sha256 } from '../hashing';
-import type { SnapshotOf } from '../outbox/arrival';
-import { at } from './plan';
+import type { SnapshotOf } from '../outbox/delivery';
+import { at, TODAY } from './plan';
 
 // Outbox items as a phone sends them. They share a device, and each has a higher revision.
 
@@ -97,4 +99,29 @@ export function signedVisit(id: string, { signature, ...options }: VisitOptions 
     ...signature,
   };
   return visit;
+}
+
+const WASH = { label: 'Ganzwaschung', unit: 'flat' } as const;
+
+/** What a phone copies of assignment a1. */
+export const COPY = {
+  client: { id: 'c1', displayName: 'Erna Müller' },
+  planned: {
+    date: TODAY,
+    start: at('07:00'),
+    end: at('07:30'),
+    services: [{ code: 'wash', quantity: 1, ...WASH }],
+  },
+} satisfies RecordCopy;
+
+export function missedVisit(id: string, fields: Partial<AssignmentPayload> = {}): Visit {
+  const visit = undoneVisit(id);
+  const missed = { reason: 'nobody_opened', at: at('07:05') } as const;
+  return { ...visit, payload: { ...visit.payload, ...COPY, missed, ...fields } };
+}
+
+/** What the gateway makes of Anna's wash at a1. */
+export function asStored({ payload }: Visit): StoredRecord {
+  const services = payload.services.map((each) => ({ ...each, ...WASH }));
+  return { ...payload, ...COPY, services, carer: { displayName: 'ANNA', personnelNo: 'P-anna' } };
 }

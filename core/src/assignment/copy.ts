@@ -43,10 +43,22 @@ export function withCopy<Kept extends AssignmentRecord>(
   catalogue: Wordings,
 ): Kept {
   if (record.client || record.status === 'planned') return record;
-  const copy = copyOf(plan, catalogue);
-  const known = [...catalogue, ...copy.planned.services];
+  return withGivenCopy(record, copyOf(plan, catalogue), catalogue);
+}
+
+/** The record with this copy, and with the wording and the omissions that follow from it. */
+export function withGivenCopy<Kept extends AssignmentRecord>(
+  record: Kept,
+  copy: RecordCopy,
+  wordings: readonly Pick<PlannedService, 'code' | 'label' | 'unit'>[],
+): Kept {
+  const known = [...wordings, ...(copy.planned?.services ?? [])].filter(({ unit }) => unit);
+  const planned = copy.planned && {
+    ...copy.planned,
+    services: copy.planned.services.map((service) => worded(service, known)),
+  };
   const services = record.services.map((service) => worded(service, known));
-  return withOmissions({ ...record, ...copy, services });
+  return withOmissions({ ...record, client: copy.client, planned, services });
 }
 
 /** A client without an id was typed, or recorded by a phone that kept names alone. */

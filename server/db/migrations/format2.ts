@@ -1,3 +1,4 @@
+import { convertRows } from './format2Rows';
 import { script, type Migration } from './script';
 
 // SQLite cannot drop a foreign key, so the two tables of records are made anew.
@@ -54,6 +55,12 @@ const reshape = script(
       payload text not null,
       primary key ("orgId", "taskId", "employeeId")
     );
+    insert into "taskRecords"
+      select former."orgId", "taskId", former."employeeId", coalesce("doneAt", ''),
+        '{"status":"done","deviceId":"' || "deviceId" || '","revision":' || cast(revision as bigint) || '}'
+      from "formerTaskRecords" former
+      join tasks on tasks."orgId" = former."orgId" and tasks.id = "taskId";
+    drop table "formerTaskRecords";
 
     alter table refusals add column "itemId" ${text} not null default '';
     alter table refusals add column "receivedAt" ${text} not null default '';
@@ -107,17 +114,20 @@ const reshape = script(
       id ${text} not null,
       billed integer not null,
       primary key ("orgId", kind, id)
-    ) ${keyOnly};
-
-    insert into "assignmentRecords"
-      select "orgId", "assignmentId", "employeeId", day, day, day, null, null, null, status, 0,
-        billable, flags, '', '', payload from "formerRecords"`,
+    ) ${keyOnly}`,
 );
 
-const dropFormerTables = script(() => `drop table "formerRecords"; drop table "formerTaskRecords"`);
+// Where its event was purged, a time of the row's own stands in for that of its arrival.
+const finish = script(
+  () => `
+    update "timeEntries" set "receivedAt" = start where "receivedAt" = '';
+    update refusals set "receivedAt" = day || 'T12:00:00.000Z' where "receivedAt" = '';
+    drop table "formerRecords"`,
+);
 
 /** Records stand on their own: they get their copy of the plan, and need no row in it. */
 export const format2: Migration = async (tx, dialect) => {
   await reshape(tx, dialect);
-  await dropFormerTables(tx, dialect);
+  await convertRows(tx);
+  await finish(tx, dialect);
 };

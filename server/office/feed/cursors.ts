@@ -1,3 +1,5 @@
+import { FEED_CURSOR_HEADER } from '@social-care-shift/core';
+import type { FastifyRequest } from 'fastify';
 import type { FeedEventRow, Queries } from '../../db/tables';
 import { ApiError } from '../../http/apiError';
 
@@ -54,6 +56,19 @@ export async function issuedAmong(
     if (nonce ? toCursor({ position, nonce }) === cursor : position <= end) issued.add(cursor);
   }
   return issued;
+}
+
+export async function isIssued(db: Queries, orgId: string, cursor: string): Promise<boolean> {
+  return (await issuedAmong(db, orgId, [cursor])).has(cursor);
+}
+
+/** The newest cursor that the phone behind this request has been given. */
+export function shownCursor({ headers }: FastifyRequest): string {
+  return headers[FEED_CURSOR_HEADER]?.toString() || START;
+}
+
+export function lostRecords(): ApiError {
+  return unknownCursor('send the acknowledged items again, without the cursor');
 }
 
 export function unknownCursor(remedy: string): ApiError {

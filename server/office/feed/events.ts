@@ -1,54 +1,50 @@
 import { randomUUID } from 'node:crypto';
-import { toInstant, type Day } from '@social-care-shift/core';
-import type { Carer } from '../../auth/sessions';
+import { toInstant } from '@social-care-shift/core';
 import { dayOf } from '../../days';
-import { toBit, type FeedEventRow, type Queries } from '../../db/tables';
+import { inBatches } from '../../db/batches';
+import type { WriteScope } from '../../db/scope';
+import { toBit, type FeedEventRow } from '../../db/tables';
 import type { Flag } from '../../outbox/flags';
+import { toCursor } from './cursors';
 
-/** Who did something, and when by the gateway's clock. */
-export interface Stamp {
-  orgId: string;
-  employeeId: string;
-  millis: number;
-  day: Day;
-}
-
-export interface NewEvent extends Pick<FeedEventRow, 'type' | 'entityId' | 'data'> {
+export interface NewEvent extends Pick<FeedEventRow, 'type' | 'employeeId' | 'entityId' | 'data'> {
   itemId?: string;
-  clientId?: string;
+  clientId?: string | null;
   flags?: Flag[];
   billable?: boolean;
 }
 
-export function stampFor({ orgId, employeeId, timeZone }: Carer, millis: number): Stamp {
-  return { orgId, employeeId, millis, day: dayOf(millis, timeZone) };
-}
-
-/** `tx` comes from `db.write`, so no reader sees a position before all lower ones. */
-export async function appendEvent(tx: Queries, stamp: Stamp, event: NewEvent): Promise<void> {
-  const { orgId, employeeId, millis, day } = stamp;
+/**
+ * Returns the cursor of the last one. An organisation's writes run one after the other, so no
+ * reader sees a position before all lower ones.
+ */
+export async function appendEvents(
+  { tx, orgId, timeZone, now }: WriteScope,
+  events: NewEvent[],
+): Promise<string | undefined> {
+  if (events.length === 0) return undefined;
   const { feedPosition } = await tx
     .updateTable('organisations')
-    .set((eb) => ({ feedPosition: eb('feedPosition', '+', 1) }))
+    .set((eb) => ({ feedPosition: eb('feedPosition', '+', events.length) }))
     .where('id', '=', orgId)
     .returning('feedPosition')
     .executeTakeFirstOrThrow();
-  await tx
-    .insertInto('feedEvents')
-    .values({
-      orgId,
-      position: feedPosition,
-      nonce: randomUUID().slice(-12),
-      day,
-      type: event.type,
-      at: toInstant(millis),
-      itemId: event.itemId ?? null,
-      employeeId,
-      entityId: event.entityId,
-      clientId: event.clientId ?? null,
-      billable: toBit(event.billable),
-      flags: JSON.stringify(event.flags ?? []),
-      data: event.data,
-    })
-    .execute();
+  const [day, at] = [dayOf(now, timeZone), toInstant(now)];
+  const rows = events.map((event, index): FeedEventRow => ({
+    orgId,
+    position: feedPosition - events.length + 1 + index,
+    nonce: randomUUID().slice(-12),
+    day,
+    type: event.type,
+    at,
+    itemId: event.itemId ?? null,
+    employeeId: event.employeeId,
+    entityId: event.entityId,
+    clientId: event.clientId ?? null,
+    billable: toBit(event.billable),
+    flags: JSON.stringify(event.flags ?? []),
+    data: event.data,
+  }));
+  await inBatches(rows, (batch) => tx.insertInto('feedEvents').values(batch).execute());
+  return rows.map(toCursor).at(-1);
 }

@@ -27,7 +27,10 @@ const feedEventSchema = z.object({
     'conflict',
   ]),
   at: instantSchema.describe('When the gateway received it.'),
-  itemId: z.string().optional().describe('The id of the outbox item.'),
+  itemId: z
+    .string()
+    .optional()
+    .describe('The id of the outbox item. Absent where only flags changed.'),
   employeeId: idSchema,
   entityId: z.string().describe("The thing's id; for a takeover, that of the tour or assignment."),
   clientId: idSchema.optional(),
@@ -35,7 +38,7 @@ const feedEventSchema = z.object({
     .unknown()
     .describe(
       'The outbox payload; the takeover, with the assignmentIds that moved; the message; ' +
-        'or, for a refusal, {error, item}.',
+        'for a refusal, {error, item}; for a conflict, the overruled {entity, payload}.',
     ),
   flags: z.array(z.enum(FLAGS)),
   billable: z.literal(true).optional().describe("On an assignment's first signed event only."),

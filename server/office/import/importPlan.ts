@@ -9,6 +9,7 @@ import { hashNewPasswords, saveEmployees } from './employees';
 import { saveCatalogue, saveClients, saveTasks, saveThreads } from './lists';
 import { carersWithNews } from './notices';
 import { readPlan, type Reading } from './readPlan';
+import { followRecords } from './records';
 import { remarkLines } from './remarkLines';
 import { replyTo, type ImportReply } from './reply';
 import { MAX_REMARKS } from './rows';
@@ -76,6 +77,7 @@ async function save(
   const days = await saveSchedule(job, [...withdrawnByName(job), ...absent]);
   await saveTasks(job);
   const members = await saveThreads(job);
+  await followRecords(job, now());
 
   const carers = await carersWithNews(job, daysOnPhones(now(), timeZone));
   await announceChange(db, job.tx, { type: 'plan', orgId, employeeIds: carers });

@@ -1,0 +1,48 @@
+import { findFaults, type Entity, type Fault, type Snapshot } from '@social-care-shift/core';
+import { idSchema, instantSchema, snapshotSchema } from '@social-care-shift/core/wire';
+import { z } from 'zod';
+import { sha256 } from '../hashing';
+import { faulty, type ApiError } from '../http/apiError';
+import { check } from '../http/input';
+
+export type SnapshotOf<Kind> = Extract<Snapshot, { entity: Kind }>;
+
+export interface Sender {
+  employeeId: string;
+  /** The newest feed cursor that the phone has been given. */
+  shownCursor: string;
+}
+
+/** A well-formed outbox item. */
+export type Arrival<Kind = Entity> = SnapshotOf<Kind> &
+  Sender & {
+    /** As it came, and not as the schema has cut it. */
+    item: unknown;
+    fingerprint: string;
+    /** The rules that it breaks. They are told only to somebody whose thing it is. */
+    faults: Fault[];
+  };
+
+const legible = idSchema.catch('');
+const labelSchema = z
+  .object({ id: legible, entity: legible, entityId: legible, createdAt: instantSchema.catch('') })
+  .catch({ id: '', entity: '', entityId: '', createdAt: '' });
+
+/** An item that is not applied, with as much of its envelope as can be read. */
+export interface Refused extends Sender, z.infer<typeof labelSchema> {
+  item: unknown;
+  error: ApiError;
+}
+
+export type Delivery = Arrival | Refused;
+
+/** Does all that needs no table, so that it holds up no transaction. */
+export function readDelivery(sender: Sender, item: unknown): Delivery {
+  const { data: snapshot, details } = check(snapshotSchema, item);
+  if (details) {
+    const error = faulty(400, 'invalid_request', details);
+    return { ...labelSchema.parse(item), ...sender, item: item ?? null, error };
+  }
+  const faults = findFaults(snapshot, { employeeId: sender.employeeId, sha256 });
+  return { ...snapshot, ...sender, item, faults, fingerprint: sha256(JSON.stringify(snapshot)) };
+}

@@ -1,0 +1,42 @@
+import { withoutStrokes, type Assignment, type AssignmentPayload } from '@social-care-shift/core';
+import type { Carer } from '../auth/sessions';
+import type { CatalogueRow, Queries } from '../db/tables';
+import { counts, recordBy, type Kept, type Visit } from '../records/visit';
+import { catalogueFor } from './catalogue';
+import { wasOwner } from './ownership';
+import { fromCopy, plannedServicesOf, toAssignment } from './present';
+
+export function isListedFor({ employeeId }: Carer, visit: Visit): boolean {
+  const own = recordBy(visit, employeeId);
+  if (visit.plan?.cancelled) return own?.status === 'signed';
+  return visit.plan?.ownerEmployeeId === employeeId || (!!own && counts(own));
+}
+
+/** Those of the visits that are listed for the carer, with no more than they may read. */
+export async function asSeenBy(db: Queries, carer: Carer, visits: Visit[]): Promise<Assignment[]> {
+  const listed = visits.filter((visit) => isListedFor(carer, visit));
+  const services = listed.flatMap(({ plan }) => plannedServicesOf(plan));
+  const catalogue = await catalogueFor(db, carer.orgId, services);
+  return listed.flatMap((visit) => toOwnAssignment(carer, visit, catalogue) ?? []);
+}
+
+export function toOwnRecord({ payload: { carer: _carer, ...payload } }: Kept): AssignmentPayload {
+  return withoutStrokes(payload);
+}
+
+/** Only its owner reads the plan, which may by now be about another client. */
+function toOwnAssignment(
+  { employeeId }: Carer,
+  visit: Visit,
+  catalogue: CatalogueRow[],
+): Assignment | undefined {
+  const { plan } = visit;
+  const own = recordBy(visit, employeeId);
+  const record = own && toOwnRecord(own);
+  if (plan?.ownerEmployeeId === employeeId) return { ...toAssignment(plan, catalogue), record };
+  if (!own) return undefined;
+  if (!plan || !wasOwner(plan, employeeId)) return { ...fromCopy(own), record };
+  const { ownerEmployeeId, version } = plan;
+  const tourId = plan.day === own.tourDay ? (plan.tourId ?? undefined) : undefined;
+  return { ...fromCopy(own), tourId, ownerEmployeeId, version, record };
+}

@@ -1,0 +1,41 @@
+import type { Day, Withdrawal } from '@social-care-shift/core';
+import type { Carer } from '../auth/sessions';
+import { byId } from '../db/batches';
+import { rowsWith } from '../db/lookups';
+import type { Queries } from '../db/tables';
+import type { Visit } from '../records/visit';
+
+/** Why those of the visits that the plan no longer gives the carer on this day have left it. */
+export async function withdrawalsOf(
+  db: Queries,
+  { orgId, employeeId }: Carer,
+  date: Day,
+  visits: Visit[],
+): Promise<Withdrawal[]> {
+  const gone = visits
+    .flatMap(({ plan }) => plan ?? [])
+    .filter((plan) => plan.cancelled || plan.ownerEmployeeId !== employeeId || plan.day !== date);
+  const rows = await rowsWith(
+    db,
+    orgId,
+    'withdrawals',
+    'assignmentId',
+    gone.map(({ id }) => id),
+  );
+  const own = rows.filter((row) => row.employeeId === employeeId);
+  const takerIds = own.flatMap(({ takenById }) => takenById ?? []);
+  const takers = byId(await rowsWith(db, orgId, 'employees', 'id', takerIds));
+
+  return gone.flatMap(({ id, ownerEmployeeId, cancelled, day }): Withdrawal | [] => {
+    const left = own.filter(({ assignmentId }) => assignmentId === id);
+    if (ownerEmployeeId !== employeeId) {
+      const [taker] = left.flatMap(({ takenById }) => takers.get(takenById ?? '') ?? []);
+      return taker
+        ? { id, reason: 'taken_over', ownerName: taker.displayName }
+        : { id, reason: 'reassigned' };
+    }
+    if (cancelled) return { id, reason: 'cancelled' };
+    // Otherwise it is merely unfinished work of an earlier day.
+    return left.some((row) => row.day !== day) ? { id, reason: 'moved', date: day } : [];
+  });
+}

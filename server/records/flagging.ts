@@ -1,0 +1,122 @@
+import {
+  DAY,
+  hasOverlap,
+  hasWrongDate,
+  HOUR,
+  isOverlongVisit,
+  isSameClient,
+  isStillMissed,
+  isTooShort,
+  toMillis,
+  type Period,
+  type ServiceRecord,
+} from '@social-care-shift/core';
+import { dayOf } from '../days';
+import type { WriteScope } from '../db/scope';
+import { toBit, type AssignmentRow, type CatalogueRow } from '../db/tables';
+import { raisedFlags, type FlagChecks } from '../outbox/flags';
+import { toVisitPlan } from '../plan/present';
+import { breaksDuring, visitsDuring } from './spans';
+import { loadVisits, type Kept, type Visit } from './visit';
+
+/** One of the records of a visit. */
+export interface Case {
+  visit: Visit;
+  record: Kept;
+  mismatchesCatalogue: boolean;
+}
+
+/** The cases, with each record flagged by how the plan and its carer's other work stand now. */
+export async function flagRecords<Flagged extends Case>(
+  scope: WriteScope,
+  cases: Flagged[],
+): Promise<Flagged[]> {
+  const busy = await busyTimesAround(scope, cases);
+  return cases.map((each) => {
+    const { visit, record } = each;
+    const others = busy.get(record.employeeId)?.filter(({ visitId }) => visitId !== visit.id);
+    const isWork = record.status !== 'planned';
+    const flags = raisedFlags({
+      ...((isWork || record.payload.missed) && againstPlan(each, scope.timeZone)),
+      ...(isWork && doubtsAboutWork(each, others ?? [])),
+    });
+    return { ...each, record: { ...record, flags, missed: toBit(isMissed(each)) } };
+  });
+}
+
+export function fitsCatalogue(services: ServiceRecord[], catalogue: CatalogueRow[]): boolean {
+  return services.every(({ code, quantity, unit }) => {
+    const item = catalogue.find((each) => each.code === code);
+    return item?.active && quantity <= item.maxQuantity && (unit ?? item.unit) === item.unit;
+  });
+}
+
+function isMissed({ visit: { plan }, record: { employeeId, payload } }: Case): boolean {
+  if (!payload.missed || !plan) return !!payload.missed;
+  return plan.ownerEmployeeId === employeeId && isStillMissed(payload, toVisitPlan(plan));
+}
+
+function againstPlan({ visit: { plan }, record }: Case, timeZone: string): FlagChecks {
+  if (!plan) return { not_in_plan: true };
+  const { client, missed } = record.payload;
+  const { clientId: id, displayName } = plan;
+  return {
+    reassigned: plan.ownerEmployeeId !== record.employeeId,
+    cancelled: !!plan.cancelled && !missed,
+    client_changed: client && !isSameClient(client, { id, displayName }),
+    moved: isMoved(record, plan, timeZone),
+  };
+}
+
+/** A night's visit that is a little early or late crosses midnight without having been moved. */
+const ON_TIME = 3 * HOUR;
+
+function isMoved(record: Kept, plan: AssignmentRow, timeZone: string): boolean {
+  const { day, tourDay, start, payload } = record;
+  if (!start) return payload.planned?.start !== plan.plannedStart;
+  if (plan.day === day && plan.day === tourDay) return false;
+  const apart = (a: string, b: string): number => Math.abs(toMillis(a) - toMillis(b));
+  if (apart(plan.day, day) > DAY) return true;
+  return day !== dayOf(plan.plannedStart, timeZone) && apart(start, plan.plannedStart) > ON_TIME;
+}
+
+function doubtsAboutWork({ visit, record, mismatchesCatalogue }: Case, busy: Period[]): FlagChecks {
+  const { timeEntries, planned } = record.payload;
+  const receivedAt = toMillis(record.receivedAt);
+  const closed = timeEntries.filter(({ end }) => end);
+  // An extra visit is planned to take no time.
+  const { start = record.receivedAt, end = start } = planned ?? {};
+  const isRival = ({ employeeId, status }: Kept): boolean =>
+    employeeId !== record.employeeId && status !== 'planned';
+  return {
+    // A signed record is not billable only if another one is, though that may have been purged.
+    duplicate: visit.records.some(isRival) || (record.status === 'signed' && !record.billable),
+    catalogue_mismatch: mismatchesCatalogue,
+    clock_adjusted: timeEntries.some(({ clockAdjusted }) => clockAdjusted),
+    overlong: isOverlongVisit(closed, { plannedStart: start, plannedEnd: end }, receivedAt),
+    wrong_date: hasWrongDate(timeEntries, receivedAt, planned?.start),
+    overlap: hasOverlap(timeEntries, busy),
+    too_short: isTooShort(record.payload),
+  };
+}
+
+type BusyTime = Period & { visitId?: string };
+
+/** By carer, the breaks and the stretches of visits near the cases, which need not be saved yet. */
+async function busyTimesAround(scope: WriteScope, cases: Case[]): Promise<Map<string, BusyTime[]>> {
+  const spans = cases.map(({ record }) => record);
+  const known = new Map(cases.map(({ visit }) => [visit.id, visit]));
+  const nearIds = (await visitsDuring(scope, spans)).filter((id) => !known.has(id));
+  const visits = [...known.values(), ...(await loadVisits(scope.tx, scope.orgId, nearIds))];
+
+  const busy = new Map(spans.map(({ employeeId }) => [employeeId, [] as BusyTime[]]));
+  for (const { employeeId, assignmentId, payload } of visits.flatMap(({ records }) => records)) {
+    for (const { start, end } of payload.timeEntries) {
+      busy.get(employeeId)?.push({ start, end, visitId: assignmentId });
+    }
+  }
+  for (const { employeeId, start, end } of await breaksDuring(scope, spans)) {
+    busy.get(employeeId)?.push({ start, end: end ?? undefined });
+  }
+  return busy;
+}

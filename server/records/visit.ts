@@ -1,0 +1,87 @@
+import {
+  billingDayOf,
+  hasWrongDate,
+  lastEnd,
+  toMillis,
+  type Day,
+  type StoredRecord,
+} from '@social-care-shift/core';
+import { dayOf, dayPlus } from '../days';
+import { byId, inBatches } from '../db/batches';
+import { rowsWith } from '../db/lookups';
+import type { AssignmentRecordRow, Queries } from '../db/tables';
+import type { Flag } from '../outbox/flags';
+import { selectAssignments, type AssignmentWithClient } from '../plan/present';
+
+/** A record's row, with its JSON read. */
+export interface Kept extends Omit<AssignmentRecordRow, 'flags' | 'payload'> {
+  flags: Flag[];
+  payload: StoredRecord;
+}
+
+/** All that is stored under an assignment's id: the office's plan, and each carer's record. */
+export interface Visit {
+  id: string;
+  plan: AssignmentWithClient | undefined;
+  records: Kept[];
+}
+
+/** One for each id, in their order, also where nothing is stored. */
+export async function loadVisits(db: Queries, orgId: string, ids: string[]): Promise<Visit[]> {
+  const plans = byId(
+    await inBatches(ids, (batch) =>
+      selectAssignments(db, orgId).where('assignments.id', 'in', batch).execute(),
+    ),
+  );
+  const visits = byId(ids.map((id): Visit => ({ id, plan: plans.get(id), records: [] })));
+  for (const row of await rowsWith(db, orgId, 'assignmentRecords', 'assignmentId', ids)) {
+    const flags = JSON.parse(row.flags) as Flag[];
+    const payload = JSON.parse(row.payload) as StoredRecord;
+    visits.get(row.assignmentId)?.records.push({ ...row, flags, payload });
+  }
+  return [...visits.values()];
+}
+
+export function recordBy({ records }: Visit, employeeId: string | undefined): Kept | undefined {
+  return records.find((record) => record.employeeId === employeeId);
+}
+
+export function putRecord(visit: Visit, record: Kept): void {
+  const others = visit.records.filter(({ employeeId }) => employeeId !== record.employeeId);
+  visit.records = [...others, record];
+}
+
+/** False for an undone start, a discarded visit, and a missed one that was planned anew. */
+export function counts({ status, missed }: Kept): boolean {
+  return status !== 'planned' || !!missed;
+}
+
+type Given = Pick<
+  Kept,
+  'orgId' | 'assignmentId' | 'employeeId' | 'billable' | 'receivedAt' | 'payload'
+>;
+
+/** A record with the columns that follow from its payload, not yet flagged. */
+export function toKept(given: Given, timeZone: string, dayIfBlank: Day | undefined): Kept {
+  const { payload, receivedAt } = given;
+  const { planned, timeEntries } = payload;
+  const calendar = (time: string): Day => dayOf(time, timeZone);
+  // Under 1970 or 2031, a visit would be on no month's bill.
+  const isMisdated = hasWrongDate(timeEntries, toMillis(receivedAt), planned?.start);
+  const billingDay = isMisdated ? undefined : billingDayOf(payload, calendar);
+  const day = billingDay ?? planned?.date ?? dayIfBlank ?? calendar(receivedAt);
+  const laterDays = isMisdated ? [] : timeEntries.map(({ start }) => calendar(start));
+  return {
+    ...given,
+    day,
+    lastDay: laterDays.sort().at(-1) ?? day,
+    tourDay: planned && planned.date < day && dayPlus(planned.date, 1) === day ? planned.date : day,
+    start: payload.actualStart ?? null,
+    end: lastEnd(timeEntries) ?? null,
+    clientId: payload.client?.id ?? null,
+    status: payload.status,
+    missed: 0,
+    flags: [],
+    flaggedAt: receivedAt,
+  };
+}
