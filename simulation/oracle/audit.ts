@@ -23,7 +23,7 @@ export async function audit(oracle: Oracle, office: Office): Promise<Audit> {
   const verdicts = [...oracle.claims].map(([thing, claims]) =>
     judgeThing(claims, deliveries.get(thing) ?? [], oracle.stranded.has(thing)),
   );
-  const itemIds = feed.filter(({ type }) => type !== 'refused').map(({ itemId }) => itemId);
+  const itemIds = feed.filter(({ type }) => type !== 'refused').flatMap(({ itemId }) => itemId ?? []);
   const billed = feed.filter(({ billable }) => billable).map(({ entityId }) => entityId);
   const invented = [...deliveries.keys()].filter((thing) => !oracle.claims.has(thing));
   return {
@@ -44,7 +44,8 @@ export async function audit(oracle: Oracle, office: Office): Promise<Audit> {
 
 function deliveriesByThing(feed: FeedEvent[]): Map<string, Delivery[]> {
   const deliveries = new Map<string, Delivery[]>();
-  for (const event of feed) {
+  // An event that only changes a record's flags has no item, and delivers nothing.
+  for (const event of feed.filter(({ type, itemId }) => itemId ?? type !== 'assignment')) {
     const delivery = toDelivery(event);
     const thing = thingOf(event.employeeId, delivery.entity, event.entityId);
     deliveries.set(thing, [...(deliveries.get(thing) ?? []), delivery]);
@@ -53,6 +54,7 @@ function deliveriesByThing(feed: FeedEvent[]): Map<string, Delivery[]> {
 }
 
 function toDelivery({ type, data }: FeedEvent): Delivery {
+  if (type === 'conflict') return { ...(data as Delivery), refusal: type };
   if (type !== 'refused') return { entity: type, payload: data };
   const { item, error } = data as { item: Delivery; error: { code: string } };
   return { entity: item.entity, payload: item.payload, refusal: error.code };
