@@ -44,6 +44,15 @@ async function replayTheDay() {
   return { ...gateway, office: gateway.as(officeKey), exchanges };
 }
 
+/** Of a visit that has gone to a colleague, Anna now reads her own record and no more. */
+function withoutOthersClients(reply) {
+  const asRead = (visit) =>
+    visit.record && visit.ownerEmployeeId !== 'anna'
+      ? { ...visit, client: { ...visit.client, addressText: '', careNotes: '' } }
+      : visit;
+  return reply.timeEntries ? { ...reply, assignments: reply.assignments.map(asRead) } : reply;
+}
+
 it('answers each request of the released app with all that its own gateway did', async () => {
   for (const { recorded, answer } of (await replayTheDay()).exchanges) {
     const { at, url, status, reply } = recorded;
@@ -51,7 +60,7 @@ it('answers each request of the released app with all that its own gateway did',
       at,
       url,
       status,
-      reply,
+      reply: withoutOthersClients(reply),
     });
   }
 });

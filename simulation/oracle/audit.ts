@@ -23,7 +23,9 @@ export async function audit(oracle: Oracle, office: Office): Promise<Audit> {
   const verdicts = [...oracle.claims].map(([thing, claims]) =>
     judgeThing(claims, deliveries.get(thing) ?? [], oracle.stranded.has(thing)),
   );
-  const itemIds = feed.filter(({ type }) => type !== 'refused').flatMap(({ itemId }) => itemId ?? []);
+  const itemIds = feed
+    .filter(({ type }) => type !== 'refused')
+    .flatMap(({ itemId }) => itemId ?? []);
   const billed = feed.filter(({ billable }) => billable).map(({ entityId }) => entityId);
   const invented = [...deliveries.keys()].filter((thing) => !oracle.claims.has(thing));
   return {
