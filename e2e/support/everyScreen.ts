@@ -1,3 +1,4 @@
+import { MINUTE } from '@social-care-shift/core';
 import type { Language } from '../../app/src/i18n/bilingual';
 import * as texts from '../../app/src/i18n/texts';
 import type { CarerApp } from './carerApp';
@@ -15,7 +16,7 @@ export async function walkEveryScreen(
   language: Language,
   look: Look,
 ): Promise<void> {
-  for (const part of [signIn, workTime, assignment, offline, colleagues]) {
+  for (const part of [signIn, workTime, assignment, offline, differently, colleagues]) {
     await part({ app, office, language, look });
   }
 }
@@ -106,8 +107,49 @@ async function offline({ app, office, language, look }: Walk): Promise<void> {
   await app.button(texts.sync[language].dismiss).waitFor();
   await look('sync-rejected');
   await app.tap(back);
-  await app.text(starting(texts.today[language].withdrawn)).waitFor();
+  await app.text(starting(texts.planNews[language].cause.cancelled)).waitFor();
   await look('today-withdrawn');
+}
+
+async function differently({ app, office, language, look }: Walk): Promise<void> {
+  const words = texts.assignment[language];
+  const { extra, lateEnd, missed, omitted, undo } = texts.outcome[language];
+  const news = texts.planNews[language];
+  const { back, close, refresh } = texts.common[language];
+  const otto = { ...visit('a-later', 'otto', '15:00', 'north'), notes: 'Daughter: 0171 3920012' };
+  await office.import({ assignments: [visit('a-later', 'otto', '14:30', 'north')] });
+  await app.tap(refresh, /^Otto Normal/, back);
+  await office.import({ assignments: [otto] });
+  await app.tap(refresh);
+  await app.text(news.mark.changed).waitFor();
+  await app.tap(extra.title);
+  await app.control('radio', /^Otto Normal/).click();
+  await look('extra-visit');
+  await app.tap(extra.openIt);
+  await look('assignment-changed');
+
+  await app.tap(missed.title);
+  await app.control('radio', missed.reason.nobody_opened).click();
+  await look('missed');
+  await app.tap(texts.common[language].save);
+  await app.button(missed.takeBack).waitFor();
+  await look('assignment-missed');
+
+  await app.tap(words.toToday, /^Otto Normal/, words.start, words.pause, close);
+  await app.page.clock.setSystemTime(Date.now() + 3 * MINUTE);
+  await app.control('checkbox', /^Insulin/).click();
+  await app.tap(words.end);
+  await look('late-end');
+  await app.tap(starting(lateEnd.now));
+  await app.control('radio', omitted.reason.client_declined).click();
+  await look('not-done');
+  await office.import({ assignments: [{ ...otto, cancelled: true }] });
+  await app.tap(back, refresh, /^Otto Normal/);
+  await app.text(news.stillYours).waitFor();
+  await look('assignment-cancelled');
+  await app.tap(undo.action);
+  await look('undo-start');
+  await app.tap(undo.action, words.toToday);
 }
 
 async function colleagues({ app, office, language, look }: Walk): Promise<void> {

@@ -6,7 +6,7 @@ import { GatewayClient } from '../../server/cli/gatewayClient';
 import type { Command } from '../../server/cli/testing/command';
 import type { FeedEvent, FeedPage } from '../../server/office/feed/schema';
 import type { RunningGateway } from './gateway';
-import { ZONE } from './midday';
+import { today, ZONE } from './midday';
 
 /** The back office of a new organisation, played through the command and the office routes. */
 export class Office {
@@ -33,6 +33,11 @@ export class Office {
     const file = join(this.gateway.dataDir, `${this.orgCode}.json`);
     writeFileSync(file, JSON.stringify(plan));
     await this.command.output(['office', 'import', file]);
+  }
+
+  /** Today's export, as the text of its CSV. */
+  export(name: string): Promise<string> {
+    return this.command.output(['office', 'export', name, '--from', today(), '--to', today()]);
   }
 
   async feed(type: FeedEvent['type']): Promise<FeedEvent[]> {

@@ -1,115 +1,65 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
-  BLANK_RECORD,
   compareText,
   copyOf,
+  entriesOfKind,
   isUnfinished,
   lookUp,
   recordOf,
   runningAssignmentId,
   runningEntry,
-  withoutOrigin,
-  type Assignment,
-  type AssignmentRecord,
-  type AssignmentStatus,
+  workDayOf,
+  type Client,
   type Day,
   type RecordCopy,
-  type ServiceCatalogItem,
 } from '@social-care-shift/core';
-import { keyOf, type OutboxItem, type Rejection } from '../sync/state/outbox';
+import { keyOf, type OutboxItem } from '../sync/state/outbox';
 import { dayOf, openShiftDay } from '../utils/calendar';
-import type { PlannedDay } from './plan.slice';
+import { toCarerAssignment, type CarerAssignment } from './carerAssignment';
+import type { PlanCache, PlannedDay } from './plan.slice';
+import { assignmentsById, clientsById } from './planLookups';
 import type { RootState } from './store';
 
-/** The office's plan and the carer's record in one. It keeps its identity until either changes. */
-export interface CarerAssignment extends Pick<
-  Assignment,
-  'id' | 'date' | 'tourId' | 'plannedStart' | 'plannedEnd' | 'plannedServices'
-> {
-  clientName: string;
-  /** The record's own copy of the plan, or else the one that Start gives it. */
-  copy: RecordCopy;
-  /** These three are absent once the assignment has left the cached plan. */
-  addressText?: string;
-  careNotes?: string;
-  notes?: string;
-  status: AssignmentStatus;
-  /** Blank also under the status transmitted, if a colleague had it signed. */
-  record: AssignmentRecord;
-  rejection?: Rejection;
-}
+export type { CarerAssignment };
+
+/** A planned visit, or an extra one that is about to start. */
+export type Startable = Pick<CarerAssignment, 'id' | 'date' | 'copy'>;
 
 export type StartQuestion = 'other_day' | 'end_break' | 'pause_running';
 
-const combine = weakMapMemoize(
-  (
-    id: string,
-    plan: Assignment | undefined,
-    catalogue: ServiceCatalogItem[],
-    own: AssignmentRecord | undefined,
-    isSignedAndSent: boolean,
-    rejection: Rejection | undefined,
-  ): CarerAssignment | undefined => {
-    const record = own ?? (plan?.record ? withoutOrigin(plan.record) : BLANK_RECORD);
-    const copy = record.client
-      ? { client: record.client, planned: record.planned }
-      : plan && copyOf(plan, catalogue);
-    const plannedStart = copy?.planned?.start ?? record.actualStart;
-    if (!copy || !plannedStart) return undefined;
-    const isTransmitted =
-      own && own.status !== 'planned' ? isSignedAndSent : plan?.status === 'transmitted';
-    return {
-      id,
-      copy,
-      clientName: copy.client.displayName,
-      date: copy.planned?.date ?? dayOf(plannedStart),
-      plannedStart,
-      plannedEnd: copy.planned?.end ?? plannedStart,
-      plannedServices: copy.planned?.services ?? [],
-      tourId: plan?.tourId,
-      addressText: plan?.client.addressText,
-      careNotes: plan?.client.careNotes,
-      notes: plan?.notes,
-      status: isTransmitted ? 'transmitted' : record.status,
-      record,
-      rejection,
-    };
-  },
-);
+/** Nothing is left for the carer to do. */
+export function isSettled({ status }: Pick<CarerAssignment, 'status'>): boolean {
+  return status === 'signed' || status === 'transmitted' || status === 'missed';
+}
 
 const itemsByThing = weakMapMemoize(
   (outbox: OutboxItem[]) => new Map(outbox.map((item) => [keyOf(item), item])),
 );
-
-function withOwnWork(
-  { journal, plan: { catalogue } }: RootState,
-  id: string,
-  plan?: Assignment,
-): CarerAssignment | undefined {
-  const key = keyOf({ entity: 'assignment', entityId: id });
-  const unsent = itemsByThing(journal.outbox).get(key);
-  const isAccepted = !unsent && key in journal.origins;
-  const own = lookUp(journal.work.records, id);
-  return combine(id, plan, catalogue, own, isAccepted && own?.status === 'signed', unsent?.error);
-}
 
 /** A cached day, or another one that was loaded for a screen. */
 export function selectDay({ plan, runtime }: RootState, date: Day): PlannedDay | undefined {
   return plan.days[date] ?? runtime.otherDays[date];
 }
 
-export function selectAssignment(state: RootState, id: string): CarerAssignment | undefined {
-  const planned = [...Object.values(state.plan.days), ...Object.values(state.runtime.otherDays)]
-    .flatMap((day) => day.assignments)
-    .find((assignment) => assignment.id === id);
-  return withOwnWork(state, id, planned);
+export function selectAssignment(
+  { journal, plan, runtime }: RootState,
+  id: string,
+): CarerAssignment | undefined {
+  const entry = assignmentsById(plan.days).get(id) ?? assignmentsById(runtime.otherDays).get(id);
+  const own = lookUp(journal.work.records, id);
+  const extraStart = own?.planned ? undefined : own?.timeEntries[0];
+  const workDay = extraStart && workDayOf(extraStart, entriesOfKind(journal.work, 'shift'), dayOf);
+  const key = keyOf({ entity: 'assignment', entityId: id });
+  const unsent = itemsByThing(journal.outbox).get(key);
+  const isSignedAndSent = own?.status === 'signed' && !unsent && key in journal.origins;
+  return toCarerAssignment(id, plan, entry, own, workDay, isSignedAndSent, unsent?.error);
 }
 
-/** In planned order. Started work is listed even if the office has taken it off the plan. */
+/** In planned order. Started work stays on its day, whatever the office does with the plan. */
 export function selectAssignmentsOn(state: RootState, date: Day): CarerAssignment[] {
-  const planned = new Map(selectDay(state, date)?.assignments.map((one) => [one.id, one]));
-  return [...new Set([...planned.keys(), ...Object.keys(state.journal.work.records)])]
-    .flatMap((id) => withOwnWork(state, id, planned.get(id)) ?? [])
+  const planned = selectDay(state, date)?.assignments.map(({ id }) => id) ?? [];
+  return [...new Set([...planned, ...Object.keys(state.journal.work.records)])]
+    .flatMap((id) => selectAssignment(state, id) ?? [])
     .filter((assignment) => assignment.date === date)
     .sort(byPlan);
 }
@@ -122,14 +72,35 @@ export function selectUnfinishedAssignments(state: RootState): CarerAssignment[]
     .sort(byPlan);
 }
 
+const byName = weakMapMemoize((days: PlanCache['days']) =>
+  [...clientsById(days).values()].sort((a, b) => a.displayName.localeCompare(b.displayName)),
+);
+
+/** The clients of the cached days. */
+export function selectClients({ plan }: RootState): Client[] {
+  return byName(plan.days);
+}
+
+/** Start takes what the screen showed. Resume catches up with what has changed since End. */
+export function selectCopyToStart(
+  { journal, plan }: RootState,
+  { id, copy }: Startable,
+): RecordCopy {
+  const entry = assignmentsById(plan.days).get(id);
+  return entry && recordOf(journal.work, id).status === 'ended'
+    ? copyOf(entry, plan.catalogue)
+    : copy;
+}
+
 /** What to confirm before starting or resuming. Starting then does all of it. */
 export function selectStartQuestions(
   { journal: { work }, runtime }: RootState,
-  { id, date }: CarerAssignment,
+  { id, date, copy }: Startable,
 ): StartQuestion[] {
   const questions: StartQuestion[] = [];
   const isCurrentDay = date === runtime.today || date === openShiftDay(work);
-  if (!isCurrentDay && recordOf(work, id).status === 'planned') questions.push('other_day');
+  if (copy.planned && !isCurrentDay && recordOf(work, id).status === 'planned')
+    questions.push('other_day');
   if (runningEntry(work, 'break')) questions.push('end_break');
   if ((runningAssignmentId(work) ?? id) !== id) questions.push('pause_running');
   return questions;

@@ -9,6 +9,8 @@ import { Touchable } from '../common/Touchable';
 
 interface Props {
   label: string;
+  /** A second line, in a list row. */
+  detail?: string;
   chosen: boolean;
   onPress: () => unknown;
   /** With an icon it is a list row; without, a compact option for a ButtonRow. */
@@ -16,7 +18,7 @@ interface Props {
 }
 
 /** One of several options, of which one is chosen. */
-export function Choice({ label, chosen, onPress, icon }: Props): ReactNode {
+export function Choice({ label, detail, chosen, onPress, icon }: Props): ReactNode {
   const styles = useStyles(stylesFor);
   return (
     <Touchable
@@ -32,6 +34,7 @@ export function Choice({ label, chosen, onPress, icon }: Props): ReactNode {
         style={icon && styles.rowLabel}
       >
         {label}
+        {detail ? <Text variant="secondary" color="muted">{`\n${detail}`}</Text> : null}
       </Text>
       {chosen && <Icon icon={Check} color="accent" size={icon ? 20 : 16} />}
     </Touchable>

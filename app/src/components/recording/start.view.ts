@@ -4,7 +4,7 @@ import { formatDay, formatTimeOfDay } from '../../i18n/format';
 import {
   selectAssignment,
   selectStartQuestions,
-  type CarerAssignment,
+  type Startable,
 } from '../../store/assignments.selectors';
 import type { RootState } from '../../store/store';
 import type { Question } from '../overlays/questions';
@@ -21,7 +21,7 @@ export function endBreakQuestion({ journal }: RootState): Question | undefined {
   );
 }
 
-export function startQuestions(state: RootState, assignment: CarerAssignment): Question[] {
+export function startQuestions(state: RootState, assignment: Startable): Question[] {
   const running = selectAssignment(state, runningAssignmentId(state.journal.work) ?? '');
   const worded = {
     other_day: {

@@ -1,12 +1,12 @@
 import { startActivity, startAssignment, type ActivityType } from '@social-care-shift/core';
 import { useSession } from '../../hooks/useSession';
-import type { CarerAssignment } from '../../store/assignments.selectors';
+import { selectCopyToStart, type Startable } from '../../store/assignments.selectors';
 import { useAsk } from '../overlays/questions';
 import { endBreakQuestion, startQuestions } from './start.view';
 import { useRecording } from './useRecording';
 
 /** Starts or resumes, once the carer has agreed to what that stops. Resolves to whether it runs. */
-export function useStartAssignment(): (assignment: CarerAssignment) => Promise<boolean> {
+export function useStartAssignment(): (assignment: Startable) => Promise<boolean> {
   const { store } = useSession();
   const { record } = useRecording();
   const ask = useAsk();
@@ -14,7 +14,7 @@ export function useStartAssignment(): (assignment: CarerAssignment) => Promise<b
     for (const question of startQuestions(store.getState(), assignment)) {
       if (!(await ask(question))) return false;
     }
-    return record(startAssignment(assignment.id, assignment.copy));
+    return record(startAssignment(assignment.id, selectCopyToStart(store.getState(), assignment)));
   };
 }
 

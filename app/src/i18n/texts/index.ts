@@ -2,6 +2,7 @@ export { assignment } from './assignment';
 export { chat } from './chat';
 export { common } from './common';
 export { outcome } from './outcome';
+export { planNews } from './planNews';
 export { refusal } from './refusal';
 export { signature } from './signature';
 export { takeover } from './takeover';

@@ -19,7 +19,6 @@ export const today = bilingual(
     stale: 'The plan could not be refreshed, and may be out of date.',
     clockSkewed:
       'This phone’s clock differs from the server’s by more than 5 minutes. Set date and time to automatic.',
-    withdrawn: 'The office cancelled or moved: {{assignments}}',
     forgottenShift:
       'Your shift has been open for over 12 hours. If you forgot to end it, end it now.',
     forgottenEntry:
@@ -53,7 +52,6 @@ export const today = bilingual(
     stale: 'Der Plan ließ sich nicht aktualisieren und ist vielleicht veraltet.',
     clockSkewed:
       'Die Uhr dieses Handys weicht über 5 Minuten vom Server ab. Stellen Sie Datum und Uhrzeit auf automatisch.',
-    withdrawn: 'Vom Büro abgesagt oder verlegt: {{assignments}}',
     forgottenShift:
       'Ihr Dienst läuft seit über 12 Stunden. Falls Sie das Dienstende vergessen haben, beenden Sie ihn jetzt.',
     forgottenEntry:

@@ -25,6 +25,7 @@ import { LowerCards } from './LowerCards';
 import { NextStep } from './NextStep';
 import { OmissionsCard } from './OmissionsCard';
 import { OutcomeCard } from './OutcomeCard';
+import { PlanNews } from './PlanNews';
 import { checklistLines } from './services.view';
 import { ServicesCard } from './ServicesCard';
 import { TimesCard } from './TimesCard';
@@ -55,7 +56,7 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
   const hasNextStep = useAppSelector(
     ({ journal }) => stage !== 'complete' || offersTravel(assignment.record, journal.work),
   );
-  const { scrollProps, contentRef, targetRef, showTarget } = useVisitScroll(stage, !!omitted);
+  const { scrollProps, contentRef, targetRef, showTarget } = useVisitScroll(assignment);
   const showServices = () => showTarget({ animated: true });
 
   const nextStep = hasNextStep && (
@@ -74,6 +75,7 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
       <ScrollView {...scrollProps} tabIndex={0} keyboardShouldPersistTaps="handled">
         <View ref={contentRef} collapsable={false} style={contentStyle}>
           {rejection && <RejectionBanner />}
+          <PlanNews assignment={assignment} />
           <ClientCard assignment={assignment} />
           <OutcomeCard assignment={assignment} />
           {omitted && (

@@ -8,7 +8,7 @@ import { Divider } from 'react-native-paper';
 import { BlankSlate, Icon, Sheet, Text, TextField, ToneChip, Touchable } from '../../components';
 import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
-import { searchCatalogue } from './catalogueSearch';
+import { search } from '../../utils/search';
 import { describeItem } from './services.view';
 
 interface ListProps {
@@ -65,7 +65,7 @@ function SearchableList({ catalogue, recordedCodes, onPick }: ListProps): ReactN
         enterKeyHint="search"
       />
       <FlatList
-        data={searchCatalogue(catalogue, query)}
+        data={search(catalogue, query, ({ code, label }) => `${code} ${label}`)}
         keyExtractor={({ code }) => code}
         renderItem={renderItem}
         initialNumToRender={14}

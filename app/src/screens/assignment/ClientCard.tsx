@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AssignmentChip, Card, Icon, Text, Ticking } from '../../components';
 import { useAppSelector } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { formatTimer } from '../../i18n/format';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { useStyles, type Theme } from '../../theme';
@@ -33,7 +34,12 @@ export function ClientCard({ assignment }: { assignment: CarerAssignment }): Rea
         </View>
         {addressText ? <Fact icon={MapPin} text={addressText} /> : null}
         <View style={styles.line}>
-          <Fact icon={Clock} text={describePlan(assignment, today)} />
+          <Fact
+            icon={Clock}
+            text={
+              assignment.copy.planned ? describePlan(assignment, today) : t('outcome.extra.title')
+            }
+          />
           {(status === 'in_progress' || isPaused) && (
             <Text role="timer" variant="heading" color={isPaused ? 'muted' : 'text'} tabular>
               <Ticking text={(now) => formatTimer(totalSeconds(record.timeEntries, now))} />

@@ -1,4 +1,4 @@
-import { copyOf, markMissed, MISSED_REASONS, type MissedReason } from '@social-care-shift/core';
+import { markMissed, MISSED_REASONS, type MissedReason } from '@social-care-shift/core';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
@@ -32,9 +32,7 @@ export function MissedSheet({ assignment, onClose }: Props): ReactNode {
   const { form, leave } = useNoteForm(assignment.record.note ?? '', onClose);
   const [reason, setReason] = useState<MissedReason>();
   // The door at which the carer stands, even if the plan changes behind the sheet.
-  const [copy] = useState(
-    copyOf({ ...assignment, client: { displayName: assignment.clientName } }),
-  );
+  const [copy] = useState(assignment.copy);
 
   const save = form.handleSubmit(async ({ note }) => {
     if (reason && (await record(markMissed(assignment.id, copy, reason, note)))) onClose();

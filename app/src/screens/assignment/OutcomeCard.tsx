@@ -5,6 +5,7 @@ import { Card, TileLine } from '../../components';
 import { t } from '../../i18n';
 import { formatTimeOrDay } from '../../i18n/format';
 import type { CarerAssignment } from '../../store/assignments.selectors';
+import { SignedStrokes } from '../signature/SignedStrokes';
 import { describeSignature } from './assignment.view';
 import { MISSED_ICONS, RingOfficeBanner } from './MissedSheet';
 
@@ -33,6 +34,7 @@ export function OutcomeCard({ assignment }: { assignment: CarerAssignment }): Re
         tone={isSigned ? 'green' : 'amber'}
         {...describeSignature(signature, assignment.date)}
       />
+      <SignedStrokes signature={signature} />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { undoStart } from '@social-care-shift/core';
 import { useState, type ReactNode } from 'react';
 import { Button, ButtonRow, TextScaleLimit, useAsk } from '../../components';
@@ -10,6 +11,7 @@ import { MissedSheet } from './MissedSheet';
 
 /** The quiet buttons above the next step, where they are found without scrolling. */
 export function WaysOut({ assignment }: { assignment: CarerAssignment }): ReactNode {
+  const navigation = useNavigation();
   const ask = useAsk();
   const { record } = useRecording();
   const [isExplaining, setExplaining] = useState(false);
@@ -18,7 +20,9 @@ export function WaysOut({ assignment }: { assignment: CarerAssignment }): ReactN
   if (!question && !isMissable) return null;
 
   async function undo() {
-    if (question && (await ask(question))) await record(undoStart(assignment.id));
+    const isUndone = question && (await ask(question)) && (await record(undoStart(assignment.id)));
+    // Of an extra visit, nothing is left to show.
+    if (isUndone && !assignment.copy.planned) navigation.goBack();
   }
 
   return (

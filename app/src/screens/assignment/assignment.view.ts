@@ -20,10 +20,10 @@ export function stageOf({ status }: Pick<CarerAssignment, 'status'>): Stage {
   return status === 'signed' || status === 'transmitted' ? 'complete' : status;
 }
 
-/** An extra visit that did not take place is simply undone. */
-export function canBeMissed({ status, record }: CarerAssignment): boolean {
+/** A visit that the plan does not hold is simply undone. */
+export function canBeMissed({ status, record, copy, withdrawal }: CarerAssignment): boolean {
   const isOpen = status === 'planned' || isUnfinished(record);
-  return isOpen && record.services.length === 0;
+  return isOpen && record.services.length === 0 && !!copy.planned && !withdrawal;
 }
 
 /** Names the client and what would go. Undefined while there is nothing to undo. */

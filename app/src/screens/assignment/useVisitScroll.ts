@@ -1,14 +1,22 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useReveal, type Reveal } from '../../hooks/useReveal';
-import type { Stage } from './assignment.view';
+import type { CarerAssignment } from '../../store/assignments.selectors';
+import { stageOf } from './assignment.view';
 
 /** After each step, shows its result: the top with the status, or what End has left out. */
-export function useVisitScroll(stage: Stage, hasOmissions: boolean): Reveal {
+export function useVisitScroll(assignment: CarerAssignment): Reveal {
   const reveal = useReveal();
+  const { showTarget, showTop } = reveal;
+  const stage = stageOf(assignment);
+  const news = assignment.withdrawal?.reason ?? assignment.changes?.length;
   const showResult = useEffectEvent(() => {
-    if (stage === 'ended' && hasOmissions) reveal.showTarget({ animated: false });
-    else reveal.showTop();
+    if (stage === 'ended' && assignment.record.omitted) showTarget({ animated: false });
+    else showTop();
   });
   useEffect(() => showResult(), [stage]);
+  // A change of plan is announced at the top.
+  useEffect(() => {
+    if (news) showTop();
+  }, [news, showTop]);
   return reveal;
 }

@@ -1,9 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, AssignmentChip, Text } from '../../components';
+import { Card, AssignmentChip, Text, ToneChip } from '../../components';
 import { t } from '../../i18n';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { useStyles, type Theme } from '../../theme';
+import { markOf } from '../assignment/planNews.view';
 import { rowView } from './today.view';
 
 interface Props {
@@ -18,10 +19,12 @@ export const AssignmentRow = memo(function AssignmentRow(props: Props): ReactNod
   const styles = useStyles(stylesFor);
   const { start, end, detail } = rowView(assignment, shownDay);
   const { clientName, status, rejection } = assignment;
+  const mark = markOf(assignment);
   const spoken = [
     clientName,
-    `${start} – ${end}`,
+    end ? `${start} – ${end}` : start,
     detail,
+    mark,
     t(`common.status.${status}`),
     rejection && t('common.status.rejected'),
   ];
@@ -50,6 +53,7 @@ export const AssignmentRow = memo(function AssignmentRow(props: Props): ReactNod
           )}
         </View>
         <View style={styles.chips}>
+          {mark && <ToneChip tone="accent" label={mark} />}
           <AssignmentChip status={status} />
           {rejection && <AssignmentChip status="rejected" />}
         </View>

@@ -9,7 +9,8 @@ import { useNow } from '../../hooks/useNow';
 import { useAppSelector, useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { planActions } from '../../store/plan.slice';
-import { withdrawalsText, workHint } from './today.view';
+import { withdrawalsText } from '../assignment/planNews.view';
+import { workHint } from './today.view';
 
 /** What the carer should know before going on. */
 export function TodayBanners({ isStale }: { isStale: boolean }): ReactNode {

@@ -17,7 +17,7 @@ test('a pull shows what the office added, and tells of what it withdrew', async 
   gateway.fixtures.assignments[1] = plannedAssignment('a-3', 'Waltraud Neumann', '09:00');
   await pullToRefresh();
   expect(screen.getByLabelText(/^Waltraud Neumann, 09:00.*Planned$/)).toBeOnTheScreen();
-  expect(screen.getByText('The office cancelled or moved: Otto Normal (08:00)')).toBeOnTheScreen();
+  expect(screen.getByText('No longer in your plan: Otto Normal (08:00)')).toBeOnTheScreen();
 });
 
 test('offline, only a day that is stored is called empty', async () => {

@@ -9,6 +9,7 @@ import { useDay } from '../../hooks/usePlan';
 import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { useActiveTheme } from '../../theme';
+import { ExtraVisitButton } from '../extraVisit/ExtraVisit';
 import { WorkCard } from '../workTime/WorkCard';
 import { dayLine } from '../workTime/workTime.view';
 import { AssignmentList } from './AssignmentList';
@@ -75,6 +76,7 @@ export function TodayScreen(): ReactNode {
             nextRef={targetRef}
           />
           <PlanState day={day} />
+          {isHome && <ExtraVisitButton date={date} assignments={day.assignments} />}
           <Button
             kind="plain"
             icon={Clock}

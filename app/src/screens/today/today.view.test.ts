@@ -1,4 +1,4 @@
-import { BLANK_RECORD, NO_WORK, type AssignmentStatus, type Work } from '@social-care-shift/core';
+import { BLANK_RECORD, copyOf, NO_WORK, type Work } from '@social-care-shift/core';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { plannedAssignment } from '../../testing/fixtures';
 import { entry, local, workOf } from '../../testing/timeEntries';
@@ -10,13 +10,19 @@ const DAY = '2027-01-06';
 
 function visit(
   id: string,
-  status: AssignmentStatus = 'planned',
+  status: CarerAssignment['status'] = 'planned',
   startedAt?: string,
   date = DAY,
 ): CarerAssignment {
   const actualStart = startedAt && `${date}T${startedAt}:00.000Z`;
   const planned = plannedAssignment(id, id, '07:20', date);
-  return { ...planned, clientName: id, status, record: { ...BLANK_RECORD, actualStart } };
+  return {
+    ...planned,
+    copy: copyOf(planned),
+    clientName: id,
+    status,
+    record: { ...BLANK_RECORD, actualStart },
+  };
 }
 
 function onShiftSince(start: string): Work {
@@ -34,6 +40,13 @@ describe('the bottom bar offers', () => {
       unfinished,
     )?.id;
   };
+
+  test('no visit that did not take place, and skips none for it or for an extra visit', () => {
+    const extra = { ...visit('d', 'signed', '08:00'), copy: { client: { displayName: 'd' } } };
+    expect(offered(visit('a', 'missed'), visit('b'), visit('c', 'missed'), extra, visit('e'))).toBe(
+      'b',
+    );
+  });
 
   test('the first assignment of a fresh tour', () => {
     expect(offered(visit('a'), visit('b'))).toBe('a');

@@ -9,9 +9,8 @@ import {
   type Work,
 } from '@social-care-shift/core';
 import { t } from '../../i18n';
-import { entryName, formatDay, formatTimeOfDay, formatTimeOrDay } from '../../i18n/format';
-import type { CarerAssignment } from '../../store/assignments.selectors';
-import type { Withdrawal } from '../../store/plan.slice';
+import { entryName, formatDay, formatTimeOfDay } from '../../i18n/format';
+import { isSettled, type CarerAssignment } from '../../store/assignments.selectors';
 import type { RootState } from '../../store/store';
 import { dayOf } from '../../utils/calendar';
 
@@ -31,9 +30,17 @@ export function tourGroups(assignments: CarerAssignment[], tours: Tour[]): Assig
     return {
       key: tour ? `tour ${tour.id}` : 'single',
       title: tour?.name ?? t(occupied.length > 1 ? 'today.single' : 'today.assignments'),
-      progress: t('today.progress', { done: members.filter(isDone).length, total: members.length }),
+      progress: progressOf(members),
       assignments: members,
     };
+  });
+}
+
+/** "2 of 9 done" */
+export function progressOf(assignments: CarerAssignment[]): string {
+  return t('today.progress', {
+    done: assignments.filter(isSettled).length,
+    total: assignments.length,
   });
 }
 
@@ -49,7 +56,9 @@ export function nextAssignment(
   ofTheDay: CarerAssignment[],
   unfinished: CarerAssignment[],
 ): NextAssignment | undefined {
-  const lastWorked = latestStarted(ofTheDay) ?? ofTheDay.filter(isDone).pop();
+  // An extra visit, or one that is called off ahead of time, is no place in the tour.
+  const onTour = ofTheDay.filter(({ copy, status }) => copy.planned && status !== 'missed');
+  const lastWorked = latestStarted(onTour) ?? onTour.filter(isSettled).pop();
   const later = ofTheDay.slice(lastWorked ? ofTheDay.indexOf(lastWorked) + 1 : 0);
   const candidates = [
     unfinished.find(({ status }) => status === 'in_progress'),
@@ -57,7 +66,7 @@ export function nextAssignment(
     ...later,
     ...ofTheDay,
   ];
-  return candidates.find((one): one is NextAssignment => one !== undefined && !isDone(one));
+  return candidates.find((one): one is NextAssignment => one !== undefined && !isSettled(one));
 }
 
 function latestStarted(assignments: CarerAssignment[]): CarerAssignment | undefined {
@@ -68,13 +77,10 @@ function latestStarted(assignments: CarerAssignment[]): CarerAssignment | undefi
     .pop();
 }
 
-export function isDone({ status }: CarerAssignment): boolean {
-  return status === 'signed' || status === 'transmitted';
-}
-
 export interface RowView {
   start: string;
-  end: string;
+  /** An extra visit has none until it has ended. */
+  end?: string;
   detail?: string;
 }
 
@@ -82,10 +88,13 @@ export interface RowView {
 export function rowView(assignment: CarerAssignment, shownDay: Day): RowView {
   const dueOn = dayOf(assignment.plannedStart);
   const day = dueOn === shownDay ? undefined : formatDay(dueOn);
+  const isExtra = !assignment.copy.planned;
+  const end = isExtra ? assignment.record.actualEnd : assignment.plannedEnd;
+  const lines = [day, isExtra && t('outcome.extra.title'), assignment.addressText];
   return {
     start: formatTimeOfDay(assignment.plannedStart),
-    end: formatTimeOfDay(assignment.plannedEnd),
-    detail: [day, assignment.addressText].filter(Boolean).join('\n') || undefined,
+    end: end && formatTimeOfDay(end),
+    detail: lines.filter(Boolean).join('\n') || undefined,
   };
 }
 
@@ -98,13 +107,6 @@ export function workHint(work: Work, now: number): string | undefined {
   if (forgotten) return t('today.forgottenEntry', { name: entryName(forgotten) });
   const lacksShift = runningAssignmentId(work) !== undefined && workStatus(work) === 'off';
   return lacksShift ? t('today.noShift') : undefined;
-}
-
-export function withdrawalsText(withdrawals: Withdrawal[], today: Day): string {
-  const named = withdrawals.map(
-    ({ clientName, plannedStart }) => `${clientName} (${formatTimeOrDay(plannedStart, today)})`,
-  );
-  return t('today.withdrawn', { assignments: named.join(', ') });
 }
 
 /** Whether the next step is above the tour: in a banner, or ending a break. */

@@ -1,11 +1,11 @@
-import { searchCatalogue } from './catalogueSearch';
+import { search } from './search';
 
 const CATALOGUE = [
   ['LK 2', 'Teilwaschung'],
   ['LK 31', 'Große Grundpflege'],
   ['032298', 'Kompressionsstrümpfe anziehen'],
   ['032201', 'Blutzucker-Messung, aktuell'],
-].map(([code, label]) => ({ code: code!, label: label!, unit: 'flat' as const, maxQuantity: 1 }));
+];
 
 test.each([
   ['', ['LK 2', 'LK 31', '032298', '032201']],
@@ -22,5 +22,5 @@ test.each([
   ['aktuell', ['032201']],
   ['insulin', []],
 ])('"%s" finds %j', (query, codes) => {
-  expect(searchCatalogue(CATALOGUE, query).map(({ code }) => code)).toEqual(codes);
+  expect(search(CATALOGUE, query, (item) => item.join(' ')).map(([code]) => code)).toEqual(codes);
 });

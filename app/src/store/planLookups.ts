@@ -1,0 +1,53 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import {
+  isSameClient,
+  lookUp,
+  type Assignment,
+  type Client,
+  type RecordCopy,
+  type RecordedClient,
+} from '@social-care-shift/core';
+import type { KeptVisit, PlanCache } from './plan.slice';
+
+export const assignmentsById = weakMapMemoize(
+  (days: PlanCache['days']): ReadonlyMap<string, Assignment> =>
+    new Map(Object.values(days).flatMap((day) => day.assignments.map((one) => [one.id, one]))),
+);
+
+export const clientsById = weakMapMemoize(
+  (days: PlanCache['days']): ReadonlyMap<string, Client> =>
+    new Map([...assignmentsById(days).values()].map(({ client }) => [client.id, client])),
+);
+
+/** Where a carer may not read the plan, the gateway makes an entry of version 0 from the record. */
+export function isFromPlan({ version }: Assignment): boolean {
+  return version > 0;
+}
+
+/** An entry for another day or client describes another visit. */
+export function describesVisit(
+  entry: Assignment | undefined,
+  { client, planned }: RecordCopy,
+): boolean {
+  return !!entry && entry.date === planned?.date && isSameClient(entry.client, client);
+}
+
+type Briefing = Pick<KeptVisit, 'client' | 'notes' | 'tourId'>;
+
+/** Address and notes for a visit to this client. An entry that is about another one gives none. */
+export function briefingFor(
+  { days, kept }: Pick<PlanCache, 'days' | 'kept'>,
+  id: string,
+  client: RecordedClient,
+  entry = assignmentsById(days).get(id),
+): Briefing {
+  const former = lookUp(kept, id);
+  const isTheirs = (source?: Briefing): boolean =>
+    !!source?.client && isSameClient(source.client, client);
+  const own = [entry && isFromPlan(entry) ? entry : undefined, former].find(isTheirs);
+  return {
+    client: clientsById(days).get(client.id ?? '') ?? own?.client,
+    notes: own?.notes,
+    tourId: (former ?? entry)?.tourId,
+  };
+}

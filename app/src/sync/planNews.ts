@@ -1,0 +1,92 @@
+import { lookUp, recordOf, type Day, type DayPlan, type Work } from '@social-care-shift/core';
+import type { PlanCache, PlannedDay, WithdrawalCause, WithdrawnVisit } from '../store/plan.slice';
+import { changesBetween } from '../store/planChanges';
+import { assignmentsById, briefingFor, describesVisit, isFromPlan } from '../store/planLookups';
+import { dayOf } from '../utils/calendar';
+
+type Days = PlanCache['days'];
+
+/** The fetched days as they are cached, with what the carer must be told about them. */
+export function withNews(
+  old: PlanCache,
+  fetched: readonly DayPlan[],
+  work: Work,
+  abandonedIds: string[],
+): Pick<PlanCache, 'days' | 'withdrawals' | 'kept' | 'unseen'> {
+  const days = Object.fromEntries(fetched.map((day) => [day.date, toPlannedDay(day)]));
+  const withdrawals = [
+    ...old.withdrawals.map((notice) => ({ date: old.fetchedOn, ...notice })),
+    ...untouchedVisits(old, work),
+    ...abandonedIds.flatMap((id) => abandonedVisit(work, id, fetched[0]?.date) ?? []),
+  ]
+    .filter(({ id, date }) => date && days[date] && assignmentsById(days).get(id)?.date !== date)
+    .map((notice) => ({ ...notice, cause: causeOf(fetched, notice) }));
+  return {
+    days,
+    withdrawals,
+    kept: keptVisits(old, days, fetched, work),
+    unseen: unseenChanges(old, days),
+  };
+}
+
+/** Leaves out records, and the addresses and notes of assignments of other days. */
+function toPlannedDay({ date, tours, assignments }: DayPlan): PlannedDay {
+  return {
+    tours,
+    assignments: assignments
+      .filter((assignment) => assignment.date === date && isFromPlan(assignment))
+      .map(({ record, ...assignment }) => assignment),
+  };
+}
+
+function untouchedVisits({ days }: PlanCache, work: Work): WithdrawnVisit[] {
+  return [...assignmentsById(days).values()]
+    .filter(({ id }) => recordOf(work, id).status === 'planned')
+    .map(({ id, client, plannedStart, date }) => ({
+      id,
+      clientName: client.displayName,
+      plannedStart,
+      date,
+    }));
+}
+
+function abandonedVisit(work: Work, id: string, date?: Day): WithdrawnVisit | undefined {
+  const { client, planned } = recordOf(work, id);
+  return (
+    client && planned && { id, clientName: client.displayName, plannedStart: planned.start, date }
+  );
+}
+
+function causeOf(fetched: readonly DayPlan[], visit: { id: string; date?: Day }): WithdrawalCause {
+  const day = fetched.find(({ date }) => date === visit.date);
+  return day?.withdrawals?.find(({ id }) => id === visit.id) ?? { reason: 'unknown' };
+}
+
+function keptVisits(
+  old: PlanCache,
+  days: Days,
+  fetched: readonly DayPlan[],
+  work: Work,
+): PlanCache['kept'] {
+  const kept = Object.entries(work.records).flatMap(([id, { client, planned, actualStart }]) => {
+    if (!client || !actualStart) return [];
+    const date = planned?.date ?? dayOf(actualStart);
+    const entry = assignmentsById(days).get(id);
+    if (!days[date] || describesVisit(entry, { client, planned })) return [];
+    const cause: WithdrawalCause =
+      entry?.date === date ? { reason: 'other_client' } : causeOf(fetched, { id, date });
+    return [[id, { ...briefingFor(old, id, client), date, cause: planned && cause }] as const];
+  });
+  return Object.fromEntries(kept);
+}
+
+/** On the first load of a day nothing is new, and a change that is taken back is none. */
+function unseenChanges(old: PlanCache, days: Days): PlanCache['unseen'] {
+  const unseen = [...assignmentsById(days)].flatMap(([id, assignment]) => {
+    const { date } = assignment;
+    const { before = assignmentsById(old.days).get(id) ?? null } = lookUp(old.unseen, id) ?? {};
+    const isNews = before ? changesBetween(before, assignment).length > 0 : date in old.days;
+    return isNews ? [[id, { date, before }] as const] : [];
+  });
+  return Object.fromEntries(unseen);
+}
