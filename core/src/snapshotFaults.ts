@@ -21,6 +21,7 @@ const MESSAGES = {
   unexpected_strokes: 'A refused or impossible signature carries no strokes.',
   invalid_strokes: 'strokesSvg is not in the one accepted form.',
   hash_mismatch: 'contentHash does not match the times and services.',
+  missed_mismatch: 'A visit that did not take place has the status planned, and no services.',
 } as const;
 
 export type FaultCode = keyof typeof MESSAGES;
@@ -103,6 +104,9 @@ function* statusFaults(record: AssignmentRecord): Faults {
     if (!actualEnd) yield fault('missing_time', 'actualEnd');
     if (record.timeEntries.some(({ end }) => !end)) yield fault('missing_time', 'timeEntries');
     if (record.services.length === 0) yield fault('no_service', 'services');
+  }
+  if (record.missed && (status !== 'planned' || record.services.length > 0)) {
+    yield fault('missed_mismatch', 'missed');
   }
   if ((status === 'signed') !== !!record.signature) yield fault('signature_mismatch', 'signature');
 }
