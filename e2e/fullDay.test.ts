@@ -77,7 +77,7 @@ test('a German day of 30 visits, with signal that comes and goes', async ({ page
     await app.tap(signature.de.confirm, common.de.back);
   }
   await app.tap(workTime.de.endShift);
-  await expect(app.text(sync.de.allSent)).toBeVisible();
+  await expect(app.text(sync.de.status.isAllSent)).toBeVisible();
 
   const billable = (await office.feed('assignment')).filter((event) => event.billable);
   expect(billable.map(({ entityId }) => entityId)).toEqual(

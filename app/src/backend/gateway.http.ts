@@ -49,8 +49,9 @@ function createApi(baseUrl: string, anonymous: Request, session: HttpSession): G
     getThreads: () => list('/chat/threads'),
     getMessages: (threadId, before) =>
       list(`/chat/threads/${encodeURIComponent(threadId)}/messages`, { before }),
+    tokens: session.tokens,
     chatUrl: () =>
-      `${baseUrl.replace(/^http/, 'ws')}/chat?token=${encodeURIComponent(session.accessToken())}`,
+      `${baseUrl.replace(/^http/, 'ws')}/chat?token=${encodeURIComponent(session.tokens().accessToken)}`,
     renewTokens: session.renew,
     async logout() {
       await request({ method: 'post', url: '/auth/logout', data: {}, accepts: () => true });

@@ -52,6 +52,7 @@ export interface GatewayApi {
   getTakeover(id: string): Promise<Takeover>;
   getThreads(): Promise<ChatThread[]>;
   getMessages(threadId: string, before?: string): Promise<ChatMessage[]>;
+  tokens(): Tokens;
   /** Carries the current access token. */
   chatUrl(): string;
   /** Callers at the same time share one refresh. */

@@ -6,7 +6,7 @@ import type { Call, Request } from './httpRequest';
 export interface HttpSession {
   request<Reply>(call: Call<Reply>): Promise<Reply>;
   renew(): Promise<void>;
-  accessToken(): string;
+  tokens(): Tokens;
 }
 
 /** Adds the access token to requests, and renews it once when the gateway no longer takes it. */
@@ -49,7 +49,7 @@ export function createHttpSession(request: Request, keeper: TokenKeeper): HttpSe
     }
   }
 
-  return { request: authorized, renew, accessToken: () => tokens.accessToken };
+  return { request: authorized, renew, tokens: () => tokens };
 }
 
 export function hasTokens({ accessToken, refreshToken }: Partial<Tokens>): boolean {

@@ -6,10 +6,11 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Provider, useSelector } from 'react-redux';
+import { Provider, shallowEqual, useSelector } from 'react-redux';
 import type { Session } from '../session/session';
 import type { SessionManager } from '../session/sessionManager';
 import type { SignInState } from '../session/signIn.slice';
+import { selectSyncStatus, type SyncStatus } from '../store/status.selectors';
 import type { RootState } from '../store/store';
 
 const SessionContext = createContext<Session | undefined>(undefined);
@@ -37,6 +38,10 @@ export function useSession(): Session {
 }
 
 export const useAppSelector = useSelector.withTypes<RootState>();
+
+export function useSyncStatus(): SyncStatus {
+  return useAppSelector(selectSyncStatus, shallowEqual);
+}
 
 export const SessionManagerContext = createContext<SessionManager | undefined>(undefined);
 

@@ -1,4 +1,5 @@
 import type { Device } from '../platform/device';
+import { selectSyncStatus, type SyncStatus } from '../store/status.selectors';
 import { openLocalStore, type LocalStore } from '../sync/localStore';
 import { keyPrefixesIn } from '../sync/storage/keys';
 
@@ -6,10 +7,14 @@ import { keyPrefixesIn } from '../sync/storage/keys';
 export class LocalStores {
   private readonly open = new Map<string, LocalStore>();
 
-  constructor(private readonly device: Device) {}
+  /** `onSaved` is called when work that was in memory only has reached the disk. */
+  constructor(
+    private readonly device: Device,
+    private readonly onSaved: () => void,
+  ) {}
 
   async take(prefix: string): Promise<LocalStore> {
-    const localStore = this.open.get(prefix) ?? (await openLocalStore(this.device, prefix));
+    const localStore = this.open.get(prefix) ?? (await this.openWatched(prefix));
     this.open.set(prefix, localStore);
     return localStore;
   }
@@ -29,9 +34,30 @@ export class LocalStores {
       const localStore = await this.take(prefix).catch(() => undefined);
       if (!localStore) continue;
       await localStore.purge();
-      unsent.set(prefix, localStore.store.getState().journal.outbox.length);
+      unsent.set(prefix, statusOf(localStore).unsent);
       await this.release(prefix);
     }
     return unsent;
   }
+
+  hasUnsavedBesides(signedIn: string | undefined): boolean {
+    return [...this.open].some(
+      ([prefix, open]) => prefix !== signedIn && statusOf(open).saveFailed,
+    );
+  }
+
+  private async openWatched(prefix: string): Promise<LocalStore> {
+    const localStore = await openLocalStore(this.device, prefix);
+    let hadFailed = false;
+    localStore.store.subscribe(() => {
+      const { saveFailed } = statusOf(localStore);
+      if (hadFailed && !saveFailed) this.onSaved();
+      hadFailed = saveFailed;
+    });
+    return localStore;
+  }
+}
+
+function statusOf({ store }: LocalStore): SyncStatus {
+  return selectSyncStatus(store.getState());
 }

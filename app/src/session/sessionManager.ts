@@ -8,6 +8,7 @@ import { runtimeChanged } from '../store/runtime.slice';
 import { keyPrefixOf } from '../sync/storage/keys';
 import { createTurns, succeeds } from '../utils/promises';
 import { LocalStores } from './localStores';
+import { OwedSignOuts } from './owedSignOuts';
 import { startSession, type Session } from './session';
 import {
   readDeviceSettings,
@@ -33,11 +34,14 @@ export class SessionManager {
   /** Set while the phase is `signed_in`. */
   session: Session | undefined;
   private readonly localStores: LocalStores;
+  private readonly owedSignOuts: OwedSignOuts;
   private readonly inTurn = createTurns();
+  private signingIn: Promise<SignInResult> | undefined;
   private unreadable: UnreadableError | undefined;
 
   constructor(readonly device: Device) {
-    this.localStores = new LocalStores(device);
+    this.localStores = new LocalStores(device, () => void this.inTurn(() => this.tidy()));
+    this.owedSignOuts = new OwedSignOuts(device);
     device.watchForeground((active) => {
       if (active) void this.inTurn(() => this.tidy());
     });
@@ -49,6 +53,7 @@ export class SessionManager {
       if (this.session) return;
       const { login, language } = await readDeviceSettings(this.device.storage);
       this.update({ login, language });
+      this.owedSignOuts.settle();
       const tokens = login && (await readTokens(this.device.secrets, keyPrefixOf(login.employee)));
       if (login && tokens) await this.open(login, tokens);
       else this.update({ phase: 'signed_out' });
@@ -61,7 +66,31 @@ export class SessionManager {
     await this.start();
   }
 
-  async signIn(credentials: Credentials): Promise<SignInResult> {
+  /** A second call while the first is under way shares its result, and opens no second session. */
+  signIn(credentials: Credentials): Promise<SignInResult> {
+    return (this.signingIn ??= this.logIn(credentials).finally(() => (this.signingIn = undefined)));
+  }
+
+  signOut(): Promise<SignOutResult> {
+    return this.inTurn(async () => {
+      const { session } = this;
+      if (!session) return 'signed_out';
+      const localStore = await this.localStores.take(keyPrefixOf(session.employee));
+      const blockedBy = await localStore.erase().catch(() => undefined);
+      if (blockedBy === undefined) return 'storage_failed';
+      if (blockedBy > 0) return { blockedBy };
+      await this.owedSignOuts.add(session.api.tokens());
+      await this.close(session, { login: undefined });
+      return 'signed_out';
+    });
+  }
+
+  async setLanguage(language: Language): Promise<void> {
+    this.update({ language });
+    await this.inTurn(() => this.saveSettings());
+  }
+
+  private async logIn(credentials: Credentials): Promise<SignInResult> {
     try {
       const { employee, ...tokens } = await this.device.gateway.login(credentials);
       const login = { orgCode: credentials.orgCode, username: credentials.username, employee };
@@ -81,25 +110,6 @@ export class SessionManager {
       if (reply?.status === 429) return 'throttled';
       return kind === 'refused' ? 'wrong_credentials' : 'unreachable';
     }
-  }
-
-  signOut(): Promise<SignOutResult> {
-    return this.inTurn(async () => {
-      const { session } = this;
-      if (!session) return 'signed_out';
-      const localStore = await this.localStores.take(keyPrefixOf(session.employee));
-      const blockedBy = await localStore.erase().catch(() => undefined);
-      if (blockedBy === undefined) return 'storage_failed';
-      if (blockedBy > 0) return { blockedBy };
-      void succeeds(session.api.logout());
-      await this.close(session, { login: undefined });
-      return 'signed_out';
-    });
-  }
-
-  async setLanguage(language: Language): Promise<void> {
-    this.update({ language });
-    await this.inTurn(() => this.saveSettings());
   }
 
   private opening(job: () => Promise<void>): Promise<void> {
@@ -151,11 +161,12 @@ export class SessionManager {
     const { login, phase } = this.store.getState();
     if (phase !== 'signed_in' && phase !== 'signed_out') return;
     const last = login && keyPrefixOf(login.employee);
+    const signedIn = this.session && last;
     const waiting = { own: 0, others: 0 };
-    for (const [session, count] of await this.localStores.tidyAllBut(this.session && last)) {
-      waiting[session === last ? 'own' : 'others'] += count;
+    for (const [prefix, count] of await this.localStores.tidyAllBut(signedIn)) {
+      waiting[prefix === last ? 'own' : 'others'] += count;
     }
-    this.update({ waiting });
+    this.update({ waiting, hasUnsavedWork: this.localStores.hasUnsavedBesides(signedIn) });
   }
 
   private async saveSettings(): Promise<void> {

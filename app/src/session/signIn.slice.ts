@@ -21,6 +21,8 @@ export interface SignInState extends DeviceSettings {
   phase: 'starting' | 'unreadable' | 'signed_out' | 'signed_in';
   /** Records on this phone that wait for a sign-in: those of `login`, and everybody else's. */
   waiting: { own: number; others: number };
+  /** Some of those are in memory only. */
+  hasUnsavedWork?: boolean;
 }
 
 const initialState: SignInState = { phase: 'starting', waiting: { own: 0, others: 0 } };

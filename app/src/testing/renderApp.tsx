@@ -4,6 +4,7 @@ import { openChatSocket } from '../backend/chatSocket';
 import { FakeChat } from '../backend/chatSocket.fake';
 import type { Fixtures } from '../backend/gateway.fake';
 import type { Session } from '../session/session';
+import { SessionManager } from '../session/sessionManager';
 import { signedInPhone, type TestPhone } from './testPhone';
 
 export interface RenderedApp extends TestPhone {
@@ -31,6 +32,17 @@ export async function renderApp(fixtures?: Fixtures): Promise<RenderedApp> {
       await pass(0);
     },
   };
+}
+
+/** Ends the app, and starts it on what it has stored. */
+export async function restart({ device, sessionManager }: TestPhone): Promise<TestPhone> {
+  screen.unmount();
+  sessionManager.session?.stop();
+  device.forgetListeners();
+  const restarted = new SessionManager(device);
+  render(<App sessionManager={restarted} />);
+  await pass(0);
+  return { device, gateway: device.gateway, sessionManager: restarted };
 }
 
 export async function pass(millis: number): Promise<void> {

@@ -42,6 +42,12 @@ export class TestDevice<Remote extends Gateway = Gateway> implements Device {
     for (const listener of this.networkListeners) listener(online);
   }
 
+  /** As when the app has ended. */
+  forgetListeners(): void {
+    this.networkListeners.clear();
+    this.foregroundListeners.clear();
+  }
+
   bringToForeground(): void {
     for (const listener of this.foregroundListeners) listener(true);
   }

@@ -4,23 +4,26 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
-import { useAppSelector } from '../../hooks/useSession';
+import { useAppSelector, useSyncStatus } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { IconButton } from '../common/IconButton';
+import { statusNotices } from './status.view';
 
 export function SyncButton(): ReactNode {
   const navigation = useNavigation();
   const online = useAppSelector((state) => state.runtime.online);
-  const count = useAppSelector((state) => state.journal.outbox.length);
-  const rejected = useAppSelector((state) => state.journal.outbox.some((item) => item.error));
-  const connectedIcon = count > 0 ? CloudUpload : CloudCheck;
+  const status = useSyncStatus();
+  const notices = statusNotices(status);
+  const isAlarming = status.rejected > 0 || status.hasSetAside;
+  const connectedIcon = status.isAllSent ? CloudCheck : CloudUpload;
   return (
     <IconButton
-      icon={rejected ? CloudAlert : online ? connectedIcon : CloudOff}
+      icon={isAlarming ? CloudAlert : online ? connectedIcon : CloudOff}
+      color={status.hasSetAside ? 'red' : 'text'}
       label={t('common.syncStatus')}
-      hint={count > 0 ? t('sync.unsent', { count }) : t('sync.allSent')}
-      badge={count}
-      alarming={rejected}
+      hint={notices.map(({ text }) => text).join(' ')}
+      badge={status.unsent}
+      alarming={isAlarming}
       onPress={() => navigation.navigate('SyncStatus')}
     />
   );

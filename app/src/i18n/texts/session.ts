@@ -51,6 +51,8 @@ export const signIn = bilingual(
     own_one: '{{count}} unsent record is safe on this phone and is sent once you are signed in.',
     own_other:
       '{{count}} unsent records are safe on this phone and are sent once you are signed in.',
+    ownUnsaved_one: '{{count}} record is sent once you are signed in.',
+    ownUnsaved_other: '{{count}} records are sent once you are signed in.',
     others_one: '{{count}} unsent record on this phone waits for its carer to sign in again.',
     others_other: '{{count}} unsent records on this phone wait for their carer to sign in again.',
   },
@@ -74,6 +76,8 @@ export const signIn = bilingual(
     expired: 'Ihre Sitzung ist abgelaufen. Bitte melden Sie sich erneut an.',
     own_one: '{{count}} ungesendeter Eintrag bleibt erhalten und wird danach gesendet.',
     own_other: '{{count}} ungesendete Einträge bleiben erhalten und werden danach gesendet.',
+    ownUnsaved_one: '{{count}} Eintrag wird danach gesendet.',
+    ownUnsaved_other: '{{count}} Einträge werden danach gesendet.',
     others_one:
       '{{count}} ungesendeter Eintrag auf diesem Handy wartet, bis sich seine Pflegekraft wieder anmeldet.',
     others_other:
@@ -94,13 +98,29 @@ export const settings = bilingual(
     blocked_other:
       'You cannot sign out yet: {{count}} pending records have to reach the office first.',
     storageFailed: 'Signing out failed, because this phone’s storage cannot be written. Try again.',
-    refusedTitle: 'Sign out with rejected records?',
-    refused_one:
-      'The server rejected {{count}} record. Unless the office has a copy, it waits on this phone for your next sign-in.',
-    refused_other:
-      'The server rejected {{count}} records. Those of which the office has no copy wait on this phone for your next sign-in.',
-    runningTitle: 'Sign out with unfinished work?',
-    running: 'A shift, activity or assignment is still open. Signing out does not end it.',
+    titles: {
+      unconfirmedMessages: 'Sign out with unconfirmed messages?',
+      refused: 'Sign out with rejected records?',
+      unprocessed: 'Sign out with pending records?',
+      hasNoSignal: 'Sign out without signal?',
+      isAtWork: 'Sign out with unfinished work?',
+    },
+    warnings: {
+      unconfirmedMessages_one:
+        '{{count}} chat message may not have arrived. Signing out deletes it.',
+      unconfirmedMessages_other:
+        '{{count}} chat messages may not have arrived. Signing out deletes them.',
+      refused_one:
+        'The server rejected {{count}} record. Unless the office has a copy, it waits on this phone for your next sign-in.',
+      refused_other:
+        'The server rejected {{count}} records. Those of which the office has no copy wait on this phone for your next sign-in.',
+      unprocessed_one:
+        'The server cannot process {{count}} record, but the office has a copy. It is tried again at your next sign-in.',
+      unprocessed_other:
+        'The server cannot process {{count}} records, but the office has copies. They are tried again at your next sign-in.',
+      hasNoSignal: 'Your tour is removed from this phone, and signing in again needs signal.',
+      isAtWork: 'A shift, activity or assignment is still open. Signing out does not end it.',
+    },
     anyway: 'Sign out anyway',
   },
   {
@@ -115,14 +135,31 @@ export const settings = bilingual(
     blocked_other: 'Abmelden geht noch nicht: {{count}} ausstehende Einträge müssen erst ins Büro.',
     storageFailed:
       'Das Abmelden ist fehlgeschlagen, weil der Speicher nicht beschreibbar ist. Versuchen Sie es erneut.',
-    refusedTitle: 'Trotz abgelehnter Einträge abmelden?',
-    refused_one:
-      'Der Server hat {{count}} Eintrag abgelehnt. Hat das Büro keine Kopie, wartet er auf diesem Handy auf Ihre nächste Anmeldung.',
-    refused_other:
-      'Der Server hat {{count}} Einträge abgelehnt. Die ohne Kopie im Büro warten auf diesem Handy auf Ihre nächste Anmeldung.',
-    runningTitle: 'Trotz offener Arbeit abmelden?',
-    running:
-      'Ein Dienst, eine Tätigkeit oder ein Einsatz ist noch offen. Abmelden beendet das nicht.',
+    titles: {
+      unconfirmedMessages: 'Trotz unbestätigter Nachrichten abmelden?',
+      refused: 'Trotz abgelehnter Einträge abmelden?',
+      unprocessed: 'Trotz ausstehender Einträge abmelden?',
+      hasNoSignal: 'Ohne Empfang abmelden?',
+      isAtWork: 'Trotz offener Arbeit abmelden?',
+    },
+    warnings: {
+      unconfirmedMessages_one:
+        '{{count}} Chat-Nachricht ist vielleicht nicht angekommen. Abmelden löscht sie.',
+      unconfirmedMessages_other:
+        '{{count}} Chat-Nachrichten sind vielleicht nicht angekommen. Abmelden löscht sie.',
+      refused_one:
+        'Der Server hat {{count}} Eintrag abgelehnt. Hat das Büro keine Kopie, wartet er auf diesem Handy auf Ihre nächste Anmeldung.',
+      refused_other:
+        'Der Server hat {{count}} Einträge abgelehnt. Die ohne Kopie im Büro warten auf diesem Handy auf Ihre nächste Anmeldung.',
+      unprocessed_one:
+        'Der Server kann {{count}} Eintrag nicht verarbeiten, aber das Büro hat eine Kopie. Bei Ihrer nächsten Anmeldung wird er erneut gesendet.',
+      unprocessed_other:
+        'Der Server kann {{count}} Einträge nicht verarbeiten, aber das Büro hat Kopien. Bei Ihrer nächsten Anmeldung werden sie erneut gesendet.',
+      hasNoSignal:
+        'Ihre Tour wird vom Handy gelöscht, und zum Anmelden brauchen Sie wieder Empfang.',
+      isAtWork:
+        'Ein Dienst, eine Tätigkeit oder ein Einsatz ist noch offen. Abmelden beendet das nicht.',
+    },
     anyway: 'Trotzdem abmelden',
   },
 );

@@ -49,8 +49,6 @@ export const workTime = bilingual(
       under_45_minutes: 'Over 9 hours of work call for at least 45 minutes of break.',
       unsigned_one: '{{count}} assignment is not signed yet: {{clients}}',
       unsigned_other: '{{count}} assignments are not signed yet: {{clients}}',
-      unsent_one: '{{count}} record is not sent yet. Nothing is sent while the app is closed.',
-      unsent_other: '{{count}} records are not sent yet. Nothing is sent while the app is closed.',
       done: 'Done',
       overlong: 'This shift lasted {{duration}}. Please tell the office when it really ended.',
     },
@@ -114,9 +112,6 @@ export const workTime = bilingual(
       under_45_minutes: 'Bei über 9 Stunden Arbeit stehen Ihnen mindestens 45 Minuten Pause zu.',
       unsigned_one: '{{count}} Einsatz ist noch ohne Unterschrift: {{clients}}',
       unsigned_other: '{{count}} Einsätze sind noch ohne Unterschrift: {{clients}}',
-      unsent_one: '{{count}} Eintrag ist noch nicht gesendet. Gesendet wird nur bei offener App.',
-      unsent_other:
-        '{{count}} Einträge sind noch nicht gesendet. Gesendet wird nur bei offener App.',
       done: 'Fertig',
       overlong: 'Dieser Dienst dauerte {{duration}}. Bitte nennen Sie dem Büro das wirkliche Ende.',
     },

@@ -1,5 +1,8 @@
+import { MINUTE } from '@social-care-shift/core';
 import { screen } from '@testing-library/react-native';
-import { renderApp, tap } from '../../testing/renderApp';
+import { GatewayError } from '../../backend/gatewayError';
+import { todaysFixtures } from '../../testing/fixtures';
+import { pass, renderApp, restart, tap, type } from '../../testing/renderApp';
 
 test('a pending record blocks signing out, with the count, until it is sent', async () => {
   const { setOnline } = await renderApp();
@@ -27,6 +30,73 @@ test('a refused record brings a warning, and does not block', async () => {
   expect(screen.getByText(/The server rejected 1 record/)).toBeOnTheScreen();
   await tap('Sign out anyway');
   expect(screen.getByLabelText('Organisation code')).toBeOnTheScreen();
+});
+
+test('a record that the gateway keeps but cannot process does not block', async () => {
+  const { session } = await renderApp();
+  const reply = { status: 500, code: 'internal_error', message: 'Failed', kept: true };
+  jest.spyOn(session.api, 'send').mockRejectedValue(new GatewayError('unreachable', reply));
+  await tap('Start shift');
+  await tap('Sync status');
+  expect(
+    screen.getByText(/cannot process this record, but the office has a copy/),
+  ).toBeOnTheScreen();
+
+  for (const button of ['Back', 'Settings', 'Sign out']) await tap(button);
+  expect(screen.getByText(/cannot process 1 record/)).toBeOnTheScreen();
+  await tap('Sign out anyway');
+  expect(screen.getByLabelText('Organisation code')).toBeOnTheScreen();
+});
+
+test('with an unconfirmed chat message, nothing says that all is sent and signing out asks', async () => {
+  const threads = [{ id: 'office', title: 'Dispatch', unread: 0 }];
+  const { socket } = await renderApp({ ...todaysFixtures(), threads });
+  await tap('Chat', 'tab');
+  await tap(/^Dispatch/);
+  socket.behaviour = 'silent';
+  await type('Message', 'Running late');
+  await tap('Send');
+  await tap('Sync status');
+  expect(screen.getByText('1 chat message is not confirmed yet.')).toBeOnTheScreen();
+  expect(screen.queryByText('Everything is sent')).toBeNull();
+
+  for (const button of ['Back', 'Back', 'Settings', 'Sign out']) await tap(button);
+  expect(screen.getByText(/may not have arrived. Signing out deletes it/)).toBeOnTheScreen();
+  await tap('Cancel');
+  await tap('Back');
+  expect(screen.getByText('Not confirmed yet: Running late')).toBeOnTheScreen();
+});
+
+test('signing out offline warns, and ends the session once online, also after a restart', async () => {
+  const app = await renderApp();
+  app.gateway.behaviour = 'fail';
+  await app.setOnline(false);
+  await tap('Settings');
+  await tap('Sign out');
+  expect(screen.getByText(/signing in again needs signal/)).toBeOnTheScreen();
+  await tap('Sign out anyway');
+  await restart(app);
+  expect(screen.getByLabelText('Organisation code')).toBeOnTheScreen();
+  expect(app.gateway.openSessions).toBe(1);
+
+  app.gateway.behaviour = 'answer';
+  await app.setOnline(true);
+  expect([app.gateway.openSessions, app.device.secrets.text]).toEqual([0, '']);
+});
+
+test('so it does in a dead spot that the phone has not reported', async () => {
+  const { gateway, socket } = await renderApp();
+  gateway.behaviour = 'fail';
+  socket.behaviour = 'unreachable';
+  await pass(MINUTE);
+  await tap('Settings');
+  await tap('Sign out');
+  expect(screen.getByText('Sign out without signal?')).toBeOnTheScreen();
+  await tap('Sign out anyway');
+
+  gateway.behaviour = 'answer';
+  await pass(MINUTE);
+  expect(gateway.openSessions).toBe(0);
 });
 
 test('the language changes at once', async () => {

@@ -2,10 +2,11 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { Banner, Button, useAsk, useNotify } from '../../components';
-import { useSyncNow, useUnansweredCount } from '../../components/recording/useSync';
-import { useSession, useSessionManager } from '../../hooks/useSession';
+import { useSyncNow } from '../../components/recording/useSync';
+import { useSession, useSessionManager, useSyncStatus } from '../../hooks/useSession';
 import { t } from '../../i18n';
-import { signOutQuestions } from './settings.view';
+import { useChat } from '../chat/ChatScope';
+import { signOutQuestion } from './settings.view';
 
 export function SignOut(): ReactNode {
   const sessionManager = useSessionManager();
@@ -13,13 +14,16 @@ export function SignOut(): ReactNode {
   const ask = useAsk();
   const notify = useNotify();
   const { syncNow } = useSyncNow();
-  const count = useUnansweredCount();
+  const status = useSyncStatus();
+  const count = status.blockingSignOut;
+  // In a dead spot the phone can go on reporting a network. The socket is the first to notice.
+  const isCutOff = useChat().status === 'down';
   const [wasBlocked, setBlocked] = useState(false);
 
   async function signOut() {
-    for (const question of signOutQuestions(store.getState().journal)) {
-      if (!(await ask(question))) return;
-    }
+    const { journal, runtime } = store.getState();
+    const question = signOutQuestion(status, journal.work, runtime.online && !isCutOff);
+    if (question && !(await ask(question))) return;
     const result = await sessionManager.signOut();
     setBlocked(typeof result === 'object');
     if (result === 'storage_failed') notify(t('settings.storageFailed'), 'error');

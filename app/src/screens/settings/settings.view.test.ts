@@ -1,6 +1,6 @@
-import { emptyJournal } from '../../sync/state/journal';
+import type { SyncStatus } from '../../store/status.selectors';
 import { entry, workOf } from '../../testing/timeEntries';
-import { monogram, signOutQuestions } from './settings.view';
+import { monogram, signOutQuestion } from './settings.view';
 
 test.each([
   ['Anna Berger', 'AB'],
@@ -13,10 +13,8 @@ test.each([
 });
 
 test('signing out asks first only while the shift is open', () => {
-  const titles = (end?: string) =>
-    signOutQuestions({ ...emptyJournal('d'), work: workOf(entry('shift', '06:00', end)) }).map(
-      ({ title }) => title,
-    );
-  expect(titles()).toEqual(['Sign out with unfinished work?']);
-  expect(titles('12:00')).toEqual([]);
+  const title = (end?: string) =>
+    signOutQuestion({} as SyncStatus, workOf(entry('shift', '06:00', end)), true)?.title;
+  expect(title()).toBe('Sign out with unfinished work?');
+  expect(title('12:00')).toBeUndefined();
 });

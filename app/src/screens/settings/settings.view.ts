@@ -1,8 +1,16 @@
-import { isUnfinished } from '@social-care-shift/core';
+import { isUnfinished, type Work } from '@social-care-shift/core';
 import type { Question } from '../../components/overlays/questions';
 import { t } from '../../i18n';
-import type { Journal } from '../../sync/state/journal';
-import { blocksSignOut } from '../../sync/state/outbox';
+import type { SyncStatus } from '../../store/status.selectors';
+
+/** The gravest first, which gives the question its title. */
+const SIGN_OUT_WARNINGS = [
+  'unconfirmedMessages',
+  'refused',
+  'unprocessed',
+  'hasNoSignal',
+  'isAtWork',
+] as const;
 
 export function monogram(name: string): string {
   const letters = name.split(/[\s,]+/).flatMap(([first]) => first ?? []);
@@ -10,19 +18,23 @@ export function monogram(name: string): string {
 }
 
 /** What to confirm before signing out. Nothing, if pending records are going to block it anyway. */
-export function signOutQuestions({ outbox, work }: Journal): Question[] {
-  if (outbox.some(blocksSignOut)) return [];
+export function signOutQuestion(
+  status: SyncStatus,
+  work: Work,
+  hasSignal: boolean,
+): Question | undefined {
   const isAtWork =
     Object.values(work.entries).some(({ end }) => !end) ||
     Object.values(work.records).some(isUnfinished);
-  const refused = {
-    title: t('settings.refusedTitle'),
-    message: t('settings.refused', { count: outbox.length }),
-  };
-  const running = { title: t('settings.runningTitle'), message: t('settings.running') };
-  return [...(outbox.length > 0 ? [refused] : []), ...(isAtWork ? [running] : [])].map((texts) => ({
-    ...texts,
+  const facts = { ...status, isAtWork, hasNoSignal: !hasSignal };
+  const warnings = SIGN_OUT_WARNINGS.filter((warning) => facts[warning]);
+  if (!warnings[0] || status.blockingSignOut > 0) return undefined;
+  return {
+    title: t(`settings.titles.${warnings[0]}`),
+    message: warnings
+      .map((warning) => t(`settings.warnings.${warning}`, { count: Number(facts[warning]) }))
+      .join('\n\n'),
     confirm: t('settings.anyway'),
     destructive: true,
-  }));
+  };
 }

@@ -1,7 +1,8 @@
-import { render, screen } from '@testing-library/react-native';
+import { SECOND } from '@social-care-shift/core';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../../App';
 import { CREDENTIALS } from '../../testing/fixtures';
-import { renderApp, tap, type } from '../../testing/renderApp';
+import { pass, renderApp, tap, type } from '../../testing/renderApp';
 import { testPhone } from '../../testing/testPhone';
 
 async function openApp() {
@@ -53,4 +54,31 @@ test('an expired session asks for the password alone, and the outbox goes afterw
   await tap('Sign in');
   expect(await screen.findByText('Working')).toBeOnTheScreen();
   expect(gateway.received).toMatchObject([{ payload: { entry: { kind: 'shift' } } }]);
+});
+
+test('work that is in memory only keeps its warning after the session, until it is saved', async () => {
+  const { gateway, device } = await renderApp();
+  device.storage.before = (operation) => operation === 'write' && Promise.reject(new Error('full'));
+  gateway.behaviour = 'expire';
+  await tap('Start shift');
+  await screen.findByText(/session has expired/);
+  expect(screen.getByText(/Keep the app open/)).toBeOnTheScreen();
+  expect(screen.queryByText(/safe on this phone/)).toBeNull();
+
+  device.storage.before = () => undefined;
+  await pass(5 * SECOND);
+  expect(screen.queryByText(/Keep the app open/)).toBeNull();
+  expect(screen.getByText(/1 unsent record is safe on this phone/)).toBeOnTheScreen();
+});
+
+test('Enter twice signs in once', async () => {
+  const { gateway } = await openApp();
+  await type('Organisation code', CREDENTIALS.orgCode);
+  await type('Username or e-mail', CREDENTIALS.username);
+  await type('Password', CREDENTIALS.password);
+  const password = screen.getByLabelText('Password');
+  fireEvent(password, 'submitEditing');
+  fireEvent(password, 'submitEditing');
+  await screen.findByText('Early tour north');
+  expect(gateway.openSessions).toBe(1);
 });

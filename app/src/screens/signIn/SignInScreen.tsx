@@ -9,7 +9,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Banner, Button, FormField, Text } from '../../components';
+import { Banner, Button, FormField, Text, UnsavedBanner } from '../../components';
 import { useSessionManager, useSignInState } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import type { SignInResult } from '../../session/sessionManager';
@@ -47,6 +47,7 @@ export function SignInScreen(): ReactNode {
             </Text>
             <Text color="muted">{t('signIn.tagline')}</Text>
           </View>
+          {session.hasUnsavedWork && <UnsavedBanner />}
           {signInNotices(session).map((notice) => (
             <Banner key={notice} tone="amber" icon={Info} message={notice} />
           ))}

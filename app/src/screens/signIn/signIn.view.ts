@@ -12,10 +12,10 @@ export function credentialsForm(): ObjectSchema<Credentials> {
 }
 
 /** A login that is still remembered means that its session expired. */
-export function signInNotices({ login, waiting }: SignInState): string[] {
-  const own = waiting.own > 0 ? ` ${t('signIn.own', { count: waiting.own })}` : '';
+export function signInNotices({ login, waiting, hasUnsavedWork }: SignInState): string[] {
+  const own = t(hasUnsavedWork ? 'signIn.ownUnsaved' : 'signIn.own', { count: waiting.own });
   return [
-    ...(login ? [t('signIn.expired') + own] : []),
+    ...(login ? [t('signIn.expired') + (waiting.own > 0 ? ` ${own}` : '')] : []),
     ...(waiting.others > 0 ? [t('signIn.others', { count: waiting.others })] : []),
   ];
 }

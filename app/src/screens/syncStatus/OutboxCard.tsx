@@ -8,8 +8,9 @@ import { Banner, Button, ButtonRow, Card, ENTRY_ICONS, Ticking, TileLine } from 
 import { useAppSelector, useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { selectAssignment } from '../../store/assignments.selectors';
+import { selectSyncStatus } from '../../store/status.selectors';
 import { isDismissible, type OutboxItem } from '../../sync/state/outbox';
-import { itemView, rejectionText } from './syncStatus.view';
+import { itemView, troubleText } from './syncStatus.view';
 
 const ICONS = { ...ENTRY_ICONS, signature: Signature, task: ListChecks };
 
@@ -26,8 +27,9 @@ export const OutboxCard = memo(function OutboxCard({ item, nextAttemptAt }: Prop
       itemView(item, state.runtime.today, selectAssignment(state, item.entityId)?.clientName),
     shallowEqual,
   );
+  const trouble = useAppSelector((state) => troubleText(item, selectSyncStatus(state).saveFailed));
 
-  if (item.state === 'pending' || !item.error) {
+  if (item.state === 'pending') {
     const withWait = (now: number): string => {
       const seconds = Math.ceil(((nextAttemptAt ?? now) - now) / SECOND);
       return seconds > 0 ? `${detail} · ${t('sync.nextTry', { seconds })}` : detail;
@@ -40,13 +42,14 @@ export const OutboxCard = memo(function OutboxCard({ item, nextAttemptAt }: Prop
           title={title}
           detail={nextAttemptAt ? <Ticking text={withWait} /> : detail}
         />
+        {trouble && <Banner tone="amber" message={trouble} />}
       </Card>
     );
   }
   return (
     <Card>
       <TileLine icon={CloudOff} tone="red" title={title} detail={detail} />
-      <Banner tone="red" message={rejectionText(item.error)} />
+      <Banner tone="red" message={trouble} />
       <ButtonRow>
         <Button kind="outlined" label={t('sync.sendAgain')} onPress={() => sendAgain(item.id)} />
         {isDismissible(item) && (

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '../../components';
-import { useAppSelector } from '../../hooks/useSession';
+import { useAppSelector, useSyncStatus } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { formatDay, formatTimeOfDay } from '../../i18n/format';
 import type { TextColor } from '../../theme';
 import { dayOf } from '../../utils/calendar';
 
-export function SyncFigures({
-  pending,
-  rejected,
-}: Record<'pending' | 'rejected', number>): ReactNode {
+export function SyncFigures(): ReactNode {
+  const { pending, rejected } = useSyncStatus();
   const at = useAppSelector((state) => state.journal.lastSyncAt);
   const today = useAppSelector((state) => state.runtime.today);
   const day = at && dayOf(at) !== today ? ` ${formatDay(at, 'short')}` : '';

@@ -9,10 +9,11 @@ import {
   GroupLabel,
   OfflineBanner,
   Screen,
+  StatusNotices,
   useContentStyle,
 } from '../../components';
 import { useSyncNow } from '../../components/recording/useSync';
-import { useAppSelector } from '../../hooks/useSession';
+import { useAppSelector, useSyncStatus } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { OutboxCard } from './OutboxCard';
 import { SyncFigures } from './SyncFigures';
@@ -21,12 +22,13 @@ import { outboxSections } from './syncStatus.view';
 export function SyncStatusScreen(): ReactNode {
   const contentStyle = useContentStyle();
   const { syncNow, isSyncing } = useSyncNow();
+  const { isAllSent } = useSyncStatus();
   const outbox = useAppSelector((state) => state.journal.outbox);
   const nextAttemptAt = useAppSelector(({ runtime }) =>
     runtime.online ? runtime.nextAttemptAt : undefined,
   );
   const sections = outboxSections(outbox);
-  const pending = sections.find(({ key }) => key === 'pending')?.data ?? [];
+  const next = outbox.find(({ state }) => state === 'pending');
 
   return (
     <Screen
@@ -44,17 +46,20 @@ export function SyncStatusScreen(): ReactNode {
         tabIndex={0}
         ListHeaderComponent={
           <View style={styles.head}>
-            <SyncFigures pending={pending.length} rejected={outbox.length - pending.length} />
+            <SyncFigures />
             <OfflineBanner />
+            <StatusNotices except={['refused', 'pending', 'isAllSent']} />
           </View>
         }
         ListEmptyComponent={
-          <BlankSlate
-            icon={CloudCheck}
-            tone="green"
-            title={t('sync.allSent')}
-            message={t('sync.allSentHint')}
-          />
+          isAllSent ? (
+            <BlankSlate
+              icon={CloudCheck}
+              tone="green"
+              title={t('sync.status.isAllSent')}
+              message={t('sync.allSentHint')}
+            />
+          ) : null
         }
         renderSectionHeader={({ section }) => (
           <View style={styles.cell}>
@@ -63,10 +68,7 @@ export function SyncStatusScreen(): ReactNode {
         )}
         renderItem={({ item }) => (
           <View style={styles.cell}>
-            <OutboxCard
-              item={item}
-              nextAttemptAt={item === pending[0] ? nextAttemptAt : undefined}
-            />
+            <OutboxCard item={item} nextAttemptAt={item === next ? nextAttemptAt : undefined} />
           </View>
         )}
       />

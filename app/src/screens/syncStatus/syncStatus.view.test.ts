@@ -1,9 +1,9 @@
 import { i18n } from '../../i18n';
 import type { OutboxItem } from '../../sync/state/outbox';
 import { entry } from '../../testing/timeEntries';
-import { itemView, outboxSections, rejectionText } from './syncStatus.view';
+import { itemView, outboxSections, troubleText } from './syncStatus.view';
 
-function travel(start: string, state: OutboxItem['state'] = 'pending'): OutboxItem {
+function travel(start: string, error?: OutboxItem['error']): OutboxItem {
   const payload = { entry: entry('activity', start), deviceId: 'd', revision: 1 };
   return {
     id: start,
@@ -12,12 +12,20 @@ function travel(start: string, state: OutboxItem['state'] = 'pending'): OutboxIt
     createdAt: '',
     payload,
     attempts: 0,
-    state,
+    state: error ? 'rejected' : 'pending',
+    error,
   };
 }
 
-const refused = (code: string, kept: boolean) =>
-  rejectionText({ cause: 'refused', code, message: 'Some detail.', kept });
+const refused = (code: string, kept: boolean, saveFailed = false) =>
+  troubleText(
+    {
+      attempts: 0,
+      state: 'rejected',
+      error: { cause: 'refused', code, message: 'Some detail.', kept },
+    },
+    saveFailed,
+  );
 
 afterEach(() => i18n.changeLanguage('en'));
 
@@ -31,7 +39,10 @@ test('an item is named by what and when, with the day if that is not today', () 
 
 test('rejected items come first, and an empty group is left out', () => {
   const keys = (...items: OutboxItem[]) => outboxSections(items).map(({ key }) => key);
-  expect(keys(travel('07:00'), travel('08:00', 'rejected'))).toEqual(['rejected', 'pending']);
+  expect(keys(travel('07:00'), travel('08:00', { cause: 'unreachable' }))).toEqual([
+    'unreachable',
+    'pending',
+  ]);
   expect(keys(travel('07:00'))).toEqual(['pending']);
 });
 
@@ -42,9 +53,16 @@ test('a refusal gives its reason in the carer’s language, and says where the r
   );
 });
 
-test('a reason that the app does not know is passed on as the gateway gave it', () => {
+test('a reason that the app does not know is given by its code, without English', async () => {
+  await i18n.changeLanguage('de');
   expect(refused('constructor', false)).toBe(
-    'The server refused this record: Some detail. It stays on this phone. Please tell the office.',
+    'Der Server hat diesen Eintrag abgelehnt (Code constructor). Der Eintrag bleibt auf diesem Handy. Bitte sagen Sie dem Büro Bescheid.',
+  );
+});
+
+test('a record is not called safe while a write has failed', () => {
+  expect(refused('too_large', false, true)).toBe(
+    'The record is too large for the server. Keep the app open, or the record may be lost. Please tell the office.',
   );
 });
 

@@ -1,7 +1,12 @@
 import { lookUp, type ActivityType, type TimeEntry } from '@social-care-shift/core';
 import { t } from '../../i18n';
 import { entryName, formatTimeOrDay } from '../../i18n/format';
-import { MAX_ATTEMPTS, type OutboxItem, type Rejection } from '../../sync/state/outbox';
+import {
+  MAX_ATTEMPTS,
+  type Delivery,
+  type OutboxItem,
+  type Rejection,
+} from '../../sync/state/outbox';
 
 export interface ItemView {
   symbol: TimeEntry['kind'] | ActivityType | 'signature' | 'task';
@@ -53,24 +58,33 @@ export function itemView(item: OutboxItem, today: string, plannedClient?: string
   }
 }
 
-/** What happened, and where the record is now. */
-export function rejectionText(rejection: Rejection): string {
-  if (rejection.cause === 'unreachable') return t('sync.gaveUp', { attempts: MAX_ATTEMPTS });
-  const known = lookUp(REFUSALS, rejection.code);
-  const reason = known
-    ? t(`sync.refused.${known}`)
-    : t('sync.refused.other', { message: rejection.message });
-  return `${reason} ${t(rejection.kept ? 'sync.kept' : 'sync.notKept')}`;
+/** What went wrong, if anything has, and where the record is now. */
+export function troubleText(
+  { error, copyKept }: Delivery,
+  saveFailed: boolean,
+): string | undefined {
+  const onPhone = t(saveFailed ? 'sync.where.inMemory' : 'sync.where.onPhone');
+  if (error?.cause === 'refused') {
+    const reason = t(`sync.refused.${lookUp(REFUSALS, error.code) ?? 'other'}`, {
+      code: error.code,
+    });
+    return `${reason} ${error.kept ? t('sync.where.atOffice') : `${onPhone} ${t('sync.tellOffice')}`}`;
+  }
+  if (copyKept) return t('sync.unprocessed');
+  return error && `${t('sync.gaveUp', { attempts: MAX_ATTEMPTS })} ${onPhone}`;
 }
 
 export interface OutboxSection {
-  key: OutboxItem['state'];
+  key: Rejection['cause'] | 'pending';
   data: OutboxItem[];
 }
 
 /** Rejected items first, since they may need the carer. */
 export function outboxSections(outbox: OutboxItem[]): OutboxSection[] {
-  return (['rejected', 'pending'] as const)
-    .map((key) => ({ key, data: outbox.filter(({ state }) => state === key) }))
+  return (['refused', 'unreachable', 'pending'] as const)
+    .map((key) => ({
+      key,
+      data: outbox.filter(({ error }) => (error?.cause ?? 'pending') === key),
+    }))
     .filter(({ data }) => data.length > 0);
 }

@@ -1,14 +1,20 @@
 import { MINUTE, noteEntry, type TimeEntry } from '@social-care-shift/core';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Signature from 'lucide-react-native/icons/signature';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { Banner, Button, Card, CardRow, NoteSheet, Sheet, Text } from '../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  CardRow,
+  NoteSheet,
+  Sheet,
+  StatusNotices,
+  Text,
+} from '../../components';
 import { useRecording } from '../../components/recording/useRecording';
-import { useSyncNow } from '../../components/recording/useSync';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
@@ -73,8 +79,6 @@ export function ShiftSummary({ shift, onClose }: Props): ReactNode {
 }
 
 function LooseEnds(): ReactNode {
-  const { syncNow } = useSyncNow();
-  const unsent = useAppSelector((state) => state.journal.outbox.length);
   const unsigned = useAppSelector(selectUnfinishedAssignments, shallowEqual);
   const clients = unsigned.map(({ clientName }) => clientName).join(', ');
   return (
@@ -86,16 +90,7 @@ function LooseEnds(): ReactNode {
           message={t('workTime.summary.unsigned', { count: unsigned.length, clients })}
         />
       )}
-      {unsent > 0 ? (
-        <Banner
-          tone="amber"
-          icon={CloudUpload}
-          message={t('workTime.summary.unsent', { count: unsent })}
-          action={{ label: t('sync.syncNow'), onPress: syncNow }}
-        />
-      ) : (
-        <Banner tone="green" icon={CloudCheck} message={t('sync.allSent')} />
-      )}
+      <StatusNotices />
     </>
   );
 }
