@@ -46,6 +46,9 @@ const CALLS = {
   'GET /office/feed': ['/office/feed'],
   'GET /office/assignments/:id': ['/office/assignments/a1'],
   'GET /office/assignments/:id/record': ['/office/assignments/a1/record'],
+  'GET /office/clients/:id/statement': ['/office/clients/c1/statement?month=2027-01'],
+  'GET /office/statements': ['/office/statements?month=2027-01'],
+  'GET /office/export/:name.xlsx': ['/office/export/services.xlsx'],
   'GET /office/export/:name.csv': ['services', 'times', 'days', 'open'].map(
     (name) => `/office/export/${name}.csv`,
   ),

@@ -1,3 +1,4 @@
+import { noteContacts } from './auth/contacts';
 import { requireCarer, requireOffice } from './auth/guards';
 import { STANDARD_COST } from './auth/passwords';
 import { signInRoutes, signOutRoute } from './auth/routes';
@@ -42,6 +43,7 @@ export async function buildGateway(options: GatewayOptions): Promise<Server> {
   mount(statusRoutes, signInRoutes, chatSocketRoute);
   mount(
     requireCarer,
+    noteContacts,
     tagReplies,
     signOutRoute,
     planRoutes,

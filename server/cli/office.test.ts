@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
-import { cleanUp, PLAN, signedVisit, startGateway } from '../testing';
+import { at, cleanUp, PLAN, signedVisit, startGateway } from '../testing';
 import { inEmptyFolder, ROOT } from './testing/checkout';
 
 const EXAMPLE_FILE = join(ROOT, 'docs/example-plan.json');
@@ -115,7 +115,10 @@ test('feed prints what is there, and follows what comes', async () => {
 
   const follower = cli.spawn(['office', 'feed', '--follow', '--after', first.cursor]);
   cleanUp(() => follower.kill());
-  await anna.send('/outbox', signedVisit('a2'));
+  await anna.send(
+    '/outbox',
+    signedVisit('a2', { actualStart: at('08:00'), actualEnd: at('08:25') }),
+  );
   const [line] = await once(createInterface(follower.stdout), 'line');
   expect([first, JSON.parse(line)]).toEqual(await feed());
 });

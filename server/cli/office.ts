@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { text as readText } from 'node:stream/consumers';
-import { download, office } from './officeClient';
+import { office } from './officeClient';
 import { readFeed } from './readFeed';
 import { jsonLine, tell } from './terminal';
-
-interface Output {
-  output?: string;
-}
 
 export async function printFeed(options: { after?: string; follow?: boolean }): Promise<void> {
   const { after, follow } = options;
@@ -15,18 +11,6 @@ export async function printFeed(options: { after?: string; follow?: boolean }): 
     const lines = events.map((event) => `${jsonLine(event)}\n`).join('');
     await new Promise((resolve) => process.stdout.write(lines, resolve));
   }
-}
-
-export function exportCsv(
-  name: string,
-  { output, ...days }: Output & { from?: string; to?: string },
-): Promise<void> {
-  return download(`/office/export/${name}.csv?${new URLSearchParams(days)}`, output);
-}
-
-export function printRecord(id: string, options: Output & { lang: string }): Promise<void> {
-  const path = `/office/assignments/${encodeURIComponent(id)}/record?lang=${options.lang}`;
-  return download(path, options.output);
 }
 
 export async function say(thread: string, text: string, options: { name: string }): Promise<void> {

@@ -1,14 +1,11 @@
-import { Argument, Option, type Command } from 'commander';
-import { EXPORT_NAMES } from '../office/exports/names';
+import { Option, type Command } from 'commander';
 import { CSV_LISTS } from '../office/import/listNames';
-import { parseDay } from './arguments';
+import { addDownloadCommands } from './downloadCommands';
 import { importFiles } from './importFiles';
-import { exportCsv, printFeed, printRecord, say, setPassword } from './office';
+import { printFeed, say, setPassword } from './office';
 
 const CONNECTION_HELP = `
 Talks to GATEWAY_URL with OFFICE_KEY. Without them, it talks to the demo on this machine.`;
-
-const output = (): Option => new Option('-o, --output <file>', 'write to a file');
 
 export function addOfficeCommands(program: Command): void {
   const office = program.command('office').description('act as the back office');
@@ -34,22 +31,7 @@ export function addOfficeCommands(program: Command): void {
     .option('--follow', 'keep waiting for new events')
     .action(printFeed);
 
-  office
-    .command('export')
-    .description('print a CSV export')
-    .addArgument(new Argument('<name>', 'the export').choices(EXPORT_NAMES))
-    .option('--from <date>', 'the first day', parseDay)
-    .option('--to <date>', 'the last day', parseDay)
-    .addOption(output())
-    .action(exportCsv);
-
-  office
-    .command('record')
-    .description("print an assignment's service record as one HTML page")
-    .argument('<id>', 'the assignment')
-    .addOption(new Option('--lang <language>', 'its language').choices(['de', 'en']).default('de'))
-    .addOption(output())
-    .action(printRecord);
+  addDownloadCommands(office);
 
   office
     .command('say')

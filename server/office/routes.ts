@@ -7,6 +7,7 @@ import { exportRoutes } from './exports/routes';
 import { feedRoute } from './feed/routes';
 import { importRoute } from './import/routes';
 import { recordRoutes } from './record/routes';
+import { statementRoutes } from './statement/routes';
 
 /** All of these need the office key, and find its owner in `request.organisation`. */
 export const OFFICE_ROUTES: ((app: Server, context: Context) => void)[] = [
@@ -14,6 +15,7 @@ export const OFFICE_ROUTES: ((app: Server, context: Context) => void)[] = [
   feedRoute,
   assignmentRoute,
   recordRoutes,
+  statementRoutes,
   exportRoutes,
   officeMessageRoute,
   passwordRoute,

@@ -1,86 +1,91 @@
-import { firstStart, lastEnd, overlapOf, wholeMinutes, workTotals } from '@social-care-shift/core';
-import { listed, localTime, type Export, type Row } from './csv';
-import { perCarer, type Carer, type Page } from './pages';
-import { entriesOn, toEntry, type FlaggedEntry } from './recorded';
+import {
+  firstStart,
+  hasOverlap,
+  lastEnd,
+  minutesOf,
+  minutesWithin,
+  totalMinutes,
+  workTotals,
+} from '@social-care-shift/core';
+import { localTime, perCarer, type Carer, type Page } from './pages';
+import type { Entry } from './recorded';
+import { listed, type Columns, type Row, type Table } from './table';
+import { workDaysOf } from './workDays';
 
-const COLUMNS = [
-  'date',
-  'personnel_no',
-  'name',
-  'first_start',
-  'last_end',
-  'shift_minutes',
-  'break_minutes',
-  'worked_minutes',
-  'flags',
-] as const;
+const COLUMNS = {
+  date: 'day',
+  personnel_no: 'word',
+  name: 'name',
+  first_start: 'time',
+  last_end: 'time',
+  shift_minutes: 'number',
+  break_minutes: 'number',
+  worked_minutes: 'number',
+  flags: 'name',
+  visit_minutes: 'number',
+  travel_minutes: 'number',
+} satisfies Columns;
 
-/** One row per carer and day. A shift counts, with all its breaks, on the day that it started. */
-export const daysExport: Export = {
+/** Those of a visit's flags that put its minutes in doubt. The others are about the plan. */
+const ABOUT_TIME = ['clock_adjusted', 'overlong', 'wrong_date', 'overlap'];
+
+/** One row per carer and work day. */
+export const daysTable: Table = {
   columns: COLUMNS,
-  tables: ['timeEntries'],
-  async rowsOf(page) {
-    const shifts = (await entriesOn(page)).filter(({ kind }) => kind === 'shift');
-    const breaks = await breaksDuring(page, shifts);
-    return perCarer(page, shifts, (own, carer) => [dayRow(page, carer, own, breaks)]);
+  async *rowsOf(scope) {
+    for await (const { page, entries } of workDaysOf(scope)) {
+      yield perCarer(page, entries, (own, carer) => [dayRow(page, carer, own)]);
+    }
   },
 };
 
-/** Found by time and not by day, since a night shift's break can lie after midnight. */
-async function breaksDuring(page: Page, shifts: FlaggedEntry[]): Promise<FlaggedEntry[]> {
-  const [from, to] = [firstStart(shifts), lastEnd(shifts)];
-  if (!from || !to) return [];
-  const rows = await page.query
-    .selectFrom('timeEntries')
-    .select(['entry', 'flags'])
-    .where('orgId', '=', page.organisation.id)
-    .where(
-      'employeeId',
-      'in',
-      page.carers.map(({ id }) => id),
-    )
-    .where('start', '>=', from)
-    .where('start', '<', to)
-    .where('kind', '=', 'break')
-    .execute();
-  return rows.map(toEntry);
+/** Of one carer's work day, the visits' stretches and the activities that no shift pays for in full. */
+export function outsideShifts(entries: Entry[], now: number): Entry[] {
+  const shifts = ofKind(entries, 'shift');
+  const work = ofKind(entries, 'assignment', 'activity');
+  if (shifts.length === 0) return work;
+  // An open shift lasts at least as long as the work in it, even if the phone's clock is ahead.
+  return work.filter(
+    (entry) => entry.end && minutesWithin([entry], shifts, Infinity) < minutesOf(entry, now),
+  );
 }
 
-function dayRow(
-  page: Page,
-  carer: Carer,
-  shifts: FlaggedEntry[],
-  allBreaks: FlaggedEntry[],
-): Row<typeof COLUMNS> {
-  const closed = shifts.filter(({ end }) => end);
-  const breaks = allBreaks.filter(
-    (rest) =>
-      rest.employeeId === carer.id && closed.some((shift) => overlapOf(shift, rest, page.now)),
-  );
-  const totals = workTotals(closed, breaks, page.now);
+function dayRow(page: Page, carer: Carer, entries: Entry[]): Row<typeof COLUMNS> {
+  const shifts = ofKind(entries, 'shift');
+  const frame = shifts.length > 0 ? shifts : entries;
+  const closed = entries.filter(({ end }) => end);
+  const totals = workTotals(ofKind(closed, 'shift'), entries, page.now);
+  const travel = closed.filter(({ activityType }) => activityType === 'travel');
   return {
     date: page.day,
     personnel_no: carer.personnelNo,
     name: carer.displayName,
-    first_start: localTime(page, firstStart(shifts)),
-    last_end: localTime(page, lastEnd(shifts)),
-    shift_minutes: wholeMinutes(totals.shiftMillis),
-    break_minutes: wholeMinutes(totals.breakMillis),
-    worked_minutes: wholeMinutes(totals.workedMillis),
-    flags: listed([...flagsOf(shifts, page.now), ...flagsOf(breaks, page.now)]),
+    first_start: localTime(page, firstStart(frame)),
+    last_end: localTime(page, lastEnd(frame)),
+    shift_minutes: totals.shiftMinutes,
+    break_minutes: totals.breakMinutes,
+    worked_minutes: totals.workedMinutes,
+    flags: listed([
+      ...flagsOf(shifts),
+      ...flagsOf(ofKind(entries, 'break')),
+      ...entries.flatMap(({ flags }) => flags.filter((flag) => ABOUT_TIME.includes(flag))),
+      ...(outsideShifts(entries, page.now).length > 0 ? ['outside_shift'] : []),
+    ]),
+    visit_minutes: totalMinutes(ofKind(closed, 'assignment'), page.now),
+    travel_minutes: totalMinutes(travel, page.now),
   };
 }
 
 /** Entries of one kind overlap only if they came from two phones, or from a wrong clock. */
-function flagsOf(entries: FlaggedEntry[], now: number): string[] {
-  return entries.flatMap((entry) => [
+function flagsOf(entries: Entry[]): string[] {
+  const own = entries.flatMap((entry) => [
     ...entry.flags,
     ...(entry.edited ? ['edited'] : []),
     ...(entry.end ? [] : [`${entry.kind}_open`]),
-    ...(entries.some(
-      (other) => other !== entry && other.end && entry.end && overlapOf(entry, other, now),
-    )
-      ? ['overlap']
-      : []),
   ]);
+  return hasOverlap(entries) ? [...own, 'overlap'] : own;
+}
+
+function ofKind(entries: Entry[], ...kinds: Entry['kind'][]): Entry[] {
+  return entries.filter(({ kind }) => kinds.includes(kind));
 }

@@ -1,65 +1,39 @@
-import {
-  byStart,
-  compareText,
-  type AssignmentPayload,
-  type AssignmentRecord,
-  type TimeEntry,
-} from '@social-care-shift/core';
-import type { TimeEntryRow } from '../../db/tables';
+import { byStart, type Day, type Instant, type TimeEntry } from '@social-care-shift/core';
 import type { Flag } from '../../outbox/flags';
+import { visitsWhere, type Visit } from '../visits';
 import { onPage, type Page } from './pages';
 
-export interface Visit extends AssignmentRecord {
-  assignmentId: string;
-  employeeId: string;
-  clientId: string;
-  clientName: string;
-  billable: boolean;
+/** A shift, break, activity or stretch of a visit, with what the gateway knows about it. */
+export interface Entry extends TimeEntry {
+  /** The day that it is stored under. */
+  day: Day;
   flags: Flag[];
+  receivedAt: Instant;
+  /** The name of a visit's client. */
+  client?: string;
 }
 
-export interface FlaggedEntry extends TimeEntry {
-  flags: Flag[];
-}
-
-/** The page's assignment records, in the order in which they began. */
-export async function visitsOn(page: Page): Promise<Visit[]> {
-  const rows = await page.query
-    .selectFrom('assignmentRecords')
-    .innerJoin('assignments', (join) =>
-      join
-        .onRef('assignments.orgId', '=', 'assignmentRecords.orgId')
-        .onRef('assignments.id', '=', 'assignmentId'),
-    )
-    .innerJoin('clients', (join) =>
-      join
-        .onRef('clients.orgId', '=', 'assignments.orgId')
-        .onRef('clients.id', '=', 'assignments.clientId'),
-    )
-    .select(['assignmentId', 'employeeId', 'assignments.clientId', 'displayName as clientName'])
-    .select(['billable', 'flags', 'payload'])
-    .where(onPage(page, 'assignmentRecords'))
-    .execute();
-  return rows
-    .map(({ payload, flags, billable, ...row }) => ({
-      ...(JSON.parse(payload) as AssignmentPayload),
-      ...row,
-      billable: billable === 1,
-      flags: JSON.parse(flags) as Flag[],
-    }))
-    .sort((a, b) => compareText(a.actualStart ?? '', b.actualStart ?? ''));
+export function visitsOn(page: Page): Promise<Visit[]> {
+  return visitsWhere(page.query, onPage(page, 'assignmentRecords'));
 }
 
 /** The page's shifts, breaks and activities, in the order in which they began. */
-export async function entriesOn(page: Page): Promise<FlaggedEntry[]> {
+export async function entriesOn(page: Page): Promise<Entry[]> {
   const rows = await page.query
     .selectFrom('timeEntries')
-    .select(['entry', 'flags'])
+    .select(['entry', 'flags', 'day', 'receivedAt'])
     .where(onPage(page, 'timeEntries'))
     .execute();
-  return rows.map(toEntry).sort(byStart);
+  return rows
+    .map(({ entry, flags, ...row }) => ({
+      ...(JSON.parse(entry) as TimeEntry),
+      ...row,
+      flags: JSON.parse(flags) as Flag[],
+    }))
+    .sort(byStart);
 }
 
-export function toEntry({ entry, flags }: Pick<TimeEntryRow, 'entry' | 'flags'>): FlaggedEntry {
-  return { ...(JSON.parse(entry) as TimeEntry), flags: JSON.parse(flags) as Flag[] };
+export function stretchesOf({ record, assignmentId, day, flags, receivedAt }: Visit): Entry[] {
+  const ofVisit = { assignmentId, day, flags, receivedAt, client: record.client?.displayName };
+  return record.timeEntries.map((stretch) => ({ note: record.note, ...stretch, ...ofVisit }));
 }

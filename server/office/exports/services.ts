@@ -1,66 +1,67 @@
-import type { ServiceCatalogItem } from '@social-care-shift/core';
-import { catalogueByCode } from '../catalogueByCode';
-import { listed, localTime, type Export, type Row } from './csv';
-import { perCarer, type Carer, type Page } from './pages';
-import { visitsOn, type Visit } from './recorded';
+import { totalMinutes } from '@social-care-shift/core';
+import { signerOf, type Visit } from '../visits';
+import { localTime, pagesOf, perCarer, type Page } from './pages';
+import { visitsOn } from './recorded';
+import { listed, yesOrNo, type Columns, type Row, type Table } from './table';
 
-const COLUMNS = [
-  'date',
-  'assignment',
-  'client_id',
-  'client_name',
-  'personnel_no',
-  'start',
-  'end',
-  'code',
-  'label',
-  'quantity',
-  'unit',
-  'planned',
-  'signature_status',
-  'signer',
-  'edited',
-  'flags',
-  'note',
-  'hash',
-] as const;
+const COLUMNS = {
+  date: 'day',
+  assignment: 'word',
+  client_id: 'word',
+  client_name: 'name',
+  personnel_no: 'word',
+  start: 'time',
+  end: 'time',
+  code: 'word',
+  label: 'name',
+  quantity: 'number',
+  unit: 'word',
+  planned: 'word',
+  signature_status: 'word',
+  signer: 'name',
+  edited: 'word',
+  flags: 'name',
+  note: 'sentence',
+  hash: 'sentence',
+  minutes: 'number',
+  signer_role: 'word',
+} satisfies Columns;
 
-/** One row per service of a billable record. */
-export const servicesExport: Export = {
+/** One row per service of a billable record, under its billing day. */
+export const servicesTable: Table = {
   columns: COLUMNS,
-  tables: ['assignmentRecords'],
-  async rowsOf(page) {
-    const visits = (await visitsOn(page)).filter(({ billable }) => billable);
-    const catalogue = await catalogueByCode(page.query, page.organisation.id);
-    return perCarer(page, visits, (own, carer) =>
-      own.flatMap((visit) => serviceRows(page, carer, visit, catalogue)),
-    );
+  async *rowsOf(scope) {
+    for await (const page of pagesOf(scope, ['assignmentRecords'])) {
+      const visits = (await visitsOn(page)).filter(({ billable }) => billable);
+      yield perCarer(page, visits, (own) => own.flatMap((visit) => serviceRows(page, visit)));
+    }
   },
 };
 
-function serviceRows(
-  page: Page,
-  carer: Carer,
-  visit: Visit,
-  catalogue: Map<string, ServiceCatalogItem>,
-): Row<typeof COLUMNS>[] {
-  const ofVisit = {
+function serviceRows(page: Page, { assignmentId, record, flags }: Visit): Row<typeof COLUMNS>[] {
+  const { client, carer, signature, timeEntries } = record;
+  const [start, end] = [localTime(page, record.actualStart), localTime(page, record.actualEnd)];
+  const minutes = totalMinutes(timeEntries, page.now);
+  return record.services.map(({ code, label, quantity, unit, planned }) => ({
     date: page.day,
-    assignment: visit.assignmentId,
-    client_id: visit.clientId,
-    client_name: visit.clientName,
+    assignment: assignmentId,
+    client_id: client?.id,
+    client_name: client?.displayName,
     personnel_no: carer.personnelNo,
-    start: localTime(page, visit.actualStart),
-    end: localTime(page, visit.actualEnd),
-    signature_status: visit.signature?.status,
-    signer: visit.signature?.signerName,
-    edited: visit.timeEntries.some(({ edited }) => edited),
-    flags: listed(visit.flags),
-    note: visit.note,
-    hash: visit.signature?.contentHash,
-  };
-  return visit.services.map(({ code, quantity, planned }) => {
-    const item = catalogue.get(code);
-    return { ...ofVisit, code, label: item?.label, quantity, unit: item?.unit, planned };
-  });
+    start,
+    end,
+    code,
+    label,
+    quantity,
+    unit,
+    planned: yesOrNo(planned),
+    signature_status: signature?.status,
+    signer: signerOf(signature),
+    edited: yesOrNo(timeEntries.some(({ edited }) => edited)),
+    flags: listed(flags),
+    note: record.note,
+    hash: signature?.contentHash,
+    minutes,
+    signer_role: signature?.signerRole,
+  }));
 }

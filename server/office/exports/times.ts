@@ -1,40 +1,36 @@
-import { byStart, durationOf, SECOND, wholeMinutes } from '@social-care-shift/core';
-import { listed, localTime, type Export, type Row } from './csv';
-import { perCarer, type Carer, type Page } from './pages';
-import { entriesOn, visitsOn, type FlaggedEntry, type Visit } from './recorded';
+import { minutesOf, totalSeconds } from '@social-care-shift/core';
+import { localTime, perCarer, type Carer, type Page } from './pages';
+import type { Entry } from './recorded';
+import { listed, yesOrNo, type Columns, type Row, type Table } from './table';
+import { workDaysOf } from './workDays';
 
-const COLUMNS = [
-  'date',
-  'personnel_no',
-  'kind',
-  'activity',
-  'assignment',
-  'start',
-  'end',
-  'minutes',
-  'edited',
-  'flags',
-  'note',
-  'seconds',
-] as const;
+const COLUMNS = {
+  date: 'day',
+  personnel_no: 'word',
+  kind: 'word',
+  activity: 'word',
+  assignment: 'word',
+  start: 'time',
+  end: 'time',
+  minutes: 'number',
+  edited: 'word',
+  flags: 'name',
+  note: 'sentence',
+  seconds: 'number',
+} satisfies Columns;
 
-/** One row per closed time entry, the stretches of assignments included. */
-export const timesExport: Export = {
+/** One row per closed time entry, the stretches of visits included, under its work day. */
+export const timesTable: Table = {
   columns: COLUMNS,
-  tables: ['timeEntries', 'assignmentRecords'],
-  async rowsOf(page) {
-    const entries = [...(await entriesOn(page)), ...(await visitsOn(page)).flatMap(stretchesOf)];
-    const closed = entries.filter(({ end }) => end).sort(byStart);
-    return perCarer(page, closed, (own, carer) => own.map((entry) => timeRow(page, carer, entry)));
+  async *rowsOf(scope) {
+    for await (const { page, entries } of workDaysOf(scope)) {
+      const closed = entries.filter(({ end }) => end);
+      yield perCarer(page, closed, (own, carer) => own.map((entry) => timeRow(page, carer, entry)));
+    }
   },
 };
 
-function stretchesOf({ timeEntries, assignmentId, flags, note }: Visit): FlaggedEntry[] {
-  return timeEntries.map((stretch) => ({ note, ...stretch, assignmentId, flags }));
-}
-
-function timeRow(page: Page, carer: Carer, entry: FlaggedEntry): Row<typeof COLUMNS> {
-  const millis = durationOf(entry, page.now);
+function timeRow(page: Page, carer: Carer, entry: Entry): Row<typeof COLUMNS> {
   return {
     date: page.day,
     personnel_no: carer.personnelNo,
@@ -43,11 +39,10 @@ function timeRow(page: Page, carer: Carer, entry: FlaggedEntry): Row<typeof COLU
     assignment: entry.assignmentId,
     start: localTime(page, entry.start),
     end: localTime(page, entry.end),
-    minutes: wholeMinutes(millis),
-    edited: entry.edited ?? false,
+    minutes: minutesOf(entry, page.now),
+    edited: yesOrNo(entry.edited),
     flags: listed(entry.flags),
     note: entry.note,
-    // Whole minutes of several rows add up to less than their total. These add up exactly.
-    seconds: millis / SECOND,
+    seconds: totalSeconds([entry], page.now),
   };
 }

@@ -50,8 +50,12 @@ it('skips nothing for a reader who follows while two processes commit', async ()
 it('refuses a cursor from before a restore, also once new events have passed it', async () => {
   await write(3);
   const [kept, , lost] = await gateway.feed();
-  await gateway.db.query.deleteFrom('feedEvents').where('position', '>', 1).execute();
-  await gateway.db.query.updateTable('organisations').set({ feedPosition: 1 }).execute();
+  await gateway.db.write('north', (tx) =>
+    tx.deleteFrom('feedEvents').where('position', '>', 1).execute(),
+  );
+  await gateway.db.write('north', (tx) =>
+    tx.updateTable('organisations').set({ feedPosition: 1 }).execute(),
+  );
   expect(await page(lost.cursor)).toMatchObject(UNKNOWN);
 
   const ids = await write(5);
@@ -62,7 +66,7 @@ it('refuses a cursor from before a restore, also once new events have passed it'
 it('goes on from the cursor of an event that was purged', async () => {
   await write(2);
   const { cursor } = (await page('')).body;
-  await gateway.db.query.deleteFrom('feedEvents').execute();
+  await gateway.db.write('north', (tx) => tx.deleteFrom('feedEvents').execute());
   const ids = await write(1);
   expect(idsOf(await page(cursor))).toEqual(ids);
 });

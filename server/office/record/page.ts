@@ -1,82 +1,53 @@
-import { isStrokesSvg, toInstant, type Signature } from '@social-care-shift/core';
-import type { Organisation } from '../../auth/organisations';
-import { html, Markup } from './html';
-import type { Sheet } from './sheets';
-import { STYLES } from './styles';
+import type { Signature } from '@social-care-shift/core';
+import { fact, strokesOf, verifies, type Paper, type Printing } from '../print/document';
+import { html, type Markup } from '../print/html';
+import type { Wording } from '../print/wording';
+import { signerOf, type Visit } from '../visits';
 import { servicesTable, timesTable } from './tables';
-import { wordingIn, type Language, type Wording } from './wording';
 
-export interface Printing {
-  organisation: Organisation;
-  language: Language;
-  now: number;
+/** It goes to clients and insurers, so the carer's note to the office is not on it. */
+export function recordPaper(visit: Visit, { t, now }: Printing): Paper {
+  const { assignmentId, record } = visit;
+  const { client, signature, actualStart = visit.receivedAt } = record;
+  return {
+    title: t.title,
+    period: t.dateOf(actualStart),
+    subject: [
+      client?.displayName ?? '',
+      t.shortDateOf(actualStart),
+      `${t.assignment} ${assignmentId}`,
+    ],
+    alerts: alertsOf(visit, t),
+    body: html`${parties(visit, t)} ${timesTable(record, t, now)} ${servicesTable(record, t)}
+    ${flagList(visit, t)} ${signature && signatureBlock(signature, t)}`,
+    proof:
+      !!signature &&
+      html`<p>
+        ${t.hash}<code>${signature.contentHash}</code>
+        <b>${verifies(visit) ? t.verifies : t.differs}</b>
+        ${t.hashCovers} ${t.hashLeavesOut}
+      </p>`,
+  };
 }
 
-/** One self-contained page, with a printed sheet for each carer's record. */
-export function recordPage(assignmentId: string, sheets: Sheet[], printing: Printing): string {
-  const t = wordingIn(printing.language, printing.organisation.timeZone);
-  return html`<!doctype html>
-    <html lang="${printing.language}">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${t.title} ${assignmentId}</title>
-        ${new Markup(`<style>${STYLES}</style>`)}
-      </head>
-      <body>
-        <main>${sheets.map((sheet) => article(sheet, t, printing))}</main>
-      </body>
-    </html>`.text;
+function alertsOf(visit: Visit, t: Wording): string[] {
+  if (!visit.record.signature) return [t.unsigned];
+  return [...(visit.billable ? [] : [t.notBillable]), ...(verifies(visit) ? [] : [t.differs])];
 }
 
-function article(sheet: Sheet, t: Wording, { organisation, now }: Printing): Markup {
-  const { signature, note, actualStart = sheet.assignment.plannedStart } = sheet.payload;
-  return html`<article>
-    <header>
-      <h1>${t.title}</h1>
-      <p>${organisation.name}<small>${t.dateOf(actualStart)}</small></p>
-    </header>
-    ${alertsOf(sheet, t).map((alert) => html`<p class="alert">${alert}</p>`)} ${parties(sheet, t)}
-    ${timesTable(sheet, t, now)} ${servicesTable(sheet, t)}
-    ${
-      note &&
-      html`<h2>${t.note}</h2>
-        <p class="note">${note}</p>`
-    }
-    ${flagList(sheet, t)} ${signature && signatureBlock(signature, t)}
-    <footer>
-      ${signature && html`<p>${t.hash}<code>${signature.contentHash}</code><b>${sheet.verifies ? t.verifies : t.differs}</b></p>`}
-      <p>
-        ${t.timeZone} ${organisation.timeZone}. ${t.createdAt} ${t.momentOf(toInstant(now))}.
-        ${t.purpose}
-      </p>
-    </footer>
-  </article>`;
-}
-
-function alertsOf({ payload, billable, verifies }: Sheet, t: Wording): string[] {
-  if (!payload.signature) return [t.unsigned];
-  return [...(billable ? [] : [t.notBillable]), ...(verifies ? [] : [t.differs])];
-}
-
-function parties({ assignment, carer }: Sheet, t: Wording): Markup {
-  const { id, client, plannedStart, plannedEnd } = assignment;
-  const planned = `${t.momentOf(plannedStart)} – ${t.clockOf(plannedEnd)}`;
+function parties({ assignmentId, record }: Visit, t: Wording): Markup {
+  const { client, carer, planned } = record;
+  const plan = planned
+    ? `${t.plannedFor}: ${t.momentOf(planned.start)} – ${t.clockOf(planned.end)}`
+    : t.extraVisit;
   return html`<dl>
-    ${fact(t.client, client.displayName, client.addressText, `${t.clientNo} ${client.id}`)}
+    ${fact(t.client, client?.displayName ?? '', client?.id && `${t.clientNo} ${client.id}`)}
     ${fact(t.carer, carer.displayName, `${t.personnelNo} ${carer.personnelNo}`)}
-    ${fact(t.assignment, id, `${t.plannedFor}: ${planned}`)}
+    ${fact(t.assignment, assignmentId, plan)}
   </dl>`;
 }
 
-function fact(label: string, value: string, ...details: string[]): Markup {
-  return html`<div>
-    <dt>${label}</dt>
-    <dd><b>${value}</b>${details.map((detail) => html`<small>${detail}</small>`)}</dd>
-  </div>`;
-}
-
-function flagList({ flags }: Sheet, t: Wording): Markup | false {
+function flagList({ flags }: Visit, t: Wording): Markup | false {
   const items = flags.map((flag) => html`<li>${t.flag[flag]}</li>`);
   return (
     items.length > 0 &&
@@ -88,14 +59,13 @@ function flagList({ flags }: Sheet, t: Wording): Markup | false {
 }
 
 function signatureBlock(signature: Signature, t: Wording): Markup {
-  const { status, strokesSvg = '', signerName, signerRole, signedAt } = signature;
-  const strokes = isStrokesSvg(strokesSvg) && new Markup(strokesSvg);
+  const [signer, role] = [signerOf(signature), t.role[signature.signerRole]];
   return html`<h2>${t.signature}</h2>
     <div class="signature">
-      <div class="pad">${status === 'signed' ? strokes : t.withoutSignature[status]}</div>
+      <div class="pad">${strokesOf(signature, t)}</div>
       <dl>
-        ${signerName && fact(t.signer, signerName, t.role[signerRole])}
-        ${fact(t.completedAt, t.momentOf(signedAt))}
+        ${signer ? fact(t.signer, signer, role) : fact(t.askedToSign, role)}
+        ${fact(t.completedAt, t.momentOf(signature.signedAt))}
       </dl>
     </div>`;
 }

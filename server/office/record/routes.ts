@@ -3,10 +3,11 @@ import type { Context } from '../../context';
 import { ApiError } from '../../http/apiError';
 import { idParamsSchema } from '../../http/schemas';
 import type { Server } from '../../http/server';
-import { recordPage } from './page';
-import { sheetsOf } from './sheets';
-
-const POLICY = "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'";
+import { findAssignment } from '../assignments';
+import { downloadOf, downloadSchema } from '../download';
+import { asPage, documentOf, languageSchema, printingFor } from '../print/document';
+import { visitsWhere } from '../visits';
+import { recordPaper } from './page';
 
 export function recordRoutes(app: Server, { db, now }: Context): void {
   app.get(
@@ -15,19 +16,24 @@ export function recordRoutes(app: Server, { db, now }: Context): void {
       schema: {
         summary: "An assignment's service record, as a page to print or file",
         params: idParamsSchema,
-        querystring: z.object({ lang: z.enum(['de', 'en']).default('de') }),
-        response: { 200: { content: { 'text/html': { schema: z.string() } } } },
+        querystring: z.object({ lang: languageSchema }),
+        response: { 200: { content: { 'text/html': { schema: downloadSchema } } } },
       },
     },
     async ({ params: { id }, query, organisation }, reply) => {
-      const sheets = await sheetsOf(db.query, organisation.id, id);
-      if (sheets.length === 0) {
+      const visits = await visitsWhere(db.query, (eb) =>
+        eb.and({ orgId: organisation.id, assignmentId: id }).and('status', '!=', 'planned'),
+      );
+      if (visits.length === 0) {
+        // An unknown id has a 404 of its own.
+        await findAssignment(db.query, organisation.id, id);
         throw new ApiError(404, 'not_recorded', 'Nobody has recorded this assignment yet.');
       }
-      return reply
-        .type('text/html; charset=utf-8')
-        .header('content-security-policy', POLICY)
-        .send(recordPage(id, sheets, { organisation, language: query.lang, now: now() }));
+      const printing = printingFor(organisation, query.lang, now());
+      const papers = visits
+        .sort((a, b) => Number(b.billable) - Number(a.billable))
+        .map((visit) => recordPaper(visit, printing));
+      return downloadOf(documentOf(`${printing.t.title} ${id}`, papers, printing), asPage(reply));
     },
   );
 }

@@ -1,34 +1,29 @@
 import {
-  durationOf,
-  totalDuration,
+  minutesOf,
+  totalMinutes,
+  type AssignmentRecord,
   type Instant,
   type ServiceRecord,
   type TimeEntry,
 } from '@social-care-shift/core';
-import { html, type Markup } from './html';
-import type { Sheet } from './sheets';
-import type { Wording } from './wording';
+import { tableHead } from '../print/document';
+import { html, type Markup } from '../print/html';
+import type { Wording } from '../print/wording';
 
-export function timesTable({ payload }: Sheet, t: Wording, now: number): Markup {
+export function timesTable(record: AssignmentRecord, t: Wording, now: number): Markup {
   // The hash covers these two, not the stretches.
-  const span = [payload.actualStart, payload.actualEnd].map((time) => time && t.clockOf(time));
-  const closed = payload.timeEntries.filter(({ end }) => end);
+  const span = [record.actualStart, record.actualEnd].map((time) => time && t.clockOf(time));
+  const closed = record.timeEntries.filter(({ end }) => end);
   return html`<h2>${t.times}</h2>
     <table>
-      <thead>
-        <tr>
-          <th>${t.start}</th>
-          <th>${t.end}</th>
-          <th>${t.duration}</th>
-        </tr>
-      </thead>
+      ${tableHead(t.start, t.end, t.duration)}
       <tbody>
-        ${payload.timeEntries.map((stretch) => stretchRow(stretch, t, now))}
+        ${record.timeEntries.map((stretch) => stretchRow(stretch, t, now))}
       </tbody>
       <tfoot>
         <tr>
           <td colspan="2">${t.total}: ${span.join(' – ')}</td>
-          <td>${t.minutesOf(totalDuration(closed, now))}</td>
+          <td>${t.minutesOf(totalMinutes(closed, now))}</td>
         </tr>
       </tfoot>
     </table>`;
@@ -46,34 +41,26 @@ function stretchRow(stretch: TimeEntry, t: Wording, now: number): Markup {
     ${timeCell(start, capturedStart)}
     ${end ? timeCell(end, capturedEnd) : html`<td>${t.running}</td>`}
     <td>
-      ${end && t.minutesOf(durationOf(stretch, now))}<small>${isUnexplained && t.edited}</small>
+      ${end && t.minutesOf(minutesOf(stretch, now))}<small>${isUnexplained && t.edited}</small>
     </td>
   </tr>`;
 }
 
-export function servicesTable(sheet: Sheet, t: Wording): Markup {
-  const { services } = sheet.payload;
-  const table = html`<table>
-    <thead>
-      <tr>
-        <th>${t.code}</th>
-        <th>${t.service}</th>
-        <th>${t.quantity}</th>
-      </tr>
-    </thead>
+export function servicesTable({ services }: AssignmentRecord, t: Wording): Markup {
+  const table = html`<table class="services">
+    ${tableHead(t.code, t.service, t.quantity)}
     <tbody>
-      ${services.map((service) => serviceRow(service, sheet, t))}
+      ${services.map((service) => serviceRow(service, t))}
     </tbody>
   </table>`;
   return html`<h2>${t.services}</h2>
     ${services.length > 0 ? table : html`<p>${t.noServices}</p>`}`;
 }
 
-function serviceRow({ code, quantity, planned }: ServiceRecord, sheet: Sheet, t: Wording): Markup {
-  const item = sheet.catalogue.get(code);
+function serviceRow(service: ServiceRecord, t: Wording): Markup {
   return html`<tr>
-    <td>${code}</td>
-    <td>${item?.label ?? t.unknownService}${!planned && ` (${t.unplanned})`}</td>
-    <td>${t.numberOf(quantity)} ${item && t.unit[item.unit]}</td>
+    <td>${service.code}</td>
+    <td>${service.label ?? t.unknownService}${!service.planned && ` (${t.unplanned})`}</td>
+    <td>${t.amountOf(service)}</td>
   </tr>`;
 }

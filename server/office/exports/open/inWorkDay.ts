@@ -1,0 +1,55 @@
+import { breakWarnings, workTotals, type Instant } from '@social-care-shift/core';
+import { outsideShifts } from '../days';
+import type { Page } from '../pages';
+import type { Entry } from '../recorded';
+import { listed } from '../table';
+import { editOf, findingsAbout, nameOf, spanOf, type Finding } from './finding';
+
+/** `entries` are one carer's. */
+export function inWorkDay(page: Page, entries: Entry[]): Finding[] {
+  const shifts = entries.filter(({ kind }) => kind === 'shift');
+  const breaks = entries.filter(({ kind }) => kind === 'break');
+  return [
+    ...entries.filter(({ kind }) => kind !== 'assignment').flatMap((each) => inEntry(page, each)),
+    ...shifts.filter(({ end }) => end).flatMap((shift) => shortBreak(page, shift, breaks)),
+    ...outsideShifts(entries, page.now).map((entry) => unpaid(page, entry, shifts)),
+  ];
+}
+
+function inEntry(page: Page, entry: Entry): Finding[] {
+  const { employeeId, receivedAt: raisedAt, kind, end, note, flags } = entry;
+  const name = nameOf(page, entry);
+  return findingsAbout({ employeeId, raisedAt }, [
+    ['shift_open', kind === 'shift' && !end && name],
+    ['note', note && `${name}: ${note}`],
+    ['edited', editOf(page, entry)],
+    ['flagged', flags.length > 0 && `${listed(flags)}: ${name}`],
+  ]);
+}
+
+function shortBreak(page: Page, shift: Entry, breaks: Entry[]): Finding[] {
+  const totals = workTotals([shift], breaks, page.now);
+  if (breakWarnings(totals).length === 0) return [];
+  const detail = `${nameOf(page, shift)}: ${totals.breakMinutes} min of break in ${totals.shiftMinutes} min`;
+  const raisedAt = lastArrival(shift, breaks);
+  return [{ employeeId: shift.employeeId, reason: 'break_short', detail, raisedAt }];
+}
+
+function unpaid(page: Page, entry: Entry, shifts: Entry[]): Finding {
+  return {
+    employeeId: entry.employeeId,
+    assignment: entry.assignmentId,
+    client: entry.client,
+    reason: 'outside_shift',
+    detail: `${entry.activityType ?? entry.kind} ${spanOf(page, entry)}`,
+    raisedAt: lastArrival(entry, shifts),
+  };
+}
+
+/** Whichever of them arrived last may have caused the finding. */
+function lastArrival(entry: Entry, others: Entry[]): Instant {
+  return others.reduce(
+    (last, { receivedAt }) => (receivedAt > last ? receivedAt : last),
+    entry.receivedAt,
+  );
+}

@@ -1,0 +1,200 @@
+import { randomUUID } from 'node:crypto';
+import {
+  assignment,
+  at,
+  entry,
+  entryItem,
+  missedVisit,
+  PLAN,
+  service,
+  signedVisit,
+  startedVisit,
+  TODAY,
+  TOMORROW,
+  undoneVisit,
+} from '../../../testing';
+import { period, rows, withAnna } from '../../../testing/exports';
+
+const ONE_VISIT = { ...PLAN, assignments: [assignment('a1')] };
+
+const cells = async (office, from, to, query?) =>
+  (await rows(office, 'open', query)).map((row) => row.split(';').slice(from, to).join(';'));
+/** From the reason to the detail. */
+const findings = (office) => cells(office, 1, 6);
+const reasons = (office, query?) => cells(office, 1, 2, query);
+
+test('lists what the office must look at, and nothing that is still to come', async () => {
+  const later = { plannedStart: at('11:00'), plannedEnd: at('11:30') };
+  const more = [
+    assignment('a3'),
+    assignment('a4', { cancelled: true }),
+    assignment('a5', later),
+    assignment('a6', { cancelled: true }),
+    assignment('a7'),
+  ];
+  const { office, anna, record } = await withAnna({
+    ...PLAN,
+    assignments: [...PLAN.assignments, ...more],
+  });
+  await anna.send('/outbox', startedVisit('a1'));
+  await anna.send('/outbox', signedVisit('a4'));
+  await anna.send(
+    '/outbox',
+    signedVisit('a7', { actualStart: at('07:30'), actualEnd: at('07:55') }),
+  );
+  await anna.post('/outbox', signedVisit('a3', { signature: { contentHash: '0'.repeat(64) } }));
+  await record(entry('shift'));
+
+  expect(await cells(office, 0, 6)).toEqual([
+    '2027-01-06;never_started;a3;Erna Müller;P-anna;planned for 2027-01-06 07:00',
+    '2027-01-06;never_started;a2;Erna Müller;P-anna;planned for 2027-01-06 08:00',
+    '2027-01-06;unsigned;a1;Erna Müller;P-anna;in_progress',
+    '2027-01-06;flagged;a4;Erna Müller;P-anna;cancelled',
+    '2027-01-06;shift_open;;;P-anna;shift from 2027-01-06 07:00',
+    expect.stringContaining('2027-01-06;refused;a3;;P-anna;hash_mismatch: '),
+  ]);
+});
+
+test('names what was left out, noted, edited or not signed in a visit', async () => {
+  const plannedServices = ['wash', 'care', 'meal'].map((code) => ({ code, quantity: 1 }));
+  const { office, anna } = await withAnna({
+    ...PLAN,
+    catalogue: [...PLAN.catalogue, { code: 'meal', label: 'Essen', unit: 'flat', maxQuantity: 1 }],
+    assignments: [assignment('a1', { plannedServices })],
+  });
+  const stretch = {
+    ...period('assignment', '07:00', '07:25'),
+    edited: true,
+    capturedEnd: at('07:15'),
+  };
+  await anna.send(
+    '/outbox',
+    signedVisit('a1', {
+      timeEntries: [stretch],
+      client: { id: 'c1', displayName: 'Erna Müller' },
+      planned: {
+        date: TODAY,
+        start: at('07:00'),
+        end: at('07:30'),
+        services: plannedServices.map((each) => ({
+          ...each,
+          label: each.code.toUpperCase(),
+          unit: 'flat',
+        })),
+      },
+      services: [service('a1', 'meal')],
+      omitted: [{ code: 'wash', reason: 'client_declined' }, { code: 'care' }],
+      note: 'Needs a new key',
+      signature: { status: 'refused', signerRole: 'representative', strokesSvg: undefined },
+    }),
+  );
+
+  expect(await findings(office)).toEqual([
+    'no_signature;a1;Erna Müller;P-anna;refused: representative',
+    'omitted;a1;Erna Müller;P-anna;WASH (wash): client_declined',
+    'omitted;a1;Erna Müller;P-anna;CARE (care)',
+    'note;a1;Erna Müller;P-anna;Needs a new key',
+    'edited;a1;Erna Müller;P-anna;assignment: end 2027-01-06 07:25 in place of 2027-01-06 07:15',
+    'outside_shift;a1;Erna Müller;P-anna;assignment from 2027-01-06 07:00 to 2027-01-06 07:25',
+  ]);
+});
+
+test('names what was noted or edited in a shift, and a break that was too short', async () => {
+  const { office, record } = await withAnna({ ...PLAN, assignments: [] });
+  await record(
+    {
+      ...period('shift', '01:00', '08:00'),
+      edited: true,
+      capturedStart: at('01:10'),
+      note: 'Flat tyre',
+    },
+    period('break', '04:00', '04:10'),
+  );
+  expect(await findings(office)).toEqual([
+    'note;;;P-anna;shift from 2027-01-06 01:00: Flat tyre',
+    'edited;;;P-anna;shift: start 2027-01-06 01:00 in place of 2027-01-06 01:10',
+    'break_short;;;P-anna;shift from 2027-01-06 01:00: 10 min of break in 420 min',
+  ]);
+});
+
+test('each finding goes when its cause does', async () => {
+  const { office, anna } = await withAnna(ONE_VISIT);
+  const shift = entry('shift', { start: at('01:00') });
+  const steps = [
+    [startedVisit('a1', { note: 'Wrong door?' }), ['unsigned', 'note', 'outside_shift']],
+    [undoneVisit('a1'), ['never_started']],
+    [
+      signedVisit('a1', { signature: { contentHash: '0'.repeat(64) } }),
+      ['never_started', 'refused'],
+    ],
+    [signedVisit('a1'), ['outside_shift']],
+    [entryItem(shift), ['shift_open']],
+    [entryItem({ ...shift, end: at('07:20') }), ['break_short', 'outside_shift']],
+    [entryItem({ ...shift, end: at('07:25') }), ['break_short']],
+    [entryItem(period('break', '04:00:50', '04:30:10')), []],
+  ];
+  for (const [item, expected] of steps) {
+    await anna.post('/outbox', item);
+    expect(await reasons(office)).toEqual(expected);
+  }
+});
+
+test('a missed visit is listed in place of a never started one, until it is planned anew', async () => {
+  const { office, anna } = await withAnna(ONE_VISIT);
+  await anna.send('/outbox', missedVisit('a1', { note: 'Rang twice' }));
+  expect(await findings(office)).toEqual([
+    'missed;a1;Erna Müller;P-anna;nobody_opened: Rang twice',
+  ]);
+
+  const anew = { plannedStart: at('11:00'), plannedEnd: at('11:30') };
+  await office.send('/office/import', { assignments: [assignment('a1', anew)] });
+  expect(await findings(office)).toEqual([]);
+});
+
+test("a conflict says what the carer's other phone has", async () => {
+  const { office, anna, record, clock } = await withAnna(ONE_VISIT);
+  const shift = period('shift', '06:00', '08:00');
+  await record(shift);
+  await anna.send('/outbox', signedVisit('a1'));
+  const deviceId = randomUUID();
+  const services = [service('a1', 'care', 15)];
+  await anna.send('/outbox', startedVisit('a1', { deviceId, actualStart: at('06:50'), services }));
+  clock.now += 1;
+  await anna.send('/outbox', entryItem({ ...shift, end: at('08:45') }, { deviceId }));
+
+  expect(await findings(office)).toEqual([
+    'conflict;a1;Erna Müller;P-anna;another phone has in_progress, from 2027-01-06 06:50, Betreuung = 15',
+    'conflict;;;P-anna;another phone has shift from 2027-01-06 06:00 to 2027-01-06 08:45',
+  ]);
+});
+
+test.each([
+  ['2027-01-06', ['never_started', 'outside_shift']],
+  ['2027-01-06 08:30', ['never_started', 'outside_shift']],
+  ['6.1.2027, 8:31', ['outside_shift']],
+  ['2027-01-06T08:00:00Z', ['outside_shift']],
+  ['2027-01-06T09:01+01:00', []],
+  [TOMORROW, []],
+])(
+  'since %s goes by when the gateway learnt of it, not by when it happened',
+  async (since, expected) => {
+    const { office, anna } = await withAnna();
+    await anna.send('/outbox', signedVisit('a1'));
+    expect(await cells(office, 6, 7)).toEqual(['2027-01-06 08:30', '2027-01-06 09:00']);
+    expect(await reasons(office, `?since=${encodeURIComponent(since)}`)).toEqual(expected);
+  },
+);
+
+test("last_contact is the last request of that carer's phone, also one that only read", async () => {
+  const assignments = [assignment('a1'), assignment('a2', { ownerEmployeeId: 'ben' })];
+  const { office, anna, as, clock, db } = await withAnna({ ...PLAN, assignments });
+  await anna.read('/tasks');
+  clock.now = Date.parse(at('09:07'));
+  await anna.read('/tasks');
+  clock.now = Date.parse(at('09:09'));
+  await as('unknown').get('/tasks');
+  // Contacts are written behind the reply, and writes keep their order.
+  await db.write('north', async () => {});
+
+  expect(await cells(office, 7, 8)).toEqual(['2027-01-06 09:07', '']);
+});

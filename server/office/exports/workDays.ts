@@ -1,0 +1,105 @@
+import { byStart, workDayOf, type Day, type TimeEntry } from '@social-care-shift/core';
+import { dayOf, dayPlus } from '../../days';
+import { visitsWhere, type Visit } from '../visits';
+import { END_OF_TIME, pagesOf, perCarer, type DatedTable, type Page, type Scope } from './pages';
+import { entriesOn, stretchesOf, visitsOn, type Entry } from './recorded';
+
+// Rows are stored under their calendar day. Their work day is found here, when they are read,
+// because it depends on a shift that can arrive after them.
+
+type Shift = Pick<TimeEntry, 'employeeId' | 'start' | 'end'>;
+
+export interface WorkDay {
+  page: Page;
+  /** All that belongs to this work day, in the order in which each carer began it. */
+  entries: Entry[];
+  /** The visits that are billed under this day. */
+  visits: Visit[];
+}
+
+/** Also yields the days on which only `furtherTables` have rows. */
+export async function* workDaysOf(
+  scope: Scope,
+  furtherTables: DatedTable[] = [],
+): AsyncGenerator<WorkDay> {
+  const { timeZone } = scope.organisation;
+  const nightShifts = await shiftsPastMidnight(scope);
+  const resumed = await stretchesPastMidnight(scope);
+  const tables: DatedTable[] = ['timeEntries', 'assignmentRecords', ...furtherTables];
+  const resumedDays = resumed.map(({ start }) => dayOf(start, timeZone));
+
+  for await (const page of pagesOf(scope, tables, resumedDays)) {
+    const visits = await visitsOn(page);
+    const ofTheDay = await entriesOn(page);
+    const nearby = [
+      ...ofTheDay,
+      ...visits.flatMap(stretchesOf),
+      ...resumed.filter(({ day }) => day < page.day),
+      ...(await restOfTheShifts(page, ofTheDay.filter(holdsEntries))),
+    ];
+    const entries = perCarer(page, nearby.sort(byStart), (own, carer) => {
+      const shifts = [...own.filter(holdsEntries), ...(nightShifts.get(carer.id) ?? [])];
+      return own.filter((entry) => workDayIn(timeZone, entry, shifts) === page.day);
+    });
+    yield { page, entries, visits };
+  }
+}
+
+/** A visit with a wrong date stays under its planned day, so that the month's export has it. */
+function workDayIn(timeZone: string, entry: Entry, shifts: Shift[]): Day {
+  if (entry.kind === 'assignment' && entry.flags.includes('wrong_date')) return entry.day;
+  return workDayOf(entry, shifts, (time) => dayOf(time, timeZone));
+}
+
+/** A shift that runs from 1970 until today would take in all of its carer's work. */
+function holdsEntries({ kind, end, flags }: Pick<Entry, 'kind' | 'end' | 'flags'>): boolean {
+  const isBoundless = flags.includes('wrong_date') && (!end || flags.includes('overlong'));
+  return kind === 'shift' && !isBoundless;
+}
+
+/** What is stored under the later days into which these shifts reach. */
+async function restOfTheShifts(page: Page, shifts: Shift[]): Promise<Entry[]> {
+  const found: Entry[][] = [];
+  for (const carer of page.carers) {
+    const lastDay = shifts
+      .filter(({ employeeId }) => employeeId === carer.id)
+      .map(({ end }) => (end ? dayOf(end, page.organisation.timeZone) : END_OF_TIME))
+      .sort()
+      .pop();
+    if (!lastDay || lastDay <= page.day) continue;
+    const later = { ...page, day: dayPlus(page.day, 1), lastDay, carers: [carer] };
+    found.push(await entriesOn(later), (await visitsOn(later)).flatMap(stretchesOf));
+  }
+  return found.flat();
+}
+
+/** By carer, the shifts that are open or end on a later day than they began. */
+async function shiftsPastMidnight(scope: Scope): Promise<Map<string, Shift[]>> {
+  const { query, organisation, from, to = END_OF_TIME } = scope;
+  const rows = await query
+    .selectFrom('timeEntries')
+    .select(['employeeId', 'day', 'kind', 'start', 'end', 'flags'])
+    .where('orgId', '=', organisation.id)
+    .where('day', '<=', to)
+    .where('kind', '=', 'shift')
+    .where((eb) => eb('end', 'is', null).or('end', '>=', from ? dayPlus(from, -1) : ''))
+    .execute();
+  const byCarer = new Map<string, Shift[]>();
+  for (const { day, end, flags, ...row } of rows) {
+    if (end && dayOf(end, organisation.timeZone) === day) continue;
+    const shift = { ...row, end: end ?? undefined, flags: JSON.parse(flags) as Entry['flags'] };
+    const shifts = byCarer.get(shift.employeeId) ?? [];
+    if (holdsEntries(shift)) shifts.push(shift);
+    byCarer.set(shift.employeeId, shifts);
+  }
+  return byCarer;
+}
+
+/** The stretches of the few visits that were resumed on a later day than they began. */
+async function stretchesPastMidnight(scope: Scope): Promise<Entry[]> {
+  const { query, organisation, from = '', to = END_OF_TIME } = scope;
+  const visits = await visitsWhere(query, (eb) =>
+    eb('orgId', '=', organisation.id).and('lastDay', '>', eb.ref('day')).and('lastDay', '>=', from),
+  );
+  return visits.filter(({ day }) => day <= to).flatMap(stretchesOf);
+}

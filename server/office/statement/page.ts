@@ -1,0 +1,88 @@
+import { isUnfinished, totalMinutes, type Signature } from '@social-care-shift/core';
+import { fact, strokesOf, tableHead, verifies, type Paper, type Printing } from '../print/document';
+import { html, type Markup } from '../print/html';
+import type { Wording } from '../print/wording';
+import { signerOf, type Visit } from '../visits';
+import type { Month } from './month';
+import { servicesByDay } from './servicesByDay';
+
+/** `all` are one client's records of the month. It counts the billable ones, as `services` does. */
+export function statementPaper(month: Month, all: Visit[], printing: Printing): Paper {
+  const { t, now } = printing;
+  const visits = all.filter(({ billable }) => billable);
+  const id = visits[0]?.record.client?.id;
+  const clientNo = id && `${t.clientNo} ${id}`;
+  // A client who was renamed within the month has signed under both names.
+  const name = [...new Set(visits.map(({ record }) => record.client?.displayName))].join(' / ');
+  const period = t.monthOf(`${month}-01`);
+  const stretches = visits.flatMap(({ record }) => record.timeEntries);
+  const altered = visits.filter((visit) => !verifies(visit));
+  return {
+    title: t.statement.title,
+    period,
+    subject: [name, ...(clientNo ? [clientNo] : []), `${t.statement.title} ${period}`],
+    alerts: [
+      ...alertAbout(altered, t.differs, t),
+      ...alertAbout(stillToBill(all), t.statement.unfinished, t),
+    ],
+    body: html`<dl>
+        ${fact(t.client, name, clientNo)} ${fact(t.statement.visits, String(visits.length))}
+        ${fact(t.statement.visitTime, t.minutesOf(totalMinutes(stretches, now)), t.statement.withoutPauses)}
+      </dl>
+      ${servicesByDay(month, visits, t)} ${visitsTable(visits, printing)}`,
+    proof: html`<p>
+      <b>${altered.length === 0 && t.statement.verifies}</b>${t.hashCovers} ${t.hashLeavesOut}
+    </p>`,
+  };
+}
+
+/** Begun, and not yet completed by anybody. */
+function stillToBill(all: Visit[]): Visit[] {
+  const billed = new Set(all.filter(({ billable }) => billable).map((each) => each.assignmentId));
+  return all.filter(
+    ({ record, assignmentId }) => isUnfinished(record) && !billed.has(assignmentId),
+  );
+}
+
+function alertAbout(visits: Visit[], alert: string, t: Wording): string[] {
+  const named = visits.map((visit) => `${dateOf(visit, t)} (${visit.assignmentId})`);
+  return named.length > 0 ? [`${alert} ${named.join(', ')}`] : [];
+}
+
+function dateOf({ record, receivedAt }: Visit, t: Wording): string {
+  return t.shortDateOf(record.actualStart ?? receivedAt);
+}
+
+function visitsTable(visits: Visit[], printing: Printing): Markup {
+  const { t } = printing;
+  return html`<h2>${t.statement.visits}</h2>
+    <table class="visits">
+      ${tableHead(t.statement.day, t.statement.time, t.duration, t.service, t.carer, t.signature)}
+      <tbody>
+        ${visits.map((visit) => visitRow(visit, printing))}
+      </tbody>
+    </table>`;
+}
+
+function visitRow(visit: Visit, { t, now }: Printing): Markup {
+  const { timeEntries, services, carer, signature } = visit.record;
+  const spans = timeEntries.map(
+    ({ start, end }) => html`<div>${t.clockOf(start)} – ${end && t.clockOf(end)}</div>`,
+  );
+  const amounts = services.map(
+    (service) => html`<small>${service.code}: ${t.amountOf(service)}</small>`,
+  );
+  return html`<tr>
+    <td>${dateOf(visit, t)}<small>${visit.assignmentId}</small></td>
+    <td>${spans}<small>${timeEntries.some(({ edited }) => edited) && t.edited}</small></td>
+    <td>${t.minutesOf(totalMinutes(timeEntries, now))}</td>
+    <td>${amounts}</td>
+    <td>${carer.displayName}<small>${carer.personnelNo}</small></td>
+    <td>${signature && signatureCell(signature, t)}</td>
+  </tr>`;
+}
+
+function signatureCell(signature: Signature, t: Wording): Markup {
+  const [signer, role] = [signerOf(signature), t.role[signature.signerRole]];
+  return html`${strokesOf(signature, t)}<small>${signer ? `${signer}, ${role}` : role}</small>`;
+}
