@@ -13,6 +13,7 @@ const OUTBOX_KINDS: Record<Entity, Kind> = {
   assignment: { table: 'records' },
   timeEntry: { table: 'entries', field: 'entry' },
   task: { table: 'doneTasks' },
+  correction: { table: 'corrections' },
 };
 
 const ENTITIES = Object.keys(OUTBOX_KINDS) as Entity[];

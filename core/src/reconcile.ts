@@ -1,14 +1,7 @@
-import type {
-  AssignmentRecord,
-  CorrectionPayload,
-  Origin,
-  Signature,
-  Snapshot,
-  TimeEntry,
-} from './wire';
+import type { AssignmentRecord, Origin, Signature, Snapshot, TimeEntry } from './wire';
 
 /** The state of one thing, with its origin. */
-type State = Snapshot['payload'] | CorrectionPayload;
+type State = Snapshot['payload'];
 
 export interface Verdict {
   stands: 'incoming' | 'stored';

@@ -3,7 +3,7 @@ import { firstStart, lastEnd } from './assignment/record';
 import { isStrokesSvg } from './assignment/strokesSvg';
 import { EDIT_TOLERANCE } from './time/editTolerance';
 import { toMillis } from './time/instant';
-import type { AssignmentRecord, Instant, Signature, Snapshot, TimeEntry } from './wire';
+import type { AssignmentRecord, Correction, Instant, Signature, Snapshot, TimeEntry } from './wire';
 
 const MESSAGES = {
   mismatched_id: 'The id does not match the thing or the employee that the item is about.',
@@ -22,6 +22,7 @@ const MESSAGES = {
   invalid_strokes: 'strokesSvg is not in the one accepted form.',
   hash_mismatch: 'contentHash does not match the times and services.',
   missed_mismatch: 'A visit that did not take place has the status planned, and no services.',
+  empty_correction: 'A correction needs a start, an end or a note.',
 } as const;
 
 export type FaultCode = keyof typeof MESSAGES;
@@ -48,11 +49,18 @@ export function findFaults(snapshot: Snapshot, judge: Judge): Fault[] {
       return [...workEntryFaults(snapshot.entityId, snapshot.payload.entry, judge)];
     case 'task':
       return [];
+    case 'correction':
+      return [...correctionFaults(snapshot.payload)];
   }
 }
 
 function fault(code: FaultCode, path: string): Fault {
   return { code, path: `payload.${path}`, message: MESSAGES[code] };
+}
+
+function* correctionFaults({ start, end, note }: Correction): Faults {
+  if (!start && !end && !note?.trim()) yield fault('empty_correction', 'note');
+  if (start && end && end <= start) yield fault('end_not_after_start', 'end');
 }
 
 function* workEntryFaults(id: string, entry: TimeEntry, judge: Judge): Faults {

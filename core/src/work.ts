@@ -1,6 +1,6 @@
 import { BLANK_RECORD } from './assignment/record';
 import type { ActivityType } from './vocabulary';
-import type { AssignmentRecord, Origin, TaskPayload, TimeEntry } from './wire';
+import type { AssignmentRecord, Correction, Origin, TaskPayload, TimeEntry } from './wire';
 
 /** What one carer has recorded. Rules keep the identity of every part that they leave unchanged. */
 export interface Work {
@@ -8,6 +8,7 @@ export interface Work {
   /** Shifts, breaks and activities. An assignment's stretches are in its record. */
   entries: Record<string, TimeEntry>;
   doneTasks?: Record<string, Omit<TaskPayload, keyof Origin>>;
+  corrections?: Record<string, Correction>;
   /** The activity that a break interrupted, on offer to be resumed. */
   pausedActivity?: ActivityType;
 }

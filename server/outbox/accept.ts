@@ -7,6 +7,7 @@ import { reviewVisits } from '../records/review';
 import { visitsDuring } from '../records/spans';
 import { applyAssignments } from './assignment';
 import { saveConflicts } from './conflicts';
+import { applyCorrections } from './correction';
 import type { Arrival, Delivery } from './delivery';
 import { saveReceipts, withoutReceipts } from './receipts';
 import { keepRefused, withdrawRefusals } from './refusals';
@@ -26,6 +27,7 @@ const APPLY: { [Kind in Entity]: (round: Round, arrivals: Arrival<Kind>[]) => Pr
   timeEntry: applyTimeEntries,
   assignment: applyAssignments,
   task: applyTasks,
+  correction: applyCorrections,
 };
 
 /** Writes the receipts, states, kept copies and feed events of these items, in their order. */

@@ -57,6 +57,7 @@ export const snapshotSchema = z.discriminatedUnion('entity', [
   envelope.extend({ entity: z.literal('assignment'), payload: assignmentPayloadSchema }),
   envelope.extend({ entity: z.literal('timeEntry'), payload: timeEntryPayloadSchema }),
   envelope.extend({ entity: z.literal('task'), payload: taskPayloadSchema }),
+  envelope.extend({ entity: z.literal('correction'), payload: correctionPayloadSchema }),
 ]);
 export type Snapshot = z.infer<typeof snapshotSchema>;
 export type Entity = Snapshot['entity'];

@@ -55,6 +55,14 @@ export function itemView(item: OutboxItem, today: string, plannedClient?: string
       const title = at(item.payload.title, item.createdAt);
       return { symbol: 'task', title, detail: t('sync.what.task') };
     }
+    case 'correction': {
+      const { kind, askedAt } = item.payload;
+      return {
+        symbol: kind,
+        title: at(t(`sync.what.${kind}`), askedAt),
+        detail: t('sync.what.correction'),
+      };
+    }
   }
 }
 
