@@ -6,7 +6,7 @@ const GERMAN_EXCEL: Options = {
   delimiter: ';',
   record_delimiter: 'windows',
   // Unless told, only the record delimiter as a whole would be quoted.
-  quoted_match: ['\r', '\n'],
+  quote_record_delimiter: true,
   escape_formulas: true,
   cast: { number: (value) => String(value).replace('.', ',') },
 };

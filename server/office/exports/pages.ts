@@ -4,7 +4,8 @@ import type { Organisation } from '../../auth/organisations';
 import { clockTimeOf } from '../../days';
 import type { EmployeeRow, Queries } from '../../db/tables';
 
-const EMPLOYEES_PER_PAGE = 20;
+/** So few that a page's rows die young. With 20, collecting them costs time and 100 MB more. */
+const EMPLOYEES_PER_PAGE = 5;
 export const END_OF_TIME: Day = '9999-12-31';
 
 export type DatedTable =
