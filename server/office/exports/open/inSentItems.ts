@@ -102,6 +102,8 @@ function lostStateOf(page: Page, { entity, entityId, payload }: ConflictRow): De
       const { comment } = JSON.parse(payload) as TaskPayload;
       return { detail: joined(', ', `task ${entityId} done`, comment) };
     }
+    case 'correction':
+      return { detail: requestOf(page, JSON.parse(payload) as CorrectionPayload) };
   }
 }
 

@@ -151,6 +151,30 @@ test('a missed visit is listed in place of a never started one, until it is plan
   expect(await findings(office)).toEqual([]);
 });
 
+test('a correction stands beside what is recorded', async () => {
+  const { office, anna, record, clock } = await withAnna(ONE_VISIT);
+  const shift = period('shift', '06:00', '08:30');
+  await record(shift);
+  await anna.send('/outbox', signedVisit('a1'));
+  for (const asked of [
+    { kind: 'shift', targetId: shift.id, end: at('07:45'), note: 'Forgot' },
+    { kind: 'break', start: at('06:30'), end: at('06:45') },
+    { kind: 'assignment', targetId: 'a1', note: 'No wash after all' },
+  ]) {
+    const origin = { deviceId: randomUUID(), revision: 1 };
+    const payload = { ...asked, ...origin, date: TODAY, askedAt: at('08:50') };
+    const ids = { id: randomUUID(), entityId: randomUUID() };
+    clock.now += 1;
+    await anna.send('/outbox', { ...ids, entity: 'correction', createdAt: at('08:50'), payload });
+  }
+
+  expect(await findings(office)).toEqual([
+    'correction;;;P-anna;shift from 2027-01-06 06:00 to 2027-01-06 08:30: really to 2027-01-06 07:45: Forgot',
+    'correction;;;P-anna;break not recorded: really from 2027-01-06 06:30 to 2027-01-06 06:45',
+    'correction;a1;Erna Müller;P-anna;assignment from 2027-01-06 07:00 to 2027-01-06 07:25: No wash after all',
+  ]);
+});
+
 test("a conflict says what the carer's other phone has", async () => {
   const { office, anna, record, clock } = await withAnna(ONE_VISIT);
   const shift = period('shift', '06:00', '08:00');
