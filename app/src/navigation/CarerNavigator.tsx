@@ -18,6 +18,7 @@ import { TodayScreen } from '../screens/today/TodayScreen';
 import { InCurrentLanguage } from './InCurrentLanguage';
 import { TabBar } from './TabBar';
 import { useOrientation } from './useOrientation';
+import { YieldWhileCovered } from './YieldWhileCovered';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -33,7 +34,11 @@ export function CarerNavigator(): ReactNode {
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenListeners={orientation}
-        screenLayout={({ children }) => <InCurrentLanguage>{children}</InCurrentLanguage>}
+        screenLayout={({ children }) => (
+          <YieldWhileCovered>
+            <InCurrentLanguage>{children}</InCurrentLanguage>
+          </YieldWhileCovered>
+        )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Assignment" component={AssignmentScreen} />

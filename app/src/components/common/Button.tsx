@@ -20,8 +20,6 @@ interface Props extends TouchHabits {
   trailingIcon?: LucideIcon;
   disabled?: boolean;
   busy?: boolean;
-  /** Takes no tap, but looks as usual. See `useJustChanged`. */
-  locked?: boolean;
   /** For a label that repeats on the screen. It should begin with the visible one. */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -43,7 +41,6 @@ export function Button({
   trailingIcon,
   disabled = false,
   busy = false,
-  locked = false,
   style,
   ...rest
 }: Props): ReactNode {
@@ -54,7 +51,7 @@ export function Button({
   return (
     <Touchable
       {...rest}
-      disabled={disabled || busy || locked}
+      disabled={disabled || busy}
       aria-busy={busy}
       style={[
         styles.button,

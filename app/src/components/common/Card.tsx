@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { useStyles, type Theme } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -60,20 +59,17 @@ interface RowProps {
 export function CardRow({ label, value, children, first }: RowProps): ReactNode {
   const styles = useStyles(stylesFor);
   return (
-    <>
-      {!first && <Divider bold />}
-      <View style={styles.row}>
-        <Text color="muted">{label}</Text>
-        <View style={styles.group}>
-          {value !== undefined && (
-            <Text variant="strong" tabular>
-              {value}
-            </Text>
-          )}
-          {children}
-        </View>
+    <View style={[styles.row, !first && styles.divided]}>
+      <Text color="muted">{label}</Text>
+      <View style={styles.group}>
+        {value !== undefined && (
+          <Text variant="strong" tabular>
+            {value}
+          </Text>
+        )}
+        {children}
       </View>
-    </>
+    </View>
   );
 }
 
@@ -98,6 +94,7 @@ const stylesFor = ({ colors, radius, space, target }: Theme) =>
       justifyContent: 'space-between',
       columnGap: space.md,
     },
+    divided: { borderTopWidth: 1, borderColor: colors.border },
     heading: { paddingVertical: space.sm },
     group: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   });

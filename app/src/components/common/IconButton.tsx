@@ -25,21 +25,25 @@ export function IconButton({
   hint,
   kind = 'outlined',
   color,
-  badge = 0,
+  badge,
   alarming,
   ...rest
 }: Props): ReactNode {
   const styles = useStyles(stylesFor);
+  const button = (
+    <Touchable
+      {...rest}
+      aria-label={label}
+      accessibilityHint={hint}
+      style={[styles.button, styles[kind], rest.disabled && styles.disabled]}
+    >
+      <Icon icon={icon} color={color ?? (kind === 'filled' ? 'onFill' : 'text')} size={22} />
+    </Touchable>
+  );
+  if (badge === undefined) return button;
   return (
     <View>
-      <Touchable
-        {...rest}
-        aria-label={label}
-        accessibilityHint={hint}
-        style={[styles.button, styles[kind], rest.disabled && styles.disabled]}
-      >
-        <Icon icon={icon} color={color ?? (kind === 'filled' ? 'onFill' : 'text')} size={22} />
-      </Touchable>
+      {button}
       <CountBadge count={badge} alarming={alarming} style={styles.badge} />
     </View>
   );

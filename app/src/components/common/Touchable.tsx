@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
+  Pressable,
   StyleSheet,
+  View,
   type AccessibilityProps,
   type StyleProp,
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import { useActiveTheme } from '../../theme';
+import { useActiveTheme, useStyles, type Theme } from '../../theme';
 import { useSingleTap } from './doubleTap';
 
 export interface TouchHabits {
@@ -17,6 +19,7 @@ export interface TouchHabits {
   underHand?: boolean;
 }
 
+const RIPPLES = Platform.OS === 'android';
 const IGNORE_RESTING = { delayLongPress: 1000, onLongPress: () => undefined };
 
 interface Props extends TouchHabits, AccessibilityProps, Pick<ViewProps, 'onLayout' | 'hitSlop'> {
@@ -37,21 +40,35 @@ export function Touchable({
   ...rest
 }: Props): ReactNode {
   const { colors } = useActiveTheme();
+  const styles = useStyles(stylesFor);
   const press = useSingleTap(onPress, repeats);
   return (
-    <TouchableRipple
+    <Pressable
       {...rest}
       {...(underHand && IGNORE_RESTING)}
       role={role}
       onPress={press}
-      style={[styles.touchable, style]}
-      borderless
-      rippleColor={colors.pressed}
-      underlayColor={colors.pressed}
+      android_ripple={{ color: colors.pressed, foreground: true }}
+      style={({ pressed }) => [styles.touchable, (pressed || RIPPLES) && styles.clipped, style]}
     >
-      <>{children}</>
-    </TouchableRipple>
+      {({ pressed }) => (
+        <>
+          {children}
+          {pressed && !RIPPLES && <View style={styles.shade} />}
+        </>
+      )}
+    </Pressable>
   );
 }
 
-const styles = StyleSheet.create({ touchable: { userSelect: 'none' } });
+const stylesFor = ({ colors }: Theme) =>
+  StyleSheet.create({
+    touchable: { userSelect: 'none' },
+    clipped: { overflow: 'hidden' },
+    shade: {
+      position: 'absolute',
+      inset: 0,
+      backgroundColor: colors.pressed,
+      pointerEvents: 'none',
+    },
+  });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Signing } from '@social-care-shift/core';
+import type { SignerRole, Signing } from '@social-care-shift/core';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   Keyboard,
@@ -62,13 +62,13 @@ function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode
     destructive: true,
   });
 
-  async function file(outcome: Outcome, signerRole = form.signer.signerRole) {
+  async function file(outcome: Outcome, signerRole: SignerRole) {
     if (await report(recorder.sign(assignment.id, { ...form.signer, ...outcome, signerRole })))
       leave();
   }
 
   function sign(outcome: Outcome) {
-    if (!form.isDoubtful) return file(outcome);
+    if (!form.isDoubtful) return file(outcome, form.signer.signerRole);
     Keyboard.dismiss();
     setGivingReason(false);
     setInDoubt(outcome);

@@ -19,12 +19,15 @@ export interface SignerForm {
   chooseRole(role: SignerRole): void;
 }
 
+const schema = object({
+  signerName: string()
+    .trim()
+    .required(() => t('refusal.missing_signer')),
+  signerRole: string().oneOf(SIGNER_ROLES).required(),
+});
+
 /** Each role keeps its own name, so a wrong tap on the other role loses nothing that was typed. */
 export function useSignerForm(clientName: string): SignerForm {
-  const schema = object({
-    signerName: string().trim().required(t('refusal.missing_signer')),
-    signerRole: string().oneOf(SIGNER_ROLES).required(),
-  });
   const { control, reset } = useForm<Signer>({
     defaultValues: { signerName: clientName, signerRole: 'client' },
     resolver: yupResolver(schema),
