@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStyles, type Theme } from '../../theme';
 import { Icon } from './Icon';
@@ -16,6 +16,7 @@ interface Props {
   /** For a heading and rows, which bring their own height. */
   rows?: boolean;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 export function Card({ onPress, highlighted, rows, style, ...rest }: Props): ReactNode {

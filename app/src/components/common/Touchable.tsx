@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -27,6 +27,7 @@ interface Props extends TouchHabits, AccessibilityProps, Pick<ViewProps, 'onLayo
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
+  ref?: Ref<View>;
 }
 
 /** Whatever can be tapped: a button to screen readers unless told otherwise, and visibly pressed. */

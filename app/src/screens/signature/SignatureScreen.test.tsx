@@ -9,6 +9,12 @@ jest.mock('expo-screen-orientation', () => ({
   lockAsync: jest.fn(() => Promise.reject(new Error('This tablet does not turn'))),
 }));
 
+// Android's ripple needs these, and React Native's mock of a view has none.
+jest.requireMock('react-native/Libraries/Components/View/ViewNativeComponent').Commands = {
+  hotspotUpdate: jest.fn(),
+  setPressed: jest.fn(),
+};
+
 async function openSignature() {
   const app = await renderApp();
   await app.setOnline(false);
@@ -76,6 +82,15 @@ test("the client's name in another order raises no question", async () => {
   draw([10, 50], [200, 80]);
   await tap('Confirm');
   expect(signature()?.signerRole).toBe('client');
+});
+
+test('the strokes stay in view on the visit, also once the office has them', async () => {
+  const { setOnline } = await openSignature();
+  draw([10, 50], [200, 80]);
+  await tap('Confirm');
+  await setOnline(true);
+  expect(await screen.findByText('Transmitted')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Signature of Gisela Muster')).toBeOnTheScreen();
 });
 
 test('a hand that rests on Confirm does not press it, but a slow finger does', async () => {

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { TextScaleLimit } from '../../components';
+import { Deferred } from '../../components/common/Deferred';
 import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
 import { useRecording } from '../../components/recording/useRecording';
 import { useAssignment } from '../../hooks/usePlan';
@@ -87,11 +88,13 @@ function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode
         <PenArea pad={pad}>
           <SafeAreaView style={[styles.desk, isLandscape && styles.sideBySide]}>
             <View style={[styles.part, isLandscape ? styles.left : styles.top]}>
-              <SignerPanel
-                summary={signingSummary(assignment)}
-                form={form}
-                onClose={navigation.goBack}
-              />
+              <Deferred>
+                <SignerPanel
+                  summary={signingSummary(assignment)}
+                  form={form}
+                  onClose={navigation.goBack}
+                />
+              </Deferred>
             </View>
             <View style={[styles.part, isLandscape ? styles.right : styles.bottom]}>
               <View

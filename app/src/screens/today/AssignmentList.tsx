@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { Fragment, useCallback, type ReactNode, type Ref } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, type View } from 'react-native';
 import { Button, IconButton } from '../../components';
 import type { CarerDay } from '../../hooks/usePlan';
 import { t } from '../../i18n';
@@ -32,9 +32,14 @@ export function AssignmentList({ date, day, leftOver, nextId, nextRef }: Props):
   const row = (assignment: CarerAssignment) => {
     const isNext = assignment.id === nextId;
     return (
-      <View key={assignment.id} ref={isNext ? nextRef : undefined} collapsable={false}>
-        <AssignmentRow assignment={assignment} shownDay={date} isNext={isNext} onOpen={open} />
-      </View>
+      <AssignmentRow
+        key={assignment.id}
+        ref={isNext ? nextRef : undefined}
+        assignment={assignment}
+        shownDay={date}
+        isNext={isNext}
+        onOpen={open}
+      />
     );
   };
 

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, AssignmentChip, Text, ToneChip } from '../../components';
 import { t } from '../../i18n';
@@ -12,10 +12,11 @@ interface Props {
   shownDay: string;
   isNext: boolean;
   onOpen: (assignment: CarerAssignment) => void;
+  ref?: Ref<View>;
 }
 
 export const AssignmentRow = memo(function AssignmentRow(props: Props): ReactNode {
-  const { assignment, shownDay, isNext, onOpen } = props;
+  const { assignment, shownDay, isNext, onOpen, ref } = props;
   const styles = useStyles(stylesFor);
   const { start, end, detail } = rowView(assignment, shownDay);
   const { clientName, status, rejection } = assignment;
@@ -30,6 +31,7 @@ export const AssignmentRow = memo(function AssignmentRow(props: Props): ReactNod
   ];
   return (
     <Card
+      ref={ref}
       highlighted={isNext}
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => onOpen(assignment)}
@@ -52,11 +54,9 @@ export const AssignmentRow = memo(function AssignmentRow(props: Props): ReactNod
             </Text>
           )}
         </View>
-        <View style={styles.chips}>
-          {mark && <ToneChip tone="accent" label={mark} />}
-          <AssignmentChip status={status} />
-          {rejection && <AssignmentChip status="rejected" />}
-        </View>
+        {mark && <ToneChip tone="accent" label={mark} />}
+        <AssignmentChip status={status} />
+        {rejection && <AssignmentChip status="rejected" />}
       </View>
     </Card>
   );
@@ -81,5 +81,4 @@ const stylesFor = ({ colors, space }: Theme) =>
     },
     // Sized by its texts, so that the chips move below a long name and do not squeeze it.
     client: { flexGrow: 1, maxWidth: '100%' },
-    chips: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   });
