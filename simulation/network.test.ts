@@ -23,7 +23,7 @@ test(
     expect(anna.sees('visit-1').status).toBe('signed');
 
     await anna.waitUntilSent();
-    const [first, ...resent] = anna.handset.link.callsTo('/outbox').map(({ item }) => item);
+    const [first, ...resent] = anna.handset.link.callsTo('/outbox').flatMap(({ items }) => items);
     expect(resent).toEqual([first]);
     expect(anna.sees('visit-1').status).toBe('transmitted');
     expect(await rig.office.feed()).toHaveLength(1);
@@ -39,20 +39,20 @@ test(
     anna.handset.setSignal(false);
     for (const id of visits) await anna.visit(id);
 
-    anna.handset.link.fateOf = ({ item }) =>
-      item?.entityId === 'visit-3' ? 'corrupted' : 'delivered';
+    anna.handset.link.fateOf = ({ items }) =>
+      items[0]?.entityId === 'visit-1' ? 'corrupted' : 'delivered';
     anna.handset.setSignal(true);
     await anna.waitUntilSent();
 
-    expect(await billableVisits(rig)).toEqual(visits.filter((id) => id !== 'visit-3'));
+    expect(await billableVisits(rig)).toEqual(visits.filter((id) => id !== 'visit-1'));
     expect(anna.outbox).toHaveLength(1);
-    expect(anna.sees('visit-3')).toMatchObject({
+    expect(anna.sees('visit-1')).toMatchObject({
       status: 'signed',
       rejection: { cause: 'refused', code: 'hash_mismatch', kept: true },
     });
-    const { signature } = anna.sees('visit-3').record;
+    const { signature } = anna.sees('visit-1').record;
     expect((await rig.office.feed()).filter(({ type }) => type === 'refused')).toMatchObject([
-      { entityId: 'visit-3', data: { item: { payload: { signature } } } },
+      { entityId: 'visit-1', data: { item: { payload: { signature } } } },
     ]);
   }),
 );

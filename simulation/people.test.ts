@@ -64,7 +64,7 @@ test.each<[string, Partial<PlannedVisit>]>([
     await rig.office.change('visit-1', change);
 
     // The new plan gets in before the record gets out.
-    link.fateOf = ({ path }) => (path === '/outbox' ? 'unavailable' : 'delivered');
+    link.fateOf = ({ items }) => (items.length > 0 ? 'unavailable' : 'delivered');
     anna.handset.setSignal(true);
     await anna.refresh();
     expect(anna.sees('visit-1').status).toBe('signed');

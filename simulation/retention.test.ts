@@ -64,7 +64,7 @@ test(
 );
 
 test(
-  'two days on, only the names on unfinished and unsent records are left of the clients',
+  'two days on, only the ids and names on unfinished and unsent records are left of the clients',
   withRig(async (rig) => {
     const anna = await rig.carerWithVisits('anna', 4);
     await anna.visit('visit-1');
@@ -76,6 +76,6 @@ test(
     await sleep(2 * DAY);
     await anna.handset.launch();
     await sleep(HOUR);
-    expect(clientDataOn(anna)).toEqual(['Client No. 2.', 'Client No. 3.']);
+    expect(clientDataOn(anna)).toEqual(['client-2', 'Client No. 2.', 'client-3', 'Client No. 3.']);
   }),
 );

@@ -1,5 +1,5 @@
 import { SECOND } from '@social-care-shift/core';
-import { isKeptByOffice } from '../../app/src/sync/state/outbox';
+import { isDismissible } from '../../app/src/sync/state/outbox';
 import { thingOf } from '../oracle/facts';
 import type { Carer } from '../rig/carer';
 import type { Rig } from '../rig/rig';
@@ -18,8 +18,8 @@ export async function collect(rig: Rig, carers: Carer[], drawer: Carer[]): Promi
     const { log } = carer.handset.link;
     log.length = 0;
     stuck.push(...(await drain(carer)));
-    for (const { item } of log) {
-      if (item) rig.oracle.stranded.add(thingOf(carer.id, item.entity, item.entityId));
+    for (const item of log.flatMap(({ items }) => items)) {
+      rig.oracle.stranded.add(thingOf(carer.id, item.entity, item.entityId));
     }
   }
   for (const { id, handset } of [...carers, ...drawer]) {
@@ -39,7 +39,7 @@ async function drain(carer: Carer): Promise<string[]> {
   if (!carer.isSignedIn) return [];
   await carer.waitUntilSent();
   // Whether these refusals were right is for the audit to say.
-  for (const { id } of carer.outbox.filter(isKeptByOffice)) await carer.session.dismiss(id);
+  for (const { id } of carer.outbox.filter(isDismissible)) await carer.session.dismiss(id);
   // A refresh may just have ended something that another phone left running.
   await carer.waitUntilSent();
   const stuck = carer.outbox.map(

@@ -1,14 +1,19 @@
 import type { InjectOptions } from 'light-my-request';
+import { gunzipSync } from 'node:zlib';
 import { LOWEST_COST } from '../../server/auth/passwords';
 import type { Database } from '../../server/db/database';
 import { buildGateway } from '../../server/gateway';
 import type { Server } from '../../server/http/server';
 import { readSettings } from '../../server/settings';
+import { backUp, restore } from './backup';
 import { sleep, type Time } from './time';
 
 export interface Reply {
   status: number;
   body: string;
+  headers?: Record<string, unknown>;
+  /** The body's size as it was sent, which may have been compressed. */
+  bytes?: number;
 }
 
 /** The real gateway, reached without a socket. */
@@ -24,8 +29,9 @@ export class GatewayProcess {
 
   answer(request: InjectOptions): Promise<Reply> {
     return this.time.hold(async () => {
-      const { statusCode, body } = await (await this.running()).inject(request);
-      return { status: statusCode, body };
+      const { statusCode, headers, rawPayload } = await (await this.running()).inject(request);
+      const body = String(headers['content-encoding'] ? gunzipSync(rawPayload) : rawPayload);
+      return { status: statusCode, body, headers, bytes: rawPayload.length };
     });
   }
 
@@ -35,6 +41,15 @@ export class GatewayProcess {
     await this.stop();
     await sleep(downtime);
     this.isDown = false;
+  }
+
+  backUp(): Promise<void> {
+    return this.time.hold(() => backUp(this.db));
+  }
+
+  /** Starts again on the last backup. */
+  async restore(): Promise<void> {
+    await Promise.all([this.stop(), this.time.hold(() => restore(this.db))]);
   }
 
   stop(): Promise<void> {

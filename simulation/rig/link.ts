@@ -1,6 +1,11 @@
 import { MINUTE, SECOND, type Snapshot } from '@social-care-shift/core';
-import axios, { type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
+import axios, {
+  type AxiosAdapter,
+  type AxiosHeaders,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 import type { InjectOptions } from 'light-my-request';
+import { bytesOfHeaders, Channel } from './channel';
 import type { GatewayProcess, Reply } from './gateway';
 import { never, sleep } from './time';
 
@@ -26,8 +31,8 @@ export type Fate =
 
 export interface Call {
   path: string;
-  /** Of a call to `/outbox`. */
-  item?: Snapshot;
+  /** The outbox items that it carries. */
+  items: Snapshot[];
 }
 
 export interface LoggedCall extends Call {
@@ -45,35 +50,52 @@ export class Link {
   roundTrip = (): number => 150;
   /** How long a late request, or the copy of a duplicated one, is under way. */
   detour = (): number => LONGEST_DETOUR;
+  readonly up = new Channel();
+  readonly down = new Channel();
   readonly log: LoggedCall[] = [];
 
   constructor(private readonly gateway: GatewayProcess) {}
 
-  /** Timing out and aborting are an adapter's job. Neither calls back what is on the wire. */
-  readonly adapter: AxiosAdapter = (config: InternalAxiosRequestConfig<string>) =>
-    new Promise((resolve, reject) => {
+  /** Timing out and aborting are an adapter's job. Neither calls back what has left in full. */
+  readonly adapter: AxiosAdapter = async (config: InternalAxiosRequestConfig<string>) => {
+    let isOver = false;
+    const { status, body, headers } = await new Promise<Reply>((resolve, reject) => {
       const timeout = setTimeout(() => reject(new Error('Timed out')), config.timeout);
       config.signal?.addEventListener?.('abort', () => reject(new Error('Aborted')));
-      this.send(config)
-        .then(({ status, body }) =>
-          resolve({ status, statusText: '', data: body, headers: {}, config }),
-        )
-        .catch(reject)
+      void this.send(config, () => isOver || !this.hasSignal)
+        .then(resolve, reject)
         .finally(() => clearTimeout(timeout));
-    });
+    }).finally(() => (isOver = true));
+    return { status, statusText: '', data: body, headers: { ...headers } as AxiosHeaders, config };
+  };
+
+  throttle(bitsPerSecond: number, roundTrip: number): void {
+    this.up.bitsPerSecond = this.down.bitsPerSecond = bitsPerSecond;
+    this.roundTrip = () => roundTrip;
+  }
+
+  /** The calls that carried outbox items. */
+  get posts(): LoggedCall[] {
+    return this.log.filter(({ items }) => items.length > 0);
+  }
 
   callsTo(path: string): LoggedCall[] {
     return this.log.filter((call) => call.path === path);
   }
 
-  async carry(request: InjectOptions, fate: Fate): Promise<Reply> {
+  async carry(request: InjectOptions, fate: Fate, isCutOff = () => false): Promise<Reply> {
     const oneWay = this.roundTrip() / 2;
     const deliver = async (delay: number, payload = request.payload): Promise<Reply> => {
+      await this.up.carry(
+        bytesOfHeaders(request.headers) + Buffer.byteLength(String(payload ?? '')),
+        isCutOff,
+      );
       await sleep(delay);
-      const reply = this.gateway.isDown
+      const reply: Reply = this.gateway.isDown
         ? STRANGERS.unavailable
         : await this.gateway.answer({ ...request, payload });
       await sleep(fate === 'slow_reply' ? 12 * SECOND : oneWay);
+      await this.down.carry(bytesOfHeaders(reply.headers) + (reply.bytes ?? 0), isCutOff);
       return reply;
     };
     switch (fate) {
@@ -99,19 +121,30 @@ export class Link {
     }
   }
 
-  private async send(config: InternalAxiosRequestConfig<string>): Promise<Reply> {
+  private async send(
+    config: InternalAxiosRequestConfig<string>,
+    isCutOff: () => boolean,
+  ): Promise<Reply> {
     const { url: path = '', data } = config;
-    const item = path === '/outbox' && data ? (JSON.parse(data) as Snapshot) : undefined;
-    const call: LoggedCall = { path, item, sentAt: Date.now() };
+    const call: LoggedCall = { path, items: itemsIn(path, data), sentAt: Date.now() };
     this.log.push(call);
     const request: InjectOptions = {
       method: config.method === 'post' ? 'POST' : 'GET',
       url: axios.getUri({ url: path, params: config.params as unknown }),
-      headers: config.headers.toJSON(true) as Record<string, string>,
+      headers: { ...config.headers.toJSON(true), 'accept-encoding': 'gzip' },
       payload: data,
     };
-    const reply = await this.carry(request, this.hasSignal ? this.fateOf(call) : 'no_signal');
+    const reply = await this.carry(
+      request,
+      this.hasSignal ? this.fateOf(call) : 'no_signal',
+      isCutOff,
+    );
     call.status = reply.status;
     return reply;
   }
+}
+
+function itemsIn(path: string, body = ''): Snapshot[] {
+  if (path === '/outbox') return [JSON.parse(body) as Snapshot];
+  return path === '/outbox/batch' ? (JSON.parse(body) as { items: Snapshot[] }).items : [];
 }

@@ -42,6 +42,7 @@ export interface PlannedVisit {
   plannedStart: string;
   plannedEnd: string;
   plannedServices: PlannedService[];
+  notes?: string;
   cancelled?: boolean;
   reassign?: boolean;
 }

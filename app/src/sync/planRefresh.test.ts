@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, startAssignment, startShift } from '@social-care-shift/core';
+import { HOUR, MINUTE, SECOND, startAssignment, startShift } from '@social-care-shift/core';
 import { selectAssignmentsOn, selectUnfinishedAssignments } from '../store/assignments.selectors';
 import { selectTasks } from '../store/tasks.selectors';
 import { plannedAssignment } from '../testing/fixtures';
@@ -92,4 +92,36 @@ test('a task marked done stays done while the cached list still has it open', as
   expect(gateway.received).toMatchObject([
     { entity: 'task', payload: { comment: 'In the letterbox' } },
   ]);
+});
+
+test('a day outside the window is refreshed with the others while it is watched, and never stored', async () => {
+  const { session, device, gateway } = await signedInPhone();
+  const listed = () =>
+    selectAssignmentsOn(session.store.getState(), '2027-01-20').map(({ id }) => id);
+  gateway.fixtures.assignments.push(plannedAssignment('a-3', 'Erika Neu', '09:00', '2027-01-20'));
+  const unwatch = session.watchDay('2027-01-20');
+  await pass();
+  expect(listed()).toEqual(['a-3']);
+  gateway.fixtures.assignments.push(plannedAssignment('a-4', 'Emil Neu', '10:00', '2027-01-20'));
+  await pass(5 * MINUTE);
+  expect(listed()).toEqual(['a-3', 'a-4']);
+  expect(device.storage.text).not.toContain('Erika Neu');
+  unwatch();
+  await session.refreshPlan();
+  expect(listed()).toEqual([]);
+});
+
+test('a plan that is being taken in when the session expires puts no client data back', async () => {
+  const { sessionManager, session, device, gateway } = await signedInPhone();
+  device.storage.before = () => new Promise((resolve) => setTimeout(resolve, SECOND));
+  void session.recorder.apply(startShift);
+  void session.refreshPlan();
+  await pass(SECOND / 2);
+  gateway.behaviour = 'expire';
+  await session.api.getTasks().catch(() => undefined);
+  await pass(MINUTE);
+  expect(sessionManager.store.getState().phase).toBe('signed_out');
+  expect(device.storage.text + JSON.stringify(session.store.getState())).not.toContain(
+    'Gartenstraße',
+  );
 });

@@ -8,6 +8,7 @@ import {
   startShift,
 } from '@social-care-shift/core';
 import { GatewayError } from '../backend/gatewayError';
+import { CREDENTIALS } from '../testing/fixtures';
 import { signedInPhone } from '../testing/testPhone';
 import { onFakeClock, pass, shown, signVisit } from '../testing/visits';
 
@@ -173,4 +174,88 @@ test('only an item that the office has a copy of can be dismissed, and is not tr
   await session.syncNow();
   await session.dismiss(outbox()[0].id);
   expect([outbox(), shown(session, 'a-1').status]).toEqual([[], 'signed']);
+});
+
+test('an exception while sending costs a wait, and stops nothing for good', async () => {
+  const { session, send, outbox } = await setUp();
+  const logged = jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  send.mockImplementationOnce(() => {
+    throw new Error('A fault');
+  });
+  await session.recorder.apply(startShift);
+  await pass(15 * SECOND);
+  expect([send.mock.calls.length, session.store.getState().runtime.sending]).toEqual([1, false]);
+  await pass(SECOND);
+  expect([outbox(), logged.mock.calls.length]).toEqual([[], 1]);
+});
+
+test('Sync now fails, and the last sync stays, if items get 500 while reading works', async () => {
+  const { session, send } = await setUp();
+  const lastSync = () => session.store.getState().journal.lastSyncAt;
+  const before = lastSync();
+  send.mockRejectedValue(
+    new GatewayError('unreachable', { status: 500, code: 'internal', message: '' }),
+  );
+  await session.recorder.apply(startShift);
+  await pass(6 * MINUTE);
+  expect([await session.syncNow(), lastSync()]).toEqual([false, before]);
+  send.mockRestore();
+  expect([await session.syncNow(), lastSync()]).toEqual([true, new Date().toISOString()]);
+});
+
+test.each([
+  ['pending', 0],
+  ['rejected', 10 * MINUTE],
+])(
+  'Sync now ends after one timeout if the gateway hangs with three %s items',
+  async (state, wait) => {
+    const { session, gateway, outbox } = await setUp();
+    gateway.behaviour = 'fail';
+    for (const rule of [startShift, startActivity('travel'), startActivity('other')])
+      await session.recorder.apply(rule);
+    await pass(wait);
+    expect(outbox()).toMatchObject([{ state }, { state }, { state }]);
+    gateway.behaviour = 'time_out';
+    const ended = jest.fn();
+    void session.syncNow().then(ended);
+    await pass(15 * SECOND);
+    expect(ended).toHaveBeenCalledWith(false);
+  },
+);
+
+test('an item that never gets an answer keeps no later rejected item back', async () => {
+  const { session, gateway, send, outbox } = await setUp();
+  gateway.behaviour = 'fail';
+  await session.recorder.apply(startShift);
+  await signVisit(session, 'a-1');
+  await pass(5 * MINUTE);
+  gateway.behaviour = 'answer';
+  const realSend = gateway.connect({} as never).send;
+  send.mockImplementation((items) =>
+    items[0].entity === 'timeEntry' ? Promise.reject(new Error('Reset')) : realSend(items),
+  );
+  await pass(MINUTE);
+  expect(outbox()).toMatchObject([{ entity: 'timeEntry' }]);
+});
+
+test('an item that the gateway cannot process, but has kept, allows signing out and is tried on', async () => {
+  const { sessionManager, session, send, outbox, gateway } = await setUp();
+  const failure = new GatewayError('unreachable', {
+    status: 500,
+    code: 'internal',
+    message: '',
+    kept: true,
+  });
+  send.mockImplementation(async ([{ id }]) => ({
+    acknowledged: [],
+    failures: new Map([[id, failure]]),
+  }));
+  await session.recorder.apply(startShift);
+  await pass(MINUTE);
+  await session.dismiss(outbox()[0].id);
+  expect([send.mock.calls.length, outbox().length]).toEqual([6, 1]);
+  expect(await sessionManager.signOut()).toBe('signed_out');
+  await sessionManager.signIn(CREDENTIALS);
+  await pass();
+  expect(gateway.received).toMatchObject([{ entity: 'timeEntry' }]);
 });

@@ -13,7 +13,7 @@ import {
 import { startOfDay } from '../../utils/calendar';
 import { keepWhere } from '../../utils/tables';
 import type { Journal } from './journal';
-import { isKeptByOffice, keyOf, keysOf } from './outbox';
+import { isDismissible, keyOf, keysOf } from './outbox';
 
 const KEEP_SENT_FOR = 48 * HOUR;
 
@@ -44,9 +44,9 @@ export function withoutOldWork(journal: Journal, firstDay: Day, now: number): Jo
   );
 }
 
-/** What waits on the phone after signing out: only what exists nowhere else. */
+/** What waits on the phone after signing out: what exists nowhere else, or may yet be accepted. */
 export function leftAfterSignOut(journal: Journal): Journal {
-  const outbox = journal.outbox.filter((item) => !isKeptByOffice(item));
+  const outbox = journal.outbox.filter((item) => !isDismissible(item));
   const unsent = keysOf(outbox);
   return keepOnly({ ...journal, outbox, sent: [] }, (thing) => unsent.has(keyOf(thing)));
 }
