@@ -60,7 +60,7 @@ test.each<[string, Partial<PlannedVisit>]>([
     const anna = await rig.carerWithVisits('anna', 1);
     const { link } = anna.handset;
     anna.handset.setSignal(false);
-    await anna.visit('visit-1');
+    await anna.visit('visit-1', 4, MINUTE);
     await rig.office.change('visit-1', change);
 
     // The new plan gets in before the record gets out.
@@ -151,7 +151,9 @@ test(
     await sleep(5 * SECOND);
     expect(anna.sees('visit-1').status).toBe('transmitted');
     expect(anna.state.runtime.clockSkewed).toBe(true);
-    expect(await rig.office.feed()).toMatchObject([{ billable: true, flags: ['clock_adjusted'] }]);
+    expect(await rig.office.feed()).toMatchObject([
+      { billable: true, flags: ['clock_adjusted', 'too_short'] },
+    ]);
     expect(await rig.audit()).toEqual(NOTHING_AMISS);
   }),
 );

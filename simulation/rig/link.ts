@@ -61,10 +61,14 @@ export class Link {
     let isOver = false;
     const { status, body, headers } = await new Promise<Reply>((resolve, reject) => {
       const timeout = setTimeout(() => reject(new Error('Timed out')), config.timeout);
-      config.signal?.addEventListener?.('abort', () => reject(new Error('Aborted')));
+      const abort = (): void => reject(new Error('Aborted'));
+      config.signal?.addEventListener?.('abort', abort);
       void this.send(config, () => isOver || !this.hasSignal)
         .then(resolve, reject)
-        .finally(() => clearTimeout(timeout));
+        .finally(() => {
+          clearTimeout(timeout);
+          config.signal?.removeEventListener?.('abort', abort);
+        });
     }).finally(() => (isOver = true));
     return { status, statusText: '', data: body, headers: { ...headers } as AxiosHeaders, config };
   };

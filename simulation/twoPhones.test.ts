@@ -1,0 +1,134 @@
+import {
+  endAssignment,
+  endShift,
+  HOUR,
+  MINUTE,
+  noteAssignment,
+  removeService,
+  SECOND,
+  startShift,
+  undoStart,
+  workStatus,
+} from '@social-care-shift/core';
+import type { Carer } from './rig/carer';
+import type { Rig } from './rig/rig';
+import { sleep } from './rig/time';
+import { withRig } from './testing/withRig';
+
+/** Anna on two phones that both show her shift, and her visit after so many taps. */
+async function twoPhones(rig: Rig, taps: number): Promise<[Carer, Carer]> {
+  const first = await rig.carerWithVisits('anna', 1);
+  await first.tap(startShift);
+  await first.visit('visit-1', taps);
+  await first.waitUntilSent();
+  const second = rig.carer('anna');
+  await second.signIn();
+  return [first, second];
+}
+
+async function conflicts({ office }: Rig) {
+  return (await office.feed()).filter(({ type }) => type === 'conflict');
+}
+
+test(
+  'the work of the second phone stands, and what the dead one held reaches the office as a conflict',
+  withRig(async (rig) => {
+    const [dead, spare] = await twoPhones(rig, 0);
+    dead.handset.setSignal(false);
+    await dead.visit('visit-1', 1);
+    dead.handset.kill();
+    await spare.visit('visit-1', 3, 10 * MINUTE);
+    await sleep(7 * HOUR);
+    await spare.tap(endShift);
+    const { work } = spare.state.journal;
+    const [shift] = Object.values(work.entries);
+
+    await sleep(4 * HOUR);
+    await dead.handset.launch();
+    await dead.tap(endShift);
+    const lateEnd = dead.state.journal.work.entries[shift.id].end;
+    dead.handset.setSignal(true);
+    await sleep(11 * MINUTE);
+
+    expect(await rig.office.records('visit-1')).toMatchObject([
+      { payload: { status: 'ended', services: { length: 3 } } },
+    ]);
+    const standing = (await rig.office.feed()).findLast(({ type }) => type === 'timeEntry');
+    expect(standing?.data).toMatchObject({ entry: shift });
+    const lost = await conflicts(rig);
+    expect(lost.map(({ entityId }) => entityId)).toEqual(['visit-1', shift.id]);
+    expect(JSON.stringify(lost[1].data)).toContain(lateEnd);
+    expect([dead.state.journal.work, spare.state.journal.work]).toEqual([work, work]);
+  }),
+);
+
+test(
+  'a phone that shows a visit as running follows when the other has ended it, and sends nothing',
+  withRig(async (rig) => {
+    const [first, second] = await twoPhones(rig, 2);
+    expect(second.sees('visit-1').status).toBe('in_progress');
+    await first.tap(endAssignment('visit-1'));
+    await first.tap(endShift);
+    await first.waitUntilSent();
+    await second.refresh();
+    expect([second.sees('visit-1').status, workStatus(second.state.journal.work)]).toEqual([
+      'ended',
+      'off',
+    ]);
+    expect(second.handset.link.posts).toEqual([]);
+  }),
+);
+
+test(
+  'taking turns, each phone can take back what the other did, without a conflict',
+  withRig(async (rig) => {
+    const [first, second] = await twoPhones(rig, 2);
+    await second.tap(removeService('visit-1', 'LK2'));
+    await second.waitUntilSent();
+    await first.refresh();
+    expect(first.sees('visit-1').record.services).toHaveLength(2);
+
+    await first.handset.launch();
+    await first.tap(undoStart('visit-1'));
+    await first.waitUntilSent();
+    await second.refresh();
+    expect(second.sees('visit-1').status).toBe('planned');
+    expect(await conflicts(rig)).toEqual([]);
+  }),
+);
+
+test(
+  "a slow reply with the other phone's state does not take back what was sent meanwhile",
+  withRig(async (rig) => {
+    const [first, second] = await twoPhones(rig, 2);
+    await second.tap(noteAssignment('visit-1', 'From the second phone'));
+    await second.waitUntilSent();
+    first.handset.link.fateOf = ({ path }) => (path === '/tours' ? 'slow_reply' : 'delivered');
+    const refresh = first.refresh();
+    await sleep(SECOND);
+    await first.tap(endAssignment('visit-1'));
+    await refresh;
+    expect([first.outbox, first.sees('visit-1').status]).toEqual([[], 'ended']);
+    expect(JSON.stringify(await conflicts(rig))).toContain('From the second phone');
+  }),
+);
+
+test(
+  'once the refusal of a second signature is dismissed, the phone shows the one that the office has',
+  withRig(async (rig) => {
+    const [first, second] = await twoPhones(rig, 3);
+    for (const phone of [first, second]) {
+      await phone.sign('visit-1');
+      await phone.waitUntilSent();
+    }
+    expect(second.sees('visit-1').rejection).toMatchObject({ code: 'already_signed', kept: true });
+    await second.session.dismiss(second.outbox[0].id);
+    await sleep(SECOND);
+    await second.handset.launch();
+    const { signerName } = first.sees('visit-1').record.signature!;
+    expect(second.sees('visit-1')).toMatchObject({
+      status: 'transmitted',
+      record: { signature: { signerName } },
+    });
+  }),
+);
