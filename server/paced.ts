@@ -1,14 +1,20 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-/** Walks a long list, and lets the gateway answer other requests after every `stride` elements. */
-export async function* paced<Element>(
-  elements: Iterable<Element>,
-  stride = 500,
-): AsyncGenerator<Element> {
-  let count = 0;
+const TURN_MILLIS = 10;
+
+let turnBegan = performance.now();
+
+/** Await this often during long work. It lets waiting requests in whenever a turn is used up. */
+export async function letOthersRun(): Promise<void> {
+  if (performance.now() - turnBegan < TURN_MILLIS) return;
+  await nextTurn();
+  turnBegan = performance.now();
+}
+
+/** Walks a long list, and lets the gateway answer other requests meanwhile. */
+export async function* paced<Element>(elements: Iterable<Element>): AsyncGenerator<Element> {
   for (const element of elements) {
-    if (count > 0 && count % stride === 0) await nextTurn();
-    count++;
+    await letOthersRun();
     yield element;
   }
 }

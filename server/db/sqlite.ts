@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { chmodSync, closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { Kysely, type KyselyPlugin } from 'kysely';
-import { letOthersRun } from '../turns';
+import { letOthersRun } from '../paced';
 import type { Engine, Notice } from './engine';
 import { readingDialect, writingDialect } from './sqliteDriver';
 import type { Queries, Tables } from './tables';

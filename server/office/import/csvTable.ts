@@ -66,7 +66,7 @@ export async function linesOf(text: string, delimiter: string): Promise<Line[]> 
   }
 
   const parser = parse({ ...AS_SAVED, delimiter, on_record: keep });
-  await pipeline(paced(chunksOf(Buffer.from(text)), 1), parser.resume()).catch((error: unknown) => {
+  await pipeline(paced(chunksOf(Buffer.from(text))), parser.resume()).catch((error: unknown) => {
     throw error instanceof CsvError ? unclosedQuote() : error;
   });
   return lines;
