@@ -1,17 +1,25 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { ON_POSTGRES, startGateway, TOMORROW } from '../testing';
+import { at, ON_POSTGRES, PLAN, startedVisit, startGateway, tour } from '../testing';
 import { parseDay } from './arguments';
 import { inEmptyFolder } from './testing/checkout';
 
 test('purge shows its counts, and deletes only with --yes', async () => {
-  const { environment, office } = await startGateway();
+  const day = '2020-01-06';
+  const { environment, office, clock, signIn } = await startGateway({
+    ...PLAN,
+    tours: [tour('t1', { date: day })],
+  });
+  clock.now = Date.parse(at('09:00', day));
+  await (
+    await signIn('anna')
+  ).send('/outbox', startedVisit('a2', { actualStart: at('08:00', day) }));
   const command = (await inEmptyFolder()).command.with(environment);
-  const purge = ['purge', 'North', '--before', TOMORROW];
+  const purge = ['purge', 'North', '--before', '2020-02-01'];
 
   expect(await command.run(purge)).toEqual({
     status: 1,
-    stdout: expect.stringContaining('2  assignments'),
+    stdout: expect.stringMatching(/1 {2}assignments.*kept:\s+1 {2}unfinished visits: a2\n/s),
     stderr: expect.stringContaining('--yes'),
   });
   expect((await office.get('/office/assignments/a1')).status).toBe(200);

@@ -1,10 +1,14 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { createOrganisation, rotateOfficeKey, toSignInName } from '../auth/organisations';
-import { openDatabase, sqliteFile, type Database } from '../db/database';
+import { ENDLESS_PATIENCE, openDatabase, sqliteFile, type Database } from '../db/database';
 import { backUpSqlite } from '../maintenance/backup';
-import { countPurgeable, purgeBefore } from '../maintenance/purge';
+import { purgeBefore } from '../maintenance/purge/purge';
+import { surveyPurge, type Survey } from '../maintenance/purge/survey';
 import { readSettings, type Settings } from '../settings';
+import { withoutControls } from './terminal';
+
+const MAX_NAMED = 100;
 
 export async function create(details: Parameters<typeof createOrganisation>[1]): Promise<void> {
   const access = await using(readSettings(process.env), (db) => createOrganisation(db, details));
@@ -27,17 +31,26 @@ export async function purge(
   code: string,
   { before, yes }: { before: string; yes?: boolean },
 ): Promise<void> {
-  const scope = { orgId: toSignInName(code), before };
+  const scope = { orgId: toSignInName(code), before, now: Date.now() };
   await using(existingDatabase(), async (db) => {
-    const counts = await countPurgeable(db, scope);
+    const survey = await surveyPurge(db.query, scope);
     console.log(`Before ${before}, "${scope.orgId}" has:`);
-    for (const [label, count] of Object.entries(counts)) {
-      console.log(`${String(count).padStart(10)}  ${label}`);
-    }
-    if (!yes) throw new Error('Nothing was deleted. Add --yes to delete these for good.');
+    for (const line of linesOf(survey)) console.log(withoutControls(line));
+    if (!yes) throw new Error('Nothing was deleted. Add --yes to delete for good.');
     await purgeBefore(db, scope);
     console.log('Deleted.');
   });
+}
+
+function* linesOf({ counts, kept, unreadEvents }: Survey): Generator<string> {
+  const line = (count: number, text: string): string => `${String(count).padStart(10)}  ${text}`;
+  for (const [label, count] of Object.entries(counts)) yield line(count, label);
+  if (unreadEvents > 0 || Object.keys(kept).length > 0) yield 'Besides those, these are kept:';
+  for (const [reason, ids] of Object.entries(kept)) {
+    const named = ids.length > MAX_NAMED ? [...ids.slice(0, MAX_NAMED), '…'] : ids;
+    yield line(ids.length, `${reason}: ${named.join(', ')}`);
+  }
+  if (unreadEvents > 0) yield line(unreadEvents, 'events that no reader of the feed has reached');
 }
 
 /** In the wrong folder, a command must not make an empty database and work on that. */
@@ -52,6 +65,6 @@ async function using<Result>(
   settings: Settings,
   work: (db: Database) => Promise<Result>,
 ): Promise<Result> {
-  const db = await openDatabase(settings);
+  const db = await openDatabase(settings, ENDLESS_PATIENCE);
   return work(db).finally(() => db.close());
 }

@@ -106,11 +106,14 @@ onSqlite('syncs every commit to disk, in files that only their owner can read', 
 onSqlite('reports a full disk as such, and writes again once there is room', async () => {
   const { db, signIn, feed, logs } = await startGateway();
   const anna = await signIn('anna');
+  const health = async () => (await anna.get('/health')).status;
   const visit = signedVisit('a1', { note: 'ü'.repeat(4000) });
   await db.write('north', (tx) => sql`pragma max_page_count = 1`.execute(tx));
   expect((await anna.post('/outbox', visit)).status).toBe(500);
   expect(logs.join()).toContain('disk is full');
+  expect([await health(), await health()]).toEqual([503, 503]);
   await db.write('north', (tx) => sql`pragma max_page_count = 100000`.execute(tx));
+  expect(await health()).toBe(200);
   await anna.send('/outbox', visit);
   expect(await feed()).toMatchObject([{ itemId: visit.id, billable: true }]);
 });

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { SECOND } from '@social-care-shift/core';
 import type { Settings } from '../settings';
 import type { Engine, Notice } from './engine';
+import { healthCheck } from './health';
 import { migrate } from './migrate';
 import { openPostgres } from './postgres';
 import { openSqlite, openSqliteInMemory } from './sqlite';
@@ -23,6 +24,8 @@ export interface Database extends Omit<Engine, 'transact'> {
   write: <Result>(orgId: string, work: (tx: Queries) => Promise<Result>) => Promise<Result>;
   /** Listeners on every process hear of it if, and after, this write commits. */
   announce: (tx: Queries, notice: Notice) => Promise<void>;
+  /** Rejects unless the database can be read and written. */
+  checkHealth: () => Promise<void>;
 }
 
 export function sqliteFile(dataDir: string): string {
@@ -59,6 +62,7 @@ function databaseOn(engine: Engine): Database {
     listen,
     write: (orgId, work) => writes.add(orgId, work),
     announce: async (tx, notice) => writes.announce(tx, notice),
+    checkHealth: healthCheck(query, writes),
     // A phone that gave up waiting has left no connection to wait for, only its write.
     close: () => writes.finish().then(engine.close),
   };

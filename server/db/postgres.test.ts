@@ -1,7 +1,8 @@
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { readSettings } from '../settings';
-import { cleanUp, ON_POSTGRES, startGateway } from '../testing';
+import { cleanUp, ON_POSTGRES, startGateway, startInstance } from '../testing';
 import { startSilentProxy } from '../testing/silentProxy';
 import { openDatabase } from './database';
 
@@ -45,6 +46,14 @@ onPostgres('writes and listens again after its connections fell silent in a writ
   await db.write('north', (tx) => rename(tx, 'Back').then(() => db.announce(tx, NOTICE)));
   expect(await notice).toEqual([NOTICE]);
   expect(await nameIn(other.query)).toEqual({ name: 'Back' });
+});
+
+onPostgres('is not healthy on a database that can only be read, as a standby is', async () => {
+  const { db, environment } = await startGateway();
+  const name = sql.id(new URL(environment.DATABASE_URL).pathname.slice(1));
+  const other = await startInstance(environment);
+  await sql`alter database ${name} set default_transaction_read_only = on`.execute(db.query);
+  expect((await other.as().get('/health')).status).toBe(503);
 });
 
 onPostgres('does not take a quiet spell for a lost connection', async () => {

@@ -72,6 +72,8 @@ export interface ClientRow extends InOrganisation {
   displayName: string;
   addressText: string;
   careNotes: string;
+  /** When an import last listed the client, changed or not. */
+  lastSentOn: Day;
 }
 
 export interface CatalogueRow extends InOrganisation, ServiceCatalogItem {
@@ -216,12 +218,11 @@ export interface TaskRecordRow extends Received {
   payload: Json;
 }
 
-/** Proof that an outbox item was acknowledged. */
+/** Proof that an outbox item was acknowledged. No purge takes it, or the item would count again. */
 export interface ReceiptRow extends InOrganisation {
   employeeId: string;
   itemId: string;
   fingerprint: string;
-  day: Day;
 }
 
 /** An outbox item that was refused. Its content is in the feed. */
@@ -293,6 +294,8 @@ export interface FeedEventRow extends InOrganisation {
 
 export interface Tables {
   migrations: { version: number };
+  /** Empty, except during a health check. */
+  trialWrites: { filler: string };
   organisations: OrganisationRow;
   employees: EmployeeRow;
   tokenPairs: TokenPairRow;

@@ -26,6 +26,8 @@ class TransactionLost extends Error {
  * flush. They wait here and not at the lock, where each would keep a connection from the readers.
  */
 export class Writes {
+  /** How many have failed, for whatever reason. */
+  failures = 0;
   /** Of the organisations that are being written to. */
   private readonly queues = new Map<string, { waiting: Write[]; drained: Promise<void> }>();
   private readonly notices = new WeakMap<Queries, Notice[]>();
@@ -42,7 +44,11 @@ export class Writes {
         const result = await work(tx);
         return () => resolve(result);
       };
-      this.queueOf(orgId).push({ run, reject });
+      const fail = (error: unknown): void => {
+        this.failures++;
+        reject(error);
+      };
+      this.queueOf(orgId).push({ run, reject: fail });
     });
   }
 

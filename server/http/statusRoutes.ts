@@ -21,17 +21,21 @@ export function statusRoutes(app: Server, { db, now }: Context): void {
     '/health',
     {
       schema: {
-        summary: 'Whether the gateway reaches its database',
+        summary: 'Whether the gateway can read and write its database',
         response: { 200: z.object({ status: z.literal('ok') }) },
       },
     },
     async (request) => {
       try {
-        await db.query.selectFrom('migrations').select('version').execute();
+        await db.checkHealth();
         return { status: 'ok' as const };
       } catch (error) {
         request.log.error({ err: error }, 'database unavailable');
-        throw new ApiError(503, 'database_unavailable', 'The gateway cannot reach its database.');
+        throw new ApiError(
+          503,
+          'database_unavailable',
+          'The gateway cannot read or write its database.',
+        );
       }
     },
   );

@@ -1,4 +1,3 @@
-import { dayOf } from '../days';
 import { inBatches } from '../db/batches';
 import { ownRows } from '../db/lookups';
 import type { WriteScope } from '../db/scope';
@@ -18,15 +17,12 @@ export async function withoutReceipts({ scope, deliveries, refusals }: Round): P
   return arrivals.filter(({ id }) => !known.has(id));
 }
 
-export async function saveReceipts(scope: WriteScope, accepted: Arrival[]): Promise<void> {
-  const { tx, orgId, timeZone, now } = scope;
-  const day = dayOf(now, timeZone);
+export async function saveReceipts({ tx, orgId }: WriteScope, accepted: Arrival[]): Promise<void> {
   const receipts = accepted.map(({ employeeId, id, fingerprint }) => ({
     orgId,
     employeeId,
     itemId: id,
     fingerprint,
-    day,
   }));
   await inBatches(receipts, (batch) => tx.insertInto('receipts').values(batch).execute());
 }

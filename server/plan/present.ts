@@ -10,7 +10,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { AssignmentRow, ClientRow, Queries, Tables, TourRow } from '../db/tables';
 import type { Kept } from '../records/visit';
 
-export type AssignmentWithClient = AssignmentRow & Omit<ClientRow, 'orgId' | 'id'>;
+export type AssignmentWithClient = AssignmentRow & Omit<ClientRow, 'orgId' | 'id' | 'lastSentOn'>;
 
 export function selectAssignments(
   db: Queries,

@@ -5,6 +5,10 @@ import { script, type Migration } from './script';
 const reshape = script(
   ({ text, keyOnly }) => `
     alter table organisations add column "feedReadPosition" integer;
+    alter table clients add column "lastSentOn" ${text} not null default '';
+    update clients set "lastSentOn" = cast(current_date as text);
+    alter table receipts drop column day;
+    create table "trialWrites" (filler text not null);
     alter table assignments add column missed integer not null default 0;
 
     drop index "assignmentRecordsByDay";

@@ -1,6 +1,7 @@
 import type { Organisation } from '../../auth/organisations';
 import { announceChange, daysOnPhones } from '../../chat/announce';
 import type { Context } from '../../context';
+import { dayOf } from '../../days';
 import type { Queries } from '../../db/tables';
 import { ApiError } from '../../http/apiError';
 import { completePlan } from './completePlan';
@@ -8,6 +9,7 @@ import { findConflicts } from './conflicts';
 import { hashNewPasswords, saveEmployees } from './employees';
 import { saveCatalogue, saveClients, saveTasks, saveThreads } from './lists';
 import { carersWithNews } from './notices';
+import { withoutPurged } from './purged';
 import { readPlan, type Reading } from './readPlan';
 import { followRecords } from './records';
 import { remarkLines } from './remarkLines';
@@ -50,7 +52,7 @@ export async function importPlan(
   const newHashes = await hashNewPasswords(context, organisation.id, reading.plan.employees);
   try {
     return await db.write(organisation.id, async (tx) => {
-      const job = await verify(tx, organisation, reading);
+      const job = await verify(tx, organisation, reading, context.now());
       const days = await save(context, job, newHashes, replace);
       const reply = await replyTo(job, days, dryRun);
       if (dryRun) throw new DryRun(reply);
@@ -71,7 +73,7 @@ async function save(
 ): Promise<Days | undefined> {
   const { id: orgId, timeZone } = job.organisation;
   await saveEmployees(job, db, newHashes);
-  await saveClients(job);
+  await saveClients(job, dayOf(now(), timeZone));
   await saveCatalogue(job);
   const absent = replace ? await withdrawnByAbsence(job, replace) : [];
   const days = await saveSchedule(job, [...withdrawnByName(job), ...absent]);
@@ -85,9 +87,15 @@ async function save(
   return days;
 }
 
-async function verify(tx: Queries, organisation: Organisation, asSent: Reading): Promise<Import> {
+async function verify(
+  tx: Queries,
+  organisation: Organisation,
+  asSent: Reading,
+  now: number,
+): Promise<Import> {
   const stored = await loadStored(tx, organisation.id, asSent);
-  const reading = await completePlan(asSent, stored);
+  const scope = { tx, orgId: organisation.id, timeZone: organisation.timeZone, now };
+  const reading = await completePlan(await withoutPurged(scope, asSent, stored), stored);
   const faults = [...reading.faults];
   for (const conflict of findConflicts(reading, stored)) {
     if (faults.length >= MAX_REMARKS) break;

@@ -1,15 +1,25 @@
-import { inBatches } from '../../db/batches';
+import type { Day } from '@social-care-shift/core';
+import { inBatches, upsert } from '../../db/batches';
 import { toBit } from '../../db/tables';
 import { withFormerOwner } from '../../plan/ownership';
 import { saveChanged, type Import } from './save';
 import type { Item } from './schema';
 
-export function saveClients(job: Import): Promise<void> {
+export async function saveClients(job: Import, today: Day): Promise<void> {
   const orgId = job.organisation.id;
   const rows = job.plan.clients.map(({ id, displayName, addressText, careNotes = '' }) => {
-    return { orgId, id, displayName, addressText, careNotes };
+    const lastSentOn = job.stored.clients.get(id)?.lastSentOn ?? today;
+    return { orgId, id, displayName, addressText, careNotes, lastSentOn };
   });
-  return saveChanged(job, 'clients', rows);
+  await saveChanged(job, 'clients', rows);
+  // Being sent again is no change, but it keeps a purge from taking the client.
+  const sentAgain = rows.filter(({ lastSentOn }) => lastSentOn < today);
+  await upsert(
+    job.tx,
+    'clients',
+    ['orgId', 'id'],
+    sentAgain.map((row) => ({ ...row, lastSentOn: today })),
+  );
 }
 
 export function saveCatalogue(job: Import): Promise<void> {

@@ -1,0 +1,47 @@
+import type { Day, Instant } from '@social-care-shift/core';
+import moment from 'moment-timezone';
+import { dayOf, dayPlus } from '../../days';
+import type { Queries } from '../../db/tables';
+
+/** An office that sends only its changes may plan a new client's first visit weeks later. */
+const DAYS_A_SENT_CLIENT_STAYS = 90;
+
+export interface PurgeScope {
+  orgId: string;
+  /** The first day that stays. */
+  before: Day;
+  now: number;
+}
+
+/** Where a purge stops, in each of the measures that the tables use. */
+export interface Cutoff {
+  orgId: string;
+  day: Day;
+  instant: Instant;
+  clientsSentOn: Day;
+  /** Without a reader of the feed, its end. */
+  readPosition: number;
+  feedPosition: number;
+}
+
+export async function cutoffOf(db: Queries, { orgId, before, now }: PurgeScope): Promise<Cutoff> {
+  const { timeZone, feedPosition, feedReadPosition } = await db
+    .selectFrom('organisations')
+    .selectAll()
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow(() => new Error(`There is no organisation "${orgId}".`));
+  const today = dayOf(now, timeZone);
+  const firstOfMonth = today.replace(/\d\d$/, '01');
+  if (before > firstOfMonth) {
+    throw new Error(`Only past months can be purged. Choose ${firstOfMonth} or an earlier day.`);
+  }
+  const lately = dayPlus(today, -DAYS_A_SENT_CLIENT_STAYS);
+  return {
+    orgId,
+    day: before,
+    instant: moment.tz(before, timeZone).toISOString(),
+    clientsSentOn: before < lately ? before : lately,
+    readPosition: feedReadPosition ?? feedPosition,
+    feedPosition,
+  };
+}

@@ -1,0 +1,74 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Tables } from '../../db/tables';
+import type { Cutoff } from './cutoff';
+import { IS_UNFINISHED, type Ids } from './things';
+
+/** Rows that go after the things, and leave nothing behind. */
+export interface Leftover {
+  label: string;
+  table: keyof Tables;
+  /** The primary key, less the organisation. */
+  key: string[];
+  isOld: RawBuilder<unknown>;
+}
+
+/** `goingVisits` count as deleted already. */
+export function leftoversOf(cutoff: Cutoff, goingVisits?: Ids): Leftover[] {
+  const isOld = sql`day < ${cutoff.day}`;
+  const cameEarlier = sql`"receivedAt" < ${cutoff.instant}`;
+  // A refused item or a conflict may hold what an unfinished visit lacks.
+  const isSettled = sql`"entityId" not in (${unfinishedVisitIds(cutoff)})`;
+  return [
+    {
+      label: 'tours',
+      table: 'tours',
+      key: ['id'],
+      isOld: sql`${isOld} and ${isUnplanned('tours', cutoff, goingVisits)}`,
+    },
+    {
+      label: 'clients without a later assignment',
+      table: 'clients',
+      key: ['id'],
+      isOld: sql`"lastSentOn" < ${cutoff.clientsSentOn} and ${isUnplanned('clients', cutoff, goingVisits)}`,
+    },
+    { label: 'messages', table: 'messages', key: ['threadId', 'position'], isOld },
+    { label: 'takeovers', table: 'takeovers', key: ['id'], isOld },
+    { label: 'corrections', table: 'corrections', key: ['id', 'employeeId'], isOld: cameEarlier },
+    {
+      label: 'conflicts',
+      table: 'conflicts',
+      key: ['entityId', 'entity', 'employeeId', 'deviceId'],
+      isOld: sql`${cameEarlier} and ${isSettled}`,
+    },
+    {
+      label: 'refused items',
+      table: 'refusals',
+      key: ['employeeId', 'fingerprint'],
+      isOld: sql`${isOld} and ${isSettled}`,
+    },
+    {
+      label: 'feed events',
+      table: 'feedEvents',
+      key: ['position'],
+      isOld: sql`${isOld} and position <= ${cutoff.readPosition} and ${isSettled}`,
+    },
+  ];
+}
+
+export function unfinishedVisitIds({ orgId }: Cutoff): Ids {
+  return sql`select distinct "assignmentId" as id from "assignmentRecords"
+    where "orgId" = ${orgId} and ${IS_UNFINISHED}`;
+}
+
+export function isUnplanned(
+  table: 'tours' | 'clients',
+  { orgId }: Cutoff,
+  goingVisits?: Ids,
+): RawBuilder<unknown> {
+  const reference = sql.ref(table === 'tours' ? 'tourId' : 'clientId');
+  const planned = sql`from assignments where assignments."orgId" = ${orgId}`;
+  return goingVisits
+    ? sql`id not in (select distinct ${reference} ${planned} and ${reference} is not null
+        and id in (select id ${planned} except select id from (${goingVisits}) going))`
+    : sql`not exists (select 1 ${planned} and ${reference} = ${sql.ref(`${table}.id`)})`;
+}

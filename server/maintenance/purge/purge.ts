@@ -1,0 +1,86 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { inBatches } from '../../db/batches';
+import type { Database } from '../../db/database';
+import type { Queries } from '../../db/tables';
+import { cutoffOf, type Cutoff, type PurgeScope } from './cutoff';
+import { leftoversOf, type Leftover } from './leftovers';
+import { dueIds, THINGS, type Ids, type Thing } from './things';
+
+const BATCH_ROWS = 1000;
+/** A gateway that waits for SQLite's write lock looks again at least this often. */
+const BREATHER_MILLIS = 100;
+
+/** Deletes in short transactions, so carers can go on. If it is interrupted, run it again. */
+export async function purgeBefore(db: Database, scope: PurgeScope): Promise<void> {
+  const cutoff = await cutoffOf(db.query, scope);
+  for (const thing of THINGS) await buryAll(db, thing, cutoff);
+  for (const leftover of leftoversOf(cutoff)) {
+    while ((await deleteBatch(db, leftover, cutoff)) === BATCH_ROWS) await sleep(BREATHER_MILLIS);
+  }
+  // Otherwise what was deleted stays readable in SQLite's log.
+  if (db.dialect === 'sqlite') await sql`pragma wal_checkpoint(truncate)`.execute(db.query);
+}
+
+async function buryAll(db: Database, thing: Thing, cutoff: Cutoff): Promise<void> {
+  const buryBatch = async (batch: string[]): Promise<[]> => {
+    await db.write(cutoff.orgId, async (tx) => {
+      // What a carer or the office has touched since the purge began is judged anew.
+      const sinceThen = { ...cutoff, readPosition: cutoff.feedPosition };
+      const ids = await list(tx, dueIds(thing, sinceThen, batch));
+      if (ids.length > 0) await bury(tx, cutoff.orgId, thing, ids);
+    });
+    if (batch.length === BATCH_ROWS) await sleep(BREATHER_MILLIS);
+    return [];
+  };
+  await inBatches(await list(db.query, dueIds(thing, cutoff)), buryBatch, BATCH_ROWS);
+}
+
+async function bury(
+  tx: Queries,
+  orgId: string,
+  { kind, parts }: Thing,
+  ids: string[],
+): Promise<void> {
+  await tx
+    .insertInto('tombstones')
+    .values(ids.map((id) => ({ orgId, kind, id, billed: 0 })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  if (kind === 'assignment') await markBilled(tx, orgId, ids);
+  for (const { table, idColumn } of parts) {
+    await sql`delete from ${sql.table(table)}
+      where "orgId" = ${orgId} and ${sql.ref(idColumn)} in (${sql.join(ids)})`.execute(tx);
+  }
+}
+
+async function markBilled(tx: Queries, orgId: string, ids: string[]): Promise<void> {
+  const billed = tx
+    .selectFrom('assignmentRecords')
+    .select('assignmentId')
+    .where((eb) => eb.and({ orgId, billable: 1 }))
+    .where('assignmentId', 'in', ids);
+  await tx
+    .updateTable('tombstones')
+    .set({ billed: 1 })
+    .where((eb) => eb.and({ orgId, kind: 'assignment' }))
+    .where('id', 'in', billed)
+    .execute();
+}
+
+async function deleteBatch(
+  db: Database,
+  { table, key, isOld }: Leftover,
+  { orgId }: Cutoff,
+): Promise<number> {
+  const columns = sql.join(['orgId', ...key].map((column) => sql.ref(column)));
+  const deletion = sql`delete from ${sql.table(table)} where (${columns}) in (
+    select ${columns} from ${sql.table(table)}
+    where "orgId" = ${orgId} and ${isOld} limit ${BATCH_ROWS})`;
+  const { numAffectedRows } = await db.write(orgId, (tx) => deletion.execute(tx));
+  return Number(numAffectedRows);
+}
+
+async function list(db: Queries, ids: Ids): Promise<string[]> {
+  return (await ids.execute(db)).rows.map(({ id }) => id);
+}

@@ -1,0 +1,62 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Queries } from '../../db/tables';
+import { cutoffOf, type Cutoff, type PurgeScope } from './cutoff';
+import { isUnplanned, leftoversOf, unfinishedVisitIds } from './leftovers';
+import { dueIds, overIds, THINGS, VISIT, type Ids } from './things';
+
+/** What a purge would do. */
+export interface Survey {
+  /** How many it deletes, by label. */
+  counts: Record<string, number>;
+  /** The ids of what is old enough but stays, by reason. */
+  kept: Record<string, string[]>;
+  unreadEvents: number;
+}
+
+export async function surveyPurge(db: Queries, scope: PurgeScope): Promise<Survey> {
+  const cutoff = await cutoffOf(db, scope);
+  const { orgId, day, readPosition } = cutoff;
+  const count = async (source: RawBuilder<unknown>): Promise<number> => {
+    const { rows } = await sql<{ count: unknown }>`select count(*) as count from ${source}`.execute(
+      db,
+    );
+    return Number(rows[0]?.count);
+  };
+
+  const counts: Survey['counts'] = {};
+  for (const thing of THINGS)
+    counts[thing.label] = await count(sql`(${dueIds(thing, cutoff)}) due`);
+  for (const { label, table, isOld } of leftoversOf(cutoff, dueIds(VISIT, cutoff))) {
+    counts[label] = await count(sql`${sql.table(table)} where "orgId" = ${orgId} and ${isOld}`);
+  }
+  const kept: Survey['kept'] = {};
+  for (const [reason, ids] of keptIds(cutoff)) {
+    const { rows } = await ids.execute(db);
+    if (rows.length > 0) kept[reason] = rows.map(({ id }) => id).sort();
+  }
+  const unreadEvents = await count(
+    sql`"feedEvents" where "orgId" = ${orgId} and position > ${readPosition} and day < ${day}`,
+  );
+  return { counts, kept, unreadEvents };
+}
+
+function* keptIds(cutoff: Cutoff): Generator<[string, Ids]> {
+  const { orgId, day, clientsSentOn } = cutoff;
+  yield ['unfinished visits', sql`${unfinishedVisitIds(cutoff)} and day < ${day}`];
+  yield [
+    'open time entries',
+    sql`select kind || ' of ' || "employeeId" || ' on ' || day as id from "timeEntries"
+      where "orgId" = ${orgId} and "end" is null and day < ${day}`,
+  ];
+  yield [
+    'clients that the office still sends',
+    sql`select id from clients where "orgId" = ${orgId} and "lastSentOn" >= ${clientsSentOn}
+      and ${isUnplanned('clients', cutoff, dueIds(VISIT, cutoff))}`,
+  ];
+  for (const thing of THINGS) {
+    yield [
+      `unread ${thing.label}`,
+      sql`${overIds(thing, cutoff)} except select id from (${dueIds(thing, cutoff)}) due`,
+    ];
+  }
+}
