@@ -1,6 +1,6 @@
 import type { Scope } from './pages';
 
-/** What a column holds. The three kinds of text differ only in the room that a workbook gives them. */
+/** What a column holds. The three kinds of text differ only in their layout in a workbook. */
 export type Kind = 'day' | 'time' | 'number' | 'word' | 'name' | 'sentence';
 export type Columns = Record<string, Kind>;
 

@@ -1,4 +1,5 @@
 import type { ReadableStream } from 'node:stream/web';
+import type { ColumnDef } from 'hucre';
 import { writeXlsxStream } from 'hucre/xlsx';
 import type { Scope } from './pages';
 import type { Cell, Kind, Table } from './table';
@@ -12,15 +13,16 @@ const LOOKS: Record<Kind, { width: number; numFmt?: string }> = {
   // Formatted as text, so that 0042 keeps its zeros even when somebody edits the cell.
   word: { width: 15, numFmt: '@' },
   name: { width: 28, numFmt: '@' },
-  sentence: { width: 70, numFmt: '@' },
+  sentence: { width: 80, numFmt: '@' },
 };
 
 /** Past Excel's limit of rows, the library goes on in a further sheet. */
 export function workbookOf(table: Table, scope: Scope, name: string): AsyncIterable<Uint8Array> {
-  const columns = Object.entries(table.columns).map(([header, kind]) => ({
+  const columns = Object.entries(table.columns).map(([header, kind]): ColumnDef => ({
     ...LOOKS[kind],
     header,
     width: Math.max(LOOKS[kind].width, header.length + 2),
+    style: { alignment: { horizontal: 'left', vertical: 'top', wrapText: kind === 'sentence' } },
   }));
   const options = { name, columns, freezePane: { rows: 1 } };
   return writeXlsxStream(valuesOf(table, scope), options) as ReadableStream<Uint8Array>;
