@@ -3,18 +3,20 @@ import {
   compareText,
   copyOf,
   entriesOfKind,
+  HOUR,
   isUnfinished,
   lookUp,
   recordOf,
   runningAssignmentId,
   runningEntry,
+  toMillis,
   workDayOf,
   type Client,
   type Day,
   type RecordCopy,
 } from '@social-care-shift/core';
 import { keyOf, type OutboxItem } from '../sync/state/outbox';
-import { dayOf, openShiftDay } from '../utils/calendar';
+import { dayOf, workingDay } from '../utils/calendar';
 import { toCarerAssignment, type CarerAssignment } from './carerAssignment';
 import type { PlanCache, PlannedDay } from './plan.slice';
 import { assignmentsById, clientsById } from './planLookups';
@@ -96,16 +98,20 @@ export function selectCopyToStart(
 export function selectStartQuestions(
   { journal: { work }, runtime }: RootState,
   { id, date, copy }: Startable,
+  now: number,
 ): StartQuestion[] {
   const questions: StartQuestion[] = [];
-  const isCurrentDay = date === runtime.today || date === openShiftDay(work);
-  if (copy.planned && !isCurrentDay && recordOf(work, id).status === 'planned')
+  const isCurrentDay = date === runtime.today || date === workingDay(work, runtime.today, now);
+  // Around midnight, another day may be a few minutes away.
+  const isFarOff = copy.planned && Math.abs(toMillis(copy.planned.start) - now) >= 6 * HOUR;
+  if (isFarOff && !isCurrentDay && recordOf(work, id).status === 'planned') {
     questions.push('other_day');
+  }
   if (runningEntry(work, 'break')) questions.push('end_break');
   if ((runningAssignmentId(work) ?? id) !== id) questions.push('pause_running');
   return questions;
 }
 
-function byPlan(a: CarerAssignment, b: CarerAssignment): number {
+export function byPlan(a: CarerAssignment, b: CarerAssignment): number {
   return compareText(a.plannedStart, b.plannedStart) || compareText(a.id, b.id);
 }

@@ -1,10 +1,15 @@
-import type { Day, TimeEntry } from '@social-care-shift/core';
-import { cacheWindow, onWorkDay } from '../utils/calendar';
-import type { RootState } from './store';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { hasThing, withStates, type Day, type TimeEntry, type Work } from '@social-care-shift/core';
+import type { Journal } from '../sync/state/journal';
+import { onWorkDay } from '../utils/calendar';
 
-export function selectIsInWindow({ journal, runtime }: RootState, date: Day): boolean {
-  return cacheWindow(journal.work, runtime.today).includes(date);
-}
+/** Yesterday's visits leave the screens before its breaks do, and still limit their edits. */
+export const workWithSentVisits = weakMapMemoize(({ work, sent }: Journal): Work =>
+  withStates(
+    work,
+    sent.filter((item) => item.entity === 'assignment' && !hasThing(work, item)),
+  ),
+);
 
 /** A work day's shifts, breaks and activities in order. The phone's own replace `fetched` ones. */
 export function entriesOn(

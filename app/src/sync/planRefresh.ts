@@ -4,7 +4,7 @@ import type { GatewayApi } from '../backend/gateway';
 import { asGatewayError } from '../backend/gatewayError';
 import { PLAN_QUERY_KEY } from '../backend/queries';
 import type { Device } from '../platform/device';
-import { selectCacheWindow } from '../store/cacheWindow';
+import { dayOfNightTours, selectCacheWindow } from '../store/cacheWindow';
 import { runtimeChanged } from '../store/runtime.slice';
 import type { LocalStore } from './localStore';
 import { stampNow } from './recorder';
@@ -81,18 +81,19 @@ export class PlanRefresher {
     const { api, localStore } = this;
     const asked = localStore.store.getState().journal;
     const window = this.window();
+    const wanted = [...this.shownDays, dayOfNightTours(this.device.now())];
     const getDays = (dates: Day[]) =>
       Promise.all([...new Set(dates)].map((date) => api.getDay(date, asked.cursor, signal)));
     const [cached, other, catalogue, tasks] = await Promise.all([
       getDays(window),
-      getDays(this.shownDays.filter((date) => !window.includes(date))),
+      getDays(wanted.filter((date) => !window.includes(date))),
       api.getCatalogue(signal),
       api.getTasks(signal),
       this.checkClock(),
     ]);
     const stamp = stampNow(this.device, this.employeeId);
     await takePlan(localStore, { asked, cached, other, catalogue, tasks }, stamp, signal);
-    // A night shift that another phone began brings yesterday into the window.
+    // A night shift or tour that this phone did not know of brings yesterday into the window.
     if (!signal.aborted && this.window()[0] !== window[0]) await this.fetchAcrossRestore(signal);
   }
 

@@ -2,6 +2,7 @@ import { MINUTE, toInstant, type Day } from '@social-care-shift/core';
 import type { QueryClient } from '@tanstack/react-query';
 import type { GatewayApi } from '../backend/gateway';
 import type { Device } from '../platform/device';
+import { selectCacheWindow } from '../store/cacheWindow';
 import { runtimeChanged } from '../store/runtime.slice';
 import { dayOf } from '../utils/calendar';
 import { succeeds } from '../utils/promises';
@@ -55,7 +56,11 @@ export function startSync(
     if (isReconnect) void sender.reconnected();
   }
 
+  const firstCachedDay = (): Day => selectCacheWindow(store.getState(), device.now())[0];
+  let caughtUpFrom: Day | undefined;
+
   async function catchUp(): Promise<void> {
+    caughtUpFrom = firstCachedDay();
     const today = dayOf(device.now());
     if (today !== store.getState().runtime.today)
       store.dispatch(runtimeChanged({ today, otherDays: {} }));
@@ -71,10 +76,20 @@ export function startSync(
     await sender.retryEach();
   }
 
+  const haveDaysMoved = (): boolean =>
+    dayOf(device.now()) !== store.getState().runtime.today || firstCachedDay() !== caughtUpFrom;
+
+  /** The tap that ends a night moves the cache window. */
+  async function commitTap(...change: Parameters<LocalStore['commit']>): Promise<boolean> {
+    const saved = await localStore.commit(...change);
+    if (haveDaysMoved()) void catchUp();
+    return saved;
+  }
+
   let minutes = 0;
   const heartbeat = setInterval(() => {
     void probe();
-    if (dayOf(device.now()) !== store.getState().runtime.today) void catchUp();
+    if (haveDaysMoved()) void catchUp();
     else if (++minutes % REFRESH_EVERY_MINUTES === 0 && isOnline()) void plan.refresh();
   }, MINUTE);
   const unwatchNetwork = device.watchNetwork((online) => {
@@ -87,7 +102,7 @@ export function startSync(
   void catchUp();
 
   return {
-    recorder: createRecorder(device, localStore, employeeId),
+    recorder: createRecorder(device, { ...localStore, commit: commitTap }, employeeId),
     refreshPlan: plan.refresh,
     watchDay: plan.watchDay,
     async syncNow() {

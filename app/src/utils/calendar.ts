@@ -1,7 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
   byStart,
+  isForgotten,
+  MINUTE,
   runningEntry,
+  toInstant,
   workDayOf,
   type Day,
   type Instant,
@@ -10,9 +13,13 @@ import {
 } from '@social-care-shift/core';
 import moment from 'moment';
 
-/** The calendar day on this phone. Formatted in English, whose digits are the wire's. */
+/** The calendar day on this phone. */
 export function dayOf(time: Instant | number): Day {
-  return moment(new Date(time)).locale('en').format('YYYY-MM-DD');
+  const date = new Date(time);
+  return toInstant(date.getTime() - date.getTimezoneOffset() * MINUTE).slice(
+    0,
+    'YYYY-MM-DD'.length,
+  );
 }
 
 /** Selectors ask for the same few days after every change, and moment is slow to read one. */
@@ -30,13 +37,9 @@ export function onWorkDay(date: Day, entries: TimeEntry[]): TimeEntry[] {
   return entries.filter((entry) => workDayOf(entry, shifts, dayOf) === date).sort(byStart);
 }
 
-export function openShiftDay(work: Work): Day | undefined {
+/** The work day that is under way: after midnight still the night shift's, unless that was forgotten. */
+export function workingDay(work: Work, today: Day, now: number): Day {
   const shift = runningEntry(work, 'shift');
-  return shift && dayOf(shift.start);
-}
-
-/** The two days whose client data may be on the phone. */
-export function cacheWindow(work: Work, today: Day): [Day, Day] {
   const yesterday = dayPlus(today, -1);
-  return openShiftDay(work) === yesterday ? [yesterday, today] : [today, dayPlus(today, 1)];
+  return shift && !isForgotten(shift, now) && dayOf(shift.start) === yesterday ? yesterday : today;
 }

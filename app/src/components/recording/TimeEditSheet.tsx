@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
+import { workWithSentVisits } from '../../store/time.selectors';
 import { useStyles, type Theme } from '../../theme';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -27,7 +28,7 @@ interface Props {
 /** Corrects the start or end of a time entry or an unsigned assignment. */
 export function TimeEditSheet({ target, onClose }: Props): ReactNode {
   const { record } = useRecording();
-  const work = useAppSelector((state) => state.journal.work);
+  const work = useAppSelector((state) => workWithSentVisits(state.journal));
   const range = editRange(work, target, useNow(10 * SECOND));
 
   async function save(picked: number) {

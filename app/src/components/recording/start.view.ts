@@ -21,12 +21,14 @@ export function endBreakQuestion({ journal }: RootState): Question | undefined {
   );
 }
 
-export function startQuestions(state: RootState, assignment: Startable): Question[] {
+export function startQuestions(state: RootState, assignment: Startable, now: number): Question[] {
   const running = selectAssignment(state, runningAssignmentId(state.journal.work) ?? '');
   const worded = {
     other_day: {
       title: t('workTime.ask.dayTitle'),
-      message: t('workTime.ask.dayMessage', { day: formatDay(assignment.date) }),
+      message: t('workTime.ask.dayMessage', {
+        day: formatDay(assignment.copy.planned?.start ?? assignment.date),
+      }),
       confirm: t('workTime.ask.dayConfirm'),
     },
     end_break: endBreakQuestion(state),
@@ -36,5 +38,5 @@ export function startQuestions(state: RootState, assignment: Startable): Questio
       confirm: t('workTime.ask.secondConfirm'),
     },
   };
-  return selectStartQuestions(state, assignment).flatMap((question) => worded[question] ?? []);
+  return selectStartQuestions(state, assignment, now).flatMap((question) => worded[question] ?? []);
 }

@@ -11,7 +11,7 @@ export function useStartAssignment(): (assignment: Startable) => Promise<boolean
   const { record } = useRecording();
   const ask = useAsk();
   return async (assignment) => {
-    for (const question of startQuestions(store.getState(), assignment)) {
+    for (const question of startQuestions(store.getState(), assignment, Date.now())) {
       if (!(await ask(question))) return false;
     }
     return record(startAssignment(assignment.id, selectCopyToStart(store.getState(), assignment)));

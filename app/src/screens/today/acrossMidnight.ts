@@ -1,12 +1,13 @@
-import { HOUR, isStillDue, toMillis } from '@social-care-shift/core';
-import { isSettled, type CarerAssignment } from '../../store/assignments.selectors';
+import { HOUR, toMillis } from '@social-care-shift/core';
+import type { CarerAssignment } from '../../store/assignments.selectors';
+import { isOutstanding } from '../../store/cacheWindow';
 
 /** After a longer wait for the next visit, that visit is another shift's. */
 const LONGEST_WAIT = 6 * HOUR;
 
 /** Of yesterday's visits, those that are still due, each with the rest of its tour. */
 export function stillRunning(yesterday: CarerAssignment[], now: number): CarerAssignment[] {
-  const due = yesterday.filter((visit) => !isSettled(visit) && isStillDue(visit, now));
+  const due = yesterday.filter((visit) => isOutstanding(visit, now));
   const tours = new Set(due.flatMap(({ tourId }) => tourId ?? []));
   return yesterday.filter((visit) => due.includes(visit) || tours.has(visit.tourId ?? ''));
 }

@@ -1,15 +1,8 @@
-import { isForgotten, runningEntry, type Day, type Work } from '@social-care-shift/core';
+import type { Day } from '@social-care-shift/core';
 import moment from 'moment';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
-import { dayOf, dayPlus } from '../../utils/calendar';
-
-/** The day that Today opens on: after midnight in a night shift, still the shift's. */
-export function workingDay(work: Work, today: Day, now: number): Day {
-  const shift = runningEntry(work, 'shift');
-  const yesterday = dayPlus(today, -1);
-  return shift && !isForgotten(shift, now) && dayOf(shift.start) === yesterday ? yesterday : today;
-}
+import { dayPlus } from '../../utils/calendar';
 
 /** Monday to Sunday, moved by a day where today would otherwise lack yesterday or tomorrow. */
 export function weekOf(date: Day, today: Day): Day[] {

@@ -1,15 +1,17 @@
 import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
-import { compareText, workStatus } from '@social-care-shift/core';
+import { workStatus, type Tour } from '@social-care-shift/core';
 import { useCallback, useDeferredValue, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { useDay, type CarerDay } from '../../hooks/usePlan';
+import type { CarerDay } from '../../hooks/usePlan';
 import { useReveal, type Reveal } from '../../hooks/useReveal';
 import { useAppSelector } from '../../hooks/useSession';
 import {
+  byPlan,
+  selectAssignmentsOn,
+  selectDay,
   selectUnfinishedAssignments,
   type CarerAssignment,
 } from '../../store/assignments.selectors';
-import { selectIsInWindow } from '../../store/time.selectors';
 import { dayPlus } from '../../utils/calendar';
 import { followingOn, stillRunning } from './acrossMidnight';
 import { nextAssignment, type NextAssignment } from './today.view';
@@ -35,21 +37,28 @@ export function useListedTour(shown: ShownDay, ownDay: CarerDay, now: number): L
   });
 }
 
-/** The working day with what is due on the other side of midnight, from the other cached day. */
+/** The working day, with what is due on the other side of either midnight. */
 function useWholeNight({ home, isHome }: ShownDay, day: CarerDay, now: number): CarerDay {
-  const looksBack = useAppSelector((state) => selectIsInWindow(state, dayPlus(home, -1)));
   const isOnShift = useAppSelector((state) => workStatus(state.journal.work) !== 'off');
-  const other = useDay(dayPlus(home, looksBack ? -1 : 1));
-  const due = looksBack
-    ? stillRunning(other.assignments, now)
-    : followingOn(day.assignments, other.assignments, isOnShift, now);
+  const before = useDayAtHand(dayPlus(home, -1));
+  const after = useDayAtHand(dayPlus(home, 1));
+  const due = [
+    ...stillRunning(before.assignments, now),
+    ...followingOn(day.assignments, after.assignments, isOnShift, now),
+  ];
   if (!isHome || due.length === 0) return day;
   return {
     ...day,
-    tours: [...day.tours, ...other.tours],
-    assignments: [...day.assignments, ...due].sort((a, b) =>
-      compareText(a.plannedStart, b.plannedStart),
-    ),
+    tours: [before, day, after].flatMap(({ tours }) => tours ?? []),
+    assignments: [...day.assignments, ...due].sort(byPlan),
+  };
+}
+
+/** What the phone has of a day, without fetching it. */
+function useDayAtHand(date: string): { assignments: CarerAssignment[]; tours?: Tour[] } {
+  return {
+    assignments: useAppSelector((state) => selectAssignmentsOn(state, date), shallowEqual),
+    tours: useAppSelector((state) => selectDay(state, date)?.tours),
   };
 }
 

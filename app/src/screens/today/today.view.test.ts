@@ -2,8 +2,9 @@ import { BLANK_RECORD, copyOf, NO_WORK, type Work } from '@social-care-shift/cor
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { plannedAssignment } from '../../testing/fixtures';
 import { entry, local, workOf } from '../../testing/timeEntries';
+import { workingDay } from '../../utils/calendar';
 import { followingOn, stillRunning } from './acrossMidnight';
-import { dayTitle, weekOf, workingDay } from './days.view';
+import { dayTitle, weekOf } from './days.view';
 import { nextAssignment, rowView, tourGroups, workHint } from './today.view';
 
 const DAY = '2027-01-06';

@@ -1,6 +1,6 @@
 import { useAppSelector, useSession } from '../../hooks/useSession';
 import { runtimeChanged } from '../../store/runtime.slice';
-import { workingDay } from './days.view';
+import { workingDay } from '../../utils/calendar';
 
 export interface ShownDay {
   date: string;

@@ -2,15 +2,18 @@ import {
   changedThings,
   entriesOfKind,
   HOUR,
+  isStillDue,
   isUnfinished,
   keepThings,
   recordOf,
-  startsWithin,
   toInstant,
+  workDayOf,
   type Day,
   type Thing,
+  type TimeEntry,
+  type Work,
 } from '@social-care-shift/core';
-import { startOfDay } from '../../utils/calendar';
+import { dayOf, dayPlus, startOfDay } from '../../utils/calendar';
 import { keepWhere } from '../../utils/tables';
 import type { Journal } from './journal';
 import { isDismissible, keyOf, keysOf } from './outbox';
@@ -23,25 +26,36 @@ export function withoutOldWork(journal: Journal, firstDay: Day, now: number): Jo
   const sentSince = toInstant(now - KEEP_SENT_FOR);
   const sent = journal.sent.filter(({ sentAt }) => sentAt > sentSince);
   const [unsent, justSent] = [keysOf(journal.outbox), keysOf(sent)];
+  const isOfRecentDay = inWorkDaySince(work, dayPlus(dayOf(now), -1));
   const windowStart = startOfDay(firstDay);
-  const isRecent = (time: string | undefined): boolean => !time || time >= windowStart;
-  const recentShifts = entriesOfKind(work, 'shift').filter(({ end }) => isRecent(end));
 
   function isCurrent(thing: Thing): boolean {
     if (thing.entity === 'assignment') {
       const record = recordOf(work, thing.entityId);
-      if (isUnfinished(record) || (record.planned?.date ?? '') >= firstDay) return true;
-      return !!record.signature && isRecent(record.signature.signedAt);
+      const { planned, signature, missed } = record;
+      if (isUnfinished(record) || (planned?.date ?? '') >= firstDay) return true;
+      // Without its record, a visit that is still due would look undone in a plan fetched earlier.
+      if (planned && isStillDue({ plannedStart: planned.start }, now)) return true;
+      return (signature?.signedAt ?? missed?.at ?? '') >= windowStart;
     }
     const entry = thing.entity === 'timeEntry' && work.entries[thing.entityId];
-    if (!entry) return justSent.has(keyOf(thing));
-    return isRecent(entry.end) || recentShifts.some((shift) => startsWithin(entry, shift));
+    return entry ? isOfRecentDay(entry) : justSent.has(keyOf(thing));
   }
 
   return keepOnly(
     sent.length < journal.sent.length ? { ...journal, sent } : journal,
     (thing) => unsent.has(keyOf(thing)) || isCurrent(thing),
   );
+}
+
+/** Time entries hold no client data, and stay a day longer to be edited. A work day goes as a whole. */
+function inWorkDaySince(work: Work, day: Day): (entry: TimeEntry) => boolean {
+  const shifts = entriesOfKind(work, 'shift');
+  const since = startOfDay(day);
+  const workDay = (entry: TimeEntry): Day => workDayOf(entry, shifts, dayOf);
+  const recent = Object.values(work.entries).filter(({ end }) => !end || end >= since);
+  const days = new Set(recent.map(workDay));
+  return (entry) => days.has(workDay(entry));
 }
 
 /** What waits on the phone after signing out: what exists nowhere else, or may yet be accepted. */
