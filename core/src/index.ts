@@ -9,6 +9,7 @@ export * from './assignment/services';
 export * from './assignment/signing';
 export * from './assignment/strokesSvg';
 export * from './chatClose';
+export * from './corrections';
 export * from './leftRunning';
 export * from './limits';
 export * from './notes';

@@ -39,7 +39,9 @@ export type ViolationCode =
   | 'missing_strokes'
   | 'no_open_shift'
   | 'no_such_time'
-  | 'edit_out_of_range';
+  | 'edit_out_of_range'
+  | 'empty_correction'
+  | 'impossible_times';
 
 export interface Violation {
   violation: ViolationCode;

@@ -13,6 +13,8 @@ export { Text, TextScaleLimit } from './common/Text';
 export { Ticking } from './common/Ticking';
 export { TileLine } from './common/TileLine';
 export { Touchable } from './common/Touchable';
+export { Corrections } from './corrections/Corrections';
+export { OverlongPrompt } from './corrections/OverlongPrompt';
 export { Choice } from './forms/Choice';
 export { DayPicker } from './forms/DayPicker';
 export { FormField } from './forms/FormField';

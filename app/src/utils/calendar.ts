@@ -3,6 +3,7 @@ import {
   byStart,
   isForgotten,
   MINUTE,
+  nearestTimeOfDay,
   runningEntry,
   toInstant,
   workDayOf,
@@ -29,6 +30,14 @@ export const dayPlus: (day: Day, days: number) => Day = weakMapMemoize((day: Day
 
 export function startOfDay(day: Day): Instant {
   return moment(day).toISOString();
+}
+
+/** The instant nearest to `around` at which this phone's clock shows these minutes since midnight. */
+export function nearestLocalTime(timeOfDay: number, around: number): number {
+  return nearestTimeOfDay(timeOfDay, around, (millis) => {
+    const local = new Date(millis);
+    return local.getHours() * 60 + local.getMinutes();
+  });
 }
 
 /** Those of a carer's entries that belong to one work day, in order. */

@@ -1,20 +1,20 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { t } from '../../i18n';
 import { formatTimeOfDay } from '../../i18n/format';
 import { useActiveTheme } from '../../theme';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 export interface ClockPickerProps {
+  label: string;
   value: number;
   /** Minutes since local midnight. Which day that means is for the caller to decide. */
   onPick: (timeOfDay: number) => void;
 }
 
 /** Shows a time, and opens the platform's time picker when tapped. */
-export function ClockPicker({ value, onPick }: ClockPickerProps): ReactNode {
+export function ClockPicker({ label, value, onPick }: ClockPickerProps): ReactNode {
   const { colors, dark } = useActiveTheme();
   const picker = {
     mode: 'time' as const,
@@ -24,7 +24,7 @@ export function ClockPicker({ value, onPick }: ClockPickerProps): ReactNode {
   if (Platform.OS === 'android') {
     return (
       <Touchable
-        aria-label={`${t('common.picker.time')} ${formatTimeOfDay(value)}`}
+        aria-label={`${label} ${formatTimeOfDay(value)}`}
         onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: true })}
       >
         <Text variant="display" tabular centered maxFontSizeMultiplier={1.2}>
@@ -37,7 +37,7 @@ export function ClockPicker({ value, onPick }: ClockPickerProps): ReactNode {
     <DateTimePicker
       {...picker}
       display="compact"
-      accessibilityLabel={t('common.picker.time')}
+      accessibilityLabel={label}
       // iOS has no 24-hour switch; it follows the locale.
       locale="de-DE"
       accentColor={colors.fill}

@@ -1,16 +1,15 @@
 import moment from 'moment';
 import { useState, type ReactNode } from 'react';
-import { t } from '../../i18n';
 import { formatTimeOfDay } from '../../i18n/format';
 import { BrowserPicker } from './BrowserPicker';
 import type { ClockPickerProps } from './ClockPicker';
 
-export function ClockPicker({ value, onPick }: ClockPickerProps): ReactNode {
+export function ClockPicker({ label, value, onPick }: ClockPickerProps): ReactNode {
   const [clearedAt, setClearedAt] = useState<number>();
   return (
     <BrowserPicker
       type="time"
-      label={t('common.picker.time')}
+      label={label}
       value={clearedAt === value ? '' : formatTimeOfDay(value)}
       onChange={(typed) => {
         setClearedAt(typed ? undefined : value);

@@ -1,22 +1,19 @@
 import type { ReactNode } from 'react';
 import { t } from '../../i18n';
 import { Button } from '../common/Button';
-import { Text } from '../common/Text';
 import { Sheet } from '../overlays/Sheet';
 import { FormField } from './FormField';
 import { useNoteForm } from './useNoteForm';
 
 interface Props {
   note?: string;
-  /** Says why a note is asked for. */
-  hint?: string;
   /** Resolves to whether the note was taken. If not, the sheet stays open with the text. */
   onSave: (note: string) => Promise<boolean>;
   onClose: () => void;
 }
 
 /** A note to the office. */
-export function NoteSheet({ note = '', hint, onSave, onClose }: Props): ReactNode {
+export function NoteSheet({ note = '', onSave, onClose }: Props): ReactNode {
   const { form, leave } = useNoteForm(note, onClose);
   const save = form.handleSubmit(async (values) => {
     if (await onSave(values.note)) onClose();
@@ -28,7 +25,6 @@ export function NoteSheet({ note = '', hint, onSave, onClose }: Props): ReactNod
       onClose={leave}
       footer={<Button label={t('common.save')} onPress={save} />}
     >
-      {hint && <Text color="muted">{hint}</Text>}
       <FormField
         control={form.control}
         name="note"

@@ -11,13 +11,14 @@ import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { workWithSentVisits } from '../../store/time.selectors';
 import { useStyles, type Theme } from '../../theme';
+import { nearestLocalTime } from '../../utils/calendar';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { ClockPicker } from '../forms/ClockPicker';
 import { Sheet } from '../overlays/Sheet';
-import { instantOfPick, timeEditView } from './timeEdit.view';
+import { timeEditView } from './timeEdit.view';
 import { useRecording } from './useRecording';
 
 interface Props {
@@ -63,7 +64,11 @@ function TimeForm({ range, onSave }: FormProps): ReactNode {
           onPress={() => setPicked(picked - MINUTE)}
         />
         <View style={styles.clock}>
-          <ClockPicker value={picked} onPick={(time) => setPicked(instantOfPick(range, time))} />
+          <ClockPicker
+            label={t('common.picker.time')}
+            value={picked}
+            onPick={(time) => setPicked(nearestLocalTime(time, range.captured))}
+          />
         </View>
         <IconButton
           repeats

@@ -1,6 +1,7 @@
 import { editRange, type TimeEntry } from '@social-care-shift/core';
 import { entry, local, workOf } from '../../testing/timeEntries';
-import { instantOfPick, timeEditView } from './timeEdit.view';
+import { nearestLocalTime } from '../../utils/calendar';
+import { timeEditView } from './timeEdit.view';
 
 const endOf = (edited: TimeEntry, ...others: TimeEntry[]) =>
   editRange(
@@ -30,5 +31,5 @@ test('refuses a time outside with its reason, and lets the carer step back towar
 
 test('23:55 picked for an end at 00:05 means the evening before', () => {
   const afterMidnight = endOf(entry('shift', '2027-01-05T16:00', '00:05'));
-  expect(instantOfPick(afterMidnight, 23 * 60 + 55)).toBe(local('2027-01-05T23:55'));
+  expect(nearestLocalTime(23 * 60 + 55, afterMidnight.captured)).toBe(local('2027-01-05T23:55'));
 });

@@ -1,4 +1,4 @@
-import { brokenBound, MINUTE, nearestTimeOfDay, type EditRange } from '@social-care-shift/core';
+import { brokenBound, MINUTE, type EditRange } from '@social-care-shift/core';
 import { t } from '../../i18n';
 import { formatTimeOfDay, formatTimeRange } from '../../i18n/format';
 
@@ -31,12 +31,4 @@ export function timeEditView(range: EditRange, picked: number): TimeEditView {
     canGoEarlier: brokenBound(range, picked - MINUTE) !== range.earliest,
     canGoLater: brokenBound(range, picked + MINUTE) !== range.latest,
   };
-}
-
-/** The instant that a time of day on this phone's clock means for the time being edited. */
-export function instantOfPick(range: EditRange, timeOfDay: number): number {
-  return nearestTimeOfDay(timeOfDay, range.captured, (millis) => {
-    const local = new Date(millis);
-    return local.getHours() * 60 + local.getMinutes();
-  });
 }

@@ -17,8 +17,6 @@ export const assignment = bilingual(
     startTravel: 'Start travel',
     call: 'Call {{number}}',
     cannotCall: 'The call was not started.',
-    overlong:
-      'This visit ran much longer than planned. If you left earlier, tell the office the true time.',
     times: {
       title: 'Times',
       start: 'Start',
@@ -70,8 +68,6 @@ export const assignment = bilingual(
     startTravel: 'Fahrt beginnen',
     call: '{{number}} anrufen',
     cannotCall: 'Der Anruf wurde nicht gestartet.',
-    overlong:
-      'Dieser Einsatz lief viel länger als geplant. Falls Sie früher gegangen sind, nennen Sie dem Büro die richtige Zeit.',
     times: {
       title: 'Zeiten',
       start: 'Beginn',

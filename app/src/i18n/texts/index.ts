@@ -1,6 +1,7 @@
 export { assignment } from './assignment';
 export { chat } from './chat';
 export { common } from './common';
+export { correction } from './correction';
 export { outcome } from './outcome';
 export { planNews } from './planNews';
 export { refusal } from './refusal';

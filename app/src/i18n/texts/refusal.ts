@@ -20,6 +20,8 @@ export const refusal = bilingual(
     no_open_shift: 'Start your shift before you take a break.',
     no_such_time: 'This time can no longer be changed.',
     edit_out_of_range: 'This time is outside the allowed range.',
+    empty_correction: 'Change a time, or write a note.',
+    impossible_times: 'The end must be after the start, and neither can lie in the future.',
   } as const satisfies Record<ViolationCode, string>,
   {
     not_started: 'Beginnen Sie zuerst den Einsatz.',
@@ -39,5 +41,7 @@ export const refusal = bilingual(
     no_open_shift: 'Beginnen Sie vor der Pause Ihren Dienst.',
     no_such_time: 'Diese Zeit lässt sich nicht mehr ändern.',
     edit_out_of_range: 'Diese Zeit liegt außerhalb des erlaubten Bereichs.',
+    empty_correction: 'Ändern Sie eine Zeit oder schreiben Sie eine Notiz.',
+    impossible_times: 'Das Ende muss nach dem Beginn liegen, und keines von beiden in der Zukunft.',
   },
 );

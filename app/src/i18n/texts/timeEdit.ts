@@ -6,7 +6,7 @@ export const timeEdit = bilingual(
     earlier: 'One minute earlier',
     later: 'One minute later',
     range: 'Recorded at {{captured}}. Allowed: {{range}}.',
-    explanation: 'The office sees every edit. For more than 15 minutes, write a note instead.',
+    explanation: 'The office sees every edit. For more than 15 minutes, ask for a correction.',
     earliest: 'Not before {{time}}: {{reason}}',
     latest: 'Not after {{time}}: {{reason}}',
     reason: {
@@ -26,7 +26,7 @@ export const timeEdit = bilingual(
     earlier: 'Eine Minute früher',
     later: 'Eine Minute später',
     range: 'Erfasst um {{captured}}. Erlaubt: {{range}}.',
-    explanation: 'Das Büro sieht jede Änderung. Für mehr als 15 Minuten schreiben Sie eine Notiz.',
+    explanation: 'Das Büro sieht jede Änderung. Für mehr als 15 Minuten melden Sie eine Korrektur.',
     earliest: 'Nicht vor {{time}}: {{reason}}',
     latest: 'Nicht nach {{time}}: {{reason}}',
     reason: {

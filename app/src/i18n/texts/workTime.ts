@@ -50,7 +50,6 @@ export const workTime = bilingual(
       unsigned_one: '{{count}} assignment is not signed yet: {{clients}}',
       unsigned_other: '{{count}} assignments are not signed yet: {{clients}}',
       done: 'Done',
-      overlong: 'This shift lasted {{duration}}. Please tell the office when it really ended.',
     },
     entries: {
       title: 'Time entries',
@@ -113,7 +112,6 @@ export const workTime = bilingual(
       unsigned_one: '{{count}} Einsatz ist noch ohne Unterschrift: {{clients}}',
       unsigned_other: '{{count}} Einsätze sind noch ohne Unterschrift: {{clients}}',
       done: 'Fertig',
-      overlong: 'Dieser Dienst dauerte {{duration}}. Bitte nennen Sie dem Büro das wirkliche Ende.',
     },
     entries: {
       title: 'Zeiten',

@@ -2,6 +2,7 @@ import { HOUR, MINUTE, recordOf } from '@social-care-shift/core';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { todaysFixtures } from '../../testing/fixtures';
+import { pickTime } from '../../testing/pickTime';
 import { renderApp, tap, type } from '../../testing/renderApp';
 import { draw } from '../signature/testing/draw';
 
@@ -101,14 +102,15 @@ test('a phone number in the notes is dialled with a tap', async () => {
   expect(dial).toHaveBeenCalledWith('tel:01713920012');
 });
 
-test('ending an overlong visit asks for a note to the office', async () => {
-  const { record } = await startVisit();
+test('ending an overlong visit asks for its true end, and shows that beside it', async () => {
+  await startVisit();
   await tap('All as planned');
   jest.setSystemTime(Date.now() + 3 * HOUR);
   await tap('End');
-  await type('Note', 'I left at 07:45.');
+  await pickTime('True end', '07:45');
   await tap('Save');
-  expect(record()).toMatchObject({ status: 'ended', note: 'I left at 07:45.' });
+  expect(screen.getByText('True end 07:45')).toBeOnTheScreen();
+  expect(screen.getByText('3 h 0 min')).toBeOnTheScreen();
 });
 
 test('a record that the gateway refuses says so', async () => {

@@ -30,6 +30,7 @@ import { checklistLines } from './services.view';
 import { ServicesCard } from './ServicesCard';
 import { TimesCard } from './TimesCard';
 import { useVisitScroll } from './useVisitScroll';
+import { VisitCorrections } from './VisitCorrections';
 import { WaysOut } from './WaysOut';
 
 export function AssignmentScreen({ route, navigation }: ScreenProps<'Assignment'>): ReactNode {
@@ -47,7 +48,7 @@ export function AssignmentScreen({ route, navigation }: ScreenProps<'Assignment'
 function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
   const { record } = useRecording();
   const contentStyle = useContentStyle();
-  const [noteRequest, setNoteRequest] = useState<{ hint?: string }>();
+  const [sheet, setSheet] = useState<'note' | 'overlong'>();
   const catalogue = useAppSelector((state) => state.plan.catalogue);
   const { id, plannedServices, rejection } = assignment;
   const { note, actualEnd, services, omitted } = assignment.record;
@@ -57,6 +58,7 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
     ({ journal }) => stage !== 'complete' || offersTravel(assignment.record, journal.work),
   );
   const { scrollProps, contentRef, targetRef, showTarget } = useVisitScroll(assignment);
+  const closeSheet = () => setSheet(undefined);
   const showServices = () => showTarget({ animated: true });
 
   const nextStep = hasNextStep && (
@@ -65,7 +67,7 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
       <NextStep
         assignment={assignment}
         onEndRefused={showServices}
-        onEndedOverlong={() => setNoteRequest({ hint: t('assignment.overlong') })}
+        onEndedOverlong={() => setSheet('overlong')}
       />
     </>
   );
@@ -87,15 +89,21 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
           <View ref={omitted ? undefined : targetRef} collapsable={false}>
             <ServicesCard assignment={assignment} lines={lines} onAllTicked={showServices} />
           </View>
-          <LowerCards assignment={assignment} onEditNote={() => setNoteRequest({})} />
+          <LowerCards assignment={assignment} onEditNote={() => setSheet('note')} />
+          {actualEnd && (
+            <VisitCorrections
+              assignment={assignment}
+              isPrompting={sheet === 'overlong'}
+              onPrompted={closeSheet}
+            />
+          )}
         </View>
       </ScrollView>
-      {noteRequest && (
+      {sheet === 'note' && (
         <NoteSheet
           note={note}
-          hint={noteRequest.hint}
           onSave={(text) => record(noteAssignment(id, text))}
-          onClose={() => setNoteRequest(undefined)}
+          onClose={closeSheet}
         />
       )}
     </Screen>

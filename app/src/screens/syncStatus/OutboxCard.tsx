@@ -22,9 +22,9 @@ interface Props {
 
 export const OutboxCard = memo(function OutboxCard({ item, nextAttemptAt }: Props): ReactNode {
   const { sendAgain, dismiss } = useSession();
+  const visitId = (item.entity === 'correction' && item.payload.targetId) || item.entityId;
   const { symbol, title, detail } = useAppSelector(
-    (state) =>
-      itemView(item, state.runtime.today, selectAssignment(state, item.entityId)?.clientName),
+    (state) => itemView(item, state.runtime.today, selectAssignment(state, visitId)?.clientName),
     shallowEqual,
   );
   const trouble = useAppSelector((state) => troubleText(item, selectSyncStatus(state).saveFailed));

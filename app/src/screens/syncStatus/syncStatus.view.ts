@@ -1,4 +1,5 @@
 import { lookUp, type ActivityType, type TimeEntry } from '@social-care-shift/core';
+import { describeCorrection } from '../../components/corrections/correction.view';
 import { t } from '../../i18n';
 import { entryName, formatTimeOrDay } from '../../i18n/format';
 import {
@@ -27,7 +28,7 @@ const REFUSALS = {
   no_service: 'services',
 } as const;
 
-/** An undone start no longer names its client, so that comes from the plan. */
+/** An undone start or a correction names no client, so that comes from the plan. */
 export function itemView(item: OutboxItem, today: string, plannedClient?: string): ItemView {
   const at = (name: string | undefined, time: string): string =>
     [name, formatTimeOrDay(time, today)].filter(Boolean).join(' · ');
@@ -59,8 +60,8 @@ export function itemView(item: OutboxItem, today: string, plannedClient?: string
       const { kind, askedAt } = item.payload;
       return {
         symbol: kind,
-        title: at(t(`sync.what.${kind}`), askedAt),
-        detail: t('sync.what.correction'),
+        title: at(plannedClient ?? t(`workTime.kind.${kind}`), askedAt),
+        detail: `${t('sync.what.correction')}: ${describeCorrection(item.payload)}`,
       };
     }
   }

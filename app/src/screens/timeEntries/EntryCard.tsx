@@ -9,6 +9,7 @@ import {
   ButtonRow,
   Card,
   CardRow,
+  Corrections,
   ENTRY_ICONS,
   IconButton,
   NoteSheet,
@@ -16,6 +17,7 @@ import {
   TimeEditSheet,
   ToneChip,
 } from '../../components';
+import { entrySubject } from '../../components/corrections/subjects';
 import { useRecording } from '../../components/recording/useRecording';
 import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
@@ -83,6 +85,7 @@ export function EntryCard({ entry, date, now }: Props): ReactNode {
         </View>
       )}
       {entry.note && <Banner tone="neutral" icon={MessageSquareText} message={entry.note} />}
+      <Corrections subjects={[entrySubject(entry, date)]} name={`${name}, ${edges[0]?.time}`} />
       {sheet === 'note' && (
         <NoteSheet
           note={entry.note}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pickTime } from '../../testing/pickTime';
 import { renderApp, tap, type } from '../../testing/renderApp';
 import { local } from '../../testing/timeEntries';
 
@@ -31,4 +32,22 @@ test('a typed note is not dropped without a question', async () => {
   await tap('Keep writing');
   await tap('Save');
   expect(screen.getByText('Began at the depot')).toBeOnTheScreen();
+});
+
+test('a break that was never recorded is reported offline, shown, and sent later', async () => {
+  const { gateway, setOnline } = await renderApp();
+  await setOnline(false);
+  await tap('Start shift');
+  jest.setSystemTime(local('13:00'));
+  await tap('Time entries');
+  await tap(/^Ask for a correction: Shift or break/);
+  await pickTime('True start', '09:00');
+  await pickTime('True end', '09:30');
+  await tap('Save');
+  expect(screen.getByText(/^Break not recorded · 09:00 – 09:30\sNot sent yet$/)).toBeOnTheScreen();
+
+  await tap(/^Sync status/);
+  expect(screen.getByText(/^Request for a correction: Break not recorded/)).toBeOnTheScreen();
+  await setOnline(true);
+  expect(gateway.received.map(({ entity }) => entity)).toEqual(['timeEntry', 'correction']);
 });

@@ -18,7 +18,7 @@ import { DaysOfWeek } from './DaysOfWeek';
 import { NextBar } from './NextBar';
 import { PlanState } from './PlanState';
 import { useListedTour, useOwnRefresh, useRevealRow } from './today.hooks';
-import { needsAttention } from './today.view';
+import { needsAttention, progressOf } from './today.view';
 import { TodayBanners } from './TodayBanners';
 import { TodayHeader } from './TodayHeader';
 import { useShownDay } from './useShownDay';
@@ -64,6 +64,9 @@ export function TodayScreen(): ReactNode {
             <Button kind="plain" label={t('today.backToToday')} onPress={() => pick(home)} />
           )}
           <WorkCard
+            progress={
+              isHome && day.assignments.length > 0 ? progressOf(day.assignments) : undefined
+            }
             pickedDay={
               isHome ? undefined : dayLine(current.entries, date, current.plan === 'known')
             }

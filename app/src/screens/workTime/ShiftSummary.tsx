@@ -1,20 +1,10 @@
-import { MINUTE, noteEntry, type TimeEntry } from '@social-care-shift/core';
+import { MINUTE, type TimeEntry } from '@social-care-shift/core';
 import Signature from 'lucide-react-native/icons/signature';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import {
-  Banner,
-  Button,
-  Card,
-  CardRow,
-  NoteSheet,
-  Sheet,
-  StatusNotices,
-  Text,
-} from '../../components';
-import { useRecording } from '../../components/recording/useRecording';
+import { Banner, Button, Card, CardRow, Sheet, StatusNotices, Text } from '../../components';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
@@ -23,26 +13,15 @@ import { shiftSummaryView } from './workTime.view';
 
 interface Props {
   shift: TimeEntry;
+  progress?: string;
   onClose: () => void;
 }
 
 /** Shown once the shift has ended, so none of its warnings can block that. */
-export function ShiftSummary({ shift, onClose }: Props): ReactNode {
-  const { record } = useRecording();
+export function ShiftSummary({ shift, progress, onClose }: Props): ReactNode {
   const entries = useAppSelector((state) => state.journal.work.entries);
   const view = shiftSummaryView(shift, Object.values(entries), useNow(MINUTE));
-  const [wasAsked, setAsked] = useState(false);
 
-  if (view.overlong && !wasAsked) {
-    return (
-      <NoteSheet
-        note={shift.note}
-        hint={view.overlong}
-        onSave={(note) => record(noteEntry(shift.id, note))}
-        onClose={() => setAsked(true)}
-      />
-    );
-  }
   return (
     <Sheet
       title={t('workTime.summary.title')}
@@ -72,6 +51,7 @@ export function ShiftSummary({ shift, onClose }: Props): ReactNode {
         {view.workedThatDay && (
           <CardRow label={t('workTime.summary.workedThatDay')} value={view.workedThatDay} />
         )}
+        {progress && <CardRow label={t('today.assignments')} value={progress} />}
       </Card>
       <LooseEnds />
     </Sheet>

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp, tap, type } from '../../testing/renderApp';
+import { pickTime } from '../../testing/pickTime';
+import { renderApp, tap } from '../../testing/renderApp';
 import { local } from '../../testing/timeEntries';
 
 async function tapAt(time: string, button: string) {
@@ -37,15 +38,38 @@ test('too little rest and loose ends are named, and the shift ends all the same'
   expect(screen.getByText('Off duty')).toBeOnTheScreen();
 });
 
-test('ending an overlong shift asks for a note, which reaches the office', async () => {
+test('ending an overlong shift asks for its true end, which reaches the office', async () => {
   const { gateway } = await renderApp();
   await tapAt('08:00', 'Start shift');
   await tapAt('23:00', 'End shift');
-  await type('Note', 'Left at 14:00');
+  expect(screen.getByText(/^This shift lasted 15 h 0 min/)).toBeOnTheScreen();
+  await pickTime('True end', '14:00');
   await tap('Save');
 
-  expect(screen.getByText('Shift ended')).toBeOnTheScreen();
-  expect(gateway.received.at(-1)).toMatchObject({ payload: { entry: { note: 'Left at 14:00' } } });
+  expect(screen.getByText('08:00 – 23:00')).toBeOnTheScreen();
+  expect(gateway.received.at(-1)).toMatchObject({
+    entity: 'correction',
+    payload: { kind: 'shift', date: '2027-01-06', end: new Date(local('14:00')).toISOString() },
+  });
+});
+
+test('a travel that ran for hours is asked about, also when a visit stopped it', async () => {
+  await renderApp();
+  await tap('Activity');
+  await tapAt('07:30', 'Start');
+  await tap('Close');
+  await tapAt('12:30', 'Start');
+  expect(screen.queryByText(/^This activity lasted/)).toBeNull();
+  await tap('Back');
+  expect(screen.getByText(/^This activity lasted 5 h 0 min/)).toBeOnTheScreen();
+});
+
+test('under another day the card shows that day’s time, not today’s', async () => {
+  await renderApp();
+  await tap('Start shift');
+  await tap(/^Tuesday/, 'radio');
+  expect(screen.getByText('No shift on this day')).toBeOnTheScreen();
+  expect(screen.queryByText('0 min')).toBeNull();
 });
 
 test('an activity that a break paused is resumed from the sheet, after a question', async () => {

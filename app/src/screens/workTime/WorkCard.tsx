@@ -1,6 +1,7 @@
 import {
   endBreak,
   endShift,
+  minutesOf,
   runningEntry,
   startBreak,
   startShift,
@@ -22,15 +23,18 @@ import {
   ButtonRow,
   Card,
   ENTRY_ICONS,
+  OverlongPrompt,
   Ticking,
   TileLine,
 } from '../../components';
+import { entrySubject, workDayIn } from '../../components/corrections/subjects';
 import { useRecording } from '../../components/recording/useRecording';
 import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { entryName, formatTimer } from '../../i18n/format';
 import { ShiftSummary } from './ShiftSummary';
 import { TimeLink } from './TimeLink';
+import { useOverlongEntry } from './useOverlongEntry';
 import { statusLine, type WorkLine } from './workTime.view';
 
 const LOOKS = {
@@ -42,25 +46,29 @@ const LOOKS = {
 interface Props {
   /** The time of a day that the carer has picked, which then takes the place of today's. */
   pickedDay?: WorkLine;
+  /** How many of the shift's assignments are done, for its summary. */
+  progress?: string;
 }
 
 /** Whether the carer is off, working or on break, and the buttons that change it. */
-export function WorkCard({ pickedDay }: Props): ReactNode {
+export function WorkCard({ pickedDay, progress }: Props): ReactNode {
   const { record } = useRecording();
   const work = useAppSelector((state) => state.journal.work);
   const today = useAppSelector((state) => state.runtime.today);
   const [isChoosing, setChoosing] = useState(false);
-  const [endedShiftId, setEndedShiftId] = useState<string>();
+  const [ended, setEnded] = useState<{ shiftId: string; progress?: string }>();
+  const [overlong, settleOverlong] = useOverlongEntry(work);
   const status = workStatus(work);
   const look = { ...LOOKS[status], title: t(`workTime.status.${status}`) };
   const current = statusLine(work, today);
   const activity = runningEntry(work, 'activity');
-  const endedShift = endedShiftId && work.entries[endedShiftId];
+  const endedShift = ended && work.entries[ended.shiftId];
   const button = { kind: 'outlined', large: false } as const;
 
   async function finishShift() {
     const shift = runningEntry(work, 'shift');
-    if (await record(endShift)) setEndedShiftId(shift?.id);
+    // A night's assignments leave the list as its shift ends, so the summary keeps their count.
+    if (shift && (await record(endShift))) setEnded({ shiftId: shift.id, progress });
   }
 
   return (
@@ -106,7 +114,21 @@ export function WorkCard({ pickedDay }: Props): ReactNode {
         )}
       </ButtonRow>
       {isChoosing && <ActivitySheet onClose={() => setChoosing(false)} />}
-      {endedShift && <ShiftSummary shift={endedShift} onClose={() => setEndedShiftId(undefined)} />}
+      {overlong && !isChoosing && (
+        <OverlongPrompt
+          key={overlong.id}
+          subject={entrySubject(overlong, workDayIn(work, overlong.start))}
+          minutes={minutesOf(overlong, 0)}
+          onClose={settleOverlong}
+        />
+      )}
+      {endedShift && !overlong && (
+        <ShiftSummary
+          shift={endedShift}
+          progress={ended.progress}
+          onClose={() => setEnded(undefined)}
+        />
+      )}
     </Card>
   );
 }

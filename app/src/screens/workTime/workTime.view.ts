@@ -1,7 +1,6 @@
 import {
   breakWarnings,
   entriesOfKind,
-  isOverlong,
   lastEnd,
   runningEntry,
   totalSeconds,
@@ -75,8 +74,6 @@ export interface ShiftSummaryView {
   /** Only when the day had other shifts. */
   workedThatDay?: string;
   warnings: BreakWarning[];
-  /** Asks for the true end of a shift that ran too long to be believed. */
-  overlong?: string;
 }
 
 export function shiftSummaryView(
@@ -96,9 +93,6 @@ export function shiftSummaryView(
         ? formatHoursMinutes(workTotals(shifts, entries, now).workedMinutes)
         : undefined,
     warnings: breakWarnings(totals),
-    overlong: isOverlong(shift, now)
-      ? t('workTime.summary.overlong', { duration: formatHoursMinutes(totals.shiftMinutes) })
-      : undefined,
   };
 }
 

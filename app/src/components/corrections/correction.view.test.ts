@@ -1,0 +1,48 @@
+import { toInstant } from '@social-care-shift/core';
+import { entry, local } from '../../testing/timeEntries';
+import { correctionView, describeCorrection } from './correction.view';
+import { entrySubject, unrecordedSubjects } from './subjects';
+
+const at = (time: string) => toInstant(local(time));
+const YESTERDAY = '2027-01-05';
+
+test('the true end of a shift that ran overnight lies on the day it began, and only that is asked', () => {
+  const forgotten = entrySubject(entry('shift', '2027-01-05T06:00:20', '05:55'), YESTERDAY);
+  const view = correctionView(forgotten, { start: 6 * 60, end: 14 * 60 + 30 }, local('05:56'));
+  expect(view.request).toEqual({
+    kind: 'shift',
+    targetId: forgotten.targetId,
+    date: YESTERDAY,
+    end: at('2027-01-05T14:30'),
+  });
+  expect(view.rows.map(({ detail }) => detail)).toEqual([undefined, 'recorded 6 Jan, 05:55']);
+  expect(view.duration).toBe('From start to end: 8 h 30 min');
+});
+
+test('a break that a night shift lacks lies after midnight, under the shift’s day', () => {
+  const night = entry('shift', '2027-01-05T22:00', '06:00');
+  const [rest] = unrecordedSubjects(YESTERDAY, [night], local('07:00'));
+  const { request } = correctionView(rest, { start: 180, end: 210 }, local('07:00'));
+  expect(request).toEqual({ kind: 'break', date: YESTERDAY, start: at('03:00'), end: at('03:30') });
+});
+
+test.each([
+  [YESTERDAY, '6 Jan'],
+  ['2026-10-25', '26 Oct'],
+])('a night shift that was never recorded begins on %s', (date, nextDay) => {
+  const [shift] = unrecordedSubjects(date, [], local('07:00'));
+  const { request } = correctionView(shift, { start: 22 * 60, end: 6 * 60 }, local('07:00'));
+  expect(describeCorrection({ ...request, askedAt: at('07:00') })).toBe(
+    `Shift not recorded · 22:00 – ${nextDay}, 06:00`,
+  );
+});
+
+test('a start after the recorded end, or an end in the future, is not possible', () => {
+  const rest = entrySubject(entry('break', '09:00', '09:30'), '2027-01-06');
+  const picks = [{ start: 10 * 60 }, { end: 13 * 60 }, { start: 10 * 60, end: 11 * 60 }];
+  expect(picks.map((one) => correctionView(rest, one, local('12:00')).isPossible)).toEqual([
+    false,
+    false,
+    true,
+  ]);
+});

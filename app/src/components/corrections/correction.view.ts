@@ -1,0 +1,98 @@
+import {
+  couldHaveBeen,
+  HOUR,
+  minutesOf,
+  toInstant,
+  toMillis,
+  wholeMinutes,
+  type Correction,
+  type CorrectionRequest,
+  type Edge,
+  type Instant,
+} from '@social-care-shift/core';
+import moment from 'moment';
+import { t } from '../../i18n';
+import { formatDay, formatHoursMinutes, formatTimeOrDay } from '../../i18n/format';
+import { dayOf, nearestLocalTime } from '../../utils/calendar';
+import type { Subject } from './subjects';
+
+const EDGES = ['start', 'end'] as const;
+
+/** The times of day that the carer has picked, in minutes since midnight. */
+export type Picks = Partial<Record<Edge, number>>;
+
+export interface CorrectionView {
+  rows: { edge: Edge; time: number; detail?: string }[];
+  duration?: string;
+  isPossible: boolean;
+  /** Of recorded times, it holds only those that the carer changed. */
+  request: CorrectionRequest;
+}
+
+export function correctionView(subject: Subject, picks: Picks, now: number): CorrectionView {
+  const { kind, targetId, date } = subject;
+  const start =
+    picks.start === undefined
+      ? undefined
+      : changed(subject.start, pickedStart(subject, picks.start));
+  const shownStart = start ?? subject.start;
+  // The first such time after the start, which is what the end of a forgotten shift means.
+  const end =
+    picks.end === undefined
+      ? undefined
+      : changed(subject.end, nearestLocalTime(picks.end, toMillis(shownStart) + 12 * HOUR));
+  const changes = { start, end };
+  const shown = { start: shownStart, end: end ?? subject.end };
+  const isRecorded = targetId !== undefined;
+
+  return {
+    rows: EDGES.flatMap((edge) => {
+      const time = shown[edge];
+      const recorded = isRecorded && changes[edge] && subject[edge];
+      if (!time) return [];
+      const details = [
+        dayOf(time) !== date && formatDay(time, 'short'),
+        recorded && t('correction.recorded', { time: formatTimeOrDay(recorded, time) }),
+      ];
+      return {
+        edge,
+        time: toMillis(time),
+        detail: details.filter(Boolean).join(' · ') || undefined,
+      };
+    }),
+    duration:
+      shown.end &&
+      t('correction.duration', { duration: formatHoursMinutes(minutesOf(shown, now)) }),
+    // A note must get through also where a wrong clock has recorded impossible times.
+    isPossible: (isRecorded && !start && !end) || couldHaveBeen(shown, now),
+    request: { kind, targetId, date, ...(isRecorded ? changes : shown) },
+  };
+}
+
+function pickedStart({ kind, targetId, date, start }: Subject, timeOfDay: number): number {
+  // A shift makes its own work day. All else lies near the time that the sheet opened on.
+  return kind === 'shift' && targetId === undefined
+    ? moment(date).minutes(timeOfDay).valueOf()
+    : nearestLocalTime(timeOfDay, toMillis(start));
+}
+
+function changed(from: Instant | undefined, to: number): Instant | undefined {
+  return from && wholeMinutes(toMillis(from)) === wholeMinutes(to) ? undefined : toInstant(to);
+}
+
+/** "True end 14:30 · Forgot to end it" */
+export function describeCorrection(correction: Correction): string {
+  const { kind, targetId, date, note } = correction;
+  const times = EDGES.flatMap((edge) => {
+    const time = correction[edge];
+    return time ? { label: t(`correction.${edge}`), clock: formatTimeOrDay(time, date) } : [];
+  });
+  const asked =
+    targetId === undefined
+      ? [
+          t('correction.unrecorded', { name: t(`workTime.kind.${kind}`) }),
+          times.map(({ clock }) => clock).join(' – '),
+        ]
+      : times.map(({ label, clock }) => `${label} ${clock}`);
+  return [...asked, note].filter(Boolean).join(' · ');
+}
