@@ -1,11 +1,9 @@
 import { withStretches } from './assignment/record';
-import { startsWithin } from './time/durations';
-import { adjusted, byStart, closeEntry } from './time/entries';
+import { adjusted, byStart, closeEntry, startsWithin } from './time/entries';
 import { compareText, toMillis } from './time/instant';
+import { OCCUPATIONS } from './time/running';
 import type { Instant, TimeEntry } from './wire';
 import { entriesOfKind, withEntry, withRecord, type Work } from './work';
-
-const OCCUPATIONS = ['break', 'activity', 'assignment'] as const;
 
 /**
  * After a change of phones, something may be left running on one although the carer has moved on

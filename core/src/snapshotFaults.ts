@@ -1,7 +1,7 @@
 import { signedContent } from './assignment/contentHash';
 import { firstStart, lastEnd } from './assignment/record';
 import { isStrokesSvg } from './assignment/strokesSvg';
-import { EDIT_TOLERANCE } from './time/editTolerance';
+import { EDIT_TOLERANCE } from './time/editRange';
 import { toMillis } from './time/instant';
 import type { AssignmentRecord, Correction, Instant, Signature, Snapshot, TimeEntry } from './wire';
 

@@ -1,12 +1,11 @@
 import {
   endAssignmentNow,
   hasWorkedOnInPause,
-  MINUTE,
   pauseAssignment,
   setService,
   startActivity,
   stopActivity,
-  totalDuration,
+  totalMinutes,
 } from '..';
 import { Carer, instant, planFor, start, WASH } from '../testing/carer';
 
@@ -29,7 +28,7 @@ test.each([
 ])('ending now counts the free time since the pause when %s', (_, carer, minutes) => {
   const record = carer.at('08:35', wash).at('08:36:30', endAssignmentNow('A')).record('A');
   expect(record).toMatchObject({ status: 'ended', actualEnd: instant('08:36:30') });
-  expect(Math.floor(totalDuration(record.timeEntries, carer.now) / MINUTE)).toBe(minutes);
+  expect(totalMinutes(record.timeEntries, carer.now)).toBe(minutes);
   const entries = [...record.timeEntries, ...carer.entries('activity')];
   expect(entries.filter(({ end, clockAdjusted }) => !end || clockAdjusted)).toEqual([]);
 });

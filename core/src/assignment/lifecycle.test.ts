@@ -5,7 +5,7 @@ import {
   pauseAssignment,
   removeService,
   setService,
-  totalDuration,
+  totalMinutes,
   undoStart,
   editTime,
 } from '..';
@@ -50,7 +50,7 @@ test('A for 10 minutes, B for 15 and A for 5 more makes A 15 minutes, with no ov
     .at('08:25', endAssignment('B'), start('A'))
     .at('08:30', endAssignment('A'));
   const spans = (id: string) => carer.record(id).timeEntries.map(({ start, end }) => [start, end]);
-  expect(totalDuration(carer.record('A').timeEntries, carer.now)).toBe(15 * MINUTE);
+  expect(totalMinutes(carer.record('A').timeEntries, carer.now)).toBe(15);
   expect(spans('A')).toEqual([['08:00', '08:10'].map(instant), ['08:25', '08:30'].map(instant)]);
   expect(spans('B')).toEqual([['08:10', '08:25'].map(instant)]);
 });
@@ -143,5 +143,5 @@ test('an ended visit can be resumed, and the time in between is not counted', ()
   expect(carer.record('A')).toMatchObject({ status: 'in_progress', actualEnd: undefined });
   carer.at('08:00', endAssignment('A'));
   expect(carer.record('A').actualEnd).toBe(instant('08:00'));
-  expect(totalDuration(carer.record('A').timeEntries, carer.now)).toBe(36 * MINUTE);
+  expect(totalMinutes(carer.record('A').timeEntries, carer.now)).toBe(36);
 });

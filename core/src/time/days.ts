@@ -1,6 +1,5 @@
 import type { AssignmentRecord, Day, Instant, TimeEntry } from '../wire';
-import { startsWithin } from './durations';
-import { byStart } from './entries';
+import { byStart, startsWithin } from './entries';
 import { HOUR, toMillis } from './instant';
 import type { Period } from './minutes';
 

@@ -1,5 +1,5 @@
 import type { AssignmentRecord, Instant, TimeEntry } from '../wire';
-import { DAY, toMillis } from './instant';
+import { DAY, MINUTE, toMillis } from './instant';
 import { minutesOf, minutesWithin, totalMinutes, totalSeconds, type Period } from './minutes';
 
 /** Longer than a phone lies in a drawer over a holiday or an illness. */
@@ -16,6 +16,19 @@ export function isForgotten(entry: Timed, now: number): boolean {
 /** A shift, break or activity too long to be believed without asking. */
 export function isOverlong(entry: Timed, now: number): boolean {
   return minutesOf(entry, now) > (entry.kind === 'shift' ? 14 : 3) * 60;
+}
+
+export function isOverlongVisit(
+  stretches: readonly Period[],
+  plan: { plannedStart: Instant; plannedEnd: Instant },
+  now: number,
+): boolean {
+  const planned = minutesOf({ start: plan.plannedStart, end: plan.plannedEnd }, now);
+  return totalMinutes(stretches, now) > Math.max(2 * 60, 3 * planned);
+}
+
+export function isClockSkewed(deviceNow: number, serverNow: number): boolean {
+  return Math.abs(deviceNow - serverNow) > 5 * MINUTE;
 }
 
 /**

@@ -1,9 +1,11 @@
 import { recordOf, entriesOfKind, type Work } from '../work';
 import type { Instant, TimeEntry } from '../wire';
-import { EDIT_TOLERANCE } from './editTolerance';
 import { liesWithin, SHORTEST_ENTRY } from './entries';
-import { toMillis } from './instant';
+import { MINUTE, toMillis } from './instant';
 import { OCCUPATIONS, type Occupation } from './running';
+
+/** How far a manual edit may lie from the time that the clock captured. */
+export const EDIT_TOLERANCE = 15 * MINUTE;
 
 export type Edge = 'start' | 'end';
 

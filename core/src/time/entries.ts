@@ -1,6 +1,5 @@
 import type { TimeEntry } from '../wire';
 import { entriesOfKind, type Stamp, type Work } from '../work';
-import { overlapOf, startsWithin } from './durations';
 import { compareText, HOUR, SECOND, toInstant, toMillis } from './instant';
 import type { Period } from './minutes';
 
@@ -29,13 +28,20 @@ export function closeEntry(work: Work, entry: TimeEntry, now: number): TimeEntry
   const end = Math.max(now, toMillis(entry.start) + SHORTEST_ENTRY);
   const closed = { ...entry, end: toInstant(end) };
   const collides = entriesOfKind(work, entry.kind).some(
-    (other) => other.id !== entry.id && overlapOf(other, closed, now) > 0,
+    (other) =>
+      other.id !== entry.id &&
+      other.start < closed.end &&
+      closed.start < (other.end ?? toInstant(now)),
   );
   return end !== now || collides ? adjusted(closed) : closed;
 }
 
 export function adjusted(entry: TimeEntry): TimeEntry {
   return { ...entry, clockAdjusted: true };
+}
+
+export function startsWithin(period: Period, outer: Period): boolean {
+  return period.start >= outer.start && (outer.end === undefined || period.start < outer.end);
 }
 
 export function liesWithin(inner: Period, outer: Period): boolean {
