@@ -133,6 +133,7 @@ test('an extra visit offers the open one first, and arrives flagged under its cl
   await expect(anna.text('Hard of hearing: ring twice.')).toBeVisible();
   await anna.tap('Add unplanned service', /^Insulin injection/, 'End');
   await anna.sign();
+  await anna.tap('Back');
   await anna.page.reload();
   await anna.goOnline();
 

@@ -67,11 +67,17 @@ export class CarerApp {
     await this.page.mouse.up();
   }
 
+  async sign(): Promise<void> {
+    await this.tap('Sign');
+    await this.draw();
+    await this.tap('Confirm');
+  }
+
   /** From Today and back to it: six taps and a signature. */
   async recordNextVisit(): Promise<void> {
-    await this.tap('Start', 'All as planned', 'End', 'Sign');
-    await this.draw();
-    await this.tap('Confirm', 'Back');
+    await this.tap('Start', 'All as planned', 'End');
+    await this.sign();
+    await this.tap('Back');
   }
 
   /** Waits until the preview has stored itself, as an installed app already is. */

@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { MINUTE } from '@social-care-shift/core';
 import type { Language } from '../../app/src/i18n/bilingual';
 import * as texts from '../../app/src/i18n/texts';
@@ -100,9 +101,14 @@ async function offline({ app, office, language, look }: Walk): Promise<void> {
     assignments: [{ ...visit('a-otto', 'otto', '12:40', 'north'), cancelled: true }],
   });
   const error = { code: 'hash_mismatch', message: 'Refused for this walk', kept: true };
-  await app.page.route('/outbox', (route) => route.fulfill({ status: 422, json: { error } }), {
-    times: 1,
-  });
+  const refuseFirst = (route: Route): Promise<void> => {
+    const { items } = route.request().postDataJSON() as { items: { id: string }[] };
+    const results = items.map(({ id }, index) =>
+      index === 0 ? { id, status: 422, error } : { id, status: 200 },
+    );
+    return route.fulfill({ json: { results } });
+  };
+  await app.page.route('/outbox/batch', refuseFirst, { times: 1 });
   await app.goOnline();
   await app.button(texts.sync[language].dismiss).waitFor();
   await look('sync-rejected');

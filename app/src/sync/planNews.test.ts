@@ -13,6 +13,8 @@ import { signedInPhone } from '../testing/testPhone';
 import { onFakeClock, pass, shown } from '../testing/visits';
 
 onFakeClock();
+// Jest's structuredClone makes objects of another realm, which never count as unchanged.
+globalThis.structuredClone = (value) => value && JSON.parse(JSON.stringify(value));
 
 const [TODAY, TOMORROW] = ['2027-01-06', '2027-01-07'];
 const HANS = {
