@@ -4,7 +4,9 @@ import {
   takeoverSchema,
 } from '@social-care-shift/core/wire';
 import type { Context } from '../context';
+import { idParamsSchema } from '../http/schemas';
 import type { Server } from '../http/server';
+import { readTakeover } from './accepted';
 import { listOpen } from './listOpen';
 import { takeOver } from './takeOver';
 
@@ -32,5 +34,17 @@ export function takeoverRoutes(app: Server, context: Context): void {
       },
     },
     ({ carer, body }) => takeOver(context, carer, body),
+  );
+
+  app.get(
+    '/takeovers/:id',
+    {
+      schema: {
+        summary: "The caller's takeover with this id, if it was accepted",
+        params: idParamsSchema,
+        response: { 200: takeoverSchema },
+      },
+    },
+    ({ carer, params }) => readTakeover(context.db, carer, params.id),
   );
 }

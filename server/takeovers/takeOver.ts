@@ -5,11 +5,12 @@ import type { Context } from '../context';
 import { dayOf } from '../days';
 import { upsert } from '../db/batches';
 import type { WriteScope } from '../db/scope';
-import type { AssignmentRow, Queries, TakeoverRow, TourRow } from '../db/tables';
-import { ApiError, idReused, notFound } from '../http/apiError';
+import type { AssignmentRow, Queries, TourRow } from '../db/tables';
+import { ApiError, notFound } from '../http/apiError';
 import { appendEvents } from '../office/feed/events';
 import { followAssignmentChanges, type AssignmentChange } from '../plan/changes';
 import { movesWithTour, withOwner } from '../plan/ownership';
+import { findEarlier, toTakeover } from './accepted';
 import { isUnderWay, offeredAt, teamOf, type IsOffered } from './rules';
 
 export function takeOver(
@@ -21,7 +22,7 @@ export function takeOver(
   const { id, targetType, targetId, fromEmployeeId } = request;
   return context.db.write(orgId, async (tx) => {
     const earlier = await findEarlier(tx, carer, request);
-    if (earlier) return toTakeover(earlier);
+    if (earlier) return earlier;
     if (!(await teamOf(tx, carer)).has(fromEmployeeId)) throw notFound(targetType);
 
     const scope = { tx, orgId, timeZone, now: context.now() };
@@ -41,28 +42,6 @@ export function takeOver(
     ]);
     return toTakeover(row);
   });
-}
-
-/** The accepted takeover with this id, whose reply may have been lost. */
-async function findEarlier(
-  tx: Queries,
-  { orgId, employeeId }: Carer,
-  { id, targetType, targetId }: TakeoverRequest,
-): Promise<TakeoverRow | undefined> {
-  const row = await tx
-    .selectFrom('takeovers')
-    .selectAll()
-    .where((eb) => eb.and({ orgId, id }))
-    .executeTakeFirst();
-  if (!row) return undefined;
-  if (
-    row.toEmployeeId === employeeId &&
-    row.targetType === targetType &&
-    row.targetId === targetId
-  ) {
-    return row;
-  }
-  throw idReused();
 }
 
 /** Gives the tour to the carer, and returns the assignments that go with it. */
@@ -156,19 +135,6 @@ async function giveTo(
     changes.map(({ after }) => after),
   );
   await followAssignmentChanges(scope, changes, employeeId);
-}
-
-function toTakeover(row: TakeoverRow): Takeover {
-  const { id, targetType, targetId, fromEmployeeId, toEmployeeId, requestedAt } = row;
-  return {
-    id,
-    targetType,
-    targetId,
-    fromEmployeeId,
-    toEmployeeId,
-    requestedAt,
-    status: 'accepted',
-  };
 }
 
 function conflict(): ApiError {

@@ -2,6 +2,7 @@ import {
   assignment,
   at,
   employee,
+  missedVisit,
   openChat,
   PLAN,
   refusal,
@@ -184,6 +185,17 @@ describe('taking over', () => {
     expect(await cems.receive(1)).toMatchObject([{ type: 'error' }]);
   });
 
+  it('leaves a visit that did not take place with its carer', async () => {
+    await anna.send('/outbox', missedVisit('a1'));
+    expect(await offered()).toEqual(['t1', 'a2']);
+    const { version } = await anna.read('/assignments/a1');
+    expect(await ben.post('/takeovers', takeover('assignment', 'a1', { version }))).toMatchObject(
+      CONFLICT,
+    );
+    await ben.send('/takeovers', takeover('tour', 't1'));
+    expect((await dayOf(ben)).tours).toMatchObject([{ assignmentIds: ['a2'] }]);
+  });
+
   it('is refused across teams, whoever is named as the owner', async () => {
     const dora = await gateway.signIn('dora');
     expect((await dora.post('/takeovers', takeover('tour', 't1'))).status).toBe(404);
@@ -202,6 +214,15 @@ describe('taking over', () => {
       refusal(409, 'id_reused'),
     );
     expect(await gateway.feed()).toHaveLength(1);
+  });
+
+  it('can be looked up by its taker alone, which takes nothing over', async () => {
+    const request = takeover('tour', 't1');
+    const url = `/takeovers/${request.id}`;
+    expect((await ben.get(url)).status).toBe(404);
+    const accepted = await ben.send('/takeovers', request);
+    expect(await ben.read(url)).toEqual(accepted);
+    expect((await anna.get(url)).status).toBe(404);
   });
 
   it('still accepts what the former owner recorded without signal', async () => {
