@@ -20,6 +20,7 @@ const OPEN_ROUTES = [
   'POST /auth/refresh',
 ];
 const PRIVATE = /confidential/i;
+const TAKEOVER = takeover('tour', 't1');
 
 /** A well-formed call of every other route, aimed at Anna's things. A new route needs one here. */
 const CALLS = {
@@ -30,10 +31,12 @@ const CALLS = {
   'POST /outbox': ['/outbox', signedVisit('a2'), doneTask('k1'), entryItem(entry('shift'))],
   'POST /outbox/batch': ['/outbox/batch', { items: [signedVisit('a2', COPY), doneTask('k1')] }],
   'GET /takeovers/open': ['/takeovers/open'],
-  'POST /takeovers': ['/takeovers', takeover('tour', 't1'), takeover('assignment', 'a2')],
+  'POST /takeovers': ['/takeovers', TAKEOVER, takeover('assignment', 'a2')],
+  'GET /takeovers/:id': [`/takeovers/${TAKEOVER.id}`],
   'GET /chat': ['/chat'],
   'GET /chat/threads': ['/chat/threads'],
   'GET /chat/threads/:id/messages': ['/chat/threads/team/messages'],
+  'GET /auth/me': ['/auth/me'],
   // The last of the app's routes, since it ends the session.
   'POST /auth/logout': ['/auth/logout'],
   'POST /office/import': [
@@ -142,7 +145,8 @@ it('refuses no one, a made-up token and the wrong kind of key', async () => {
 it("gives a colleague from another team nothing of Anna's", async () => {
   const before = await northsView();
   const replies = await walk(await gateway.signIn('dora'), APP_ROUTES);
-  expect(leaks(replies)).toEqual([]);
+  expect(leaks(replies)).toEqual(['GET /auth/me']);
+  expect(replies.find(({ route }) => route === 'GET /auth/me').body.id).toBe('dora');
   expect(failures(replies)).toEqual([
     '404 GET /assignments/:id',
     '404 POST /outbox',
@@ -150,6 +154,7 @@ it("gives a colleague from another team nothing of Anna's", async () => {
     '403 POST /outbox',
     '404 POST /takeovers',
     '404 POST /takeovers',
+    '404 GET /takeovers/:id',
     '401 GET /chat',
     '404 GET /chat/threads/:id/messages',
   ]);
@@ -162,7 +167,7 @@ it('shows a colleague from her team the takeover list, and nothing else of hers'
     await gateway.signIn('cem'),
     APP_ROUTES.filter((route) => route !== 'POST /takeovers'),
   );
-  expect(leaks(replies)).toEqual(['GET /takeovers/open']);
+  expect(leaks(replies)).toEqual(['GET /takeovers/open', 'GET /auth/me']);
   expect(await northsView()).toEqual(before);
 });
 

@@ -1,7 +1,7 @@
 import { noteContacts } from './auth/contacts';
 import { requireCarer, requireOffice } from './auth/guards';
 import { STANDARD_COST } from './auth/passwords';
-import { signInRoutes, signOutRoute } from './auth/routes';
+import { employeeRoute, signInRoutes, signOutRoute } from './auth/routes';
 import { chatRoutes } from './chat/routes';
 import { allowSockets, chatSocketRoute } from './chat/socket';
 import type { Context } from './context';
@@ -45,6 +45,7 @@ export async function buildGateway(options: GatewayOptions): Promise<Server> {
     requireCarer,
     noteContacts,
     tagReplies,
+    employeeRoute,
     signOutRoute,
     planRoutes,
     taskRoutes,

@@ -17,6 +17,17 @@ const works = async ({ accessToken }) =>
 const importAnna = (fields) =>
   gateway.office.send('/office/import', { employees: [employee('anna', fields)] });
 
+it('tells a carer her name as the office has changed it', async () => {
+  const anna = await gateway.signIn('anna');
+  await importAnna({ displayName: 'Anna Roth' });
+  expect(await anna.read('/auth/me')).toEqual({
+    id: 'anna',
+    orgId: 'north',
+    displayName: 'Anna Roth',
+    personnelNo: 'P-anna',
+  });
+});
+
 describe('sign-in', () => {
   it.each([{}, { orgCode: ' North ', username: 'ANNA ' }, { username: 'Anna@Example.org' }])(
     'accepts %j',

@@ -1,4 +1,9 @@
-import { credentialsSchema, loginReplySchema, tokensSchema } from '@social-care-shift/core/wire';
+import {
+  credentialsSchema,
+  employeeSchema,
+  loginReplySchema,
+  tokensSchema,
+} from '@social-care-shift/core/wire';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { notFound } from '../http/apiError';
@@ -32,6 +37,24 @@ export function signInRoutes(app: Server, context: Context): void {
       },
     },
     ({ body }) => refreshSession(context, body.refreshToken),
+  );
+}
+
+export function employeeRoute(app: Server, { db }: Context): void {
+  app.get(
+    '/auth/me',
+    {
+      schema: {
+        summary: 'The caller, as the office now has them',
+        response: { 200: employeeSchema },
+      },
+    },
+    ({ carer: { orgId, employeeId: id } }) =>
+      db.query
+        .selectFrom('employees')
+        .select(['id', 'orgId', 'displayName', 'personnelNo'])
+        .where((eb) => eb.and({ orgId, id }))
+        .executeTakeFirstOrThrow(),
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Instant, LoginReply, OpenTakeovers } from '@social-care-shift/core';
+import type { Employee, Instant, LoginReply, OpenTakeovers } from '@social-care-shift/core';
 import type { AxiosAdapter } from 'axios';
 import type { Gateway, GatewayApi } from './gateway';
 import { cursorHeader, sendItems } from './httpOutbox';
@@ -24,6 +24,7 @@ function createApi(baseUrl: string, anonymous: Request, session: HttpSession): G
     async checkHealth() {
       await anonymous<{ status: string }>({ url: '/health', accepts: has('status') });
     },
+    getEmployee: () => request<Employee>({ url: '/auth/me', accepts: has('displayName') }),
     async getTime() {
       const { now } = await anonymous<{ now: Instant }>({ url: '/time', accepts: has('now') });
       return now;

@@ -4,6 +4,7 @@ import type {
   Credentials,
   Day,
   DayPlan,
+  Employee,
   Instant,
   LoginReply,
   OpenTakeovers,
@@ -40,6 +41,7 @@ export interface Answer {
 /** The gateway as one signed-in employee sees it. */
 export interface GatewayApi {
   checkHealth(): Promise<void>;
+  getEmployee(): Promise<Employee>;
   getTime(): Promise<Instant>;
   /** Like `send`, it fails as `restored` if the gateway never issued `cursor`. */
   getDay(date: Day, cursor?: string, signal?: AbortSignal): Promise<DayPlan>;

@@ -85,6 +85,15 @@ export class SessionManager {
     });
   }
 
+  /** The office may have changed the name or number since the sign-in. Never rejects. */
+  async refreshEmployee(): Promise<void> {
+    const { login } = this.store.getState();
+    const employee = await this.session?.api.getEmployee().catch(() => undefined);
+    if (!login || !employee || login !== this.store.getState().login) return;
+    this.update({ login: { ...login, employee } });
+    await this.inTurn(() => this.saveSettings());
+  }
+
   async setLanguage(language: Language): Promise<void> {
     this.update({ language });
     await this.inTurn(() => this.saveSettings());

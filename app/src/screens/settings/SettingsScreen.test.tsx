@@ -99,6 +99,19 @@ test('so it does in a dead spot that the phone has not reported', async () => {
   expect(gateway.openSessions).toBe(0);
 });
 
+test('a name that the office has changed is shown, and remembered', async () => {
+  const app = await renderApp();
+  const { fixtures } = app.gateway;
+  fixtures.employee = { ...fixtures.employee, displayName: 'Anna Roth' };
+  await tap('Settings');
+  expect(screen.getByText('Anna Roth')).toBeOnTheScreen();
+
+  app.gateway.behaviour = 'fail';
+  await restart(app);
+  await tap('Settings');
+  expect(screen.getByText('Anna Roth')).toBeOnTheScreen();
+});
+
 test('the language changes at once', async () => {
   await renderApp();
   await tap('Settings');

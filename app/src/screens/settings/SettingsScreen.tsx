@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import Languages from 'lucide-react-native/icons/languages';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   BackHeader,
@@ -22,7 +22,9 @@ export function SettingsScreen(): ReactNode {
   const styles = useStyles(stylesFor);
   const sessionManager = useSessionManager();
   const { login } = useSignInState();
-  const { employee } = useSession();
+  const session = useSession();
+  const { employee } = login ?? session;
+  useEffect(() => void sessionManager.refreshEmployee(), [sessionManager]);
   return (
     <Screen header={<BackHeader title={t('common.settings')} />} footer={<SignOut />}>
       <Card style={styles.profile}>
