@@ -94,6 +94,18 @@ const WALK: Record<string, (demo: DemoPage, phone: CarerApp) => Promise<void>> =
     await phone.tap('Start break', 'Settings', 'Sign out');
     await expect(phone.text(/cannot sign out yet: 1 pending record/)).toBeVisible();
   },
+  async 'A plan change'(demo, phone) {
+    await phone.tap('Back');
+    await demo.switchAirplaneMode();
+    await demo.press('A colleague takes one of your visits');
+    await expect(phone.text(/Jonas Weber/)).toBeInViewport();
+  },
+  async "The office's work list"(demo) {
+    await expect(await demo.follow('Open points')).toContainText('break_short');
+  },
+  async 'A statement'(demo) {
+    await expect((await demo.follow('Monthly statements')).locator('svg')).toHaveCount(2);
+  },
 };
 
 function atHour(hour: number, tests: () => void) {

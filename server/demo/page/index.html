@@ -54,6 +54,10 @@
           <strong>Nothing has arrived yet</strong>
           <p>Record and sign a visit in airplane mode, then switch it off and watch it arrive.</p>
         </div>
+        <nav aria-label="The month’s end">
+          <a href="/demo/open" target="_blank">Open points</a>
+          <a id="statements" href="/demo/statements" target="_blank">Monthly statements</a>
+        </nav>
       </section>
     </main>
 

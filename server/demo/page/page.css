@@ -130,6 +130,15 @@ iframe {
   height: 56px;
   border-radius: 50%;
 }
+.office nav {
+  display: flex;
+  gap: 24px;
+  margin-top: auto;
+  padding-top: 12px;
+  border-top: 1px solid var(--border);
+}
+/* There is no statement before a visit is signed. */
+.office:not(:has(#feed a)) #statements,
 #feed:empty,
 #feed:not(:empty) + .empty {
   display: none;
