@@ -1,0 +1,44 @@
+import { expect, test } from './support/test';
+
+test('the owner of a visit learns at once who has taken it over', async ({ anna, phoneOf }) => {
+  const ben = await phoneOf('ben');
+  await ben.tap('Take over', 'Take over Gisela Muster', 'Take over');
+  await expect(anna.text(/Ben Beispiel/)).toContainText('Gisela Muster');
+  await expect(anna.row('Gisela Muster')).toBeHidden();
+});
+
+test('a takeover whose reply is lost is found to have worked', async ({ anna, office }) => {
+  await anna.page.route('/takeovers', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await anna.tap('Take over', 'Take over Tour south', 'Take over');
+  await expect(anna.text('Tour south is now in your plan')).toBeVisible();
+  await anna.tap(/^Show /);
+  await expect(anna.row('Hans Probe', 'Planned')).toBeVisible();
+  expect(await office.feed('takeover')).toHaveLength(1);
+});
+
+test('a thread that the office adds appears', async ({ anna, office }) => {
+  await anna.openTab('Chat');
+  await anna.button(/^Team north/).waitFor();
+  await office.import({ threads: [{ id: 'night', title: 'Night team', memberIds: ['anna'] }] });
+  await expect(anna.button(/^Night team/)).toBeVisible();
+});
+
+test('a message is read only once it has been on the screen', async ({ anna, office }) => {
+  const say = (text: string) => office.command.output(['office', 'say', 'team', text]);
+  await say('Good morning');
+  await say(Array(80).fill('A long message').join('\n'));
+  await anna.openTab('Chat');
+  await anna.tap(/^Team north, 2 unread/);
+  await anna.text('Good morning').scrollIntoViewIfNeeded();
+
+  await say('The road is closed');
+  await expect(anna.text('The road is closed')).toBeAttached();
+  await expect(anna.text('The road is closed')).not.toBeInViewport();
+  await anna.tap('Back', /^Team north, 1 unread/);
+  await expect(anna.text('The road is closed')).toBeInViewport();
+  await anna.tap('Back');
+  await expect(anna.control('tab', 'Chat')).toBeVisible();
+});
