@@ -52,9 +52,13 @@ export async function applyTimeEntries(
     };
     rows.push(row);
     round.publish(arrival, { type: 'timeEntry', flags, data: JSON.stringify(arrival.payload) });
-    for (const each of [replaced, row]) if (each?.kind === 'break') round.changedTimes.push(each);
+    round.changedTimes.push(...[replaced ?? [], row].flat().filter(canOverlapVisits));
   }
   await upsert(tx, 'timeEntries', ['orgId', 'employeeId', 'id'], rows);
+}
+
+function canOverlapVisits({ kind, flags }: TimeEntryRow): boolean {
+  return kind === 'break' && !flags.includes('wrong_date');
 }
 
 function objectionTo({ employeeId, payload }: Arrival<'timeEntry'>): ApiError | undefined {

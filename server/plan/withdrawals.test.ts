@@ -52,6 +52,9 @@ it.each([
 });
 
 it("does not call yesterday's unfinished visit moved", async () => {
+  const [plannedStart, plannedEnd] = [at('07:00', '2027-01-05'), at('07:30', '2027-01-05')];
+  await replan({ tourId: null, plannedStart, plannedEnd });
+  await replan({});
   await anna.send('/outbox', startedVisit('a1'));
   expect(await day(TOMORROW)).toMatchObject({ assignments: [{ id: 'a1' }], withdrawals: [] });
 });

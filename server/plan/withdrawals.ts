@@ -3,7 +3,7 @@ import type { Carer } from '../auth/sessions';
 import { byId } from '../db/batches';
 import { rowsWith } from '../db/lookups';
 import type { Queries } from '../db/tables';
-import type { Visit } from '../records/visit';
+import { recordBy, type Visit } from '../records/visit';
 
 /** Why those of the visits that the plan no longer gives the carer on this day have left it. */
 export async function withdrawalsOf(
@@ -13,7 +13,10 @@ export async function withdrawalsOf(
   visits: Visit[],
 ): Promise<Withdrawal[]> {
   const gone = visits
-    .flatMap(({ plan }) => plan ?? [])
+    .flatMap((visit) => {
+      const copiedDate = recordBy(visit, employeeId)?.payload.planned?.date;
+      return visit.plan ? { ...visit.plan, copiedDate } : [];
+    })
     .filter((plan) => plan.cancelled || plan.ownerEmployeeId !== employeeId || plan.day !== date);
   const rows = await rowsWith(
     db,
@@ -26,7 +29,7 @@ export async function withdrawalsOf(
   const takerIds = own.flatMap(({ takenById }) => takenById ?? []);
   const takers = byId(await rowsWith(db, orgId, 'employees', 'id', takerIds));
 
-  return gone.flatMap(({ id, ownerEmployeeId, cancelled, day }): Withdrawal | [] => {
+  return gone.flatMap(({ id, ownerEmployeeId, cancelled, day, copiedDate }): Withdrawal | [] => {
     const left = own.filter(({ assignmentId }) => assignmentId === id);
     if (ownerEmployeeId !== employeeId) {
       const [taker] = left.flatMap(({ takenById }) => takers.get(takenById ?? '') ?? []);
@@ -36,6 +39,7 @@ export async function withdrawalsOf(
     }
     if (cancelled) return { id, reason: 'cancelled' };
     // Otherwise it is merely unfinished work of an earlier day.
-    return left.some((row) => row.day !== day) ? { id, reason: 'moved', date: day } : [];
+    const hasMoved = left.some((row) => row.day !== day && [date, copiedDate].includes(row.day));
+    return hasMoved ? { id, reason: 'moved', date: day } : [];
   });
 }

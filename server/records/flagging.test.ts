@@ -102,6 +102,17 @@ describe('overlap', () => {
     expect(await flagsByThing()).toEqual({ a1: [], a2: [] });
   });
 
+  it('is not raised by what began in 1970 and ended today', async () => {
+    const [start, end] = [at('07:00', '1970-01-02'), at('08:50')];
+    const rest = entry('break', { start, end });
+    await sendAll(
+      entryItem(rest),
+      signedVisit('a1'),
+      signedVisit('a2', { actualStart: start, actualEnd: end }),
+    );
+    expect(await flagsByThing()).toMatchObject({ a1: [], a2: ['overlong', 'wrong_date'] });
+  });
+
   it('follows the last states of visits and breaks, however they are ordered and batched', async () => {
     const states = fc.record({
       thing: fc.nat(5),

@@ -33,8 +33,8 @@ export async function flagRecords<Flagged extends Case>(
 ): Promise<Flagged[]> {
   const busy = await busyTimesAround(scope, cases);
   return cases.map((each) => {
-    const { visit, record } = each;
-    const others = busy.get(record.employeeId)?.filter(({ visitId }) => visitId !== visit.id);
+    const { record } = each;
+    const others = busy.get(record.employeeId)?.filter((time) => touches(time, record));
     const isWork = record.status !== 'planned';
     const flags = raisedFlags({
       ...((isWork || record.payload.missed) && againstPlan(each, scope.timeZone)),
@@ -72,8 +72,9 @@ function againstPlan({ visit: { plan }, record }: Case, timeZone: string): FlagC
 const ON_TIME = 3 * HOUR;
 
 function isMoved(record: Kept, plan: AssignmentRow, timeZone: string): boolean {
-  const { day, tourDay, start, payload } = record;
-  if (!start) return payload.planned?.start !== plan.plannedStart;
+  const { day, tourDay } = record;
+  const { actualStart: start, planned } = record.payload;
+  if (!start) return planned?.start !== plan.plannedStart;
   if (plan.day === day && plan.day === tourDay) return false;
   const apart = (a: string, b: string): number => Math.abs(toMillis(a) - toMillis(b));
   if (apart(plan.day, day) > DAY) return true;
@@ -102,6 +103,11 @@ function doubtsAboutWork({ visit, record, mismatchesCatalogue }: Case, busy: Per
 
 type BusyTime = Period & { visitId?: string };
 
+function touches({ visitId, start, end = start }: BusyTime, record: Kept): boolean {
+  if (!record.start || visitId === record.assignmentId) return false;
+  return record.payload.timeEntries.some((own) => own.start < end && start < (own.end ?? start));
+}
+
 /** By carer, the breaks and the stretches of visits near the cases, which need not be saved yet. */
 async function busyTimesAround(scope: WriteScope, cases: Case[]): Promise<Map<string, BusyTime[]>> {
   const spans = cases.map(({ record }) => record);
@@ -110,7 +116,8 @@ async function busyTimesAround(scope: WriteScope, cases: Case[]): Promise<Map<st
   const visits = [...known.values(), ...(await loadVisits(scope.tx, scope.orgId, nearIds))];
 
   const busy = new Map(spans.map(({ employeeId }) => [employeeId, [] as BusyTime[]]));
-  for (const { employeeId, assignmentId, payload } of visits.flatMap(({ records }) => records)) {
+  const timed = visits.flatMap(({ records }) => records).filter(({ start }) => start);
+  for (const { employeeId, assignmentId, payload } of timed) {
     for (const { start, end } of payload.timeEntries) {
       busy.get(employeeId)?.push({ start, end, visitId: assignmentId });
     }

@@ -22,6 +22,7 @@ export async function visitsDuring({ tx, orgId }: WriteScope, spans: Span[]): Pr
   return [...new Set(rows.map(({ assignmentId }) => assignmentId))];
 }
 
+/** Leaves out those with a wrong date, which may last for decades. */
 export function breaksDuring(
   { tx, orgId }: WriteScope,
   spans: Span[],
@@ -30,6 +31,7 @@ export function breaksDuring(
     tx
       .selectFrom('timeEntries')
       .select(['employeeId', 'start', 'end'])
+      .where('flags', 'not like', '%wrong_date%')
       // The kind is written out as in the partial index, which a bound parameter would not match.
       .where((eb) =>
         eb.or(batch.map((span) => sql<boolean>`kind = 'break' and ${reachesInto(orgId, span)}`)),

@@ -1,5 +1,6 @@
 import {
   billingDayOf,
+  firstStart,
   hasWrongDate,
   lastEnd,
   toMillis,
@@ -66,18 +67,19 @@ export function toKept(given: Given, timeZone: string, dayIfBlank: Day | undefin
   const { payload, receivedAt } = given;
   const { planned, timeEntries } = payload;
   const calendar = (time: string): Day => dayOf(time, timeZone);
-  // Under 1970 or 2031, a visit would be on no month's bill.
+  // A visit from 1970 would be on no month's bill, and one that lasts until today overlap all others.
   const isMisdated = hasWrongDate(timeEntries, toMillis(receivedAt), planned?.start);
   const billingDay = isMisdated ? undefined : billingDayOf(payload, calendar);
   const day = billingDay ?? planned?.date ?? dayIfBlank ?? calendar(receivedAt);
-  const laterDays = isMisdated ? [] : timeEntries.map(({ start }) => calendar(start));
+  const stretches = isMisdated ? [] : timeEntries;
+  const days = stretches.map(({ start }) => calendar(start));
   return {
     ...given,
     day,
-    lastDay: laterDays.sort().at(-1) ?? day,
+    lastDay: days.sort().at(-1) ?? day,
     tourDay: planned && planned.date < day && dayPlus(planned.date, 1) === day ? planned.date : day,
-    start: payload.actualStart ?? null,
-    end: lastEnd(timeEntries) ?? null,
+    start: firstStart(stretches) ?? null,
+    end: lastEnd(stretches) ?? null,
     clientId: payload.client?.id ?? null,
     status: payload.status,
     missed: 0,
