@@ -62,7 +62,7 @@ function signatureOf(state: State): Signature | undefined {
   return 'services' in state ? state.signature : undefined;
 }
 
-function holdsAll(holder: State, other: State): boolean {
+export function holdsAll(holder: State, other: State): boolean {
   const held = new Set(detailsOf(holder));
   return detailsOf(other).every((detail) => held.has(detail));
 }

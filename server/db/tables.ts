@@ -123,7 +123,7 @@ export interface AssignmentRecordRow extends Received {
   lastDay: Day;
   /** The day under which its carer finds it: after midnight, a night tour's is before `day`. */
   tourDay: Day;
-  /** The first start and the last end of its stretches. */
+  /** The first start and the last end of its stretches, unless their date is wrong. */
   start: Instant | null;
   end: Instant | null;
   /** From the record's copy, so the client need not exist. */
@@ -164,11 +164,12 @@ export interface CorrectionRow extends Received {
   payload: Json;
 }
 
-/** The last state of one phone's history of a thing, where another history stands. */
+/** A state of a thing that was overruled by another phone's. */
 export interface ConflictRow extends Received {
   entity: Entity;
   entityId: string;
   deviceId: string;
+  revision: number;
   /** The day of the state that was stored. */
   day: Day;
   /** The payload that lost. An assignment's is a `StoredRecord`. */

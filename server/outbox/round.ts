@@ -17,8 +17,8 @@ interface Conflict {
 /** Items about different things, which can be applied side by side, and what becomes of them. */
 export class Round {
   readonly refusals = new Map<Delivery, ApiError>();
-  /** The items whose state now stands, each with the state that it replaced. */
-  readonly standing = new Map<Arrival, State | undefined>();
+  /** The items whose state now stands, each with whether it replaced another. */
+  readonly standing = new Map<Arrival, boolean>();
   readonly conflicts: Conflict[] = [];
   /** Stored visits in these times, or with these ids, may gain or lose a flag. */
   readonly changedTimes: Span[] = [];
@@ -56,7 +56,7 @@ export class Round {
       if (conflict) this.conflicts.push({ arrival, overruled, day: stored.day });
       if (stands === 'stored') return false;
     }
-    this.standing.set(arrival, stored?.payload);
+    this.standing.set(arrival, !!stored);
     return true;
   }
 

@@ -57,6 +57,14 @@ it('turns the conflict round when the overruled phone goes on to sign', async ()
   expect(await openConflicts()).toMatchObject([{ deviceId: B, day: TODAY }]);
 });
 
+it('keeps the conflict when the overruled phone signs what it has adopted instead', async () => {
+  const ended = endedOnB();
+  const { revision, actualStart, actualEnd } = ended.payload;
+  const adopted = { deviceId: A, basedOn: { [B]: revision }, actualStart, actualEnd };
+  await sendAll(ended, pausedOnA(), signedVisit('a1', adopted));
+  expect(await openConflicts()).toMatchObject([{ deviceId: A }]);
+});
+
 it('lets a phone undo what it had adopted', async () => {
   const [paused, undone] = [pausedOnA(), undoneVisit('a1')];
   Object.assign(undone.payload, { deviceId: B, basedOn: { [A]: paused.payload.revision } });

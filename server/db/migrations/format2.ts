@@ -87,10 +87,11 @@ const reshape = script(
       entity ${text} not null,
       "entityId" ${text} not null,
       "deviceId" ${text} not null,
+      revision double precision not null,
       day ${text} not null,
       "receivedAt" ${text} not null,
       payload text not null,
-      primary key ("orgId", "entityId", entity, "employeeId", "deviceId")
+      primary key ("orgId", "entityId", entity, "employeeId", "deviceId", revision)
     );
     create index "conflictsByDay" on conflicts ("orgId", day, "employeeId");
 

@@ -37,7 +37,7 @@ export function leftoversOf(cutoff: Cutoff, goingVisits?: Ids): Leftover[] {
     {
       label: 'conflicts',
       table: 'conflicts',
-      key: ['entityId', 'entity', 'employeeId', 'deviceId'],
+      key: ['entityId', 'entity', 'employeeId', 'deviceId', 'revision'],
       isOld: sql`${cameEarlier} and ${isSettled}`,
     },
     {
