@@ -120,6 +120,7 @@ test(
     await rig.gateway.restore();
     await sleep(HOUR);
     expect(anna.sees('visit-1').rejection).toMatchObject({ cause: 'refused' });
+    expect(await rig.office.feed()).toMatchObject([{ type: 'refused' }]);
 
     await giveToAnna();
     await sleep(6 * MINUTE);

@@ -48,6 +48,8 @@ test(
     await dead.tap(endShift);
     const lateEnd = dead.state.journal.work.entries[shift.id].end;
     dead.handset.setSignal(true);
+    await sleep(5 * SECOND);
+    expect(dead.sees('visit-1').status).toBe('ended');
     await sleep(11 * MINUTE);
 
     expect(await rig.office.records('visit-1')).toMatchObject([

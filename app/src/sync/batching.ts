@@ -9,6 +9,8 @@ const QUICK = 5 * SECOND;
 /** Learns how much the link carries in one request, so that a large batch starves no weak one. */
 export class Batching {
   private allowed = LARGEST;
+  /** What the last request carried, if it got through. */
+  private proven = 0;
 
   /** As many of the first items as fit, and at least one. */
   take<Item extends Snapshot>(due: Item[]): Item[] {
@@ -23,13 +25,14 @@ export class Batching {
   }
 
   succeeded(batch: Snapshot[], millis: number): void {
-    const length = lengthOf(batch);
+    const length = (this.proven = lengthOf(batch));
     this.allowed = Math.min(millis < QUICK ? 2 * Math.max(this.allowed, length) : length, LARGEST);
   }
 
-  /** The next request carries one item, whose failure is then its own. */
+  /** Goes back to what has just worked, or else to one item, whose failure is then its own. */
   failed(batch: Snapshot[]): void {
-    if (batch.length > 1) this.allowed = 0;
+    if (batch.length > 1) this.allowed = this.proven < lengthOf(batch) ? this.proven : 0;
+    this.proven = 0;
   }
 }
 

@@ -18,7 +18,7 @@ import {
   type ThingState,
 } from '@social-care-shift/core';
 import { originsOf, withWork, type Journal } from './state/journal';
-import { keyOf, keysOf } from './state/outbox';
+import { isUnanswered, keyOf, keysOf } from './state/outbox';
 
 /** What one refresh has fetched. */
 export interface FetchedDays {
@@ -46,6 +46,15 @@ export function mergeFromGateway(
   };
   const work = endWorkLeftRunning(merged.work, withStates(NO_WORK, states), stamp.now);
   return withWork(merged, work, stamp);
+}
+
+/** Another phone has changed a thing of which this one has something unsent. */
+export function hasRivalState(journal: Journal, days: FetchedDays): boolean {
+  const unsent = originsOf(journal.outbox.filter(isUnanswered));
+  return statesIn(days, journal).some((state) => {
+    const own = unsent[keyOf(state)];
+    return !!own && own.deviceId !== state.payload.deviceId && !comesAfter(own, state.payload);
+  });
 }
 
 /** Of another day, only what can still be worked on comes onto the phone. The rest is looked at. */

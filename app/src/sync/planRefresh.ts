@@ -7,6 +7,7 @@ import type { Device } from '../platform/device';
 import { dayOfNightTours, selectCacheWindow } from '../store/cacheWindow';
 import { runtimeChanged } from '../store/runtime.slice';
 import type { LocalStore } from './localStore';
+import { hasRivalState } from './merge';
 import { stampNow } from './recorder';
 import { afterRestore } from './state/delivery';
 import { takePlan } from './takePlan';
@@ -16,6 +17,7 @@ export class PlanRefresher {
   /** A day is listed once for each screen that shows it. */
   private readonly shownDays: Day[] = [];
   private latest: Promise<void> | undefined;
+  private hasSeenRival = false;
   private isStopped = false;
 
   constructor(
@@ -46,6 +48,12 @@ export class PlanRefresher {
     if (isNew && this.localStore.store.getState().runtime.online) void this.refresh();
     return () => void this.shownDays.splice(this.shownDays.indexOf(date), 1);
   };
+
+  /** The gateway is back, or has now decided between this phone's state and another's. */
+  itemsAcknowledged(): void {
+    if (this.hasFailed || this.hasSeenRival) void this.refresh();
+    this.hasSeenRival = false;
+  }
 
   stop(): void {
     this.isStopped = true;
@@ -91,6 +99,7 @@ export class PlanRefresher {
       api.getTasks(signal),
       this.checkClock(),
     ]);
+    this.hasSeenRival = hasRivalState(localStore.store.getState().journal, { cached, other });
     const stamp = stampNow(this.device, this.employeeId);
     await takePlan(localStore, { asked, cached, other, catalogue, tasks }, stamp, signal);
     // A night shift or tour that this phone did not know of brings yesterday into the window.

@@ -42,9 +42,7 @@ export function startSync(
   const isBehind = (): boolean =>
     plan.hasFailed || store.getState().journal.outbox.some(isUnanswered);
   // Whichever of the two hears from the gateway first tells the other.
-  const sender: Sender = new Sender(device, localStore, api, () => {
-    if (plan.hasFailed) void plan.refresh();
-  });
+  const sender: Sender = new Sender(device, localStore, api, () => plan.itemsAcknowledged());
   const plan = new PlanRefresher(device, localStore, api, queryClient, employeeId, () => {
     setOnline(true);
     sender.planRefreshed();

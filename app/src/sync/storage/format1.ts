@@ -17,6 +17,7 @@ import {
   oldestFirst,
   snapshotIn,
   toOutboxItem,
+  type OutboxItem,
   type Rejection,
   type SignedSnapshot,
 } from '../state/outbox';
@@ -78,14 +79,17 @@ export class Format1Converter {
         ]),
       ),
     };
-    const outbox = old.outbox.map((item) =>
-      item.entity === 'assignment' ? this.item(item, lookUp(headings, item.entityId)) : item,
-    );
-    // Format 1 noted no origins. The earliest possible one lets the gateway's state prevail.
-    const earliest = { deviceId: old.deviceId, revision: 0 };
+    const outbox = old.outbox.map((item): OutboxItem => {
+      if (item.entity === 'assignment') return this.item(item, lookUp(headings, item.entityId));
+      if (item.entity !== 'task') return item;
+      const title = lookUp(doneTasks, item.entityId)?.title;
+      return { ...item, id: this.newId(), payload: { ...item.payload, title } };
+    });
+    // Format 1 noted no origins, but none of its states is older than what this phone has sent.
+    const latest = { deviceId: old.deviceId, revision: old.revision };
     const accepted = changedThings(NO_WORK, work)
       .filter(({ entity, entityId }) => entity !== 'assignment' || !wasDismissed(old, entityId))
-      .map((thing) => [keyOf(thing), earliest] as const);
+      .map((thing) => [keyOf(thing), latest] as const);
     const origins = { ...Object.fromEntries(accepted), ...originsOf(outbox) };
     const signedItems = standingOfSigned(old, signedKeys);
     return withShelved(
