@@ -39,7 +39,8 @@ test(
       await anna.waitUntilSent();
       anna.handset.kill();
       sizes.push(anna.handset.disk.text.length);
-      await sleep(firstMorning + day * DAY - Date.now());
+      // A little later each day, so that no item is exactly 48 hours old.
+      await sleep(firstMorning + day * (DAY + 30 * SECOND) - Date.now());
     }
 
     expect(await billableVisits(rig)).toHaveLength(180);

@@ -56,6 +56,11 @@ async function workTime({ app, language, look }: Walk): Promise<void> {
   await look('question');
   await app.tap(texts.common[language].cancel, words.endBreak, words.entries.title);
   await look('time-entries');
+  const { ask, missing } = texts.correction[language];
+  await app.tap(`${ask}: ${missing}`);
+  await look('correction');
+  await app.tap(texts.common[language].save);
+  await look('correction-asked');
   await app.tap(back);
 }
 

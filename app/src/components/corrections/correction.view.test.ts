@@ -22,7 +22,7 @@ test('the true end of a shift that ran overnight lies on the day it began, and o
 test('a break that a night shift lacks lies after midnight, under the shift’s day', () => {
   const night = entry('shift', '2027-01-05T22:00', '06:00');
   const [rest] = unrecordedSubjects(YESTERDAY, [night], local('07:00'));
-  const { request } = correctionView(rest, { start: 180, end: 210 }, local('07:00'));
+  const { request } = correctionView(rest, { start: 180 }, local('07:00'));
   expect(request).toEqual({ kind: 'break', date: YESTERDAY, start: at('03:00'), end: at('03:30') });
 });
 

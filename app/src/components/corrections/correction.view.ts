@@ -9,6 +9,7 @@ import {
   type CorrectionRequest,
   type Edge,
   type Instant,
+  type Period,
 } from '@social-care-shift/core';
 import moment from 'moment';
 import { t } from '../../i18n';
@@ -31,18 +32,8 @@ export interface CorrectionView {
 
 export function correctionView(subject: Subject, picks: Picks, now: number): CorrectionView {
   const { kind, targetId, date } = subject;
-  const start =
-    picks.start === undefined
-      ? undefined
-      : changed(subject.start, pickedStart(subject, picks.start));
-  const shownStart = start ?? subject.start;
-  // The first such time after the start, which is what the end of a forgotten shift means.
-  const end =
-    picks.end === undefined
-      ? undefined
-      : changed(subject.end, nearestLocalTime(picks.end, toMillis(shownStart) + 12 * HOUR));
-  const changes = { start, end };
-  const shown = { start: shownStart, end: end ?? subject.end };
+  const changes = changedTimes(subject, picks);
+  const shown = { start: changes.start ?? subject.start, end: changes.end ?? subject.end };
   const isRecorded = targetId !== undefined;
 
   return {
@@ -64,9 +55,26 @@ export function correctionView(subject: Subject, picks: Picks, now: number): Cor
       shown.end &&
       t('correction.duration', { duration: formatHoursMinutes(minutesOf(shown, now)) }),
     // A note must get through also where a wrong clock has recorded impossible times.
-    isPossible: (isRecorded && !start && !end) || couldHaveBeen(shown, now),
+    isPossible: (isRecorded && !changes.start && !changes.end) || couldHaveBeen(shown, now),
     request: { kind, targetId, date, ...(isRecorded ? changes : shown) },
   };
+}
+
+function changedTimes(subject: Subject, picks: Picks): Partial<Period> {
+  const opening = toMillis(subject.start);
+  const start = picks.start === undefined ? opening : pickedStart(subject, picks.start);
+  const changes = { start: changed(subject.start, start) };
+  if (picks.end !== undefined) {
+    // The first such time after the start, which is what the end of a forgotten shift means.
+    return {
+      ...changes,
+      end: changed(subject.end, nearestLocalTime(picks.end, start + 12 * HOUR)),
+    };
+  }
+  // An end that is only suggested moves along with the start.
+  return subject.targetId === undefined && subject.end
+    ? { ...changes, end: toInstant(toMillis(subject.end) + start - opening) }
+    : changes;
 }
 
 function pickedStart({ kind, targetId, date, start }: Subject, timeOfDay: number): number {

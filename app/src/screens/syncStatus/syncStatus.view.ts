@@ -57,11 +57,11 @@ export function itemView(item: OutboxItem, today: string, plannedClient?: string
       return { symbol: 'task', title, detail: t('sync.what.task') };
     }
     case 'correction': {
-      const { kind, askedAt } = item.payload;
+      const { kind } = item.payload;
       return {
         symbol: kind,
-        title: at(plannedClient ?? t(`workTime.kind.${kind}`), askedAt),
-        detail: `${t('sync.what.correction')}: ${describeCorrection(item.payload)}`,
+        title: `${t('sync.what.correction')} · ${plannedClient ?? t(`workTime.kind.${kind}`)}`,
+        detail: describeCorrection(item.payload),
       };
     }
   }

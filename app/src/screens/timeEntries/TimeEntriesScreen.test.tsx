@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { pickTime } from '../../testing/pickTime';
-import { renderApp, tap, type } from '../../testing/renderApp';
+import { pass, renderApp, tap, type } from '../../testing/renderApp';
 import { local } from '../../testing/timeEntries';
+import { signVisit } from '../../testing/visits';
 
 async function openRunningShift() {
   const app = await renderApp();
@@ -47,7 +48,26 @@ test('a break that was never recorded is reported offline, shown, and sent later
   expect(screen.getByText(/^Break not recorded · 09:00 – 09:30\sNot sent yet$/)).toBeOnTheScreen();
 
   await tap(/^Sync status/);
-  expect(screen.getByText(/^Request for a correction: Break not recorded/)).toBeOnTheScreen();
+  expect(screen.getByText('Request for a correction · Break')).toBeOnTheScreen();
   await setOnline(true);
   expect(gateway.received.map(({ entity }) => entity)).toEqual(['timeEntry', 'correction']);
+});
+
+test('yesterday’s break can be edited, but not into a visit that has left the screens', async () => {
+  const { session, device } = await renderApp();
+  await tap('Start shift');
+  await act(() => signVisit(session, 'a-1'));
+  await tap('Start break');
+  jest.setSystemTime(local('08:00'));
+  await tap('End shift');
+  await tap('Done');
+  jest.setSystemTime(local('2027-01-07T07:00'));
+  act(() => device.bringToForeground());
+  await pass(0);
+  expect(session.store.getState().journal.work.records).toEqual({});
+
+  await tap(/^Wednesday/, 'radio');
+  await tap('Time entries');
+  await tap(/^Edit start: Break/);
+  expect(screen.getByText('Not before 07:35: it would overlap an assignment.')).toBeOnTheScreen();
 });
