@@ -100,7 +100,7 @@ test('the notice names who took a visit over, and goes when the visit is back', 
   office,
 }) => {
   const ben = await phoneOf('ben');
-  await ben.tap('Take over', /^Tour north/, 'Take over Otto Normal', 'Take over');
+  await ben.tap('Take over', 'Take over Otto Normal', 'Take over');
   await expect(anna.text('Taken over by Ben Beispiel: Otto Normal (12:40)')).toBeVisible();
 
   await office.import({

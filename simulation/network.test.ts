@@ -127,9 +127,9 @@ test(
     const anna = await rig.carerWithVisits('anna', 1);
     await anna.visit('visit-1', 1);
     nextCallsTo('/outbox', anna, 'arrives_late');
-    await anna.tap(setService(anna.sees('visit-1'), CATALOGUE[1]!, 1));
+    await anna.tap(setService('visit-1', CATALOGUE[1]!, 1));
     await sleep(SECOND);
-    await anna.tap(setService(anna.sees('visit-1'), CATALOGUE[1]!, 3));
+    await anna.tap(setService('visit-1', CATALOGUE[1]!, 3));
     await sleep(5 * MINUTE);
 
     const [record] = await rig.office.records('visit-1');

@@ -142,7 +142,7 @@ test(
     await anna.visit('visit-1', 1, 20 * MINUTE);
 
     anna.handset.clockOffset = -HOUR;
-    expect(await anna.tap(recordAllAsPlanned(anna.sees('visit-1'), CATALOGUE))).toBe('saved');
+    expect(await anna.tap(recordAllAsPlanned('visit-1', CATALOGUE))).toBe('saved');
     expect(await anna.tap(endAssignment('visit-1'))).toBe('saved');
     expect(await anna.sign('visit-1')).toBe('saved');
     expect(anna.state.runtime.clockSkewed).toBe(false);

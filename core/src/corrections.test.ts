@@ -1,11 +1,11 @@
 import { askForCorrection, endAssignment, setService, type CorrectionRequest } from '.';
-import { Carer, instant, planFor, sign, start, WASH } from './testing/carer';
+import { Carer, instant, sign, start, WASH } from './testing/carer';
 
 const ask = (fields: Partial<CorrectionRequest>) =>
   askForCorrection({ kind: 'assignment', targetId: 'A', date: '2027-01-06', ...fields });
 
 test('a correction leaves the signed record as it is, and is asked once however often it is tapped', () => {
-  const carer = new Carer().at('08:00', start('A'), setService(planFor('A'), WASH, 1));
+  const carer = new Carer().at('08:00', start('A'), setService('A', WASH, 1));
   const signed = carer.at('11:00', endAssignment('A'), sign('A')).record('A');
   const request = ask({ end: instant('08:30'), note: ' Forgot to end it ' });
   carer.at('11:05', request, request);

@@ -1,5 +1,5 @@
-import { endWorkLeftRunning, startAssignment, startBreak, startShift, type Work } from './index';
-import { Carer, instant, millis } from './testing/carer';
+import { endWorkLeftRunning, startBreak, startShift, type Work } from './index';
+import { Carer, instant, millis, start } from './testing/carer';
 
 function adopt(own: Carer, other: Carer) {
   const entries = Object.values(other.work.entries).map((entry) => ({
@@ -18,7 +18,7 @@ function adopt(own: Carer, other: Carer) {
 }
 
 test('on a fresh phone, running work keeps running', () => {
-  const work = adopt(new Carer(), new Carer().at('06:00', startShift, startAssignment('A')));
+  const work = adopt(new Carer(), new Carer().at('06:00', startShift, start('A')));
   expect([work.entries['other-shift']!.end, work.records.A!.status]).toEqual([
     undefined,
     'in_progress',
@@ -26,8 +26,8 @@ test('on a fresh phone, running work keeps running', () => {
 });
 
 test('what the old phone left running ends where the new one began, flagged', () => {
-  const old = new Carer().at('06:00', startShift).at('09:00', startAssignment('A'));
-  const work = adopt(new Carer().at('10:00', startShift).at('10:05', startAssignment('B')), old);
+  const old = new Carer().at('06:00', startShift).at('09:00', start('A'));
+  const work = adopt(new Carer().at('10:00', startShift).at('10:05', start('B')), old);
   expect(work.entries['other-shift']).toMatchObject({ end: instant('10:00'), clockAdjusted: true });
   expect(work.records.A).toMatchObject({
     status: 'paused',
@@ -43,7 +43,7 @@ test('a break ends with the shift that it was left running in', () => {
 });
 
 test('on the old phone too, what it left running gives way to what runs on the new one', () => {
-  const old = new Carer().at('06:00', startShift, startAssignment('A'));
+  const old = new Carer().at('06:00', startShift, start('A'));
   const work = adopt(old, new Carer().at('08:00', startShift).at('08:05', startBreak));
   expect(Object.values(work.entries).map(({ kind, end }) => [kind, end])).toEqual([
     ['shift', instant('08:00')],

@@ -1,6 +1,16 @@
 import fc from 'fast-check';
 import * as core from '.';
-import { Carer, COMPANY, INSULIN, planFor, sha256, sign, SIGNING, WASH } from './testing/carer';
+import {
+  Carer,
+  COMPANY,
+  INSULIN,
+  planFor,
+  sha256,
+  sign,
+  SIGNING,
+  start,
+  WASH,
+} from './testing/carer';
 import { snapshotSchema } from './wire';
 
 const { MINUTE, HOUR, entriesOfKind } = core;
@@ -39,16 +49,19 @@ const rule = fc.oneof(
       core.stopActivity,
     ),
   },
-  { weight: 3, arbitrary: id.map(core.startAssignment) },
+  { weight: 3, arbitrary: id.map(start) },
   { weight: 3, arbitrary: edit },
   { weight: 2, arbitrary: id.map(core.endAssignment) },
   fc.constantFrom(...core.ACTIVITY_TYPES).map(core.startActivity),
   id.map(core.pauseAssignment),
   id.map(core.undoStart),
-  id.map((one) => core.recordAllAsPlanned(planFor(one), [WASH, INSULIN])),
+  id.map(core.endAssignmentNow),
+  id.map((one) => core.markMissed(one, core.copyOf(planFor(one)), 'other')),
+  fc.tuple(id, item).map(([one, { code }]) => core.explainOmission(one, code, 'not_needed')),
+  id.map((one) => core.recordAllAsPlanned(one, [WASH, INSULIN])),
   fc
     .tuple(id, item, fc.constantFrom(0, 1, 2.5, 99))
-    .map(([one, what, quantity]) => core.setService(planFor(one), what, quantity)),
+    .map(([one, what, quantity]) => core.setService(one, what, quantity)),
   fc.tuple(id, item).map(([one, { code }]) => core.removeService(one, code)),
   fc.tuple(id, fc.string()).map(([one, text]) => core.noteAssignment(one, text)),
   fc
@@ -81,6 +94,15 @@ function violatedInvariants(before: core.Work, work: core.Work): string[] {
     'breaks lie inside a shift': closed('break').every(
       (rest) => isFlagged(rest) || isInShift(rest),
     ),
+    'from End on, a planned service is either recorded or omitted': Object.values(
+      work.records,
+    ).every(({ actualEnd, planned, services, omitted = [] }) =>
+      actualEnd
+        ? planned!.services.every(
+            ({ code }) => [...services, ...omitted].filter((one) => one.code === code).length === 1,
+          )
+        : omitted.length === 0,
+    ),
     'signed is final': Object.entries(before.records).every(
       ([one, record]) => record.status !== 'signed' || work.records[one] === record,
     ),
@@ -110,7 +132,7 @@ function finishEverything(carer: Carer) {
   );
   return [
     ...unfinished.flatMap((one) => [
-      core.setService(planFor(one), WASH, 1),
+      core.setService(one, WASH, 1),
       core.endAssignment(one),
       sign(one),
     ]),
@@ -144,7 +166,7 @@ test('any taps under any clock keep the rules, pass the gateway and leave a way 
 test('a clock that runs true never gets an entry flagged', () => {
   const unedited = fc.oneof(
     fc.constantFrom(core.startShift, core.endShift, core.startBreak, core.endBreak),
-    id.map(core.startAssignment),
+    id.map(start),
     id.map(core.undoStart),
   );
   const property = fc.property(

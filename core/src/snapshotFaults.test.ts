@@ -1,15 +1,8 @@
-import {
-  endAssignment,
-  findFaults,
-  isStrokesSvg,
-  setService,
-  startAssignment,
-  toStrokesSvg,
-} from '.';
-import { Carer, instant, planFor, sha256, sign, WASH } from './testing/carer';
+import { endAssignment, findFaults, isStrokesSvg, setService, toStrokesSvg } from '.';
+import { Carer, instant, sha256, sign, start, WASH } from './testing/carer';
 
 const signed = new Carer()
-  .at('07:17', startAssignment('A'), setService(planFor('A'), WASH, 1))
+  .at('07:17', start('A'), setService('A', WASH, 1))
   .at('07:48', endAssignment('A'), sign('A'))
   .record('A');
 

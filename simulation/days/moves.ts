@@ -47,7 +47,7 @@ export function nextMove(carer: Carer, visit: CarerAssignment | undefined, dice:
     const item = dice.pick(CATALOGUE);
     const start = tap(startAssignment(id, visit.copy));
     const corrections: Odds<Move> = [
-      [6, tap(setService(visit, item, dice.between(1, item.maxQuantity)))],
+      [6, tap(setService(id, item, dice.between(1, item.maxQuantity)))],
       [3, tap(removeService(id, item.code))],
       [3, tap(noteAssignment(id, someText()))],
       [3, edit('assignment', id)],
@@ -63,7 +63,7 @@ export function nextMove(carer: Carer, visit: CarerAssignment | undefined, dice:
       return [...corrections, [60, () => carer.sign(id)], [6, () => carer.sign(id, unable)]];
     }
     const onward =
-      record.services.length > 0 ? endAssignment(id) : recordAllAsPlanned(visit, CATALOGUE);
+      record.services.length > 0 ? endAssignment(id) : recordAllAsPlanned(id, CATALOGUE);
     return [
       ...corrections,
       [50, tap(onward)],

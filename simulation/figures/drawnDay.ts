@@ -59,7 +59,7 @@ export function workThrough({ from, delay, stints }: Drawn<typeof drawnDay>): Ca
   function visit({ what, length, wait, edits }: Drawn<typeof step>): void {
     const id = carer.stamp.newId();
     const start = core.startAssignment(id, { client: { displayName: 'Gisela Muster' } });
-    after(0, start, core.setService({ id, plannedServices: [] }, WASH, 1));
+    after(0, start, core.setService(id, WASH, 1));
     if (what === 'paused visit') {
       after(wait, core.pauseAssignment(id));
       after(wait, start);

@@ -93,7 +93,7 @@ export class Carer {
   tapsFor(visitId: string): (() => Promise<Outcome>)[] {
     return [
       () => this.tap(startAssignment(visitId, this.sees(visitId).copy)),
-      () => this.tap(recordAllAsPlanned(this.sees(visitId), CATALOGUE)),
+      () => this.tap(recordAllAsPlanned(visitId, CATALOGUE)),
       () => this.tap(endAssignment(visitId)),
       () => this.sign(visitId),
     ];

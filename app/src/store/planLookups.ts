@@ -19,11 +19,6 @@ export const clientsById = weakMapMemoize(
     new Map([...assignmentsById(days).values()].map(({ client }) => [client.id, client])),
 );
 
-/** Where a carer may not read the plan, the gateway makes an entry of version 0 from the record. */
-export function isFromPlan({ version }: Assignment): boolean {
-  return version > 0;
-}
-
 /** An entry for another day or client describes another visit. */
 export function describesVisit(
   entry: Assignment | undefined,
@@ -44,7 +39,7 @@ export function briefingFor(
   const former = lookUp(kept, id);
   const isTheirs = (source?: Briefing): boolean =>
     !!source?.client && isSameClient(source.client, client);
-  const own = [entry && isFromPlan(entry) ? entry : undefined, former].find(isTheirs);
+  const own = [assignmentsById(days).get(id), former, entry].find(isTheirs);
   return {
     client: clientsById(days).get(client.id ?? '') ?? own?.client,
     notes: own?.notes,

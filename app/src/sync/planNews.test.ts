@@ -120,7 +120,7 @@ test.each([
   [
     'reassigned',
     {
-      version: 0,
+      ownerEmployeeId: 'employee-2',
       client: { id: 'client-a-1', displayName: 'Gisela Muster', addressText: '', careNotes: '' },
     },
   ],
@@ -173,7 +173,7 @@ test('kept notes leave the phone with their day, also without signal', async () 
 test('Resume catches up with services that were planned after End', async () => {
   const { session, start, replan, plan, visit } = await setUp();
   await start();
-  await session.recorder.apply(recordAllAsPlanned(visit(), plan().catalogue));
+  await session.recorder.apply(recordAllAsPlanned('a-1', plan().catalogue));
   await session.recorder.apply(endAssignment('a-1'));
   await replan({ plannedServices: [{ code: 'LK31', quantity: 15 }] });
   expect(visit().plannedServices).toMatchObject([{ code: 'LK2' }, { code: '032301' }]);

@@ -1,19 +1,25 @@
 import { lookUp, recordOf, type Day, type DayPlan, type Work } from '@social-care-shift/core';
 import type { PlanCache, PlannedDay, WithdrawalCause, WithdrawnVisit } from '../store/plan.slice';
 import { changesBetween } from '../store/planChanges';
-import { assignmentsById, briefingFor, describesVisit, isFromPlan } from '../store/planLookups';
+import { assignmentsById, briefingFor, describesVisit } from '../store/planLookups';
 import { dayOf } from '../utils/calendar';
 
 type Days = PlanCache['days'];
+
+interface Carer {
+  employeeId: string;
+  work: Work;
+  /** Unfinished visits of earlier days that the office has cancelled. */
+  abandonedIds: string[];
+}
 
 /** The fetched days as they are cached, with what the carer must be told about them. */
 export function withNews(
   old: PlanCache,
   fetched: readonly DayPlan[],
-  work: Work,
-  abandonedIds: string[],
+  { employeeId, work, abandonedIds }: Carer,
 ): Pick<PlanCache, 'days' | 'withdrawals' | 'kept' | 'unseen'> {
-  const days = Object.fromEntries(fetched.map((day) => [day.date, toPlannedDay(day)]));
+  const days = Object.fromEntries(fetched.map((day) => [day.date, toPlannedDay(day, employeeId)]));
   const withdrawals = [
     ...old.withdrawals.map((notice) => ({ date: old.fetchedOn, ...notice })),
     ...untouchedVisits(old, work),
@@ -29,12 +35,16 @@ export function withNews(
   };
 }
 
-/** Leaves out records, and the addresses and notes of assignments of other days. */
-function toPlannedDay({ date, tours, assignments }: DayPlan): PlannedDay {
+/**
+ * Leaves out records and other days, and the entries that the gateway makes from a record alone:
+ * for a visit that is now a colleague's, or with version 0 for one that is not in the plan.
+ */
+function toPlannedDay({ date, tours, assignments }: DayPlan, employeeId: string): PlannedDay {
   return {
     tours,
     assignments: assignments
-      .filter((assignment) => assignment.date === date && isFromPlan(assignment))
+      .filter((assignment) => assignment.date === date)
+      .filter(({ ownerEmployeeId, version }) => ownerEmployeeId === employeeId && version > 0)
       .map(({ record, ...assignment }) => assignment),
   };
 }

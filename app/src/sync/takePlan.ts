@@ -49,7 +49,11 @@ export async function takePlan(
   });
   if (signal.aborted) return;
 
-  const news = withNews(store.getState().plan, cached, work, abandoned);
+  const news = withNews(store.getState().plan, cached, {
+    employeeId: stamp.employeeId,
+    work,
+    abandonedIds: abandoned,
+  });
   const fetchedOn = dayOf(stamp.now);
   store.dispatch(planActions.planFetched({ ...news, catalogue, tasks, fetchedOn }));
   const otherDays = replaceEqualDeep(

@@ -20,7 +20,7 @@ export async function endVisit(session: Session, id: string): Promise<void> {
   const { recorder, store } = session;
   const assignment = shown(session, id);
   await recorder.apply(startAssignment(id, assignment.copy));
-  await recorder.apply(recordAllAsPlanned(assignment, store.getState().plan.catalogue));
+  await recorder.apply(recordAllAsPlanned(id, store.getState().plan.catalogue));
   jest.setSystemTime(Date.now() + 20 * MINUTE);
   await recorder.apply(endAssignment(id));
 }

@@ -29,7 +29,7 @@ const ticked = () =>
   new Carer().at(
     '07:17',
     startAssignment('A', copyOf(plan, CATALOGUE)),
-    setService(plan, COMPANY, 15),
+    setService('A', COMPANY, 15),
   );
 
 test('Start copies client, window and services, but neither address nor notes', () => {
@@ -49,7 +49,7 @@ test('Start copies client, window and services, but neither address nor notes', 
 
 test('a running visit follows a new time, new services and a new label', () => {
   const record = ticked()
-    .at('07:18', setService(plan, WASH, 1))
+    .at('07:18', setService('A', WASH, 1))
     .record('A');
   const changed = { ...planFor('A'), plannedStart: instant('07:30') };
   expect(followingPlan(record, changed, [{ ...WASH, label: 'Full wash' }, INSULIN])).toMatchObject({
@@ -88,11 +88,7 @@ test('from End on, the plan is not followed', () => {
 test('an extra visit has a client alone, and discarding it leaves nothing', () => {
   const client = { displayName: 'Frau Neu' };
   const carer = new Carer()
-    .at(
-      '09:00',
-      startAssignment('A', { client }),
-      setService({ id: 'A', plannedServices: [] }, WASH, 1),
-    )
+    .at('09:00', startAssignment('A', { client }), setService('A', WASH, 1))
     .at('09:10', endAssignment('A'));
   expect(carer.record('A')).toMatchObject({
     client,
@@ -105,7 +101,7 @@ test('an extra visit has a client alone, and discarding it leaves nothing', () =
 
 test('a record without a copy gets the one that Start and End would have given it', () => {
   const whole = new Carer()
-    .at('07:17', start('A'), setService(plan, WASH, 1), setService(plan, COMPANY, 20))
+    .at('07:17', start('A'), setService('A', WASH, 1), setService('A', COMPANY, 20))
     .at('07:48', endAssignment('A'), sign('A'))
     .record('A');
   const services = whole.services.map((each) => ({ ...each, label: undefined, unit: undefined }));

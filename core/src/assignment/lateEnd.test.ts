@@ -7,9 +7,9 @@ import {
   stopActivity,
   totalMinutes,
 } from '..';
-import { Carer, instant, planFor, start, WASH } from '../testing/carer';
+import { Carer, instant, start, WASH } from '../testing/carer';
 
-const wash = setService(planFor('A'), WASH, 1);
+const wash = setService('A', WASH, 1);
 const paused = () => new Carer().at('08:00', start('A')).at('08:10', pauseAssignment('A'));
 
 test('a tick 25 minutes into the pause raises the question, and one right after it does not', () => {

@@ -9,19 +9,9 @@ import {
   undoStart,
   editTime,
 } from '..';
-import {
-  Carer,
-  instant,
-  millis,
-  planFor,
-  sign,
-  SIGNING,
-  start,
-  WASH,
-  INSULIN,
-} from '../testing/carer';
+import { Carer, instant, INSULIN, millis, sign, SIGNING, start, WASH } from '../testing/carer';
 
-const wash = (id: string) => setService(planFor(id), WASH, 1);
+const wash = (id: string) => setService(id, WASH, 1);
 const ended = () => new Carer().at('07:17', start('A'), wash('A')).at('07:48', endAssignment('A'));
 
 test('a visit goes from planned through in progress and ended to signed', () => {
@@ -89,7 +79,7 @@ test('Confirm tapped three times makes one signature', () => {
 });
 
 test.each([
-  ['a service', setService(planFor('A'), INSULIN, 1)],
+  ['a service', setService('A', INSULIN, 1)],
   ['a removal', removeService('A', WASH.code)],
   ['a note', noteAssignment('A', 'Late')],
   ['an edit', editTime({ entity: 'assignment', entityId: 'A', edge: 'end' }, millis('07:50'))],

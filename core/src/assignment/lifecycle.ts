@@ -12,7 +12,7 @@ import { BLANK_RECORD, withStretches } from './record';
  * Starts, or resumes a paused or ended visit, and stops whatever else was running. Each stretch is
  * a time entry. A start takes `copy` for its own, and takes "Did not take place" back.
  */
-export function startAssignment(assignmentId: string, copy?: RecordCopy): Rule {
+export function startAssignment(assignmentId: string, copy: RecordCopy): Rule {
   return (work, stamp) => {
     const record = recordOf(work, assignmentId);
     if (record.status === 'in_progress') return work;
@@ -23,7 +23,7 @@ export function startAssignment(assignmentId: string, copy?: RecordCopy): Rule {
     const idle = stopCurrentOccupation(work, stamp.now);
     const stretch = beginEntry(idle, stamp, { kind: 'assignment', assignmentId });
     const stretches = [...record.timeEntries, stretch];
-    const running = withStretches(copy ? taking(record, copy) : record, 'in_progress', stretches);
+    const running = withStretches(taking(record, copy), 'in_progress', stretches);
     return withRecord(idle, assignmentId, withOmissions(running));
   };
 }

@@ -19,7 +19,7 @@ test.each([
 });
 
 test('a visit with a service did take place', () => {
-  expect(new Carer().at('07:17', start('A'), setService(plan, WASH, 1)).tries(miss)).toBe(
+  expect(new Carer().at('07:17', start('A'), setService('A', WASH, 1)).tries(miss)).toBe(
     'has_services',
   );
 });

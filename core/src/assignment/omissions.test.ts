@@ -1,8 +1,7 @@
 import { endAssignment, explainOmission, removeService, setService } from '..';
-import { Carer, COMPANY, INSULIN, planFor, sign, start, WASH } from '../testing/carer';
+import { Carer, COMPANY, INSULIN, sign, start, WASH } from '../testing/carer';
 
-const plan = planFor('A');
-const running = () => new Carer().at('07:17', start('A'), setService(plan, COMPANY, 20));
+const running = () => new Carer().at('07:17', start('A'), setService('A', COMPANY, 20));
 const ended = () => running().at('07:48', endAssignment('A'));
 
 test('End lists the planned services that were left out, and Resume opens them again', () => {
@@ -15,10 +14,10 @@ test('the list follows ticks after End, and keeps the reasons of the others', ()
   const carer = ended().at(
     '07:49',
     explainOmission('A', 'LK2', 'client_declined'),
-    setService(plan, INSULIN, 1),
+    setService('A', INSULIN, 1),
   );
   expect(carer.record('A').omitted).toEqual([{ code: 'LK2', reason: 'client_declined' }]);
-  expect(carer.at('07:50', setService(plan, WASH, 1)).record('A').omitted).toBeUndefined();
+  expect(carer.at('07:50', setService('A', WASH, 1)).record('A').omitted).toBeUndefined();
   expect(carer.at('07:51', removeService('A', 'LK2')).record('A').omitted).toEqual([
     { code: 'LK2' },
   ]);

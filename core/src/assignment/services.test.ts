@@ -1,26 +1,21 @@
 import { endAssignment, parseQuantity, recordAllAsPlanned, removeService, setService } from '..';
-import { Carer, COMPANY, INSULIN, planFor, start, WASH } from '../testing/carer';
+import { Carer, COMPANY, INSULIN, start, WASH } from '../testing/carer';
 
-const plan = planFor('A');
 const started = () => new Carer().at('07:17', start('A'));
 const listed = (carer: Carer) =>
   carer.record('A').services.map(({ code, quantity, planned }) => [code, quantity, planned]);
 
 test('nothing is recorded before Start, or by Start', () => {
-  expect(new Carer().tries(setService(plan, WASH, 1))).toBe('not_started');
+  expect(new Carer().tries(setService('A', WASH, 1))).toBe('not_started');
   expect(listed(started())).toEqual([]);
 });
 
 test('All as planned ticks what is open and keeps what the carer set', () => {
-  const carer = started().at(
-    '07:20',
-    setService(plan, INSULIN, 3),
-    setService(plan, COMPANY, 12.5),
-  );
+  const carer = started().at('07:20', setService('A', INSULIN, 3), setService('A', COMPANY, 12.5));
   carer.at(
     '07:21',
-    recordAllAsPlanned(plan, [WASH, INSULIN]),
-    recordAllAsPlanned(plan, [WASH, INSULIN]),
+    recordAllAsPlanned('A', [WASH, INSULIN]),
+    recordAllAsPlanned('A', [WASH, INSULIN]),
   );
   expect(listed(carer)).toEqual([
     ['032301', 3, true],
@@ -30,7 +25,7 @@ test('All as planned ticks what is open and keeps what the carer set', () => {
 });
 
 test('All as planned holds to the maximum, and records a code that the catalogue has lost', () => {
-  const carer = started().at('07:20', recordAllAsPlanned(plan, [{ ...INSULIN, maxQuantity: 1 }]));
+  const carer = started().at('07:20', recordAllAsPlanned('A', [{ ...INSULIN, maxQuantity: 1 }]));
   expect(listed(carer)).toEqual([
     ['LK2', 1, true],
     ['032301', 1, true],
@@ -44,12 +39,12 @@ test.each([
   [4, 'quantity_above_max'],
   [3, undefined],
 ])('a count of %d gives %s', (quantity, violation) => {
-  expect(started().tries(setService(plan, INSULIN, quantity))).toBe(violation);
+  expect(started().tries(setService('A', INSULIN, quantity))).toBe(violation);
 });
 
 test('after End, services can change but the last one stays', () => {
-  const carer = started().at('07:40', setService(plan, WASH, 1), endAssignment('A'));
-  carer.at('07:41', setService(plan, INSULIN, 1), removeService('A', WASH.code));
+  const carer = started().at('07:40', setService('A', WASH, 1), endAssignment('A'));
+  carer.at('07:41', setService('A', INSULIN, 1), removeService('A', WASH.code));
   expect(carer.tries(removeService('A', INSULIN.code))).toBe('no_service');
   expect(listed(carer)).toEqual([['032301', 1, true]]);
 });

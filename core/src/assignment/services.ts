@@ -7,11 +7,6 @@ import { withOmissions } from './omissions';
 
 const USUAL_MINUTES = 15;
 
-export interface ServicePlan {
-  id: string;
-  plannedServices: readonly PlannedService[];
-}
-
 /**
  * A planned or recorded service as something to tick, in its own label and unit. One that the
  * catalogue has lost, or now counts in another unit, goes up to the quantity already known.
@@ -51,28 +46,25 @@ export function quantityViolation(
 }
 
 /** Records a service or changes its quantity, in the label and unit that the carer sees. */
-export function setService(plan: ServicePlan, item: ServiceCatalogItem, quantity: number): Rule {
-  return changeUnsigned(plan.id, (record, stamp) =>
-    withService(record, stamp, plan, item, quantity),
+export function setService(assignmentId: string, item: ServiceCatalogItem, quantity: number): Rule {
+  return changeUnsigned(assignmentId, (record, stamp) =>
+    withService(record, stamp, assignmentId, item, quantity),
   );
 }
 
 /** Ticks every planned service that is still open, and keeps the quantities already set. */
 export function recordAllAsPlanned(
-  plan: ServicePlan,
+  assignmentId: string,
   catalogue: readonly ServiceCatalogItem[],
 ): Rule {
-  return changeUnsigned(plan.id, (record, stamp) =>
-    (record.planned?.services ?? plan.plannedServices).reduce<AssignmentRecord | Violation>(
-      (soFar, planned) => {
-        if (isViolation(soFar) || soFar.services.some(({ code }) => code === planned.code)) {
-          return soFar;
-        }
-        const item = catalogueItemFor(catalogue, planned);
-        return withService(soFar, stamp, plan, item, tickedQuantity(item, planned.quantity));
-      },
-      record,
-    ),
+  return changeUnsigned(assignmentId, (record, stamp) =>
+    (record.planned?.services ?? []).reduce<AssignmentRecord | Violation>((soFar, planned) => {
+      if (isViolation(soFar) || soFar.services.some(({ code }) => code === planned.code)) {
+        return soFar;
+      }
+      const item = catalogueItemFor(catalogue, planned);
+      return withService(soFar, stamp, assignmentId, item, tickedQuantity(item, planned.quantity));
+    }, record),
   );
 }
 
@@ -88,7 +80,7 @@ export function removeService(assignmentId: string, code: string): Rule {
 function withService(
   record: AssignmentRecord,
   stamp: Stamp,
-  plan: ServicePlan,
+  assignmentId: string,
   item: ServiceCatalogItem,
   quantity: number,
 ): AssignmentRecord | Violation {
@@ -108,12 +100,10 @@ function withService(
   }
   const added = {
     id: stamp.newId(),
-    assignmentId: plan.id,
+    assignmentId,
     code: item.code,
     quantity,
-    planned: (record.planned?.services ?? plan.plannedServices).some(
-      ({ code }) => code === item.code,
-    ),
+    planned: !!record.planned?.services.some(({ code }) => code === item.code),
     performedAt: record.actualEnd ?? toInstant(stamp.now),
     label,
     unit,

@@ -7,13 +7,12 @@ import {
   pauseAssignment,
   setService,
   startActivity,
-  startAssignment,
   startBreak,
   startShift,
   workTotals,
   type EditTarget,
 } from '..';
-import { Carer, instant, millis, pick, planFor, WASH } from '../testing/carer';
+import { Carer, instant, millis, pick, start, WASH } from '../testing/carer';
 
 const shift = (from: string, to: string) => new Carer().at(from, startShift).at(to, endShift);
 const rangeOf = (carer: Carer, target: EditTarget) => {
@@ -26,7 +25,7 @@ const edge = (which: 'start' | 'end'): EditTarget => ({
   entityId: 'A',
   edge: which,
 });
-const visit = [startAssignment('A'), setService(planFor('A'), WASH, 1)];
+const visit = [start('A'), setService('A', WASH, 1)];
 
 test('an edit is flagged and keeps the captured time', () => {
   const carer = shift('08:00', '12:00');
@@ -105,11 +104,9 @@ test('a running entry has no end to edit, and its start cannot move into the fut
 });
 
 test("an assignment's edits move its first and last stretch, and not into another visit", () => {
-  const carer = new Carer().at('07:30', startAssignment('B')).at('07:55', pauseAssignment('B'));
-  carer
-    .at('08:00', startAssignment('A'), setService(planFor('A'), WASH, 1))
-    .at('08:10', pauseAssignment('A'));
-  carer.at('08:20', startAssignment('A')).at('08:30', endAssignment('A'));
+  const carer = new Carer().at('07:30', start('B')).at('07:55', pauseAssignment('B'));
+  carer.at('08:00', start('A'), setService('A', WASH, 1)).at('08:10', pauseAssignment('A'));
+  carer.at('08:20', start('A')).at('08:30', endAssignment('A'));
   expect(carer.tries(pick(edge('start'), '07:54'))).toBe('edit_out_of_range');
   carer.at('08:45', pick(edge('start'), '07:55'), pick(edge('end'), '08:35'));
   expect(carer.record('A')).toMatchObject({

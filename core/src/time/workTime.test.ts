@@ -6,14 +6,13 @@ import {
   isForgotten,
   setService,
   startActivity,
-  startAssignment,
   startBreak,
   startShift,
   stopActivity,
   workStatus,
   workTotals,
 } from '..';
-import { Carer, instant, millis, planFor, sign, WASH } from '../testing/carer';
+import { Carer, instant, millis, sign, start, WASH } from '../testing/carer';
 
 const totals = (carer: Carer) =>
   workTotals(carer.entries('shift'), carer.entries('break'), carer.now);
@@ -69,7 +68,7 @@ describe('a break', () => {
   });
 
   test('pauses the running assignment, which does not resume by itself', () => {
-    const carer = new Carer().at('08:00', startShift, startAssignment('A')).at('08:10', startBreak);
+    const carer = new Carer().at('08:00', startShift, start('A')).at('08:10', startBreak);
     expect(workStatus(carer.work)).toBe('on_break');
     carer.at('08:30', endBreak);
     expect([workStatus(carer.work), carer.record('A').status]).toEqual(['working', 'paused']);
@@ -95,20 +94,20 @@ describe('a break', () => {
   });
 
   test('ends when an assignment starts', () => {
-    const carer = new Carer().at('08:00', startShift, startBreak).at('08:20', startAssignment('A'));
+    const carer = new Carer().at('08:00', startShift, startBreak).at('08:20', start('A'));
     expect(carer.entries('break')[0]!.end).toBe(instant('08:20'));
   });
 });
 
 test('an activity needs no shift, pauses the assignment, and stops when it resumes', () => {
-  const carer = new Carer().at('08:00', startAssignment('A')).at('08:10', startActivity('other'));
+  const carer = new Carer().at('08:00', start('A')).at('08:10', startActivity('other'));
   expect(carer.record('A').status).toBe('paused');
-  carer.at('08:15', startAssignment('A'));
+  carer.at('08:15', start('A'));
   expect(carer.entries('activity')[0]!.end).toBe(instant('08:15'));
 });
 
 test('End shift pauses the assignment or closes the break that is running', () => {
-  const visiting = new Carer().at('08:00', startShift, startAssignment('A')).at('09:00', endShift);
+  const visiting = new Carer().at('08:00', startShift, start('A')).at('09:00', endShift);
   expect(visiting.record('A').status).toBe('paused');
   const resting = new Carer().at('08:00', startShift).at('08:30', startBreak).at('09:00', endShift);
   expect(resting.entries('break')[0]).toMatchObject({ end: instant('09:00') });
@@ -125,7 +124,7 @@ test('a night break whose shift is not on this phone is not taken for a wrong cl
 
 describe('with a wrong clock', () => {
   test('a visit during which it was set back an hour ends a second after its start, flagged', () => {
-    const carer = new Carer().at('08:00', startAssignment('A'), setService(planFor('A'), WASH, 1));
+    const carer = new Carer().at('08:00', start('A'), setService('A', WASH, 1));
     carer.at('07:20', endAssignment('A'), sign('A'));
     expect(carer.record('A')).toMatchObject({
       status: 'signed',

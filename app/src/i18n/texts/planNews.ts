@@ -31,8 +31,8 @@ export const planNews = bilingual(
     title: 'Vom Büro geändert',
     change: {
       new: 'Dieser Einsatz ist neu in Ihrem Plan.',
-      client: 'Klient war bisher {{name}}.',
-      time: 'Die Zeit war bisher {{window}}.',
+      client: 'Klient bisher: {{name}}',
+      time: 'Zeit bisher: {{window}}',
       address: 'Die Adresse hat sich geändert.',
       careNotes: 'Die Pflegehinweise haben sich geändert.',
       notes: 'Der Hinweis zum Einsatz hat sich geändert.',

@@ -24,7 +24,7 @@ import { ClientCard } from './ClientCard';
 import { LowerCards } from './LowerCards';
 import { NextStep } from './NextStep';
 import { OmissionsCard } from './OmissionsCard';
-import { OutcomeCard } from './OutcomeCard';
+import { MissedCard, SignatureCard } from './outcomeCards';
 import { PlanNews } from './PlanNews';
 import { checklistLines } from './services.view';
 import { ServicesCard } from './ServicesCard';
@@ -51,7 +51,7 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
   const [sheet, setSheet] = useState<'note' | 'overlong'>();
   const catalogue = useAppSelector((state) => state.plan.catalogue);
   const { id, plannedServices, rejection } = assignment;
-  const { note, actualEnd, services, omitted } = assignment.record;
+  const { note, actualEnd, services, omitted, missed, signature } = assignment.record;
   const stage = stageOf(assignment);
   const lines = checklistLines(plannedServices, services, catalogue);
   const hasNextStep = useAppSelector(
@@ -76,10 +76,11 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
     <Screen header={<BackHeader title={t('assignment.title')} />} footer={nextStep} scrolls={false}>
       <ScrollView {...scrollProps} tabIndex={0} keyboardShouldPersistTaps="handled">
         <View ref={contentRef} collapsable={false} style={contentStyle}>
-          {rejection && <RejectionBanner />}
+          {rejection && <RejectionBanner isUnanswered={rejection.cause === 'unreachable'} />}
+          {missed && <MissedCard missed={missed} date={assignment.date} />}
           <PlanNews assignment={assignment} />
           <ClientCard assignment={assignment} />
-          <OutcomeCard assignment={assignment} />
+          {signature && <SignatureCard signature={signature} date={assignment.date} />}
           {omitted && (
             <View ref={targetRef} collapsable={false}>
               <OmissionsCard assignment={assignment} lines={lines} />
@@ -110,13 +111,13 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
   );
 }
 
-function RejectionBanner(): ReactNode {
+function RejectionBanner({ isUnanswered }: { isUnanswered: boolean }): ReactNode {
   const navigation = useNavigation();
   return (
     <Banner
       tone="red"
       icon={CloudAlert}
-      message={t('assignment.rejected')}
+      message={t(isUnanswered ? 'sync.noAnswer' : 'assignment.rejected')}
       action={{
         label: t('assignment.showReason'),
         onPress: () => navigation.navigate('SyncStatus'),

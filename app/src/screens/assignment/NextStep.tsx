@@ -73,10 +73,7 @@ export function NextStep({ assignment, onEndRefused, onEndedOverlong }: Props): 
       { name: 'resume', icon: Play, kind: 'filled', onPress: start },
       { name: 'end', icon: Square, kind: 'outlined', onPress: end },
     ],
-    ended: [
-      { name: 'resume', kind: 'outlined', onPress: start },
-      { name: 'sign', icon: Signature, kind: 'filled', onPress: sign },
-    ],
+    ended: [{ name: 'sign', icon: Signature, kind: 'filled', onPress: sign }],
     complete: [{ name: 'startTravel', icon: Car, kind: 'filled', onPress: travel }],
     missed: [
       { name: 'start', kind: 'outlined', onPress: start },

@@ -6,9 +6,9 @@ import {
 } from '@social-care-shift/core';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { ButtonRow, Card, CardHeading, Choice, Text } from '../../components';
+import { Card, CardHeading, Choice, Text } from '../../components';
 import { useRecording } from '../../components/recording/useRecording';
 import { t } from '../../i18n';
 import type { CarerAssignment } from '../../store/assignments.selectors';
@@ -38,26 +38,25 @@ export function OmissionsCard({ assignment, lines }: Props): ReactNode {
         <ChecklistRow
           line={editable ? line : { ...line, detail: describeOmission(omission) }}
           editable={editable}
-          onSet={(quantity) => record(setService(assignment, line.item, quantity))}
+          onSet={(quantity) => record(setService(assignment.id, line.item, quantity))}
         />
         {editable && (
           <View
             role="radiogroup"
             aria-label={t('outcome.omitted.why', { label: line.item.label })}
-            style={styles.spaced}
+            style={[styles.spaced, styles.reasons]}
           >
-            <ButtonRow>
-              {OMISSION_REASONS.map((each) => (
+            {OMISSION_REASONS.map((each) => (
+              <View key={each} style={styles.reason}>
                 <Choice
-                  key={each}
                   label={t(`outcome.omitted.reason.${each}`)}
                   chosen={each === reason}
                   onPress={() =>
                     record(explainOmission(assignment.id, code, each === reason ? undefined : each))
                   }
                 />
-              ))}
-            </ButtonRow>
+              </View>
+            ))}
           </View>
         )}
       </Fragment>
@@ -77,4 +76,10 @@ export function OmissionsCard({ assignment, lines }: Props): ReactNode {
   );
 }
 
-const stylesFor = ({ space }: Theme) => StyleSheet.create({ spaced: { paddingBottom: space.md } });
+const stylesFor = ({ space }: Theme) =>
+  StyleSheet.create({
+    spaced: { paddingBottom: space.md },
+    reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    // Not sized by its label, or choosing one would move the others.
+    reason: { flexGrow: 1, flexBasis: 120 * PixelRatio.getFontScale(), minWidth: '40%' },
+  });

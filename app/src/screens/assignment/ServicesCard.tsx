@@ -39,7 +39,7 @@ export function ServicesCard({ assignment, lines, onAllTicked }: Props): ReactNo
   const editable = isUnfinished(assignment.record);
 
   const set = (item: ServiceCatalogItem, quantity: number) =>
-    record(setService(assignment, item, quantity));
+    record(setService(assignment.id, item, quantity));
 
   async function add(item: ServiceCatalogItem) {
     const planned = lines.find((line) => line.item.code === item.code);
@@ -55,7 +55,7 @@ export function ServicesCard({ assignment, lines, onAllTicked }: Props): ReactNo
             kind="plain"
             icon={CheckCheck}
             label={t('assignment.services.all')}
-            onPress={() => record(recordAllAsPlanned(assignment, catalogue)).then(onAllTicked)}
+            onPress={() => record(recordAllAsPlanned(assignment.id, catalogue)).then(onAllTicked)}
             style={styles.flush}
           />
         )}

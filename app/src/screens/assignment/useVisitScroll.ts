@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useReveal, type Reveal } from '../../hooks/useReveal';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { stageOf } from './assignment.view';
@@ -9,8 +9,13 @@ export function useVisitScroll(assignment: CarerAssignment): Reveal {
   const { showTarget, showTop } = reveal;
   const stage = stageOf(assignment);
   const news = assignment.withdrawal?.reason ?? assignment.changes?.length;
+  const isOpening = useRef(true);
   const showResult = useEffectEvent(() => {
-    if (stage === 'ended' && assignment.record.omitted) showTarget({ animated: false });
+    // Whoever opens a marked visit must see why first.
+    const mayScroll = !(isOpening.current && news);
+    isOpening.current = false;
+    if (stage === 'ended' && assignment.record.omitted && mayScroll)
+      showTarget({ animated: false });
     else showTop();
   });
   useEffect(() => showResult(), [stage]);

@@ -51,7 +51,7 @@ function nextVisitStep(journal: Journal): Journal {
   const visit = plannedAssignment(`visit-${journal.revision}`, 'Gisela', '07:00', '2027-01-06');
   const rules = [
     startAssignment(visit.id, copyOf(visit)),
-    recordAllAsPlanned(visit, catalogue),
+    recordAllAsPlanned(visit.id, catalogue),
     endAssignment(visit.id),
   ];
   return rules.reduce(tap, journal);
