@@ -22,7 +22,10 @@ export function openPostgres(connectionString: string, patience: number): Engine
     keepAliveInitialDelayMillis: 5000,
     stream: () => socketThatGivesUp(patience && patience + GRACE_MILLIS),
   };
-  const pool = new pg.Pool({ ...config, onConnect: (client) => setTimeouts(client, patience) });
+  const pool = new pg.Pool({
+    ...config,
+    verify: (client, done) => void setTimeouts(client, patience).then(() => done(), done),
+  });
   // A lost connection fails the query that uses it and is replaced. It must not end the process.
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   const query = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });

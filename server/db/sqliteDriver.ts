@@ -82,7 +82,7 @@ function prepare(connection: Connection, sql: string): SqliteStatement {
   const statement = connection.prepare(sql);
   return {
     reader: statement.columns().length > 0,
-    all: (parameters) => statement.all(...parameters),
+    all: (parameters): unknown[] => statement.all(...parameters),
     run: (parameters) => statement.run(...parameters),
     iterate: (parameters) => statement.iterate(...parameters),
   };
