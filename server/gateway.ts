@@ -11,7 +11,7 @@ import { createServer, type Server } from './http/server';
 import { compressReplies, tagReplies } from './http/smallReplies';
 import { statusRoutes } from './http/statusRoutes';
 import { OFFICE_ROUTES } from './office/routes';
-import { outboxRoute } from './outbox/routes';
+import { outboxRoutes } from './outbox/routes';
 import { planRoutes } from './plan/routes';
 import { takeoverRoutes } from './takeovers/routes';
 import { taskRoutes } from './tasks/routes';
@@ -49,7 +49,7 @@ export async function buildGateway(options: GatewayOptions): Promise<Server> {
     signOutRoute,
     planRoutes,
     taskRoutes,
-    outboxRoute,
+    outboxRoutes,
     takeoverRoutes,
     chatRoutes,
   );

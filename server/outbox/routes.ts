@@ -40,7 +40,7 @@ interface Result {
   error: ApiError | undefined;
 }
 
-export function outboxRoute(app: Server, context: Context): void {
+export function outboxRoutes(app: Server, context: Context): void {
   const intake = new Intake(context);
 
   app.post(

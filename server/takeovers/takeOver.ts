@@ -8,7 +8,7 @@ import type { WriteScope } from '../db/scope';
 import type { AssignmentRow, Queries, TourRow } from '../db/tables';
 import { ApiError, notFound } from '../http/apiError';
 import { appendEvents } from '../office/feed/events';
-import { followAssignmentChanges, type AssignmentChange } from '../plan/changes';
+import { followAssignmentChanges } from '../plan/changes';
 import { movesWithTour, withOwner } from '../plan/ownership';
 import { findEarlier, toTakeover } from './accepted';
 import { isUnderWay, offeredAt, teamOf, type IsOffered } from './rules';
@@ -119,15 +119,11 @@ async function giveTo(
   assignments: AssignmentRow[],
   targetType: Takeover['targetType'],
 ): Promise<void> {
-  const changes: AssignmentChange[] = [];
-  for (const before of assignments) {
-    const given = {
-      ...(await withOwner(scope.tx, before, employeeId)),
-      version: before.version + 1,
-    };
+  const changes = assignments.map((before) => {
+    const given = { ...withOwner(before, employeeId), version: before.version + 1 };
     const alone = { tourId: null, day: dayOf(before.plannedStart, scope.timeZone) };
-    changes.push({ before, after: targetType === 'tour' ? given : { ...given, ...alone } });
-  }
+    return { before, after: targetType === 'tour' ? given : { ...given, ...alone } };
+  });
   await upsert(
     scope.tx,
     'assignments',

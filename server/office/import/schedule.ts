@@ -1,8 +1,7 @@
-import { BLANK_RECORD } from '@social-care-shift/core';
 import { dayOf } from '../../days';
 import { toBit, type AssignmentRow, type TourRow } from '../../db/tables';
 import { paced } from '../../paced';
-import { movesWithTour, progressOf, withOwner } from '../../plan/ownership';
+import { movesWithTour, withOwner } from '../../plan/ownership';
 import { differs, saveChanged, type Import } from './save';
 import type { Item } from './schema';
 import { addAssignments } from './stored';
@@ -23,13 +22,12 @@ export async function saveSchedule(
   for (const tour of plan.tours) tours.set(tour.id, nextTour(job, tour));
 
   const rows: AssignmentRow[] = [];
-  for await (const item of paced(plan.assignments))
-    rows.push(await nextAssignment(job, tours, item));
+  for await (const item of paced(plan.assignments)) rows.push(nextAssignment(job, tours, item));
   const [from, ...later] = [...new Set(rows.map(({ day }) => day))].sort();
 
   const cancelled = withdrawn.map((row) => ({ ...row, cancelled: toBit(true) }));
   for await (const row of paced([...cancelled, ...(await loadCarriedAlong(job, tours))])) {
-    rows.push(await settle(job, tours, row, inheritedOwner(job, tours, row)));
+    rows.push(settle(job, tours, row, inheritedOwner(job, tours, row)));
   }
 
   const regrouped = regroupedTourIds(job, rows);
@@ -55,11 +53,7 @@ function nextTour({ organisation, stored }: Import, item: Item<'tours'>): TourRo
   };
 }
 
-function nextAssignment(
-  job: Import,
-  tours: Tours,
-  item: Item<'assignments'>,
-): Promise<AssignmentRow> {
+function nextAssignment(job: Import, tours: Tours, item: Item<'assignments'>): AssignmentRow {
   const before = job.stored.assignments.get(item.id);
   const { id, tourId = null, clientId, plannedStart, plannedEnd, notes = null } = item;
   const keepsTour = before?.importedTourId === tourId && !item.reassign;
@@ -82,7 +76,10 @@ function nextAssignment(
     ownerEmployeeId: owner,
     formerOwnerIds: '[]',
     version: 1,
-    ...progressOf(BLANK_RECORD),
+    status: 'planned' as const,
+    actualStart: null,
+    actualEnd: null,
+    missed: toBit(false),
   };
   return settle(job, tours, Object.assign(fresh, before, planned), owner);
 }
@@ -114,14 +111,14 @@ function inheritedOwner({ stored }: Import, tours: Tours, assignment: Assignment
 }
 
 /** Gives the row its owner, its day and, if anything changed, its next version. */
-async function settle(
-  { tx, organisation, stored }: Import,
+function settle(
+  { organisation, stored }: Import,
   tours: Tours,
   row: AssignmentRow,
   owner: string,
-): Promise<AssignmentRow> {
+): AssignmentRow {
   const day = tours.get(row.tourId ?? '')?.day ?? dayOf(row.plannedStart, organisation.timeZone);
-  return withVersion(await withOwner(tx, { ...row, day }, owner), stored.assignments.get(row.id));
+  return withVersion(withOwner({ ...row, day }, owner), stored.assignments.get(row.id));
 }
 
 /** An import that only confirms a takeover changes nothing for carers, so it raises no version. */
