@@ -119,10 +119,14 @@ describe('a signed visit', () => {
 
   it('leaves nothing behind when the last write fails, and is accepted when sent again', async () => {
     const visit = signedVisit('a1');
-    await sql`alter table "feedEvents" rename to away`.execute(gateway.db.query);
+    await gateway.db.write('north', (tx) =>
+      sql`alter table "feedEvents" rename to away`.execute(tx),
+    );
     expect(await anna.post('/outbox', visit)).toMatchObject(refusal(500, 'internal_error'));
     expect(await a1()).toMatchObject({ status: 'planned', records: [] });
-    await sql`alter table away rename to "feedEvents"`.execute(gateway.db.query);
+    await gateway.db.write('north', (tx) =>
+      sql`alter table away rename to "feedEvents"`.execute(tx),
+    );
     await sendAll(visit);
     expect(await gateway.feed()).toMatchObject([{ itemId: visit.id, billable: true }]);
   });
