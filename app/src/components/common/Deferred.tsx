@@ -9,5 +9,5 @@ interface Props {
 /** Draws its content just after the rest of the screen, so that no tap or slide waits for it. */
 export function Deferred({ children, onlyAtFirst }: Props): ReactNode {
   const shown = useDeferredValue(children, null);
-  return shown && onlyAtFirst ? children : shown;
+  return shown !== null && onlyAtFirst ? children : shown;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { noteAssignment } from '@social-care-shift/core';
+import { isUnfinished, noteAssignment } from '@social-care-shift/core';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useState, type ReactNode } from 'react';
@@ -9,6 +9,7 @@ import {
   Banner,
   BlankSlate,
   Button,
+  Deferred,
   NoteSheet,
   Screen,
   useContentStyle,
@@ -21,8 +22,8 @@ import type { CarerAssignment } from '../../store/assignments.selectors';
 import type { ScreenProps } from '../routes';
 import { offersTravel, stageOf } from './assignment.view';
 import { ClientCard } from './ClientCard';
-import { LowerCards } from './LowerCards';
 import { NextStep } from './NextStep';
+import { NoteCard } from './NoteCard';
 import { OmissionsCard } from './OmissionsCard';
 import { MissedCard, SignatureCard } from './outcomeCards';
 import { PlanNews } from './PlanNews';
@@ -59,6 +60,7 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
   );
   const { scrollProps, contentRef, targetRef, showTarget } = useVisitScroll(assignment);
   const closeSheet = () => setSheet(undefined);
+  const editNote = () => setSheet('note');
   const showServices = () => showTarget({ animated: true });
 
   const nextStep = hasNextStep && (
@@ -86,18 +88,23 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
               <OmissionsCard assignment={assignment} lines={lines} />
             </View>
           )}
-          {actualEnd && <TimesCard assignment={assignment} />}
-          <View ref={omitted ? undefined : targetRef} collapsable={false}>
-            <ServicesCard assignment={assignment} lines={lines} onAllTicked={showServices} />
-          </View>
-          <LowerCards assignment={assignment} onEditNote={() => setSheet('note')} />
-          {actualEnd && (
-            <VisitCorrections
-              assignment={assignment}
-              isPrompting={sheet === 'overlong'}
-              onPrompted={closeSheet}
-            />
-          )}
+          <Deferred onlyAtFirst={!actualEnd}>
+            {actualEnd && <TimesCard assignment={assignment} />}
+            <View ref={omitted ? undefined : targetRef} collapsable={false}>
+              <ServicesCard assignment={assignment} lines={lines} onAllTicked={showServices} />
+            </View>
+          </Deferred>
+          <Deferred>
+            <NoteCard note={note} onEdit={isUnfinished(assignment.record) ? editNote : undefined} />
+            {!actualEnd && <TimesCard assignment={assignment} />}
+            {actualEnd && (
+              <VisitCorrections
+                assignment={assignment}
+                isPrompting={sheet === 'overlong'}
+                onPrompted={closeSheet}
+              />
+            )}
+          </Deferred>
         </View>
       </ScrollView>
       {sheet === 'note' && (

@@ -9,8 +9,7 @@ import {
   View,
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { TextScaleLimit } from '../../components';
-import { Deferred } from '../../components/common/Deferred';
+import { Deferred, TextScaleLimit } from '../../components';
 import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
 import { useRecording } from '../../components/recording/useRecording';
 import { useAssignment } from '../../hooks/usePlan';
