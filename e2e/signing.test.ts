@@ -11,7 +11,7 @@ async function openPad(app: CarerApp) {
   await app.page.setViewportSize({ width: 844, height: 390 });
   await app.tap('Sign');
   await app.pauseAfterTap();
-  const pad = app.control('img', 'Signature pad');
+  const { pad } = app;
   const devtools = await app.page.context().newCDPSession(app.page);
 
   const touch =
@@ -34,11 +34,11 @@ async function openPad(app: CarerApp) {
   return { pad, hand, write };
 }
 
-async function expectOnlyTheLineToBeSigned(app: CarerApp, office: Office) {
+async function expectSignedLines(count: number, app: CarerApp, office: Office) {
   await app.tap('Confirm');
   await expect(app.text('Transmitted')).toBeVisible();
   expect((await office.feed('assignment')).at(-1)?.data).toMatchObject({
-    signature: { strokesSvg: expect.stringMatching(/ d="M150 \d+l300 0" /) },
+    signature: { strokesSvg: expect.stringMatching(` d="(M150 \\d+l300 0){${count}}" `) },
   });
 }
 
@@ -51,7 +51,7 @@ test('a hand that settles on the pad neither writes nor blocks the pen', async (
   await hand('touchMove', pad, 0.85, 0.8);
   await write();
   await hand('touchEnd', pad, 0.85, 0.8);
-  await expectOnlyTheLineToBeSigned(anna, office);
+  await expectSignedLines(1, anna, office);
 });
 
 test('a hand on Confirm neither blocks the pen nor confirms', async ({ anna, office }) => {
@@ -64,9 +64,7 @@ test('a hand on Confirm neither blocks the pen nor confirms', async ({ anna, off
   await write();
   await hand('touchEnd', confirm);
 
-  await anna.tap('Clear');
-  await anna.pauseAfterTap();
   await hand('touchStart', confirm);
   await write(() => hand('touchEnd', confirm));
-  await expectOnlyTheLineToBeSigned(anna, office);
+  await expectSignedLines(3, anna, office);
 });
