@@ -1,6 +1,5 @@
 import websocket from '@fastify/websocket';
 import { CHAT_CLOSE_UNAUTHORIZED, SECOND } from '@social-care-shift/core';
-import type { WebSocket } from 'ws';
 import { authenticate } from '../auth/sessions';
 import type { Context } from '../context';
 import { ApiError } from '../http/apiError';

@@ -37,6 +37,17 @@ test('an item is named by what and when, with the day if that is not today', () 
   ]);
 });
 
+test('a visit that did not take place is not called an undone start', () => {
+  const payload = { status: 'planned', missed: { reason: 'nobody_opened' } };
+  const item = {
+    ...travel('07:49'),
+    createdAt: '2027-01-06T07:00:00Z',
+    entity: 'assignment',
+    payload,
+  };
+  expect(itemView(item as OutboxItem, '2027-01-06').detail).toBe('Did not take place');
+});
+
 test('rejected items come first, and an empty group is left out', () => {
   const keys = (...items: OutboxItem[]) => outboxSections(items).map(({ key }) => key);
   expect(keys(travel('07:00'), travel('08:00', { cause: 'unreachable' }))).toEqual([

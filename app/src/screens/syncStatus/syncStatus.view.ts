@@ -34,14 +34,14 @@ export function itemView(item: OutboxItem, today: string, plannedClient?: string
     [name, formatTimeOrDay(time, today)].filter(Boolean).join(' · ');
   switch (item.entity) {
     case 'assignment': {
-      const { status, actualStart, client, planned } = item.payload;
+      const { status, actualStart, client, planned, missed } = item.payload;
       return {
         symbol: status === 'signed' ? 'signature' : 'assignment',
         title: at(
           client?.displayName ?? plannedClient,
           actualStart ?? planned?.start ?? item.createdAt,
         ),
-        detail: t(`sync.what.${status}`),
+        detail: missed ? t('common.status.missed') : t(`sync.what.${status}`),
       };
     }
     case 'timeEntry': {
