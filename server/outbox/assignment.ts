@@ -47,7 +47,8 @@ export async function applyAssignments(round: Round, arrivals: Item[]): Promise<
     // The office need not hear of an extra visit that was discarded before it knew of it.
     const isNews = visit.plan || replaced || counts(record);
     if (isNews && events[index]) {
-      round.publish(arrival, { ...events[index], billable: !!record.billable });
+      const clientId = record.payload.client ? record.clientId : visit.plan?.clientId;
+      round.publish(arrival, { ...events[index], clientId, billable: !!record.billable });
     }
     if (visit.records.length > 1) round.sharedVisitIds.push(visit.id);
     for (const state of [replaced, record]) {

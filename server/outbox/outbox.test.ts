@@ -147,6 +147,7 @@ describe('the order of snapshots', () => {
     await sendAll(startedVisit('a1'), startedVisit('a1', { status: 'paused' }), undoneVisit('a1'));
     expect(await a1()).toMatchObject({ status: 'planned', version: 2 });
     expect(await a1()).not.toHaveProperty('actualStart');
+    expect((await gateway.feed()).at(-1)).toMatchObject({ clientId: 'c1', flags: [] });
   });
 
   it('closes an entry whatever the revision, and never reopens it', async () => {
