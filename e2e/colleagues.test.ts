@@ -1,3 +1,7 @@
+import { HOUR, toInstant } from '@social-care-shift/core';
+import { dayOf, dayPlus } from '../server/days';
+import { zoneAt } from './support/midday';
+import { visit } from './support/plan';
 import { expect, test } from './support/test';
 
 test('the owner of a visit learns at once who has taken it over', async ({ anna, phoneOf }) => {
@@ -17,6 +21,31 @@ test('a takeover whose reply is lost is found to have worked', async ({ anna, of
   await anna.tap(/^Show /);
   await expect(anna.row('Hans Probe', 'Planned')).toBeVisible();
   expect(await office.feed('takeover')).toHaveLength(1);
+});
+
+test.describe('after midnight', () => {
+  const timezoneId = zoneAt(1);
+  test.use({ timezoneId });
+
+  test("last evening's tour can be taken over, and is then on the phone", async ({
+    office,
+    phoneOf,
+  }) => {
+    const now = Date.now();
+    const date = dayPlus(dayOf(now, timezoneId), -1);
+    const ahead = { plannedStart: toInstant(now + HOUR), plannedEnd: toInstant(now + 2 * HOUR) };
+    await office.import({
+      tours: [{ id: 'night', date, name: 'Night tour', ownerEmployeeId: 'anna' }],
+      assignments: [{ ...visit('night-hans', 'hans', '02:00', 'night'), ...ahead }],
+    });
+    const cem = await phoneOf('cem');
+    await cem.tap('Take over', 'Take over Night tour', 'Take over', /^Show /);
+    await expect(cem.row('Hans Probe', 'Planned')).toBeVisible();
+
+    await cem.goOffline();
+    await cem.page.reload();
+    await expect(cem.row('Hans Probe', 'Planned')).toBeVisible();
+  });
 });
 
 test('a thread that the office adds appears', async ({ anna, office }) => {

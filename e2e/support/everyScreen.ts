@@ -168,6 +168,12 @@ async function colleagues({ app, office, language, look }: Walk): Promise<void> 
   await app.tap(texts.today[language].takeOver);
   await app.text('Erika Mustermann').waitFor();
   await look('take-over');
+  const takeover = texts.takeover[language];
+  await app.tap(takeover.actionFor.replace('{{name}}', 'Hans Probe'));
+  await look('take-over-question');
+  await app.tap(takeover.action);
+  await app.text('Hans Probe').waitFor({ state: 'hidden' });
+  await look('take-over-accepted');
   await app.tap(back);
   await app.openTab(tabs.Tasks);
   await look('tasks');

@@ -22,9 +22,9 @@ export class Office {
     this.client = new GatewayClient(gateway.address, officeKey);
   }
 
-  static async create(gateway: RunningGateway): Promise<Office> {
+  static async create(gateway: RunningGateway, timeZone = ZONE): Promise<Office> {
     const code = `care-${randomUUID().slice(0, 8)}`;
-    const args = ['org', 'create', code, '--name', 'Example Care', '--time-zone', ZONE];
+    const args = ['org', 'create', code, '--name', 'Example Care', '--time-zone', timeZone];
     const { officeKey } = JSON.parse(await gateway.command.output(args)) as OfficeAccess;
     return new Office(gateway, code, officeKey);
   }

@@ -25,8 +25,8 @@ export const test = base.extend<Fixtures, { gateway: RunningGateway }>({
   timezoneId: ZONE,
   baseURL: ({ gateway }, provide) => provide(gateway.address),
 
-  async office({ gateway }, provide) {
-    const office = await Office.create(gateway);
+  async office({ gateway, timezoneId }, provide) {
+    const office = await Office.create(gateway, timezoneId);
     await office.import(plan());
     await provide(office);
   },
