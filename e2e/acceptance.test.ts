@@ -18,6 +18,12 @@ test('1. Empty day', async ({ phoneOf }) => {
 });
 
 test('2. Office-created assignment', async ({ anna, office }) => {
+  // Without the socket, which would bring the assignment before the carer asks for it.
+  await anna.page.routeWebSocket(/\/chat/, (socket) => socket.close());
+  await anna.page.reload();
+  await anna.tap('Refresh');
+  await expect(anna.button('Refresh')).toBeEnabled();
+
   await office.import({ assignments: [visit('a-new', 'hans', '15:00')] });
   await expect(anna.row('Hans Probe')).toBeHidden();
   await anna.tap('Refresh');

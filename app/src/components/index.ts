@@ -20,7 +20,7 @@ export { Choice } from './forms/Choice';
 export { DayPicker } from './forms/DayPicker';
 export { FormField } from './forms/FormField';
 export { NoteSheet } from './forms/NoteSheet';
-export { TextField } from './forms/TextField';
+export { SearchField, TextField } from './forms/TextField';
 export { BackHeader, TabHeader } from './layout/headers';
 export { StatusNotices } from './layout/StatusNotices';
 export { Screen, useContentStyle } from './layout/Screen';

@@ -31,6 +31,7 @@ export function Choice({ label, detail, chosen, onPress, icon }: Props): ReactNo
       <Text
         variant={icon ? 'strong' : 'button'}
         color={chosen ? 'accent' : 'text'}
+        centered={!icon}
         style={icon && styles.rowLabel}
       >
         {label}

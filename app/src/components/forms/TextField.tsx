@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Search from 'lucide-react-native/icons/search';
 import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
@@ -81,6 +82,12 @@ export function TextField({
         </Text>
       )}
     </View>
+  );
+}
+
+export function SearchField(props: TextFieldProps): ReactNode {
+  return (
+    <TextField {...props} placeholder={props.label} labelHidden icon={Search} autoCorrect={false} />
   );
 }
 

@@ -1,11 +1,10 @@
 import type { ServiceCatalogItem } from '@social-care-shift/core';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { BlankSlate, Icon, Sheet, Text, TextField, ToneChip, Touchable } from '../../components';
+import { BlankSlate, Icon, SearchField, Sheet, Text, ToneChip, Touchable } from '../../components';
 import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
 import { search } from '../../utils/search';
@@ -54,14 +53,10 @@ function SearchableList({ catalogue, recordedCodes, onPick }: ListProps): ReactN
 
   return (
     <>
-      <TextField
+      <SearchField
         label={t('assignment.catalogue.search')}
-        placeholder={t('assignment.catalogue.search')}
-        labelHidden
-        icon={Search}
         value={query}
         onChangeText={setQuery}
-        autoCorrect={false}
         enterKeyHint="search"
       />
       <FlatList

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { isSameClient, LIMITS, type Day, type RecordedClient } from '@social-care-shift/core';
 import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { Banner, Button, Choice, Sheet, Text, TextField } from '../../components';
+import { Banner, Button, Choice, SearchField, Sheet, Text } from '../../components';
 import { useStartAssignment } from '../../components/recording/useStart';
 import { useAppSelector, useSessionManager } from '../../hooks/useSession';
 import { t } from '../../i18n';
@@ -92,16 +91,12 @@ function ExtraVisitSheet({
 
   return (
     <Sheet tall title={t('outcome.extra.title')} onClose={onClose} footer={footer}>
-      <TextField
+      <SearchField
         label={t('outcome.extra.search')}
-        placeholder={t('outcome.extra.search')}
-        labelHidden
-        icon={Search}
         value={typed}
         error={error}
         onChangeText={setTyped}
         autoCapitalize="words"
-        autoCorrect={false}
       />
       {candidates.length === 0 && <Text color="muted">{t('outcome.extra.noClients')}</Text>}
       <ScrollView

@@ -46,7 +46,7 @@ export const AssignmentRow = memo(function AssignmentRow(props: Props): ReactNod
         </Text>
       </View>
       <View style={styles.body}>
-        <View style={styles.client}>
+        <View style={[styles.client, (mark || rejection) && styles.aboveChips]}>
           <Text variant="strong">{clientName}</Text>
           {detail && (
             <Text variant="secondary" color="muted">
@@ -81,4 +81,5 @@ const stylesFor = ({ colors, space }: Theme) =>
     },
     // Sized by its texts, so that the chips move below a long name and do not squeeze it.
     client: { flexGrow: 1, maxWidth: '100%' },
+    aboveChips: { width: '100%' },
   });
