@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { signedContent } from '@social-care-shift/core';
 import { CarerApp } from './support/carerApp';
+import { todayAt } from './support/midday';
 import { PASSWORD } from './support/plan';
 import { expect, test } from './support/test';
 
@@ -47,8 +48,9 @@ test('an unplanned service with typed minutes and a refusal reach the office', a
 
 test('a running shift and visit carry on after a restart without signal', async ({ anna }) => {
   await anna.goOffline();
+  await anna.page.clock.setFixedTime(todayAt('12:00'));
   await anna.tap('Start shift', 'Start', 'Back');
-  await anna.page.clock.setFixedTime(Date.now() + 84.5 * 60_000);
+  await anna.page.clock.setFixedTime(Date.parse(todayAt('12:00')) + 84.5 * 60_000);
   await anna.page.reload();
   await expect(anna.text(/^1\sh\s24\smin$/)).toBeVisible();
   await expect(anna.text(/^Running · 1:24:3\d$/)).toBeVisible();
