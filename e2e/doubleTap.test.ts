@@ -21,7 +21,9 @@ const MAIN_WAY = [
   'Einsatz › Beenden',
   'Einsatz › Unterschreiben',
   'Gisela Muster › Unterschriftsfeld',
+  'Gisela Muster › Name',
   'Gisela Muster › Bestätigen',
+  'Klient oder Vertretung? › Als Vertretung bestätigen',
   'Einsatz › Zurück',
 ];
 

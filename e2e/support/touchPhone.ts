@@ -4,7 +4,7 @@ import { todayAt } from './midday';
 
 const SELECTORS = {
   controls:
-    'button, input[type=text], textarea, [role=button], [role=checkbox], [role=radio], [role=tab], [aria-label=Unterschriftsfeld]',
+    'button, input:not([type=date], [type=time]), textarea, [role=button], [role=checkbox], [role=radio], [role=tab], [aria-label=Unterschriftsfeld]',
   everywhere: '[role=tab], [aria-label=Übertragung], [aria-label=Einstellungen]',
 };
 const BETWEEN_TOUCHES = 200;
