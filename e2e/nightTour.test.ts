@@ -64,6 +64,9 @@ test('a night tour is worked offline through a restart, and is one work day', as
   await cem.tap('Start shift');
   await recordNext('Gisela Muster', '22:30', '22:45');
   await recordNext('Otto Normal', '23:40', '23:55');
+  await cem.tap(/^Otto Normal/, 'Ask for a correction');
+  await cem.page.getByLabel('True start').fill('23:15');
+  await cem.tap('Save', 'Back');
 
   await at('00:30');
   await cem.page.reload();
@@ -97,6 +100,14 @@ test('a night tour is worked offline through a restart, and is one work day', as
   ).toEqual(['480', '15', '15', '15', '15', '30'].map((minutes) => [evening, minutes, '']));
   const washes = (await exported(office, 'services')).filter(({ code }) => code === 'LK 2');
   expect(washes.map(({ date }) => date)).toEqual([evening, evening, morning, morning]);
+  expect(await exported(office, 'open')).toContainEqual(
+    expect.objectContaining({
+      date: evening,
+      reason: 'correction',
+      assignment: 'night-otto',
+      detail: expect.stringContaining('23:15'),
+    }),
+  );
 });
 
 test('with no shift, the rest of the tour is still there after midnight', async ({
