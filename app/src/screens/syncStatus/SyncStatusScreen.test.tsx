@@ -61,6 +61,7 @@ test('after five attempts a record is rejected for want of an answer, and has on
   gateway.behaviour = 'fail';
   await tap('Start');
   await pass(MINUTE);
+  expect(screen.getByText(/^Not sent yet: the server did not answer/)).toBeOnTheScreen();
   await tap('Show reason');
   expect(screen.getByText(/^Rejected: no answer/)).toBeOnTheScreen();
   expect(screen.getByText('1 pending')).toBeOnTheScreen();
