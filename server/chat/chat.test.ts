@@ -140,6 +140,7 @@ describe('who is not a member', () => {
       { id: 'own', title: 'Own', memberIds: ['ben'] },
     ];
     await gateway.office.send('/office/import', { threads });
+    expect(await bens.receive(1)).toEqual([{ type: 'threads' }]);
     bens.send(say('Let me in'));
     bens.send({ type: 'read', threadId: 'team' });
     const refused = { type: 'error', error: { code: 'not_found' } };
