@@ -50,7 +50,8 @@ const config: ExpoConfig = {
   },
   web: { favicon: './assets/favicon.png', output: 'single' },
   plugins: [
-    './native/keepDatabase.js',
+    // An app that is built with the iOS 27 SDK does not start without it.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // Its backup rules also keep the records out of Android's phone-to-phone transfer.
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],

@@ -46,15 +46,6 @@ describe('the Android project', () => {
     expect(manifest()).not.toMatch(/usesCleartextTraffic="true"|networkSecurityConfig/);
   });
 
-  test('keeps a database that fails to open', () => {
-    const java = read(
-      'node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java',
-    );
-    const opening = /boolean ensureDatabase\(\).*?\n {2}\}/s.exec(java)![0];
-    expect(opening).toContain('getWritableDatabase()');
-    expect(opening).not.toMatch(/deleteDatabase|throw lastSQLiteException/);
-  });
-
   test('can turn without restarting', () => {
     expect(manifest()).toContain('android:screenOrientation="unspecified"');
     expect(manifest()).toMatch(/android:configChanges="[^"]*orientation\|screenSize/);

@@ -23,7 +23,7 @@ export async function collect(rig: Rig, carers: Carer[], drawer: Carer[]): Promi
     }
   }
   for (const { id, handset } of [...carers, ...drawer]) {
-    const left = [...handset.disk.items.keys()].filter((key) => key.startsWith('account/'));
+    const left = handset.disk.keys.filter((key) => key.startsWith('account/'));
     if (left.length > 0) stuck.push(`After signing out, ${id}'s phone holds ${left.join(', ')}`);
   }
   return stuck;

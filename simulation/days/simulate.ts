@@ -44,7 +44,11 @@ export async function simulate(
   shiftLength = 7 * HOUR,
 ): Promise<Report> {
   const start = Date.parse(FIRST_MORNINGS[seed % FIRST_MORNINGS.length] ?? '');
-  const rig = await Rig.start({ seed, start });
+  const rig = await Rig.start({
+    seed,
+    start,
+    platforms: seed % 2 ? ['ios', 'android'] : ['android', 'ios'],
+  });
   try {
     const shared = rig.newHandset();
     const carers = [

@@ -1,8 +1,10 @@
 import { MemoryStorage, type StorageOperation } from '../../app/src/testing/memoryStorage';
+import { ASYNC_STORAGE, MANIFEST, type Platform } from './asyncStorage';
 import { never, sleep } from './time';
 
 /** What a phone keeps when the app dies. */
 export class Disk {
+  /** Rows on Android, and files on iOS. */
   readonly items = new Map<string, string>();
   /** In characters. A write that needs more fails. */
   capacity = Infinity;
@@ -11,6 +13,16 @@ export class Disk {
   before: (operation: StorageOperation, key: string, value?: string) => unknown = () => undefined;
   /** Goes off once this many more writes and removals have landed, just before the next. */
   fuse: { writes: number; blow: () => void } | undefined;
+  isPatched = true;
+
+  /** With a platform, the app reaches it through that platform's AsyncStorage. */
+  constructor(private readonly platform?: Platform) {}
+
+  /** Those that the app would find at its next start. */
+  get keys(): string[] {
+    if (this.platform !== 'ios') return [...this.items.keys()];
+    return Object.keys(JSON.parse(this.items.get(MANIFEST) ?? '{}') as object);
+  }
 
   get text(): string {
     return [...this.items].flat().join('');
@@ -18,7 +30,9 @@ export class Disk {
 
   /** As one run of the app sees it. Once that has died, none of its calls takes effect or returns. */
   mount(isAlive: () => boolean): MemoryStorage {
-    const storage = new MemoryStorage(this.items);
+    const storage = this.platform
+      ? new ASYNC_STORAGE[this.platform](this.items, this.isPatched)
+      : new MemoryStorage(this.items);
     storage.before = async (operation, key, value) => {
       await sleep(this.latency());
       if (isAlive() && (operation === 'write' || operation === 'remove')) this.burnFuse();

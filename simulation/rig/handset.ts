@@ -1,6 +1,7 @@
 import { createHttpGateway } from '../../app/src/backend/gateway.http';
 import { SessionManager } from '../../app/src/session/sessionManager';
 import { TestDevice } from '../../app/src/testing/testDevice';
+import type { Platform } from './asyncStorage';
 import type { Dice } from './dice';
 import { Disk } from './disk';
 import type { GatewayProcess } from './gateway';
@@ -15,7 +16,7 @@ interface Run {
 
 /** A phone, on which the app's real services can be started and killed. */
 export class Handset {
-  readonly disk = new Disk();
+  readonly disk: Disk;
   readonly keychain = new Disk();
   readonly link: Link;
   /** How far its clock is ahead of the true time. */
@@ -26,7 +27,9 @@ export class Handset {
   constructor(
     gateway: GatewayProcess,
     private readonly dice: Dice,
+    platform: Platform,
   ) {
+    this.disk = new Disk(platform);
     this.link = new Link(gateway);
   }
 

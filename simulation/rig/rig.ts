@@ -2,6 +2,7 @@ import { createOrganisation } from '../../server/auth/organisations';
 import { openMemoryDatabase } from '../../server/db/database';
 import { audit, type Audit } from '../oracle/audit';
 import { Oracle } from '../oracle/oracle';
+import type { Platform } from './asyncStorage';
 import { Carer } from './carer';
 import { Dice } from './dice';
 import { GatewayProcess } from './gateway';
@@ -15,6 +16,8 @@ export interface RigOptions {
   /** Where the virtual clock starts. */
   start?: number | 'real_time';
   strokesLength?: number;
+  /** New phones take these in turn. Without them, all run Android. */
+  platforms?: readonly Platform[];
 }
 
 const A_MONDAY_MORNING = Date.parse('2027-01-11T06:00:00+01:00');
@@ -46,7 +49,9 @@ export class Rig {
   }
 
   newHandset(): Handset {
-    const handset = new Handset(this.gateway, this.dice);
+    const { platforms } = this.options;
+    const platform = platforms?.[this.handsets.length % platforms.length] ?? 'android';
+    const handset = new Handset(this.gateway, this.dice, platform);
     this.handsets.push(handset);
     return handset;
   }

@@ -38,12 +38,14 @@ export async function openEmployeeStorage(
   const existing = new Set(await storage.getAllKeys());
   const keys = employeeKeys(prefix, existing);
   const unreadable: string[] = [];
+  // A damaged plan is fetched again. And iOS lists a key whose removal was cut off until it is read.
+  const isNoLoss = async (key: string): Promise<boolean> =>
+    key === keys.plan || !(await storage.getAllKeys()).includes(key);
   const read = async <Content>(key: string): Promise<Content | undefined> => {
     try {
       return existing.has(key) ? await readDocument<Content>(storage, key) : undefined;
     } catch (error) {
-      // A damaged plan is simply fetched again.
-      if (key !== keys.plan || !(error instanceof SyntaxError)) unreadable.push(key);
+      if (!(error instanceof SyntaxError && (await isNoLoss(key)))) unreadable.push(key);
       return undefined;
     }
   };
