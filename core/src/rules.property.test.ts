@@ -101,7 +101,7 @@ function violatedInvariants(before: core.Work, work: core.Work): string[] {
         ? planned!.services.every(
             ({ code }) => [...services, ...omitted].filter((one) => one.code === code).length === 1,
           )
-        : omitted.length === 0,
+        : omitted.every(({ code, reason }) => reason && !services.some((one) => one.code === code)),
     ),
     'signed is final': Object.entries(before.records).every(
       ([one, record]) => record.status !== 'signed' || work.records[one] === record,

@@ -92,7 +92,7 @@ export function withPlanned(
     const label = asPlanned && asPlanned.unit === service.unit ? asPlanned.label : service.label;
     return { ...service, planned: !!asPlanned, label };
   });
-  return { ...record, planned, services };
+  return withOmissions({ ...record, planned, services });
 }
 
 function worded<Service extends PlannedService>(

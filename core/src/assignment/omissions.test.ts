@@ -10,6 +10,20 @@ test('End lists the planned services that were left out, and Resume opens them a
   expect(ended().at('07:50', start('A')).record('A').omitted).toBeUndefined();
 });
 
+test('a reason outlasts Resume, unless its service is then done', () => {
+  const explained = () =>
+    ended().at('07:49', explainOmission('A', 'LK2', 'client_declined'), start('A'));
+  expect(explained().at('07:55', endAssignment('A')).record('A').omitted).toEqual([
+    { code: 'LK2', reason: 'client_declined' },
+    { code: '032301' },
+  ]);
+  expect(
+    explained()
+      .at('07:55', setService('A', WASH, 1))
+      .record('A').omitted,
+  ).toBeUndefined();
+});
+
 test('the list follows ticks after End, and keeps the reasons of the others', () => {
   const carer = ended().at(
     '07:49',

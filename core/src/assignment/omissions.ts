@@ -5,14 +5,17 @@ import { changeUnsigned } from './guard';
 export type Omission = NonNullable<AssignmentRecord['omitted']>[number];
 export type OmissionReason = NonNullable<Omission['reason']>;
 
-/** The one place where `omitted` follows from the services. Reasons already given stay. */
+/**
+ * The one place where `omitted` follows from the services. Reasons already given stay, also while
+ * the visit is resumed.
+ */
 export function withOmissions<Kept extends AssignmentRecord>(record: Kept): Kept {
   const hasEnded = record.status === 'ended' || record.status === 'signed';
-  const open = new Set(hasEnded ? record.planned?.services.map(({ code }) => code) : []);
+  const open = new Set(record.planned?.services.map(({ code }) => code));
   for (const { code } of record.services) open.delete(code);
-  const omitted = [...open].map(
-    (code) => record.omitted?.find((omission) => omission.code === code) ?? { code },
-  );
+  const omitted = [...open]
+    .map((code) => record.omitted?.find((omission) => omission.code === code) ?? { code })
+    .filter(({ reason }) => hasEnded || reason);
   return { ...record, omitted: omitted.length > 0 ? omitted : undefined };
 }
 

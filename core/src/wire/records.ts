@@ -93,7 +93,7 @@ export const assignmentRecordSchema = z.object({
     .array(z.object({ code: idSchema, reason: z.enum(OMISSION_REASONS).optional() }))
     .max(LIMITS.servicesPerAssignment)
     .optional()
-    .describe('The planned services that an ended visit left out.'),
+    .describe('The planned services that End left out. Resume keeps those with a reason.'),
   missed: z
     .object({ reason: z.enum(MISSED_REASONS), at: instantSchema })
     .optional()

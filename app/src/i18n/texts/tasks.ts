@@ -24,7 +24,7 @@ export const tasks = bilingual(
     status: { open: 'Offen', done: 'Erledigt' },
     empty: 'Keine Aufgaben.',
     emptyHint: 'Aufgaben aus dem Büro erscheinen hier.',
-    notLoaded: 'Ihre Aufgaben sind noch nicht auf diesem Gerät',
+    notLoaded: 'Ihre Aufgaben sind noch nicht auf diesem Handy',
     notLoadedHint: 'Sie werden geladen, sobald der Server erreichbar ist.',
     gone: 'Diese Aufgabe ist Ihnen nicht mehr zugeordnet',
     dueAt: 'Fällig {{when}}',

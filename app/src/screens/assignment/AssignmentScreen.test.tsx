@@ -25,6 +25,7 @@ test('a visit takes six taps offline, and reaches the gateway as one signed item
   expect(screen.getByText('Gisela Muster · Client · 07:15')).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: /Partial wash/ })).toBeDisabled();
   expect(screen.queryByText('Add unplanned service')).toBeNull();
+  expect(screen.getByRole('checkbox', { name: /Insulin/ })).not.toHaveTextContent(/max/);
   await tap('Back');
   await setOnline(true);
 
@@ -118,4 +119,17 @@ test('a record that the gateway refuses says so', async () => {
   gateway.behaviour = 'refuse';
   await tap('All as planned');
   expect(await screen.findByText(/^Rejected: /)).toBeOnTheScreen();
+});
+
+test('a resumed visit lists a declined service to tick, and remembers the reason at End', async () => {
+  await startVisit();
+  await tap(/^Partial wash/, 'checkbox');
+  await tap('End');
+  await tap('Client declined', 'radio');
+  await tap('Resume');
+  expect(screen.queryByText('Not done')).toBeNull();
+  expect(screen.getByRole('checkbox', { name: /^Insulin/ })).not.toBeChecked();
+
+  await tap('End');
+  expect(screen.getByRole('radio', { name: 'Client declined' })).toBeChecked();
 });

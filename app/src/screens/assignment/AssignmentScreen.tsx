@@ -52,9 +52,10 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
   const [sheet, setSheet] = useState<'note' | 'overlong'>();
   const catalogue = useAppSelector((state) => state.plan.catalogue);
   const { id, plannedServices, rejection } = assignment;
-  const { note, actualEnd, services, omitted, missed, signature } = assignment.record;
+  const { note, actualEnd, services, missed, signature } = assignment.record;
+  const omitted = actualEnd ? assignment.record.omitted : undefined;
   const stage = stageOf(assignment);
-  const lines = checklistLines(plannedServices, services, catalogue);
+  const lines = checklistLines(plannedServices, services, signature ? undefined : catalogue);
   const hasNextStep = useAppSelector(
     ({ journal }) => stage !== 'complete' || offersTravel(assignment.record, journal.work),
   );

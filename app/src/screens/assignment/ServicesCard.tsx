@@ -34,8 +34,10 @@ export function ServicesCard({ assignment, lines, onAllTicked }: Props): ReactNo
   const catalogue = useAppSelector((state) => state.plan.catalogue);
   const [isAdding, setAdding] = useState(false);
   const [typing, setTyping] = useState<ChecklistLine>();
-  const { services, omitted } = assignment.record;
-  const listed = lines.filter(({ item }) => !omitted?.some(({ code }) => code === item.code));
+  const { actualEnd, services, omitted } = assignment.record;
+  const listed = lines.filter(
+    ({ item }) => !actualEnd || !omitted?.some(({ code }) => code === item.code),
+  );
   const editable = isUnfinished(assignment.record);
 
   const set = (item: ServiceCatalogItem, quantity: number) =>

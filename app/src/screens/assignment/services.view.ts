@@ -21,11 +21,14 @@ export interface ChecklistLine {
   whenTicked: number;
 }
 
-/** The planned services in the office's order, then the unplanned ones in the carer's. */
+/**
+ * The planned services in the office's order, then the unplanned ones in the carer's. A signed
+ * visit is shown without the catalogue, which may have changed since.
+ */
 export function checklistLines(
   planned: readonly PlannedService[],
   recorded: readonly ServiceRecord[],
-  catalogue: readonly ServiceCatalogItem[],
+  catalogue?: readonly ServiceCatalogItem[],
 ): ChecklistLine[] {
   const codes = new Set([...planned, ...recorded].map(({ code }) => code));
   return [...codes].map((code) => {
@@ -35,25 +38,31 @@ export function checklistLines(
     const plannedQuantity =
       tick && plan?.unit && plan.unit !== tick.unit ? undefined : plan?.quantity;
     const most = Math.max(plannedQuantity ?? 0, tick?.quantity ?? 0);
-    const item = catalogueItemFor(catalogue, { ...(tick ?? plan), code, quantity: most });
+    const item = catalogueItemFor(catalogue ?? [], { ...(tick ?? plan), code, quantity: most });
+    const described = { ...item, maxQuantity: catalogue && item.maxQuantity };
     const mark = plan ? [] : [t('assignment.services.unplanned')];
     return {
       item,
-      detail: [describeItem(item, plannedQuantity), ...mark].join(' · '),
+      detail: [describeItem(described, plannedQuantity), ...mark].join(' · '),
       quantity: tick?.quantity,
       whenTicked: tickedQuantity(item, plannedQuantity),
     };
   });
 }
 
-export function describeItem(item: ServiceCatalogItem, plannedQuantity?: number): string {
-  const { code, unit, maxQuantity } = item;
-  const tellsPlan = plannedQuantity !== undefined && plannedQuantity !== 1;
-  const quantity = formatQuantity(tellsPlan ? plannedQuantity : maxQuantity);
-  const kind = tellsPlan ? 'plannedQuantity' : 'max';
-  if (unit !== 'flat') return `${code} · ${t(`assignment.services.${kind}.${unit}`, { quantity })}`;
-  const times = tellsPlan ? [t('assignment.services.plannedQuantity.count', { quantity })] : [];
-  return [code, t('assignment.services.flat'), ...times].join(' · ');
+export function describeItem(
+  { code, unit, maxQuantity }: Pick<ServiceCatalogItem, 'code' | 'unit'> & { maxQuantity?: number },
+  plannedQuantity = 1,
+): string {
+  const parts = unit === 'flat' ? [code, t('assignment.services.flat')] : [code];
+  if (plannedQuantity !== 1) {
+    parts.push(
+      t('assignment.services.planned', { quantity: describeQuantity({ unit }, plannedQuantity) }),
+    );
+  } else if (maxQuantity && unit !== 'flat') {
+    parts.push(t(`assignment.services.max.${unit}`, { quantity: formatQuantity(maxQuantity) }));
+  }
+  return parts.join(' · ');
 }
 
 export function describeOmission({ reason }: Omission): string {
@@ -61,7 +70,10 @@ export function describeOmission({ reason }: Omission): string {
 }
 
 /** "2 ×" or "12.5 min" */
-export function describeQuantity({ unit }: ServiceCatalogItem, quantity: number): string {
+export function describeQuantity(
+  { unit }: Pick<ServiceCatalogItem, 'unit'>,
+  quantity: number,
+): string {
   return t(`assignment.services.quantity.${unit}`, { quantity: formatQuantity(quantity) });
 }
 
