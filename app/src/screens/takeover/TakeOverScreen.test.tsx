@@ -29,6 +29,7 @@ test('a takeover names the version that was shown, and the item appears on Today
 
   await tap('Back');
   expect(screen.getByRole('button', { name: /^Hans Beispiel, 13:00/ })).toBeOnTheScreen();
+  expect(screen.queryByText('New')).toBeNull();
 });
 
 test('losing the race says so, and reloads the list', async () => {

@@ -57,7 +57,8 @@ test("a third carer's visit is not counted with its tour, and stands under her o
   const cem = { ...OWNER, ownerEmployeeId: 'cem', ownerName: 'Cem Aydin' };
   const assignments = [...LIST.assignments, visit('third', '2027-01-06T08:30', 'North', cem)];
   const [north, , , third] = firstDay({ ...LIST, assignments });
-  expect(north).toMatchObject({ detail: 'Ben Roth\n2 assignments', offer: { count: 2 } });
+  expect(north.detail).toBe('Ben Roth\n2 assignments');
+  expect(north.offer.assignmentIds).toHaveLength(2);
   expect(third?.detail).toBe('08:30 – 08:45\nLindenweg 4\nCem Aydin');
   expect(third?.isInGroup).toBeUndefined();
 });

@@ -23,7 +23,7 @@ export interface Offer {
   ownerName: string;
   /** The day under which the taker will find it. */
   date: Day;
-  count: number;
+  assignmentIds: string[];
   begun: boolean;
 }
 
@@ -65,8 +65,14 @@ export function takeoverDays(
   }));
 }
 
-export function takeoverQuestion({ name, ownerName: owner, date, count, begun }: Offer): Question {
-  const moves = t('takeover.moves', { day: formatDay(date), count, owner });
+export function takeoverQuestion({
+  name,
+  ownerName: owner,
+  date,
+  assignmentIds,
+  begun,
+}: Offer): Question {
+  const moves = t('takeover.moves', { day: formatDay(date), count: assignmentIds.length, owner });
   return {
     title: t('takeover.question', { name }),
     message: `${moves}\n\n${begun ? t('takeover.begun', { owner }) : t('takeover.reminder')}`,
@@ -103,16 +109,15 @@ function groupLines(group: Group, isUnfolded: boolean): TakeoverLine[] {
   if (!tour && lines.length === 1) {
     return lines.map((line) => ({ ...line, detail: `${line.detail}\n${ownerName}` }));
   }
-  const count = assignments.length;
   const head = {
     key,
     name: group.tourName ?? t('takeover.alone'),
-    detail: `${ownerName}\n${t('takeover.assignments', { count })}`,
+    detail: `${ownerName}\n${t('takeover.assignments', { count: assignments.length })}`,
     offer: tour && {
       ...identify('tour', tour),
       name: tour.name,
       date: tour.date,
-      count,
+      assignmentIds: assignments.map(({ id }) => id),
       begun: tour.begun,
     },
     isUnfolded,
@@ -123,7 +128,13 @@ function groupLines(group: Group, isUnfolded: boolean): TakeoverLine[] {
 function assignmentLine(assignment: OpenAssignment): TakeoverLine {
   const { clientName: name, addressText, plannedStart, plannedEnd } = assignment;
   const date = dayOf(plannedStart);
-  const offer = { ...identify('assignment', assignment), name, date, count: 1, begun: false };
+  const offer = {
+    ...identify('assignment', assignment),
+    name,
+    date,
+    assignmentIds: [assignment.id],
+    begun: false,
+  };
   const detail = `${formatTimeRange(plannedStart, plannedEnd)}\n${addressText}`;
   return { key: offer.key, name, detail, offer };
 }

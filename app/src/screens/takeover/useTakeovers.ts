@@ -5,6 +5,7 @@ import { asGatewayError } from '../../backend/gatewayError';
 import { useAsk, useNotify } from '../../components';
 import { useSession, useSessionManager } from '../../hooks/useSession';
 import { t } from '../../i18n';
+import { planActions } from '../../store/plan.slice';
 import { acceptedText, takeoverQuestion, type Offer } from './takeover.view';
 
 const ASK_AGAIN_AFTER = 5 * SECOND;
@@ -57,6 +58,8 @@ export function useTakeovers(): Takeovers {
     const outcome = await request(offer);
     if (outcome === 'accepted') {
       await refreshPlan();
+      // What the carer has chosen herself is no news to her.
+      for (const id of offer.assignmentIds) store.dispatch(planActions.changesSeen(id));
       notify(acceptedText(offer, store.getState().runtime.today));
     } else {
       notify(t(`takeover.${outcome}`, { name: offer.name }), 'error');
