@@ -54,7 +54,7 @@ export function selectAssignment(
   const key = keyOf({ entity: 'assignment', entityId: id });
   const unsent = itemsByThing(journal.outbox).get(key);
   const isSignedAndSent = own?.status === 'signed' && !unsent && key in journal.origins;
-  return toCarerAssignment(id, plan, entry, own, workDay, isSignedAndSent, unsent?.error);
+  return toCarerAssignment(plan, id, entry, own, workDay, isSignedAndSent, unsent?.error);
 }
 
 /** In planned order. Started work stays on its day, whatever the office does with the plan. */

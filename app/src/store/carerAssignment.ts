@@ -43,8 +43,9 @@ export interface CarerAssignment extends Pick<
 /** From Start on, client, window and services come from the record alone. */
 export const toCarerAssignment = weakMapMemoize(
   (
-    id: string,
+    // First, so that the results for a plan are collected together with it.
     cache: PlanCache,
+    id: string,
     plan: Assignment | undefined,
     own: AssignmentRecord | undefined,
     workDay: Day | undefined,
