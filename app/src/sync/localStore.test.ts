@@ -1,4 +1,5 @@
-import { HOUR, SECOND, startShift, workStatus } from '@social-care-shift/core';
+import { endShift, HOUR, SECOND, startShift, workStatus } from '@social-care-shift/core';
+import { GatewayError } from '../backend/gatewayError';
 import { SessionManager } from '../session/sessionManager';
 import { SIGNING } from '../testing/fixtures';
 import { signedInPhone } from '../testing/testPhone';
@@ -180,4 +181,36 @@ describe('at start-up', () => {
       waiting: { own: 2 },
     });
   });
+});
+
+test('the time of a refresh without news is still the last sync after a restart', async () => {
+  const { session, device } = await signedInPhone();
+  await pass(HOUR);
+  device.sendToBackground();
+  await pass();
+  session.stop();
+  device.setOnline(false);
+
+  const restarted = new SessionManager(device);
+  await restarted.start();
+  expect(restarted.session.store.getState().journal.lastSyncAt).toBe(new Date().toISOString());
+});
+
+test('after a long weekend, a shift that a restore has reopened is closed again', async () => {
+  const { sessionManager, session, device, gateway } = await signedInPhone();
+  await session.recorder.apply(startShift);
+  await pass(HOUR);
+  await session.recorder.apply(endShift);
+  await pass();
+  const [opened, closed] = gateway.received.splice(0);
+  device.setOnline(false);
+  jest.setSystemTime(Date.now() + 72 * HOUR);
+  device.bringToForeground();
+  await pass();
+
+  gateway.fixtures.timeEntries = [opened.payload.entry];
+  jest.spyOn(session.api, 'getDay').mockRejectedValueOnce(new GatewayError('restored'));
+  device.setOnline(true);
+  await pass(SECOND);
+  expect([statusOf(sessionManager), gateway.received]).toEqual(['off', [closed]]);
 });

@@ -31,6 +31,8 @@ export interface LocalStore {
   withoutOld(journal: Journal): Journal;
   /** Commits that change, and drops the days that have left the cache window. */
   purge(): Promise<void>;
+  /** Writes what was not worth a write of its own. */
+  flush(): Promise<void>;
   /** Stops writing, unless some work is in memory only. Resolves to whether it did. */
   close(): Promise<boolean>;
   /** Removes the employee's data and closes, unless items block that. Resolves to their count. */
@@ -91,6 +93,10 @@ export async function openLocalStore(device: Device, prefix: string): Promise<Lo
       const window = selectCacheWindow(store.getState(), device.now());
       store.dispatch(planActions.oldPlanPurged({ today: dayOf(device.now()), window }));
     },
+    flush: () =>
+      inTurn(async () => {
+        if (isOpen) await succeeds(disk.saveJournal(store.getState().journal));
+      }),
     close: () =>
       inTurn(async () => {
         isOpen &&= !(await write((same) => same));

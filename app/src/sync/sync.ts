@@ -95,7 +95,7 @@ export function startSync(
     setOnline(online);
   });
   const unwatchForeground = device.watchForeground((active) => {
-    if (active) void catchUp();
+    void (active ? catchUp() : localStore.flush());
   });
   void catchUp();
 

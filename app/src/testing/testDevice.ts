@@ -51,4 +51,8 @@ export class TestDevice<Remote extends Gateway = Gateway> implements Device {
   bringToForeground(): void {
     for (const listener of this.foregroundListeners) listener(true);
   }
+
+  sendToBackground(): void {
+    for (const listener of this.foregroundListeners) listener(false);
+  }
 }

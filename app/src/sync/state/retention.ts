@@ -6,7 +6,7 @@ import {
   isUnfinished,
   keepThings,
   recordOf,
-  toInstant,
+  toMillis,
   workDayOf,
   type Day,
   type Thing,
@@ -16,15 +16,14 @@ import {
 import { dayOf, dayPlus, startOfDay } from '../../utils/calendar';
 import { keepWhere } from '../../utils/tables';
 import type { Journal } from './journal';
-import { isDismissible, keyOf, keysOf } from './outbox';
+import { isDismissible, keyOf, keysOf, type SentItem } from './outbox';
 
 const KEEP_SENT_FOR = 48 * HOUR;
 
 /** Drops what is finished, with the gateway, and older than the first of the cached days. */
 export function withoutOldWork(journal: Journal, firstDay: Day, now: number): Journal {
   const { work } = journal;
-  const sentSince = toInstant(now - KEEP_SENT_FOR);
-  const sent = journal.sent.filter(({ sentAt }) => sentAt > sentSince);
+  const sent = recentlySent(journal, now);
   const [unsent, justSent] = [keysOf(journal.outbox), keysOf(sent)];
   const isOfRecentDay = inWorkDaySince(work, dayPlus(dayOf(now), -1));
   const windowStart = startOfDay(firstDay);
@@ -45,6 +44,18 @@ export function withoutOldWork(journal: Journal, firstDay: Day, now: number): Jo
   return keepOnly(
     sent.length < journal.sent.length ? { ...journal, sent } : journal,
     (thing) => unsent.has(keyOf(thing)) || isCurrent(thing),
+  );
+}
+
+/**
+ * Time entries wait for the gateway to be heard from again. Or else a restore during the carer's
+ * days off would leave her last shift open.
+ */
+function recentlySent({ sent, lastSyncAt }: Journal, now: number): SentItem[] {
+  const lastHeard = lastSyncAt ? Math.min(toMillis(lastSyncAt), now) : now;
+  return sent.filter(
+    ({ entity, sentAt }) =>
+      (entity === 'timeEntry' ? lastHeard : now) - toMillis(sentAt) < KEEP_SENT_FOR,
   );
 }
 
