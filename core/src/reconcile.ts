@@ -24,16 +24,19 @@ export function reconcile<Same extends State>(incoming: Same, stored: Same): Ver
   return { stands, conflict: !isCovered || isSecondSignature(incoming, stored) };
 }
 
+/** A higher revision is not enough: a phone that died may have forgotten what it had built on. */
 export function comesAfter(later: Origin, earlier: Origin): boolean {
-  return later.deviceId === earlier.deviceId
-    ? later.revision > earlier.revision
-    : (later.basedOn?.[earlier.deviceId] ?? -1) >= earlier.revision;
+  const known = { ...later.basedOn, [later.deviceId]: later.revision - 1 };
+  return historyOf(earlier).every(([deviceId, revision]) => (known[deviceId] ?? -1) >= revision);
+}
+
+function historyOf({ deviceId, revision, basedOn }: Origin): [string, number][] {
+  return Object.entries({ ...basedOn, [deviceId]: revision });
 }
 
 /** The `basedOn` of a state that the phone `deviceId` builds on `previous`. */
 export function buildOn(previous: Origin, deviceId: string): Origin['basedOn'] {
-  const history = Object.entries({ ...previous.basedOn, [previous.deviceId]: previous.revision });
-  const others = history.filter(([id]) => id !== deviceId);
+  const others = historyOf(previous).filter(([id]) => id !== deviceId);
   return others.length > 0 ? Object.fromEntries(others) : undefined;
 }
 
