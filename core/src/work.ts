@@ -26,6 +26,7 @@ export interface Stamp {
 export type ViolationCode =
   | 'not_started'
   | 'not_ended'
+  | 'changed_meanwhile'
   | 'read_only'
   | 'no_service'
   | 'has_services'

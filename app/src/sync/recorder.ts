@@ -49,11 +49,17 @@ export function createRecorder(
 
   return {
     apply: (rule) => record(() => rule),
-    sign: (assignmentId, signing) =>
-      record(async (work) => {
-        const content = signedContent(assignmentId, recordOf(work, assignmentId));
-        return signAssignment(assignmentId, signing, await device.sha256(content));
-      }),
+    sign(assignmentId, signing) {
+      const contentIn = (work: Work): string =>
+        signedContent(assignmentId, recordOf(work, assignmentId));
+      const shown = contentIn(localStore.store.getState().journal.work);
+      // Another phone's state may be waiting in line, and the signer has not seen that.
+      return record(async (work) =>
+        contentIn(work) === shown
+          ? signAssignment(assignmentId, signing, await device.sha256(shown))
+          : () => ({ violation: 'changed_meanwhile' }),
+      );
+    },
     completeTask: (task, comment) => record(() => completeTask(task, comment)),
   };
 }

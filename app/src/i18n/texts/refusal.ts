@@ -6,6 +6,8 @@ export const refusal = bilingual(
   {
     not_started: 'Start the assignment first.',
     not_ended: 'End the assignment before it is signed.',
+    changed_meanwhile:
+      'This assignment has just changed. Show it to the signer, then confirm again.',
     read_only: 'This assignment is signed. Only the office can correct it.',
     no_service: 'Record at least one service',
     has_services: 'A service is recorded, so this visit took place.',
@@ -26,6 +28,8 @@ export const refusal = bilingual(
   {
     not_started: 'Beginnen Sie zuerst den Einsatz.',
     not_ended: 'Beenden Sie den Einsatz vor der Unterschrift.',
+    changed_meanwhile:
+      'Der Einsatz hat sich gerade geändert. Bitte noch einmal zeigen und dann erneut bestätigen.',
     read_only: 'Dieser Einsatz ist unterschrieben. Nur das Büro kann ihn korrigieren.',
     no_service: 'Erfassen Sie mindestens eine Leistung',
     has_services: 'Eine Leistung ist erfasst, also ist der Einsatz nicht ausgefallen.',
