@@ -90,6 +90,10 @@ function replacementBy(arrival: Item, round: Round, known: Known): Replacement |
     ...completeCopy(arrival.payload, replaced?.payload, plan, known.catalogue),
     carer: { displayName, personnelNo },
   };
+  if (known.purged.get(id) && !replaced && !payload.signature) {
+    round.losesToPurged(arrival, payload);
+    return undefined;
+  }
   if (!round.prevails(arrival, payload, replaced)) return undefined;
 
   const isBilled = known.purged.get(id) || visit.records.some(({ billable }) => billable);

@@ -1,4 +1,5 @@
 import { reconcile, toInstant, type Day, type Snapshot } from '@social-care-shift/core';
+import { dayOf } from '../days';
 import type { WriteScope } from '../db/scope';
 import type { Received } from '../db/tables';
 import { faulty, type ApiError } from '../http/apiError';
@@ -58,6 +59,11 @@ export class Round {
     }
     this.standing.set(arrival, !!stored);
     return true;
+  }
+
+  /** What is purged stays finished. The item may hold more than that did, so it is a conflict. */
+  losesToPurged(arrival: Arrival, overruled: State = arrival.payload): void {
+    this.conflicts.push({ arrival, overruled, day: dayOf(this.scope.now, this.scope.timeZone) });
   }
 
   /** The columns that every row made from an item has. */

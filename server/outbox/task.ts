@@ -23,8 +23,12 @@ export async function applyTasks(round: Round, arrivals: Arrival<'task'>[]): Pro
 
   const records: TaskRecordRow[] = [];
   const done: TaskRow[] = [];
-  for (const arrival of arrivals.filter(({ entityId }) => !purged.has(entityId))) {
+  for (const arrival of arrivals) {
     const { entityId: taskId, employeeId, payload } = arrival;
+    if (purged.has(taskId)) {
+      round.losesToPurged(arrival);
+      continue;
+    }
     const task = tasks.get(taskId);
     const reassigned = task && task.employeeId !== employeeId;
     const mayRecord = task

@@ -27,7 +27,11 @@ export async function applyTimeEntries(
   for (const arrival of arrivals) {
     const { entry, deviceId, revision, basedOn } = arrival.payload;
     const { id, kind, start, end = null } = entry;
-    if (!round.admits(arrival, objectionTo(arrival)) || purged.has(id)) continue;
+    if (!round.admits(arrival, objectionTo(arrival))) continue;
+    if (purged.has(id)) {
+      round.losesToPurged(arrival);
+      continue;
+    }
     const replaced = stored.get(id);
     const state = replaced && { day: replaced.day, payload: toEntryPayload(replaced) };
     if (!round.prevails(arrival, arrival.payload, state)) continue;
