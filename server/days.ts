@@ -1,4 +1,4 @@
-import { MINUTE, toInstant, type Day, type Instant } from '@social-care-shift/core';
+import { DAY, MINUTE, toInstant, toMillis, type Day, type Instant } from '@social-care-shift/core';
 import moment from 'moment-timezone';
 
 const DAY_FORMAT = 'YYYY-MM-DD';
@@ -17,5 +17,5 @@ export function clockTimeOf(time: Instant | number, timeZone: string): string {
 }
 
 export function dayPlus(day: Day, count: number): Day {
-  return moment.utc(day).add(count, 'days').format(DAY_FORMAT);
+  return toInstant(toMillis(day) + count * DAY).slice(0, DAY_FORMAT.length);
 }

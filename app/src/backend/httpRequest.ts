@@ -34,7 +34,7 @@ export function createRequest(baseURL: string, adapter?: AxiosAdapter): Request 
   const http = axios.create({ baseURL, adapter, timeout: TIMEOUT, validateStatus: null });
 
   return async <Reply>({ accepts, urgent, tagged, ...config }: Call<Reply>, tokens?: Tokens) => {
-    const address = http.getUri(config);
+    const address = JSON.stringify([config.url, config.params]);
     const known = tagged?.get(address);
     const headers = {
       ...config.headers,

@@ -28,9 +28,9 @@ export const dayPlus: (day: Day, days: number) => Day = weakMapMemoize((day: Day
   dayOf(moment(day).add(days, 'days').valueOf()),
 );
 
-export function startOfDay(day: Day): Instant {
-  return moment(day).toISOString();
-}
+export const startOfDay: (day: Day) => Instant = weakMapMemoize((day: Day) =>
+  moment(day).toISOString(),
+);
 
 /** The instant nearest to `around` at which this phone's clock shows these minutes since midnight. */
 export function nearestLocalTime(timeOfDay: number, around: number): number {
