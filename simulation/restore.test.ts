@@ -10,7 +10,7 @@ async function dayLostToRestore(rig: Rig): Promise<Carer> {
   const anna = await rig.carerWithVisits('anna', 2);
   await anna.tap(startShift);
   await anna.waitUntilSent();
-  await rig.gateway.backUp();
+  await rig.archive.backUp();
 
   await rig.office.plan('anna', 1);
   await rig.office.assignTask('anna');
@@ -19,7 +19,7 @@ async function dayLostToRestore(rig: Rig): Promise<Carer> {
   await anna.completeTask(selectTasks(anna.state)[0]!, 'Done');
   await anna.tap(endShift);
   await anna.waitUntilSent();
-  await rig.gateway.restore();
+  await rig.archive.restore();
   expect(await billableVisits(rig)).toEqual([]);
   return anna;
 }
@@ -92,10 +92,10 @@ test(
   'a restore that forces a new sign-in is noticed, although a colleague has refilled the feed',
   withRig(async (rig) => {
     const ben = await rig.carerWithVisits('ben', 2);
-    await rig.gateway.backUp();
+    await rig.archive.backUp();
     const anna = await rig.carerWithVisits('anna', 1);
     await anna.visit('visit-3');
-    await rig.gateway.restore();
+    await rig.archive.restore();
     await ben.visit('visit-1');
     await ben.visit('visit-2');
     await sleep(5 * MINUTE);
@@ -112,12 +112,12 @@ test(
   withRig(async (rig) => {
     const anna = await rig.carerWithVisits('anna', 0);
     await rig.office.plan('ben', 1);
-    await rig.gateway.backUp();
+    await rig.archive.backUp();
     const giveToAnna = () => rig.office.change('visit-1', { ownerEmployeeId: 'anna' });
     await giveToAnna();
     await anna.refresh();
     await anna.visit('visit-1');
-    await rig.gateway.restore();
+    await rig.archive.restore();
     await sleep(HOUR);
     expect(anna.sees('visit-1').rejection).toMatchObject({ cause: 'refused' });
     expect(await rig.office.feed()).toMatchObject([{ type: 'refused' }]);

@@ -6,14 +6,16 @@ import {
   noteAssignment,
   removeService,
   SECOND,
+  setService,
   startShift,
   undoStart,
   workStatus,
 } from '@social-care-shift/core';
 import type { Carer } from './rig/carer';
+import { CATALOGUE } from './rig/plan';
 import type { Rig } from './rig/rig';
 import { sleep } from './rig/time';
-import { withRig } from './testing/withRig';
+import { NOTHING_AMISS, withRig } from './testing/withRig';
 
 /** Anna on two phones that both show her shift, and her visit after so many taps. */
 async function twoPhones(rig: Rig, taps: number): Promise<[Carer, Carer]> {
@@ -132,5 +134,47 @@ test(
       status: 'transmitted',
       record: { signature: { signerName } },
     });
+  }),
+);
+
+test(
+  "a signature is not put under the other phone's services, which the screen had yet to show",
+  withRig(async (rig) => {
+    const [first, second] = await twoPhones(rig, 3);
+    await second.tap(setService('visit-1', CATALOGUE[3], 2));
+    await second.waitUntilSent();
+    first.handset.disk.latency = () => 2 * SECOND;
+    void first.refresh();
+    await sleep(SECOND);
+
+    expect(first.sees('visit-1').record.services).toHaveLength(3);
+    expect(await first.sign('visit-1')).toBe('changed_meanwhile');
+    expect(first.sees('visit-1').record.services).toHaveLength(4);
+    expect(await first.sign('visit-1')).toBe('saved');
+    await first.waitUntilSent();
+    expect(await rig.audit()).toEqual(NOTHING_AMISS);
+  }),
+);
+
+test(
+  "a phone that took on the other's work in memory only, and died, does not overwrite it unseen",
+  withRig(async (rig) => {
+    const [first, second] = await twoPhones(rig, 2);
+    await second.tap(noteAssignment('visit-1', 'From the second phone'));
+    await second.waitUntilSent();
+    first.handset.disk.capacity = 0;
+    await first.refresh();
+    expect(await first.tap(removeService('visit-1', 'LK2'))).toBe('not_saved');
+    await first.waitUntilSent();
+    first.handset.kill();
+
+    first.handset.disk.capacity = Infinity;
+    first.handset.setSignal(false);
+    await first.handset.launch();
+    await first.tap(endAssignment('visit-1'));
+    first.handset.setSignal(true);
+    await first.waitUntilSent();
+    expect(JSON.stringify(await conflicts(rig))).toContain('From the second phone');
+    expect(await rig.audit()).toEqual(NOTHING_AMISS);
   }),
 );

@@ -2,7 +2,6 @@ import { SECOND } from '@social-care-shift/core';
 import { isDismissible } from '../../app/src/sync/state/outbox';
 import { thingOf } from '../oracle/facts';
 import type { Carer } from '../rig/carer';
-import type { Rig } from '../rig/rig';
 import { sleep } from '../rig/time';
 import { calmDown } from './mishaps';
 
@@ -10,18 +9,10 @@ import { calmDown } from './mishaps';
  * With the faults over, every carer opens the app once more on each phone that they used, and taps
  * nothing. Resolves to what is still stuck on a phone after that.
  */
-export async function collect(rig: Rig, carers: Carer[], drawer: Carer[]): Promise<string[]> {
+export async function collect(carers: Carer[], drawer: Carer[]): Promise<string[]> {
   const stuck: string[] = [];
   // Whoever is still signed in on a shared phone has to go first.
-  for (const carer of [...carers, ...carers]) stuck.push(...(await drain(carer)));
-  for (const carer of drawer) {
-    const { log } = carer.handset.link;
-    log.length = 0;
-    stuck.push(...(await drain(carer)));
-    for (const item of log.flatMap(({ items }) => items)) {
-      rig.oracle.stranded.add(thingOf(carer.id, item.entity, item.entityId));
-    }
-  }
+  for (const carer of [...carers, ...carers, ...drawer]) stuck.push(...(await drain(carer)));
   for (const { id, handset } of [...carers, ...drawer]) {
     const left = handset.disk.keys.filter((key) => key.startsWith('account/'));
     if (left.length > 0) stuck.push(`After signing out, ${id}'s phone holds ${left.join(', ')}`);

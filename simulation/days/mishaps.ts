@@ -2,8 +2,7 @@ import { HOUR, MINUTE, SECOND } from '@social-care-shift/core';
 import type { Carer } from '../rig/carer';
 import type { Dice, Odds } from '../rig/dice';
 import type { Handset } from '../rig/handset';
-import { LONGEST_DETOUR, type Fate } from '../rig/link';
-import { CARERS, CATALOGUE } from '../rig/plan';
+import { LONGEST_DETOUR, type Call, type Fate } from '../rig/link';
 import type { Rig } from '../rig/rig';
 import { sleep } from '../rig/time';
 
@@ -19,6 +18,8 @@ const FLAKY: Odds<Fate> = [
   [1, 'unavailable'],
   [1, 'no_signal'],
 ];
+
+const CUT_OFF = ['request_cut', 'reply_cut', 'breakdown'] as const;
 
 /** Until `end`, one of the mishaps strikes at most `longestGap` after the last. */
 export async function strike(
@@ -37,15 +38,18 @@ export async function strike(
 
 export function networkWeather(dice: Dice, handset: Handset): Odds<Mishap> {
   const { link } = handset;
-  const connect = (fateOf: () => Fate) => (): void => {
+  const connect = (fateOf: (call: Call) => Fate) => (): void => {
     link.fateOf = fateOf;
     link.roundTrip = () => dice.between(40, 2 * SECOND);
     link.detour = () => dice.between(0, LONGEST_DETOUR);
+    link.cutAt = dice.fraction;
     handset.setSignal(true, dice.chance(0.9));
   };
+  const flaky = ({ items }: Call): Fate =>
+    dice.chance(items.length > 1 ? 0.4 : 0.05) ? dice.pick(CUT_OFF) : dice.weighted(FLAKY);
   return [
     [3, connect(() => 'delivered')],
-    [6, connect(() => dice.weighted(FLAKY))],
+    [6, connect(flaky)],
     [1, connect(() => 'unavailable')],
     [2, connect(() => dice.pick(['portal_200', 'portal_403', 'portal_json'] as const))],
     [5, () => handset.setSignal(false, dice.chance(0.2))],
@@ -76,19 +80,6 @@ export function phoneMishaps({ dice, office }: Rig, { id, handset }: Carer): Odd
     [1, () => (handset.clockOffset = dice.pick([-jump, jump]))],
     [4, () => (handset.clockOffset = 0)],
     [1, () => office.endSessions(id)],
-  ];
-}
-
-export function officeMishaps({ dice, office, gateway }: Rig): Odds<Mishap> {
-  const visit = dice.pick([...office.visits.keys()].slice(-50));
-  const colleague = dice.pick(CARERS);
-  const catalogue = CATALOGUE.map((item) => ({ ...item, active: dice.chance(0.9) }));
-  return [
-    [8, () => office.change(visit, { cancelled: true })],
-    [8, () => office.change(visit, { ownerEmployeeId: colleague, reassign: true })],
-    [4, () => office.plan(colleague, 1)],
-    [2, () => office.import({ catalogue })],
-    [2, () => gateway.restart(dice.between(SECOND, 5 * MINUTE))],
   ];
 }
 

@@ -16,7 +16,7 @@ import type { Dice } from '../rig/dice';
 import type { CarerId } from '../rig/plan';
 import type { Rig } from '../rig/rig';
 import { sleep } from '../rig/time';
-import { nextMove } from './moves';
+import { makeMove } from './moves';
 
 /** Works until `end`, whatever happens to the phone, and then closes the app. */
 export async function workShift(rig: Rig, carer: Carer, end: number): Promise<void> {
@@ -38,10 +38,10 @@ async function carryOn(carer: Carer, dice: Dice): Promise<void> {
   const visit = currentVisit(carer);
   const risk = visit?.status === 'ended' ? 0.25 : 0.02;
   if (dice.chance(risk)) carer.handset.killAfterWrites(dice.between(0, 3));
-  await nextMove(carer, visit, dice)();
+  await makeMove(carer, visit, dice);
 }
 
-function currentVisit({ state }: Carer): CarerAssignment | undefined {
+export function currentVisit({ state }: Carer): CarerAssignment | undefined {
   const planned = Object.keys(state.plan.days).flatMap((date) => selectAssignmentsOn(state, date));
   return [...selectUnfinishedAssignments(state), ...planned].find(
     ({ status, record }) => status === 'planned' || isUnfinished(record),
@@ -49,7 +49,7 @@ function currentVisit({ state }: Carer): CarerAssignment | undefined {
 }
 
 /** One step towards being signed in, on a phone that may be a colleague's. */
-async function getBackIn({ office }: Rig, carer: Carer): Promise<void> {
+async function getBackIn({ office, oracle }: Rig, carer: Carer): Promise<void> {
   const { handset } = carer;
   const { sessionManager } = handset;
   if (!sessionManager) return handset.launch();
@@ -62,5 +62,6 @@ async function getBackIn({ office }: Rig, carer: Carer): Promise<void> {
     const result = await handset.unlessKilled(sessionManager.signOut());
     // Blocked by the colleague's unsent records. The office frees the phone, and they stay on it.
     if (typeof result === 'object') await office.endSessions(colleague);
+    else oracle.phoneOf(colleague, handset).signOuts.push(Date.now());
   }
 }

@@ -1,75 +1,86 @@
-import type { AssignmentRecord, Entity, Signing, TimeEntry, Work } from '@social-care-shift/core';
+import {
+  changedThings,
+  hasThing,
+  payloadOf,
+  type AssignmentRecord,
+  type Signing,
+  type Snapshot,
+  type Thing,
+  type TimeEntry,
+  type Work,
+} from '@social-care-shift/core';
 
-/** The smallest piece of recorded work, such as one quantity. Without a value, it was removed. */
-export interface Fact {
+/** The smallest pieces of recorded work, such as one quantity, by name. */
+export type Facts = Record<string, string | undefined>;
+
+/** What a tap did to one fact. Without a value, it took the fact back. */
+export interface Change {
   thing: string;
   name: string;
   value: string | undefined;
+  /** All that the phone showed of the thing just before. */
+  before: Facts;
 }
-
-export type Facts = Record<string, string | undefined>;
-
-/** Once the gateway has one of these, the thing is finished and does not reopen. */
-export const FINISHING_FACTS = ['signature', 'end', 'done'];
 
 export function thingOf(employeeId: string, entity: string, entityId: string): string {
   return `${employeeId}'s ${entity} ${entityId}`;
 }
 
-export function signedFact(employeeId: string, visitId: string, signing: Signing): Fact {
-  const thing = thingOf(employeeId, 'assignment', visitId);
-  return { thing, name: 'signature', value: describeSigning(signing) };
-}
-
-export function taskDoneFact(employeeId: string, taskId: string, comment: string): Fact {
-  return { thing: thingOf(employeeId, 'task', taskId), name: 'done', value: comment };
-}
-
 /** What one rule changed. Only that counts, so a state that the app had lost is never taken over. */
-export function changedFacts(employeeId: string, before: Work, after: Work): Fact[] {
-  function changes<Thing>(
-    entity: Entity,
-    table: (work: Work) => Record<string, Thing>,
-    factsOf: (thing: Thing) => Facts,
-  ): Fact[] {
-    return Object.entries(table(after)).flatMap(([id, thing]) => {
-      const previous = table(before)[id];
-      if (thing === previous) return [];
-      const [was, is] = [previous ? factsOf(previous) : {}, factsOf(thing)];
-      return Object.keys({ ...was, ...is })
-        .filter((name) => was[name] !== is[name])
-        .map((name) => ({ thing: thingOf(employeeId, entity, id), name, value: is[name] }));
-    });
-  }
-  return [
-    ...changes('assignment', (work) => work.records, recordFacts),
-    ...changes('timeEntry', (work) => work.entries, entryFacts),
-  ];
+export function changesBetween(employeeId: string, earlier: Work, later: Work): Change[] {
+  return changedThings(earlier, later).flatMap((changed) => {
+    const thing = thingOf(employeeId, changed.entity, changed.entityId);
+    const [before, after] = [factsIn(earlier, changed), factsIn(later, changed)];
+    return Object.keys({ ...before, ...after })
+      .filter((name) => before[name] !== after[name])
+      .map((name) => ({ thing, name, value: after[name], before }));
+  });
 }
 
-export function payloadFacts(entity: string, payload: unknown): Facts {
-  if (entity === 'assignment') return recordFacts(payload as AssignmentRecord);
-  if (entity === 'timeEntry') return entryFacts((payload as { entry: TimeEntry }).entry);
-  return { done: (payload as { comment?: string }).comment ?? '' };
+function factsIn(work: Work, thing: Thing): Facts {
+  return hasThing(work, thing)
+    ? factsOf(payloadOf(work, thing, { deviceId: '', revision: 0 }))
+    : {};
+}
+
+export function factsOf(state: Snapshot['payload']): Facts {
+  if ('services' in state) return recordFacts(state);
+  if ('entry' in state) {
+    const { kind, activityType, note } = state.entry;
+    return { kind, activityType, note, ...timeFacts(state.entry) };
+  }
+  if ('askedAt' in state) {
+    const { kind, targetId, date, start, end, note } = state;
+    return { kind, targetId, date, start, end, note };
+  }
+  return { done: state.comment ?? '' };
 }
 
 function recordFacts(record: AssignmentRecord): Facts {
-  const { actualEnd, note, signature } = record;
-  const facts: Facts = { actualEnd, note, signature: signature && describeSigning(signature) };
-  for (const { id, start, end } of record.timeEntries) {
-    facts[`start of stretch ${id}`] = start;
-    facts[`end of stretch ${id}`] = end;
-  }
-  for (const { id, code, quantity } of record.services) {
-    facts[`service ${id}`] = `${quantity} × ${code}`;
-  }
+  const { actualEnd, note, signature, missed, client, timeEntries, omitted = [] } = record;
+  const facts: Facts = {
+    actualEnd,
+    note,
+    missed: missed?.reason,
+    signature: signature && describeSigning(signature),
+  };
+  const [first] = timeEntries;
+  if (first) facts[`client at ${first.id}`] = `${client?.displayName} (${client?.id})`;
+  for (const stretch of timeEntries) Object.assign(facts, timeFacts(stretch));
+  for (const { code, quantity, unit } of record.services) facts[code] = `${quantity} ${unit}`;
+  for (const { code, reason } of omitted) facts[`omission of ${code}`] = reason;
   return facts;
 }
 
-function entryFacts({ kind, activityType, start, end, note }: TimeEntry): Facts {
-  return { kind, activityType, start, end, note };
+function timeFacts({ id, start, end, capturedStart, capturedEnd }: TimeEntry): Facts {
+  return {
+    [`start of ${id}`]: capturedStart ?? start,
+    [`end of ${id}`]: capturedEnd ?? end,
+    [`edited start of ${id}`]: capturedStart && start,
+    [`edited end of ${id}`]: capturedEnd && end,
+  };
 }
 
-function describeSigning({ status, signerName, strokesSvg = '' }: Signing): string {
-  return `${status} by ${signerName} ${strokesSvg}`;
+export function describeSigning({ status, signerName, signerRole, strokesSvg }: Signing): string {
+  return `${status} by ${signerRole} ${signerName} ${strokesSvg ?? ''}`;
 }

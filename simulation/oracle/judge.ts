@@ -1,70 +1,115 @@
-import { FINISHING_FACTS, payloadFacts, type Facts } from './facts';
-import type { Claim } from './oracle';
+import { MINUTE, toInstant } from '@social-care-shift/core';
+import { heldAt, type Delivery } from './deliveries';
+import type { Assurance, Claim } from './oracle';
 
-/** A snapshot in the office's feed. */
-export interface Delivery {
-  entity: string;
-  payload: unknown;
-  refusal?: string;
+/** For this long after a restore, a request can cross an acknowledgement from before it. */
+const CROSSING = MINUTE;
+
+export interface Finding {
+  kind: 'lost' | 'takenByRestore' | 'keptByOtherPhone';
+  text: string;
 }
 
-export type Verdict = Record<'lost' | 'wrong' | 'overruled', string[]>;
+/** Holds what the taps said of one thing against what the office got of it. */
+export class Judge {
+  constructor(
+    private readonly claims: Claim[],
+    private readonly deliveries: Delivery[],
+    private readonly restores: number[],
+  ) {}
 
-/** A fact's last confirmed value, followed by those of later taps that were never confirmed. */
-type Commitment = [Claim, ...Claim[]];
-
-/**
- * The office's present state of a thing must hold every confirmed fact.
- *
- * That cannot be where two histories of the thing exist: a stranded phone and its replacement both
- * had it, or it was finished from memory and the app then died and forgot. Of each history, every
- * confirmed fact must then be somewhere in the feed. The only ones excused are those that the
- * gateway drops by contract, as they are about an unfinished state of a thing that is finished.
- */
-export function judgeThing(claims: Claim[], deliveries: Delivery[], isStranded: boolean): Verdict {
-  const factsIn = ({ entity, payload }: Delivery): Facts => payloadFacts(entity, payload);
-  const received = deliveries.map(factsIn);
-  const present =
-    deliveries
-      .filter(({ refusal }) => !refusal)
-      .map(factsIn)
-      .pop() ?? {};
-  const isForked = isStranded || claims.some((claim) => isForgottenFinish(claim, received));
-  const isFinished = FINISHING_FACTS.some((name) => present[name] !== undefined);
-  const verdict: Verdict = { lost: [], wrong: [], overruled: [] };
-
-  for (const commitment of commitmentsIn(claims, isForked)) {
-    const [{ thing, name, value }] = commitment;
-    const isKeptIn = (facts: Facts): boolean =>
-      commitment.some((claim) => claim.value === facts[name]);
-    if ((isForked ? received : [present]).some(isKeptIn)) continue;
-    const isExcused = isForked && isFinished && !FINISHING_FACTS.includes(name);
-    const text = `${thing}, ${name}: the phone saved ${value}, the office has ${present[name]}`;
-    verdict[isExcused ? 'overruled' : 'lost'].push(text);
+  findings(): Finding[] {
+    return this.claims.flatMap((claim) => this.findingOn(claim) ?? []);
   }
-  for (const { refusal } of deliveries) {
-    const isExpected = !refusal || (isForked && refusal === 'already_signed');
-    if (!isExpected) verdict.wrong.push(`${claims[0]?.thing} was refused: ${refusal}`);
-  }
-  return verdict;
-}
 
-function isForgottenFinish({ name, value, isConfirmed }: Claim, received: Facts[]): boolean {
-  return (
-    !isConfirmed &&
-    FINISHING_FACTS.includes(name) &&
-    received.some((facts) => facts[name] === value)
-  );
-}
-
-function commitmentsIn(claims: Claim[], isForked: boolean): Commitment[] {
-  const histories = new Map<object | undefined, Map<string, Commitment>>();
-  for (const claim of claims) {
-    const owner = isForked ? claim.handset : undefined;
-    const history = histories.get(owner) ?? new Map<string, Commitment>();
-    histories.set(owner, history);
-    if (claim.isConfirmed) history.set(claim.name, [claim]);
-    else history.get(claim.name)?.push(claim);
+  private findingOn(claim: Claim): Finding | undefined {
+    let lastSeen = claim.at;
+    for (const moment of this.momentsOfTruth(claim)) {
+      const held = heldAt(moment, this.deliveries);
+      if (!this.isHonoured(claim, held)) {
+        const { thing, name, value, at } = claim;
+        const office = held.map(({ facts }) => facts[name] ?? 'none').join(', ') || 'nothing';
+        const text = `${thing}, ${name}: ${value ?? 'taken back'} at ${toInstant(at)}, but at ${toInstant(moment)} the office has ${office}`;
+        return { kind: this.causeOf(claim, lastSeen, moment), text };
+      }
+      lastSeen = moment;
+    }
+    return undefined;
   }
-  return [...histories.values()].flatMap((history) => [...history.values()]);
+
+  /** When its phone next said that all is sent, the same after each restore, and the end. */
+  private momentsOfTruth({ phone, memory, at, savedAt = Infinity }: Claim): number[] {
+    const restores = this.restores.filter((restore) => restore > at);
+    const covers = (said: Assurance): boolean =>
+      (said.memory === memory || said.at > savedAt) &&
+      restores.every((restore) => restore > said.at || restore + CROSSING < said.heardAt);
+    const assured = [at, ...restores].flatMap(
+      (since) => phone.assurances.find((said) => said.at > since && covers(said))?.at ?? [],
+    );
+    return savedAt === Infinity ? assured : [...assured, Date.now()];
+  }
+
+  /** The office has it, or has what a later tap, on any phone that showed it, made of it. */
+  private isHonoured(claim: Claim, held: Delivery[]): boolean {
+    const isHeld = ({ name, value, before }: Claim): boolean =>
+      value === undefined
+        ? held.length === 0 || held.some(({ facts }) => facts[name] !== before[name])
+        : held.some(({ facts }) => facts[name] === value);
+    return isHeld(claim) || this.lineOf(claim).some(isHeld);
+  }
+
+  /** The claim, those that changed its value, those that changed theirs, and so on. */
+  private lineOf(claim: Claim): Claim[] {
+    const line = [claim];
+    for (const later of this.claims.slice(this.claims.indexOf(claim) + 1)) {
+      const { name, before } = later;
+      if (name === claim.name && line.some(({ value }) => value === before[name])) line.push(later);
+    }
+    return line;
+  }
+
+  private causeOf(claim: Claim, lastSeen: number, moment: number): Finding['kind'] {
+    const restores = this.restores.filter((restore) => lastSeen < restore && restore <= moment);
+    if (restores.some((at) => this.tookLastCopy(claim, at, moment))) return 'takenByRestore';
+    const held = heldAt(moment, this.deliveries);
+    const isKept = this.lineOf(claim).some((last) => this.isKeptByOtherPhone(last, held));
+    return isKept ? 'keptByOtherPhone' : 'lost';
+  }
+
+  /** The office had it until the restore, and the phone's copy was no longer due. */
+  private tookLastCopy(claim: Claim, restore: number, moment: number): boolean {
+    const holders = heldAt(restore - 1, this.deliveries).filter((delivery) =>
+      this.isHonoured(claim, [delivery]),
+    );
+    if (holders.length === 0 || this.isHonoured(claim, heldAt(restore, this.deliveries))) {
+      return false;
+    }
+    return (
+      claim.phone.mayHaveForgotten(claim.at, moment) ||
+      holders.every((holder) => holder.objection && this.hasMovedOnFrom(holder, claim))
+    );
+  }
+
+  /** A phone keeps one item for each thing. After a conflict, its next is of the other history. */
+  private hasMovedOnFrom({ at, payload }: Delivery, { phone }: Claim): boolean {
+    return (
+      this.claims.some((later) => later.at > at && later.phone === phone) ||
+      this.deliveries.some((later) => later.at > at && later.payload.deviceId === payload.deviceId)
+    );
+  }
+
+  /**
+   * A detail was taken back on one phone, and another that did not know has gone on with it.
+   * The first then holds nothing that the standing state lacks, which is no conflict.
+   */
+  private isKeptByOtherPhone({ value, before, phone }: Claim, held: Delivery[]): boolean {
+    const own = this.claims.filter((claim) => claim.phone === phone && claim.savedAt);
+    const isOtherPhones = ([name, fact]: [string, string | undefined]): boolean =>
+      fact !== undefined &&
+      fact !== before[name] &&
+      !own.some((claim) => claim.name === name && claim.value === fact);
+    return (
+      value === undefined && held.some(({ facts }) => Object.entries(facts).some(isOtherPhones))
+    );
+  }
 }

@@ -1,39 +1,80 @@
-import type { Fact } from './facts';
+import { HOUR } from '@social-care-shift/core';
+import type { SigningSummary } from '../../app/src/screens/signature/signature.view';
+import type { Change } from './facts';
 
-export interface Claim extends Fact {
-  handset: object;
-  /** The screen showed it as done and saved. Otherwise the office may or may not get it. */
-  isConfirmed: boolean;
+const COPY_IS_KEPT_FOR = 48 * HOUR;
+
+export interface Claim extends Change {
+  phone: PhoneLog;
+  /** Stands for what one run of the app holds of one carer. */
+  memory: object;
+  at: number;
+  /** Since when the screen has shown it as saved. Until then, the office may or may not get it. */
+  savedAt?: number;
 }
 
-export interface Tap {
-  handset: object;
-  /** Stands for one stretch of being signed in, within one run of the app. */
-  session: object;
-  facts: Fact[];
-  outcome: string;
+/** A moment at which a phone said that everything is sent. */
+export interface Assurance {
+  memory: object;
+  at: number;
+  /** When it had last asked the gateway something that was then answered. */
+  heardAt: number;
 }
 
-/** Remembers what taps reported. It never looks at the outbox or at the phone's storage. */
+/** What the screens showed of a visit when it was signed. */
+export interface Shown {
+  summary: SigningSummary;
+  /** The codes of the planned services without a tick. */
+  leftOut: string[];
+}
+
+/** What one carer did and saw on one phone. */
+export class PhoneLog {
+  readonly assurances: Assurance[] = [];
+  readonly signOuts: number[] = [];
+
+  constructor(
+    readonly employeeId: string,
+    readonly handset: { clockGainBetween: (from: number, to: number) => number },
+  ) {}
+
+  /** Whether the phone was free to drop its copy of what was recorded at `from`. */
+  mayHaveForgotten(from: number, to: number): boolean {
+    const age = to - from + this.handset.clockGainBetween(from, to);
+    return age >= COPY_IS_KEPT_FOR || this.signOuts.some((at) => from <= at && at <= to);
+  }
+}
+
+/** Remembers what the screens said. It never looks at the outbox or at the phone's storage. */
 export class Oracle {
   /** By thing, oldest first. */
   readonly claims = new Map<string, Claim[]>();
-  /** Things that a phone delivered after its replacement had carried on without them. */
-  readonly stranded = new Set<string>();
+  /** By thing and signature. */
+  readonly shown = new Map<string, Shown>();
+  readonly phones: PhoneLog[] = [];
   readonly outcomes = { saved: 0, not_saved: 0, killed: 0 };
   private readonly inMemoryOnly = new WeakMap<object, Claim[]>();
 
-  witness({ handset, session, facts, outcome }: Tap): void {
+  phoneOf(employeeId: string, handset: PhoneLog['handset']): PhoneLog {
+    let phone = this.phones.find((log) => log.employeeId === employeeId && log.handset === handset);
+    if (!phone) this.phones.push((phone = new PhoneLog(employeeId, handset)));
+    return phone;
+  }
+
+  witnessTap(phone: PhoneLog, memory: object, changes: Change[], outcome: string): void {
     if (outcome !== 'saved' && outcome !== 'not_saved' && outcome !== 'killed') return;
     this.outcomes[outcome]++;
-    const unconfirmed = this.inMemoryOnly.get(session) ?? [];
-    this.inMemoryOnly.set(session, unconfirmed);
-    for (const fact of facts) {
-      const claim = { ...fact, handset, isConfirmed: false };
-      this.claims.set(fact.thing, [...(this.claims.get(fact.thing) ?? []), claim]);
-      unconfirmed.push(claim);
+    const claims = changes.map((change) => ({ ...change, phone, memory, at: Date.now() }));
+    for (const claim of claims) {
+      this.claims.set(claim.thing, [...(this.claims.get(claim.thing) ?? []), claim]);
     }
-    // "Saved" takes the warning off the screen, so it vouches for the earlier taps too.
-    if (outcome === 'saved') for (const claim of unconfirmed.splice(0)) claim.isConfirmed = true;
+    this.inMemoryOnly.set(memory, [...(this.inMemoryOnly.get(memory) ?? []), ...claims]);
+    if (outcome === 'saved') this.witnessAllSaved(memory);
+  }
+
+  /** A screen without the warning vouches for all earlier taps. */
+  witnessAllSaved(memory: object): void {
+    for (const claim of this.inMemoryOnly.get(memory) ?? []) claim.savedAt = Date.now();
+    this.inMemoryOnly.delete(memory);
   }
 }

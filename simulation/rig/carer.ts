@@ -1,4 +1,5 @@
 import {
+  completeTask,
   endAssignment,
   isViolation,
   MINUTE,
@@ -9,12 +10,13 @@ import {
   type Signing,
   type Task,
 } from '@social-care-shift/core';
+import { signingSummary } from '../../app/src/screens/signature/signature.view';
 import type { Session } from '../../app/src/session/session';
 import { selectAssignment, type CarerAssignment } from '../../app/src/store/assignments.selectors';
 import type { RootState } from '../../app/src/store/store';
 import type { TapResult } from '../../app/src/sync/recorder';
 import type { OutboxItem } from '../../app/src/sync/state/outbox';
-import { changedFacts, signedFact, taskDoneFact, type Fact } from '../oracle/facts';
+import { changesBetween, describeSigning, thingOf, type Change } from '../oracle/facts';
 import type { Oracle } from '../oracle/oracle';
 import type { Handset } from './handset';
 import { CATALOGUE, ORG_CODE, PASSWORD, type CarerId } from './plan';
@@ -70,23 +72,28 @@ export class Carer {
   }
 
   tap(rule: Rule): Promise<Outcome> {
-    const facts: Fact[] = [];
+    const changes: Change[] = [];
     const watched: Rule = (work, stamp) => {
       const outcome = rule(work, stamp);
-      if (!isViolation(outcome)) facts.push(...changedFacts(this.id, work, outcome));
+      if (!isViolation(outcome)) changes.push(...changesBetween(this.id, work, outcome));
       return outcome;
     };
-    return this.report(this.session.recorder.apply(watched), facts);
+    return this.report(this.session.recorder.apply(watched), changes);
   }
 
   sign(visitId: string, signing = this.newSigning()): Promise<Outcome> {
-    const facts = [signedFact(this.id, visitId, signing)];
-    return this.report(this.session.recorder.sign(visitId, signing), facts);
+    const visit = this.sees(visitId);
+    const leftOut = visit.plannedServices
+      .map(({ code }) => code)
+      .filter((planned) => !visit.record.services.some(({ code }) => code === planned));
+    const [thing, value] = [thingOf(this.id, 'assignment', visitId), describeSigning(signing)];
+    this.oracle.shown.set(thing + value, { summary: signingSummary(visit), leftOut });
+    const change = { thing, name: 'signature', value, before: {} };
+    return this.report(this.session.recorder.sign(visitId, signing), [change]);
   }
 
   completeTask(task: Task, comment: string): Promise<Outcome> {
-    const facts = [taskDoneFact(this.id, task.id, comment)];
-    return this.report(this.session.recorder.completeTask(task, comment), facts);
+    return this.tap(completeTask(task, comment));
   }
 
   /** The four taps that record an ordinary visit. */
@@ -118,10 +125,10 @@ export class Carer {
     }
   }
 
-  private async report(tap: Promise<TapResult>, facts: Fact[]): Promise<Outcome> {
+  private async report(tap: Promise<TapResult>, changes: Change[]): Promise<Outcome> {
     const { handset, session } = this;
     const outcome = await handset.unlessKilled(tap);
-    this.oracle.witness({ handset, session, facts, outcome });
+    this.oracle.witnessTap(this.oracle.phoneOf(this.id, handset), session.store, changes, outcome);
     return outcome;
   }
 }

@@ -1,4 +1,5 @@
 import { createHttpGateway } from '../../app/src/backend/gateway.http';
+import type { Session } from '../../app/src/session/session';
 import { SessionManager } from '../../app/src/session/sessionManager';
 import { TestDevice } from '../../app/src/testing/testDevice';
 import type { Platform } from './asyncStorage';
@@ -19,8 +20,7 @@ export class Handset {
   readonly disk: Disk;
   readonly keychain = new Disk();
   readonly link: Link;
-  /** How far its clock is ahead of the true time. */
-  clockOffset = 0;
+  private readonly clockSettings = [{ at: 0, offset: 0 }];
   private reportsOnline = true;
   private run: Run | undefined;
 
@@ -28,6 +28,8 @@ export class Handset {
     gateway: GatewayProcess,
     private readonly dice: Dice,
     platform: Platform,
+    /** Called whenever the screens would be drawn again. */
+    private readonly onChange: (session: Session) => void,
   ) {
     this.disk = new Disk(platform);
     this.link = new Link(gateway);
@@ -38,10 +40,32 @@ export class Handset {
     return this.run?.sessionManager;
   }
 
+  /** How far its clock is ahead of the true time. */
+  get clockOffset(): number {
+    return this.clockSettings.at(-1)?.offset ?? 0;
+  }
+
+  set clockOffset(offset: number) {
+    this.clockSettings.push({ at: Date.now(), offset });
+  }
+
+  /** The most by which its clock was put forward within this time. */
+  clockGainBetween(from: number, to: number): number {
+    const settings = this.clockSettings.filter(({ at }) => at <= to);
+    const first = settings.findLastIndex(({ at }) => at < from);
+    const offsets = settings.slice(first).map(({ offset }) => offset);
+    return Math.max(...offsets.map((offset, index) => Math.max(...offsets.slice(index)) - offset));
+  }
+
   now = (): number => Date.now() + this.clockOffset;
 
   /** Kills the app if it is running, and starts it from what is on disk. */
   async launch(): Promise<void> {
+    await this.unlessKilled(this.boot().start());
+  }
+
+  /** A new process, in which nothing has been read yet. */
+  boot(): SessionManager {
     this.kill();
     const isAlive = (): boolean => this.run?.device === device;
     const device: TestDevice = new TestDevice(
@@ -57,7 +81,8 @@ export class Handset {
     device.random = this.dice.fraction;
     const sessionManager = new SessionManager(device);
     this.run = { sessionManager, device, onDeath: new Set() };
-    await this.unlessKilled(sessionManager.start());
+    this.watchSessions(sessionManager);
+    return sessionManager;
   }
 
   kill(): void {
@@ -91,5 +116,18 @@ export class Handset {
 
   bringToForeground(): void {
     this.run?.device.bringToForeground();
+  }
+
+  private watchSessions(sessionManager: SessionManager): void {
+    let watched: Session | undefined;
+    sessionManager.store.subscribe(() => {
+      const { session } = sessionManager;
+      if (!session || session === watched) return;
+      watched = session;
+      this.link.heardAt = 0;
+      session.store.subscribe(() => {
+        if (this.sessionManager?.session === session) this.onChange(session);
+      });
+    });
   }
 }

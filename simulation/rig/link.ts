@@ -27,6 +27,9 @@ export type Fate =
   | 'duplicated'
   | 'arrives_late'
   | 'corrupted'
+  | 'request_cut'
+  | 'reply_cut'
+  | 'breakdown'
   | keyof typeof STRANGERS;
 
 export interface Call {
@@ -50,6 +53,10 @@ export class Link {
   roundTrip = (): number => 150;
   /** How long a late request, or the copy of a duplicated one, is under way. */
   detour = (): number => LONGEST_DETOUR;
+  /** The share of a request, of its reply or of the work on it after which that is cut off. */
+  cutAt = (): number => 0.5;
+  /** When the last request left for which the gateway then took items or gave a day. */
+  heardAt = 0;
   readonly up = new Channel();
   readonly down = new Channel();
   readonly log: LoggedCall[] = [];
@@ -89,6 +96,8 @@ export class Link {
 
   async carry(request: InjectOptions, fate: Fate, isCutOff = () => false): Promise<Reply> {
     const oneWay = this.roundTrip() / 2;
+    const cut = (text: string): string => text.slice(0, this.cutAt() * text.length);
+    const breakdown = fate === 'breakdown' ? this.cutAt() : undefined;
     const deliver = async (delay: number, payload = request.payload): Promise<Reply> => {
       await this.up.carry(
         bytesOfHeaders(request.headers) + Buffer.byteLength(String(payload ?? '')),
@@ -97,7 +106,7 @@ export class Link {
       await sleep(delay);
       const reply: Reply = this.gateway.isDown
         ? STRANGERS.unavailable
-        : await this.gateway.answer({ ...request, payload });
+        : await this.gateway.answer({ ...request, payload }, breakdown);
       await sleep(fate === 'slow_reply' ? 12 * SECOND : oneWay);
       await this.down.carry(bytesOfHeaders(reply.headers) + (reply.bytes ?? 0), isCutOff);
       return reply;
@@ -109,7 +118,12 @@ export class Link {
         return never();
       case 'delivered':
       case 'slow_reply':
+      case 'breakdown':
         return deliver(oneWay);
+      case 'request_cut':
+        return deliver(oneWay, cut(String(request.payload ?? ''))).then(never);
+      case 'reply_cut':
+        return deliver(oneWay).then((reply) => ({ ...reply, body: cut(reply.body) }));
       case 'reply_lost':
         return deliver(oneWay).then(never);
       case 'arrives_late':
@@ -138,12 +152,11 @@ export class Link {
       headers: { ...config.headers.toJSON(true), 'accept-encoding': 'gzip' },
       payload: data,
     };
-    const reply = await this.carry(
-      request,
-      this.hasSignal ? this.fateOf(call) : 'no_signal',
-      isCutOff,
-    );
+    const fate = this.hasSignal ? this.fateOf(call) : 'no_signal';
+    const reply = await this.carry(request, fate, isCutOff);
     call.status = reply.status;
+    const isAnswered = reply.status < 400 && !(fate in STRANGERS) && !isCutOff();
+    if (isAnswered && (path === '/tours' || call.items.length > 0)) this.heardAt = call.sentAt;
     return reply;
   }
 }

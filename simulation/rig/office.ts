@@ -1,4 +1,5 @@
 import { MINUTE, type AssignmentPayload } from '@social-care-shift/core';
+import { parse } from 'csv-parse/sync';
 import type { FeedEvent, FeedPage } from '../../server/office/feed/schema';
 import type { Flag } from '../../server/outbox/flags';
 import type { GatewayProcess } from './gateway';
@@ -10,10 +11,14 @@ export interface OfficeRecord {
   flags: Flag[];
 }
 
+export type Row = Partial<Record<string, string>>;
+
 /** The back-office system. It uses the public routes alone. */
 export class Office {
   readonly visits = new Map<string, PlannedVisit>();
-  private taskCount = 0;
+  /** False from a restore until the plan has been sent again. */
+  isPlanComplete = true;
+  private readonly tasks: object[] = [];
 
   constructor(
     private readonly gateway: GatewayProcess,
@@ -39,8 +44,18 @@ export class Office {
   }
 
   async assignTask(employeeId: CarerId): Promise<void> {
-    const id = `task-${++this.taskCount}`;
-    await this.import({ tasks: [{ id, employeeId, title: 'Collect the prescription' }] });
+    const task = {
+      id: `task-${this.tasks.length + 1}`,
+      employeeId,
+      title: 'Collect the prescription',
+    };
+    this.tasks.push(task);
+    await this.import({ tasks: [task] });
+  }
+
+  async sendPlanAgain(): Promise<void> {
+    await this.import({ assignments: [...this.visits.values()], tasks: this.tasks });
+    this.isPlanComplete = true;
   }
 
   /** Setting a password ends the employee's sessions. */
@@ -49,22 +64,34 @@ export class Office {
   }
 
   async feed(after = ''): Promise<FeedEvent[]> {
-    const { events, cursor } = await this.call<FeedPage>(`/office/feed?limit=1000&after=${after}`);
+    const page = await this.call(`/office/feed?limit=1000&after=${after}`);
+    const { events, cursor } = JSON.parse(page) as FeedPage;
     return events.length > 0 ? [...events, ...(await this.feed(cursor))] : [];
   }
 
+  /** None, if the gateway does not know the visit. */
   async records(visitId: string): Promise<OfficeRecord[]> {
-    return (await this.call<{ records: OfficeRecord[] }>(`/office/assignments/${visitId}`)).records;
+    const reply = await this.call(`/office/assignments/${visitId}`, undefined, [200, 404]);
+    return (JSON.parse(reply) as { records?: OfficeRecord[] }).records ?? [];
   }
 
-  private async call<Result>(url: string, payload?: object): Promise<Result> {
+  page(visitId: string): Promise<string> {
+    return this.call(`/office/assignments/${visitId}/record?lang=en`);
+  }
+
+  async export(name: string): Promise<Row[]> {
+    const text = await this.call(`/office/export/${name}.csv`);
+    return parse<Row>(text, { bom: true, columns: true, delimiter: ';' });
+  }
+
+  private async call(url: string, payload?: object, expected = [200]): Promise<string> {
     const { status, body } = await this.gateway.answer({
       method: payload ? 'POST' : 'GET',
       url,
       payload,
       headers: { authorization: `Bearer ${this.key}` },
     });
-    if (status !== 200) throw new Error(`${url} answered ${status}: ${body}`);
-    return JSON.parse(body) as Result;
+    if (!expected.includes(status)) throw new Error(`${url} answered ${status}: ${body}`);
+    return body;
   }
 }

@@ -1,7 +1,12 @@
+import type { Session } from '../../app/src/session/session';
+import { selectSyncStatus } from '../../app/src/store/status.selectors';
+import { dayOf } from '../../app/src/utils/calendar';
 import { createOrganisation } from '../../server/auth/organisations';
 import { openMemoryDatabase } from '../../server/db/database';
 import { audit, type Audit } from '../oracle/audit';
 import { Oracle } from '../oracle/oracle';
+import { paperFaults } from '../oracle/papers';
+import { Archive } from './archive';
 import type { Platform } from './asyncStorage';
 import { Carer } from './carer';
 import { Dice } from './dice';
@@ -26,7 +31,9 @@ const A_MONDAY_MORNING = Date.parse('2027-01-11T06:00:00+01:00');
 export class Rig {
   readonly oracle = new Oracle();
   readonly dice: Dice;
+  readonly archive: Archive;
   private readonly handsets: Handset[] = [];
+  private readonly faultsBeforePurges: string[] = [];
 
   private constructor(
     private readonly options: RigOptions,
@@ -35,6 +42,7 @@ export class Rig {
     readonly office: Office,
   ) {
     this.dice = new Dice(options.seed ?? 1);
+    this.archive = new Archive(gateway, office);
   }
 
   static async start(options: RigOptions = {}): Promise<Rig> {
@@ -51,7 +59,9 @@ export class Rig {
   newHandset(): Handset {
     const { platforms } = this.options;
     const platform = platforms?.[this.handsets.length % platforms.length] ?? 'android';
-    const handset = new Handset(this.gateway, this.dice, platform);
+    const handset: Handset = new Handset(this.gateway, this.dice, platform, (session) =>
+      this.readStatus(handset, session),
+    );
     this.handsets.push(handset);
     return handset;
   }
@@ -70,9 +80,17 @@ export class Rig {
     return carer;
   }
 
-  /** Holds what the office has against what the taps reported. */
-  audit(): Promise<Audit> {
-    return audit(this.oracle, this.office);
+  /** Purges all past months. Their papers are checked first, while they exist. */
+  async purge(): Promise<void> {
+    this.faultsBeforePurges.push(...(await paperFaults(this.oracle, this.office, this.archive)));
+    await this.archive.purge(dayOf(Date.now()).replace(/\d\d$/, '01'));
+  }
+
+  /** Holds what the office has against what the screens said. */
+  async audit(): Promise<Audit> {
+    const found = await audit(this.oracle, this.archive);
+    const inPapers = await paperFaults(this.oracle, this.office, this.archive);
+    return { ...found, wrong: [...found.wrong, ...this.faultsBeforePurges, ...inPapers] };
   }
 
   async stop(): Promise<void> {
@@ -80,5 +98,14 @@ export class Rig {
     await this.gateway.stop();
     this.time.stop();
     await this.gateway.db.close();
+  }
+
+  private readStatus(handset: Handset, { store, employee }: Session): void {
+    const { saveFailed, isAllSent } = selectSyncStatus(store.getState());
+    if (!saveFailed) this.oracle.witnessAllSaved(store);
+    const { assurances } = this.oracle.phoneOf(employee.id, handset);
+    if (isAllSent && assurances.at(-1)?.at !== Date.now()) {
+      assurances.push({ memory: store, at: Date.now(), heardAt: handset.link.heardAt });
+    }
   }
 }

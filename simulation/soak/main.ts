@@ -2,10 +2,15 @@ import { fork } from 'node:child_process';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { InvalidArgumentError, program } from 'commander';
+import { build } from 'esbuild';
 import { CARERS } from '../rig/plan';
 import { COUNTS, DAYS_PER_SEED, type Summary } from './summary';
 
 const CARER_DAYS_PER_SEED = DAYS_PER_SEED * CARERS.length;
+const ROOT = join(__dirname, '../..');
+const WORKER = join(ROOT, 'node_modules/.cache/soak/worker.js');
+
+const summaries: Summary[] = [];
 
 interface Options {
   seed: number;
@@ -16,40 +21,68 @@ interface Options {
 async function soak({ seed, carerDays, workers }: Options): Promise<void> {
   const length = Math.ceil(carerDays / CARER_DAYS_PER_SEED);
   const seeds = Array.from({ length }, (_, index) => seed + index);
-  const shares = Array.from({ length: Math.min(workers, length) }, () => workThrough(seeds));
-  const summaries = (await Promise.all(shares)).flat();
-  console.log();
-  for (const name of Object.keys(COUNTS) as (keyof typeof COUNTS)[]) {
-    const total = summaries.reduce((sum, { counts }) => sum + (counts[name] ?? 0), 0);
-    console.log(`${total.toLocaleString('en').padStart(9)} ${COUNTS[name]}`);
-  }
+  await bundleWorker();
+  process.on('exit', printTotals);
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
+  await Promise.all(Array.from({ length: Math.min(workers, length) }, () => workThrough(seeds)));
+}
+
+/** As app and gateway are shipped. Loaded file by file, they run much slower. */
+function bundleWorker(): Promise<unknown> {
+  return build({
+    entryPoints: [join(__dirname, 'worker.ts')],
+    outfile: WORKER,
+    bundle: true,
+    platform: 'node',
+    packages: 'external',
+    alias: { '@social-care-shift/core': join(ROOT, 'core/src') },
+  });
 }
 
 /** A virtual clock takes a whole process. Each one takes seeds off the list until none is left. */
-async function workThrough(seeds: number[]): Promise<Summary[]> {
-  // A seed replays only in the time zone in which it ran.
-  const env = { ...process.env, TZ: 'Europe/Berlin' };
-  const worker = fork(join(__dirname, 'worker.ts'), { env });
-  const summaries: Summary[] = [];
+async function workThrough(seeds: number[]): Promise<void> {
+  const worker = fork(WORKER, {
+    // A seed replays only in the time zone in which it ran.
+    env: { ...process.env, TZ: 'Europe/Berlin', NODE_ENV: 'production' },
+    // Nearly all of its garbage is young, and the other cores are taken.
+    execArgv: ['--min-semi-space-size=64', '--max-semi-space-size=64', '--single-threaded-gc'],
+  });
   for (let seed = seeds.shift(); seed !== undefined; seed = seeds.shift()) {
     worker.send(seed);
     const summary = await new Promise<Summary>((resolve) => {
       worker.removeAllListeners('exit').once('message', resolve);
-      worker.once('exit', () => resolve({ counts: { wrong: 1 }, faults: ['The process died'] }));
+      worker.once('exit', (_code, signal) => {
+        if (signal === 'SIGINT' || signal === 'SIGTERM') process.exit(1);
+        resolve({ counts: { wrong: 1 }, faults: ['The process died'] });
+      });
     });
-    announce(seed, summary);
     summaries.push(summary);
+    announce(seed, summary);
     if (!worker.connected) break;
   }
-  worker.kill();
-  return summaries;
+  worker.removeAllListeners('exit').kill();
 }
 
 function announce(seed: number, { faults }: Summary): void {
-  if (faults.length === 0) return console.log(`Seed ${seed} passed`);
+  const soFar = (['carerDays', 'lost', 'doubled', 'wrong'] as const)
+    .map((name) => `${totalOf(name)} ${COUNTS[name]}`)
+    .join(', ');
+  console.log(`Seed ${seed} ${faults.length > 0 ? 'FAILED' : 'passed'}. So far: ${soFar}`);
+  if (faults.length === 0) return;
   const replay = `npm run soak -- --seed ${seed} --carer-days ${CARER_DAYS_PER_SEED}`;
-  console.error([`Seed ${seed} FAILED. Replay it with: ${replay}`, ...faults].join('\n  '));
+  console.error([`  Replay it with: ${replay}`, ...faults].join('\n  '));
   process.exitCode = 1;
+}
+
+function printTotals(): void {
+  console.log();
+  for (const name of Object.keys(COUNTS) as (keyof typeof COUNTS)[]) {
+    console.log(`${totalOf(name).padStart(9)} ${COUNTS[name]}`);
+  }
+}
+
+function totalOf(name: keyof typeof COUNTS): string {
+  return summaries.reduce((sum, { counts }) => sum + (counts[name] ?? 0), 0).toLocaleString('en');
 }
 
 function wholeNumber(text: string): number {

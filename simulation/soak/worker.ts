@@ -3,16 +3,19 @@ import { simulate } from '../days/simulate';
 import { DAYS_PER_SEED, type Summary } from './summary';
 
 async function summarise(seed: number): Promise<Summary> {
-  const { carerDays, taps, feed, lost, doubled, wrong, overruled } = await simulate(
-    seed,
-    DAYS_PER_SEED,
-  );
+  const report = await simulate(seed, DAYS_PER_SEED);
+  const { carerDays, taps, feed, restores, lost, doubled, wrong } = report;
+  const billed = feed.filter(({ billable }) => billable);
   return {
     counts: {
       carerDays,
       ...taps,
-      billable: feed.filter(({ billable }) => billable).length,
-      overruled: overruled.length,
+      billable: billed.length,
+      conflicts: feed.filter(({ type }) => type === 'conflict').length,
+      purged: billed.filter(({ isPurged }) => isPurged).length,
+      restores,
+      takenByRestore: report.takenByRestore.length,
+      keptByOtherPhone: report.keptByOtherPhone.length,
       lost: lost.length,
       doubled: doubled.length,
       wrong: wrong.length,
@@ -25,6 +28,7 @@ function crashed(error: unknown): Summary {
   return { counts: { wrong: 1 }, faults: [inspect(error)] };
 }
 
+process.on('disconnect', () => process.exit());
 process.on('message', (seed: number) => {
   void summarise(seed)
     .catch(crashed)

@@ -1,6 +1,14 @@
 import { Rig, type RigOptions } from '../rig/rig';
 
-export const NOTHING_AMISS = { lost: [], doubled: [], wrong: [], overruled: [] };
+export const NOTHING_AMISS = {
+  lost: [],
+  doubled: [],
+  wrong: [],
+  takenByRestore: [],
+  keptByOtherPhone: [],
+};
+
+export const LAST_EVENING_OF_A_MONTH = { start: Date.parse('2027-01-31T21:00:00+01:00') };
 
 /** A test's body, on a rig that is taken down afterwards. */
 export function withRig<Args extends unknown[]>(
