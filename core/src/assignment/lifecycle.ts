@@ -5,6 +5,7 @@ import type { AssignmentRecord } from '../wire';
 import { recordOf, runningAssignmentId, withRecord, type Rule } from '../work';
 import { withPlanned, type RecordCopy } from './copy';
 import { changeUnsigned } from './guard';
+import { isStillMissed } from './missed';
 import { withOmissions } from './omissions';
 import { BLANK_RECORD, withStretches } from './record';
 
@@ -29,9 +30,11 @@ export function startAssignment(assignmentId: string, copy: RecordCopy): Rule {
 }
 
 function taking(record: AssignmentRecord, copy: RecordCopy): AssignmentRecord {
-  return record.status === 'planned'
-    ? { ...BLANK_RECORD, client: copy.client, planned: copy.planned, note: record.note }
-    : withPlanned(record, copy);
+  if (record.status !== 'planned') return withPlanned(record, copy);
+  const { client, planned } = copy;
+  // The note on a shut door is not about the visit that the office has planned in its place.
+  const isSameVisit = planned && isStillMissed(record, { client, plannedStart: planned.start });
+  return { ...BLANK_RECORD, client, planned, note: isSameVisit ? record.note : undefined };
 }
 
 export function pauseAssignment(assignmentId: string): Rule {

@@ -1,4 +1,12 @@
-import { BLANK_RECORD, copyOf, isStillMissed, markMissed, setService, undoStart } from '..';
+import {
+  BLANK_RECORD,
+  copyOf,
+  isStillMissed,
+  markMissed,
+  setService,
+  startAssignment,
+  undoStart,
+} from '..';
 import { Carer, CATALOGUE, instant, planFor, start, WASH } from '../testing/carer';
 
 const plan = planFor('A');
@@ -41,4 +49,9 @@ test('it holds until the office plans another start or client', () => {
     false,
     false,
   ]);
+});
+
+test('its note does not pass to a visit that is planned anew', () => {
+  const anew = copyOf({ ...plan, client: { id: 'c-2', displayName: 'Otto Normal' } }, CATALOGUE);
+  expect(missed().at('07:30', startAssignment('A', anew)).record('A').note).toBeUndefined();
 });
