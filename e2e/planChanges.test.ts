@@ -22,8 +22,8 @@ test('a changed visit is marked until it is opened, and says what changed', asyn
   await anna.page.reload();
 
   await anna.row('Otto Normal', 'Changed, Planned').click();
-  await expect(anna.text(/^The time was/)).toHaveText(
-    'The time was 12:40 – 13:10. 2 × Insulin injection in place of 1 × Insulin injection Removed: 1 × Partial wash',
+  await expect(anna.text(/The time was/)).toHaveText(
+    '• The time was 12:40 – 13:10. • 2 × Insulin injection in place of 1 × Insulin injection • Removed: 1 × Partial wash',
   );
   await anna.tap('Back');
   await expect(anna.text(/^(New|Changed)$/)).toHaveText(['New']);

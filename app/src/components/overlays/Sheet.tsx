@@ -66,7 +66,7 @@ export function Sheet({ title, onClose, children, footer, tall }: Props): ReactN
                 {children}
               </ScrollView>
             )}
-            {footer && <View style={styles.content}>{footer}</View>}
+            <View style={footer ? styles.footer : styles.noFooter}>{footer}</View>
           </OverlayPanel>
         </Animated.View>
       </Modal>
@@ -104,5 +104,7 @@ const stylesFor = ({ colors, radius, space }: Theme) =>
       borderRadius: radius.round,
       backgroundColor: colors.border,
     },
-    content: { gap: 10, paddingHorizontal: space.lg, paddingBottom: space.lg },
+    content: { gap: 10, paddingHorizontal: space.lg, paddingBottom: space.sm },
+    footer: { gap: 10, padding: space.lg, paddingTop: space.sm },
+    noFooter: { height: space.sm },
   });

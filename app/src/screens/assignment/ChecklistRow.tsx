@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Text, Touchable } from '../../components';
 import { t } from '../../i18n';
 import { formatQuantity } from '../../i18n/format';
@@ -117,7 +117,7 @@ const stylesFor = ({ colors, radius, space, target }: Theme) =>
       gap: 10,
       paddingVertical: 3,
     },
-    besideQuantity: { flexBasis: 200 },
+    besideQuantity: { flexBasis: 160 * PixelRatio.getFontScale() },
     box: {
       width: 28,
       height: 28,

@@ -7,7 +7,7 @@ import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { planActions } from '../../store/plan.slice';
-import { describeCause, describeChange } from './planNews.view';
+import { changesText, describeCause } from './planNews.view';
 
 /** What has become of this visit in the plan. A change counts as seen once the carer moves on. */
 export function PlanNews({ assignment }: { assignment: CarerAssignment }): ReactNode {
@@ -34,7 +34,7 @@ export function PlanNews({ assignment }: { assignment: CarerAssignment }): React
       tone="blue"
       icon={CalendarClock}
       title={changes[0]?.kind === 'new' ? undefined : t('planNews.title')}
-      message={changes.map((change) => describeChange(change, plannedStart)).join('\n')}
+      message={changesText(changes, plannedStart)}
       onClose={markSeen}
     />
   );

@@ -16,7 +16,7 @@ import {
 import { t } from '../../i18n';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { useStyles, type Theme } from '../../theme';
-import { describeDuration, timeLines } from './assignment.view';
+import { describeDuration, describePauses, timeLines } from './assignment.view';
 
 const PENCIL = 20;
 
@@ -27,6 +27,7 @@ export function TimesCard({ assignment }: { assignment: CarerAssignment }): Reac
   const lines = timeLines(record, date);
   const duration = describeDuration(record);
   const editable = isUnfinished(record);
+  const inset = editable && <View style={styles.underPencil} />;
   if (lines.length === 0) return null;
 
   return (
@@ -56,9 +57,14 @@ export function TimesCard({ assignment }: { assignment: CarerAssignment }): Reac
           </CardRow>
         );
       })}
+      {describePauses(record).map((pause) => (
+        <CardRow key={pause} label={t('common.status.paused')} value={pause}>
+          {inset}
+        </CardRow>
+      ))}
       {duration && (
         <CardRow label={t('assignment.times.duration')} value={duration}>
-          {editable && <View style={styles.underPencil} />}
+          {inset}
         </CardRow>
       )}
       {editing && (

@@ -6,6 +6,7 @@ import {
 } from '@social-care-shift/core';
 import {
   describeDuration,
+  describePauses,
   describePlan,
   describeSignature,
   offersTravel,
@@ -56,6 +57,15 @@ test('an end after midnight names its day', () => {
 test('the duration leaves out pauses, and waits for the end', () => {
   expect(describeDuration(ENDED)).toBe('15 min');
   expect(describeDuration({ ...ENDED, actualEnd: undefined })).toBeUndefined();
+});
+
+test('a pause is listed once it takes a minute off the duration', () => {
+  const timeEntries = [
+    { start: at('08:10'), end: at('08:20') },
+    { start: at('08:50'), end: at('09:00:10') },
+    { start: at('09:00:40') },
+  ];
+  expect(describePauses({ ...ENDED, timeEntries })).toEqual(['08:20 – 08:50']);
 });
 
 test('a start can be undone until signing, and the question names client and services', () => {

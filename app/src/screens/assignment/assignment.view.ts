@@ -1,6 +1,8 @@
 import {
+  byStart,
   entriesOfKind,
   isUnfinished,
+  minutesOf,
   toMillis,
   totalMinutes,
   type AssignmentRecord,
@@ -10,7 +12,12 @@ import {
 } from '@social-care-shift/core';
 import type { Question } from '../../components/overlays/questions';
 import { t } from '../../i18n';
-import { formatHoursMinutes, formatTimeOfDay, formatTimeOrDay } from '../../i18n/format';
+import {
+  formatHoursMinutes,
+  formatTimeOfDay,
+  formatTimeOrDay,
+  formatTimeRange,
+} from '../../i18n/format';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 
 /** Where the visit stands, which decides the order of the cards and the buttons at the bottom. */
@@ -81,6 +88,15 @@ export function timeLines(record: AssignmentRecord, date: string): TimeLine[] {
     if (!at) return [];
     const edited = record.timeEntries.some((stretch) => stretch[edge] === at && stretch[captured]);
     return { edge, time: formatTimeOrDay(at, date), edited };
+  });
+}
+
+/** The gaps between the stretches, without which start, end and duration would not add up. */
+export function describePauses({ timeEntries }: AssignmentRecord): string[] {
+  const stretches = [...timeEntries].sort(byStart);
+  return stretches.flatMap(({ end: start }, index) => {
+    const end = stretches[index + 1]?.start;
+    return start && end && minutesOf({ start, end }, 0) > 0 ? formatTimeRange(start, end) : [];
   });
 }
 

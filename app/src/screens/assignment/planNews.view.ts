@@ -12,7 +12,13 @@ export function markOf({ changes, withdrawal }: CarerAssignment): string | undef
   return t(changes?.[0]?.kind === 'new' ? 'planNews.mark.new' : 'planNews.mark.changed');
 }
 
-export function describeChange(change: PlanChange, plannedStart: string): string {
+/** Several get bullets, since lines that wrap would run into each other. */
+export function changesText(changes: PlanChange[], plannedStart: string): string {
+  const bullet = changes.length > 1 ? '• ' : '';
+  return changes.map((change) => bullet + describeChange(change, plannedStart)).join('\n');
+}
+
+function describeChange(change: PlanChange, plannedStart: string): string {
   switch (change.kind) {
     case 'client':
       return t('planNews.change.client', { name: change.name });
