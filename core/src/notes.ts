@@ -1,6 +1,5 @@
-import { changeUnsigned } from './assignment/guard';
 import { LIMITS } from './limits';
-import { withEntry, type Rule, type Violation } from './work';
+import { changeUnsigned, withEntry, type Rule, type Violation } from './work';
 
 export function noteAssignment(assignmentId: string, text: string): Rule {
   return changeUnsigned(assignmentId, (record) => withNote(record, text));

@@ -48,7 +48,7 @@ describe('against a visit that phone A has ended with a service', () => {
   });
 });
 
-describe('against a shift that phone B adopted and closed', () => {
+describe('against a shift that phone B took up and closed', () => {
   const stored = shift(from(B, 1, { [A]: 1 }), { end: time(452) });
   it.each([
     ['the open shift', shift(from(A, 1)), CONTAINED],
@@ -72,7 +72,7 @@ it('lets no second signature stand, not even from the same phone', () => {
 describe('for any history of three phones, arriving in any order', () => {
   const phone = fc.constantFrom(A, B, 'phone-c');
   const status = fc.constantFrom('planned', 'in_progress', 'paused', 'ended', 'signed');
-  const steps = fc.array(fc.record({ phone, adoptsFrom: fc.option(phone), status }), {
+  const steps = fc.array(fc.record({ phone, carriesOnFrom: fc.option(phone), status }), {
     minLength: 1,
     maxLength: 12,
   });
@@ -80,8 +80,8 @@ describe('for any history of three phones, arriving in any order', () => {
   /** Each state has a note of its own, and lists the states that it really grew from. */
   function statesOf(taps) {
     const newest = new Map();
-    return taps.flatMap(({ phone, adoptsFrom, status }, index) => {
-      const previous = newest.get(phone) ?? newest.get(adoptsFrom);
+    return taps.flatMap(({ phone, carriesOnFrom, status }, index) => {
+      const previous = newest.get(phone) ?? newest.get(carriesOnFrom);
       if (previous?.signature) return [];
       const origin = from(phone, index, previous && buildOn(previous, phone));
       const ancestors = previous ? [...previous.ancestors, previous.note] : [];

@@ -1,5 +1,5 @@
-import { signedContent } from './assignment/contentHash';
 import { firstStart, lastEnd } from './assignment/record';
+import { signedContent } from './assignment/signing';
 import { isStrokesSvg } from './assignment/strokesSvg';
 import { EDIT_TOLERANCE } from './time/editRange';
 import { toMillis } from './time/instant';

@@ -1,6 +1,5 @@
 import type { AssignmentRecord } from '../wire';
-import type { Rule } from '../work';
-import { changeUnsigned } from './guard';
+import { changeUnsigned, type Rule } from '../work';
 
 export type Omission = NonNullable<AssignmentRecord['omitted']>[number];
 export type OmissionReason = NonNullable<Omission['reason']>;

@@ -1,8 +1,14 @@
 import { LIMITS } from '../limits';
 import { toInstant } from '../time/instant';
 import type { AssignmentRecord, PlannedService, ServiceCatalogItem } from '../wire';
-import { isViolation, type Rule, type Stamp, type Violation, type ViolationCode } from '../work';
-import { changeUnsigned } from './guard';
+import {
+  changeUnsigned,
+  isViolation,
+  type Rule,
+  type Stamp,
+  type Violation,
+  type ViolationCode,
+} from '../work';
 import { withOmissions } from './omissions';
 
 const USUAL_MINUTES = 15;

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
-import { toInstant } from '../time/instant';
-import type { Signature } from '../wire';
+import { compareText, toInstant } from '../time/instant';
+import type { AssignmentRecord, Signature } from '../wire';
 import { recordOf, withRecord, type Rule, type ViolationCode } from '../work';
 import { isStrokesSvg } from './strokesSvg';
 
@@ -35,4 +35,18 @@ function signingViolation(signing: Signing): ViolationCode | undefined {
   if (!name) return 'missing_signer';
   const isDrawn = strokesSvg.length <= LIMITS.strokesSvgLength && isStrokesSvg(strokesSvg);
   return isDrawn ? undefined : 'missing_strokes';
+}
+
+/** The text whose SHA-256 is a signature's `contentHash`. Each side hashes it with its own crypto. */
+export function signedContent(assignmentId: string, record: AssignmentRecord): string {
+  const services = [...record.services]
+    .sort((a, b) => compareText(a.code, b.code) || compareText(a.id, b.id))
+    .map(({ code, id, quantity, planned, performedAt }) => [
+      code,
+      id,
+      quantity,
+      planned,
+      performedAt,
+    ]);
+  return JSON.stringify(['v1', assignmentId, record.actualStart, record.actualEnd, services]);
 }

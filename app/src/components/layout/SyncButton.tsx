@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useAppSelector, useSyncStatus } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { IconButton } from '../common/IconButton';
-import { statusNotices } from './status.view';
+import { statusNotices } from './StatusNotices';
 
 export function SyncButton(): ReactNode {
   const navigation = useNavigation();

@@ -1,10 +1,18 @@
 import type { ChatMessage } from '@social-care-shift/core';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { openChatSocket } from '../../backend/chatSocket';
 import { Chat } from '../../chat/chat';
 import type { LinkStatus } from '../../chat/chatLink';
-import { useNotify } from '../../components';
+import { Banner, useNotify } from '../../components';
 import { useAppSelector, useSession, useSessionManager } from '../../hooks/useSession';
 import { t } from '../../i18n';
 
@@ -47,4 +55,10 @@ export function useChat(): LiveChat {
   const live = useContext(ChatContext);
   if (!live) throw new Error('useChat needs a ChatScope above it');
   return live;
+}
+
+export function ConnectionBanner(): ReactNode {
+  const { status } = useChat();
+  if (status !== 'down') return null;
+  return <Banner tone="amber" icon={WifiOff} message={t('chat.offline')} />;
 }

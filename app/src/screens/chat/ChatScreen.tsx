@@ -22,8 +22,7 @@ import { formatTimeOrDay } from '../../i18n/format';
 import { useStyles, type Theme } from '../../theme';
 import { useThreads } from './chat.queries';
 import { threadLines, type ThreadLine } from './chat.view';
-import { useChat } from './ChatScope';
-import { ConnectionBanner } from './ConnectionBanner';
+import { ConnectionBanner, useChat } from './ChatScope';
 
 export function ChatScreen(): ReactNode {
   const { employee } = useSession();

@@ -18,9 +18,8 @@ import type { ScreenProps } from '../routes';
 import { Bubble, type ShownMessage } from './Bubble';
 import { useHistory } from './chat.queries';
 import { threadMessages } from './chat.view';
-import { useChat } from './ChatScope';
+import { ConnectionBanner, useChat } from './ChatScope';
 import { Composer } from './Composer';
-import { ConnectionBanner } from './ConnectionBanner';
 
 /** Scrolled no further than this, the list still shows its newest message. */
 const AT_END = 24;

@@ -12,7 +12,7 @@ import {
   StatusNotices,
   useContentStyle,
 } from '../../components';
-import { useSyncNow } from '../../components/recording/useSync';
+import { useSyncNow } from '../../components/layout/StatusNotices';
 import { useAppSelector, useSyncStatus } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { OutboxCard } from './OutboxCard';
