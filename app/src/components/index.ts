@@ -5,7 +5,6 @@ export { ButtonRow } from './common/ButtonRow';
 export { Card, CardHeading, CardRow } from './common/Card';
 export { AssignmentChip, ToneChip } from './common/chips';
 export { CountBadge } from './common/CountBadge';
-export { Deferred } from './common/Deferred';
 export { GroupLabel } from './common/GroupLabel';
 export { Icon, IconTile } from './common/Icon';
 export { IconButton } from './common/IconButton';

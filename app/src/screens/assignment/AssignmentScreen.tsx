@@ -9,7 +9,6 @@ import {
   Banner,
   BlankSlate,
   Button,
-  Deferred,
   NoteSheet,
   Screen,
   useContentStyle,
@@ -64,6 +63,8 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
   const editNote = () => setSheet('note');
   const showServices = () => showTarget({ animated: true });
 
+  // By its key, End moves the card up and does not mount it anew.
+  const times = <TimesCard key="times" assignment={assignment} />;
   const nextStep = hasNextStep && (
     <>
       <WaysOut assignment={assignment} />
@@ -89,23 +90,19 @@ function Visit({ assignment }: { assignment: CarerAssignment }): ReactNode {
               <OmissionsCard assignment={assignment} lines={lines} />
             </View>
           )}
-          <Deferred onlyAtFirst={!actualEnd}>
-            {actualEnd && <TimesCard assignment={assignment} />}
-            <View ref={omitted ? undefined : targetRef} collapsable={false}>
-              <ServicesCard assignment={assignment} lines={lines} onAllTicked={showServices} />
-            </View>
-          </Deferred>
-          <Deferred>
-            <NoteCard note={note} onEdit={isUnfinished(assignment.record) ? editNote : undefined} />
-            {!actualEnd && <TimesCard assignment={assignment} />}
-            {actualEnd && (
-              <VisitCorrections
-                assignment={assignment}
-                isPrompting={sheet === 'overlong'}
-                onPrompted={closeSheet}
-              />
-            )}
-          </Deferred>
+          {actualEnd && times}
+          <View ref={omitted ? undefined : targetRef} collapsable={false}>
+            <ServicesCard assignment={assignment} lines={lines} onAllTicked={showServices} />
+          </View>
+          <NoteCard note={note} onEdit={isUnfinished(assignment.record) ? editNote : undefined} />
+          {!actualEnd && times}
+          {actualEnd && (
+            <VisitCorrections
+              assignment={assignment}
+              isPrompting={sheet === 'overlong'}
+              onPrompted={closeSheet}
+            />
+          )}
         </View>
       </ScrollView>
       {sheet === 'note' && (

@@ -9,7 +9,7 @@ import {
   View,
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Deferred, TextScaleLimit } from '../../components';
+import { TextScaleLimit } from '../../components';
 import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
 import { useRecording } from '../../components/recording/useRecording';
 import { useAssignment } from '../../hooks/usePlan';
@@ -87,13 +87,11 @@ function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode
         <PenArea pad={pad}>
           <SafeAreaView style={[styles.desk, isLandscape && styles.sideBySide]}>
             <View style={[styles.part, isLandscape ? styles.left : styles.top]}>
-              <Deferred>
-                <SignerPanel
-                  summary={signingSummary(assignment)}
-                  form={form}
-                  onClose={navigation.goBack}
-                />
-              </Deferred>
+              <SignerPanel
+                summary={signingSummary(assignment)}
+                form={form}
+                onClose={navigation.goBack}
+              />
             </View>
             <View style={[styles.part, isLandscape ? styles.right : styles.bottom]}>
               <View
