@@ -45,7 +45,8 @@ export function payloadOf(work: Work, thing: Thing, origin: Origin): Snapshot['p
 }
 
 export function changedThings(before: Work, after: Work): Thing[] {
-  return ENTITIES.flatMap((entity) =>
+  const touched = ENTITIES.filter((entity) => tableOf(after, entity) !== tableOf(before, entity));
+  return touched.flatMap((entity) =>
     Object.entries(tableOf(after, entity))
       .filter(([id, state]) => state !== lookUp(tableOf(before, entity), id))
       .map(([entityId]) => ({ entity, entityId })),

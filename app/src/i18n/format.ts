@@ -12,9 +12,15 @@ type DayStyle = 'long' | 'short' | 'full' | 'weekday' | 'weekdayName' | 'dayOfMo
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
+/** moment is slow to read a text, and `Date` would take a bare day for midnight in UTC. */
+function dateOf(when: When): Date {
+  return new Date(typeof when === 'string' && !when.includes('T') ? `${when}T00:00:00` : when);
+}
+
 /** "07:20", in the phone's time zone. */
 export function formatTimeOfDay(time: string | number): string {
-  return moment(new Date(time)).format('HH:mm');
+  const local = new Date(time);
+  return `${twoDigits(local.getHours())}:${twoDigits(local.getMinutes())}`;
 }
 
 /** "07:20 – 07:50" */
@@ -24,7 +30,7 @@ export function formatTimeRange(start: When, end: When): string {
 
 /** "Wed, 6 January" when long, "6 Jan" when short. */
 export function formatDay(when: When, style: DayStyle = 'long'): string {
-  return moment(when)
+  return moment(dateOf(when))
     .locale(i18n.language)
     .format(t(`common.dayPattern.${style}`));
 }
@@ -32,7 +38,8 @@ export function formatDay(when: When, style: DayStyle = 'long'): string {
 /** "07:20" on the day of `reference`, and "5 Jan, 07:20" on any other. */
 export function formatTimeOrDay(when: When, reference: When): string {
   const clock = formatTimeOfDay(when);
-  return moment(when).isSame(reference, 'day') ? clock : `${formatDay(when, 'short')}, ${clock}`;
+  const isSameDay = dateOf(when).toDateString() === dateOf(reference).toDateString();
+  return isSameDay ? clock : `${formatDay(when, 'short')}, ${clock}`;
 }
 
 /** "5 h 55 min", or "31 min" under an hour. */

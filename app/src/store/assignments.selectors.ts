@@ -14,6 +14,7 @@ import {
   type Client,
   type Day,
   type RecordCopy,
+  type Work,
 } from '@social-care-shift/core';
 import { keyOf, type OutboxItem } from '../sync/state/outbox';
 import { dayOf, workingDay } from '../utils/calendar';
@@ -38,6 +39,16 @@ const itemsByThing = weakMapMemoize(
   (outbox: OutboxItem[]) => new Map(outbox.map((item) => [keyOf(item), item])),
 );
 
+/** Ids by the day that the record fixes, if it does, so that no tap goes through a backlog's days. */
+const recordsByDay = weakMapMemoize((records: Work['records']) => {
+  const days = new Map<Day | undefined, Set<string>>();
+  for (const [id, { planned, missed }] of Object.entries(records)) {
+    const day = missed ? undefined : planned?.date;
+    days.set(day, (days.get(day) ?? new Set<string>()).add(id));
+  }
+  return days;
+});
+
 /** A cached day, or another one that was loaded for a screen. */
 export function selectDay({ plan, runtime }: RootState, date: Day): PlannedDay | undefined {
   return plan.days[date] ?? runtime.otherDays[date];
@@ -60,7 +71,10 @@ export function selectAssignment(
 /** In planned order. Started work stays on its day, whatever the office does with the plan. */
 export function selectAssignmentsOn(state: RootState, date: Day): CarerAssignment[] {
   const planned = selectDay(state, date)?.assignments.map(({ id }) => id) ?? [];
-  return [...new Set([...planned, ...Object.keys(state.journal.work.records)])]
+  const recorded = recordsByDay(state.journal.work.records);
+  return [
+    ...new Set([...planned, ...(recorded.get(date) ?? []), ...(recorded.get(undefined) ?? [])]),
+  ]
     .flatMap((id) => selectAssignment(state, id) ?? [])
     .filter((assignment) => assignment.date === date)
     .sort(byPlan);

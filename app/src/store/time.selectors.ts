@@ -1,7 +1,21 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-import { hasThing, withStates, type Day, type TimeEntry, type Work } from '@social-care-shift/core';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import {
+  hasThing,
+  NO_WORK,
+  withStates,
+  type Day,
+  type TimeEntry,
+  type Work,
+} from '@social-care-shift/core';
 import type { Journal } from '../sync/state/journal';
 import { onWorkDay } from '../utils/calendar';
+import type { RootState } from './store';
+
+/** Shifts, breaks and activities alone, which a tap in a visit seldom changes. */
+export const selectWorkTime: (state: RootState) => Work = createSelector(
+  (state: RootState) => state.journal.work.entries,
+  (entries) => ({ ...NO_WORK, entries }),
+);
 
 /** Yesterday's visits leave the screens before its breaks do, and still limit their edits. */
 export const workWithSentVisits = weakMapMemoize(({ work, sent }: Journal): Work =>

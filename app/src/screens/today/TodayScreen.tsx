@@ -31,7 +31,8 @@ export function TodayScreen(): ReactNode {
   const today = useAppSelector((state) => state.runtime.today);
   const shown = useShownDay(now);
   const { date, home, isHome, pick } = shown;
-  const current = useOwnRefresh(useDay(date));
+  const { refresh, isRefreshing } = useOwnRefresh();
+  const current = { ...useDay(date), refresh, isRefreshing };
   const { day, listedDate, leftOver, next } = useListedTour(shown, current, now);
   // Before the first visit and after the last, the shift's buttons at the top come next.
   const isUnderWay = day.assignments.some(({ status }) => status !== 'planned');
@@ -49,8 +50,8 @@ export function TodayScreen(): ReactNode {
         contentContainerStyle={styles.fill}
         refreshControl={
           <RefreshControl
-            refreshing={current.isRefreshing}
-            onRefresh={() => void current.refresh()}
+            refreshing={isRefreshing}
+            onRefresh={() => void refresh()}
             tintColor={colors.accent}
             colors={[colors.accent]}
             progressBackgroundColor={colors.card}

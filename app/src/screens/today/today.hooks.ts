@@ -2,9 +2,9 @@ import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import { workStatus, type Tour } from '@social-care-shift/core';
 import { useCallback, useDeferredValue, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import type { CarerDay } from '../../hooks/usePlan';
+import type { CarerDay, PlanRefresh } from '../../hooks/usePlan';
 import { useReveal, type Reveal } from '../../hooks/useReveal';
-import { useAppSelector } from '../../hooks/useSession';
+import { useAppSelector, useSession } from '../../hooks/useSession';
 import {
   byPlan,
   selectAssignmentsOn,
@@ -63,14 +63,15 @@ function useDayAtHand(date: string): { assignments: CarerAssignment[]; tours?: T
 }
 
 /** Spins only for a refresh that the carer asked for, not for those in the background. */
-export function useOwnRefresh(day: CarerDay): CarerDay {
+export function useOwnRefresh(): Omit<PlanRefresh, 'hasFailed'> {
+  const { refreshPlan } = useSession();
   const [isRefreshing, setRefreshing] = useState(false);
   async function refresh() {
     setRefreshing(true);
-    await day.refresh();
+    await refreshPlan();
     setRefreshing(false);
   }
-  return { ...day, refresh, isRefreshing };
+  return { refresh, isRefreshing };
 }
 
 /** Brings a row into view, or else the top, whenever the screen is shown or the row changes. */

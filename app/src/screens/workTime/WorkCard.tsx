@@ -32,6 +32,7 @@ import { useRecording } from '../../components/recording/useRecording';
 import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { entryName, formatTimer } from '../../i18n/format';
+import { selectWorkTime } from '../../store/time.selectors';
 import { ShiftSummary } from './ShiftSummary';
 import { TimeLink } from './TimeLink';
 import { useOverlongEntry } from './useOverlongEntry';
@@ -53,7 +54,7 @@ interface Props {
 /** Whether the carer is off, working or on break, and the buttons that change it. */
 export function WorkCard({ pickedDay, progress }: Props): ReactNode {
   const { record } = useRecording();
-  const work = useAppSelector((state) => state.journal.work);
+  const work = useAppSelector(selectWorkTime);
   const today = useAppSelector((state) => state.runtime.today);
   const [isChoosing, setChoosing] = useState(false);
   const [ended, setEnded] = useState<{ shiftId: string; progress?: string }>();
