@@ -15,7 +15,6 @@ import { useRecording } from '../../components/recording/useRecording';
 import { useAssignment } from '../../hooks/usePlan';
 import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
-import type { CarerAssignment } from '../../store/assignments.selectors';
 import { PINNED_TEXT_SCALE, useStyles, type Theme } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { svgOf, type Ink } from './ink';
@@ -23,7 +22,7 @@ import { NoSignatureSheet } from './NoSignatureSheet';
 import { OtherSignerSheet } from './OtherSignerSheet';
 import { PadActions } from './PadActions';
 import { PenArea, type PadHandle } from './PenArea';
-import { signingSummary } from './signature.view';
+import { signingSummary, type SigningSummary } from './signature.view';
 import { SignaturePad } from './SignaturePad';
 import { SignerPanel } from './SignerPanel';
 import { useSignerForm } from './useSignerForm';
@@ -40,16 +39,22 @@ export function SignatureScreen({ route, navigation }: ScreenProps<'Signature'>)
   useEffect(() => {
     if (!assignment) navigation.goBack();
   }, [assignment, navigation]);
-  return assignment && <SigningDesk assignment={assignment} />;
+  if (!assignment) return null;
+
+  // Only what the desk shows, so that Confirm does not draw it once more on its way out.
+  const { id, clientName } = assignment;
+  const { actualStart, actualEnd, services } = assignment.record;
+  const summary = signingSummary({ clientName, record: { actualStart, actualEnd, services } });
+  return <SigningDesk id={id} summary={summary} />;
 }
 
-function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode {
+function SigningDesk({ id, summary }: { id: string; summary: SigningSummary }): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles(stylesFor);
   const { width, height, fontScale } = useWindowDimensions();
   const { recorder } = useSession();
   const { report } = useRecording();
-  const form = useSignerForm(assignment.clientName);
+  const form = useSignerForm(summary.clientName);
   const [ink, setInk] = useState<Ink>();
   const [isGivingReason, setGivingReason] = useState(false);
   const [inDoubt, setInDoubt] = useState<Outcome>();
@@ -63,8 +68,7 @@ function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode
   });
 
   async function file(outcome: Outcome, signerRole: SignerRole) {
-    if (await report(recorder.sign(assignment.id, { ...form.signer, ...outcome, signerRole })))
-      leave();
+    if (await report(recorder.sign(id, { ...form.signer, ...outcome, signerRole }))) leave();
   }
 
   function sign(outcome: Outcome) {
@@ -87,11 +91,7 @@ function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode
         <PenArea pad={pad}>
           <SafeAreaView style={[styles.desk, isLandscape && styles.sideBySide]}>
             <View style={[styles.part, isLandscape ? styles.left : styles.top]}>
-              <SignerPanel
-                summary={signingSummary(assignment)}
-                form={form}
-                onClose={navigation.goBack}
-              />
+              <SignerPanel summary={summary} form={form} onClose={navigation.goBack} />
             </View>
             <View style={[styles.part, isLandscape ? styles.right : styles.bottom]}>
               <View
@@ -119,7 +119,7 @@ function SigningDesk({ assignment }: { assignment: CarerAssignment }): ReactNode
       {inDoubt && (
         <OtherSignerSheet
           signerName={form.signer.signerName.trim()}
-          clientName={assignment.clientName}
+          clientName={summary.clientName}
           onChoose={(role) => file(inDoubt, role)}
           onClose={() => setInDoubt(undefined)}
         />

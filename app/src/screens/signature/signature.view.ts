@@ -1,6 +1,5 @@
-import { catalogueItemFor } from '@social-care-shift/core';
+import { catalogueItemFor, type AssignmentRecord } from '@social-care-shift/core';
 import { formatTimeRange, formatDay } from '../../i18n/format';
-import type { CarerAssignment } from '../../store/assignments.selectors';
 import { describeQuantity } from '../assignment/services.view';
 
 /** What the signer vouches for, in the record's own words. It leaves out all notes. */
@@ -11,10 +10,12 @@ export interface SigningSummary {
   services: { code: string; label: string; quantity: string }[];
 }
 
-export function signingSummary({
-  clientName,
-  record,
-}: Pick<CarerAssignment, 'clientName' | 'record'>): SigningSummary {
+interface Signable {
+  clientName: string;
+  record: Pick<AssignmentRecord, 'actualStart' | 'actualEnd' | 'services'>;
+}
+
+export function signingSummary({ clientName, record }: Signable): SigningSummary {
   const { actualStart, actualEnd, services } = record;
   return {
     clientName,
