@@ -142,6 +142,21 @@ it('refuses no one, a made-up token and the wrong kind of key', async () => {
   expect(await northsView()).toEqual(before);
 });
 
+it('challenges the office to authenticate, but never the app, which could hang on iOS', async () => {
+  const challenges = async (routes) =>
+    new Set(
+      (await walk(gateway.as('made-up'), routes)).map(({ headers }) => headers['www-authenticate']),
+    );
+  expect(await challenges(OFFICE_ROUTES)).toEqual(new Set(['Bearer']));
+  expect(await challenges(APP_ROUTES)).toEqual(new Set([undefined]));
+
+  const payload = { orgCode: 'north', username: 'anna', password: 'wrong' };
+  const { status, headers } = await gateway
+    .as()
+    .request({ method: 'POST', url: '/auth/login', payload });
+  expect([status, headers['www-authenticate']]).toEqual([401, undefined]);
+});
+
 it("gives a colleague from another team nothing of Anna's", async () => {
   const before = await northsView();
   const replies = await walk(await gateway.signIn('dora'), APP_ROUTES);

@@ -3,7 +3,9 @@ import { ApiError } from './apiError';
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = toApiError(error, request);
-  if (refusal.status === 401) reply.header('www-authenticate', 'Bearer');
+  // Not for the app: iOS takes the header as a challenge, and can hold the reply back until it times out.
+  if (refusal.status === 401 && request.url.startsWith('/office/'))
+    reply.header('www-authenticate', 'Bearer');
   void reply
     .status(refusal.status)
     .headers(refusal.headers)
