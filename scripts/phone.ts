@@ -17,7 +17,8 @@ runScript(async () => {
   process.env.HOST ||= '0.0.0.0';
   await buildParts(['demo', 'web']);
   const gateway = `http://${address}:${await runDemo({})}`;
-  console.log(`The phone will use ${gateway}, which everybody in this network can reach.\n`);
+  console.log(`The phone will use ${gateway}, which everybody in this network can reach.`);
+  console.log('On an iPhone, Expo Go must be signed in to the same account as `npx expo login`.\n');
   try {
     await runExpo(['start', ...process.argv.slice(2)], {
       EXPO_PUBLIC_GATEWAY_URL: gateway,

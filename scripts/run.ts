@@ -23,7 +23,7 @@ export async function runTool(
 export function runExpo(args: string[], env: Record<string, string> = {}): Promise<void> {
   return runTool('expo/bin/cli', args, {
     cwd: resolve(ROOT, 'app'),
-    env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...env },
+    env: { EXPO_NO_TELEMETRY: '1', ...env },
   });
 }
 

@@ -67,7 +67,7 @@ async function exportWebApp(folder: string): Promise<void> {
   mkdirSync(scratch, { recursive: true });
   const exported = mkdtempSync(join(scratch, 'web-'));
   try {
-    await runExpo(['export', '--platform', 'web', '--output-dir', exported]);
+    await runExpo(['export', '--platform', 'web', '--output-dir', exported], { EXPO_OFFLINE: '1' });
     cpSync(exported, folder, { recursive: true });
   } finally {
     rmSync(exported, { recursive: true, force: true });
