@@ -43,6 +43,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -52,6 +53,7 @@ const config: ExpoConfig = {
   plugins: [
     // An app that is built with the iOS 27 SDK does not start without it.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    'expo-background-task',
     // Its backup rules also keep the records out of Android's phone-to-phone transfer.
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],

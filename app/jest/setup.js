@@ -22,6 +22,10 @@ jest.mock('expo-crypto', () => {
     randomUUID,
   };
 });
+jest.mock('expo-screen-capture', () => ({
+  enableAppSwitcherProtectionAsync: jest.fn(async () => undefined),
+  preventScreenCaptureAsync: jest.fn(async () => undefined),
+}));
 // Silent, unless a test hands it a FakeChat.
 jest.mock('../src/backend/chatSocket', () => ({
   openChatSocket: jest.fn(() => ({ send() {}, close() {} })),

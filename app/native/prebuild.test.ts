@@ -35,7 +35,7 @@ describe('the Android project', () => {
     expect(manifest()).toContain('android:dataExtractionRules=');
   });
 
-  test('asks for the internet and no other permission', () => {
+  test('itself asks for the internet and no other permission', () => {
     const granted = manifest()
       .match(/<uses-permission[^>]+>/g)!
       .filter((tag) => !tag.includes('tools:node="remove"'));
@@ -60,6 +60,25 @@ describe('the iOS project', () => {
   test('allows no cleartext traffic in a release', () => {
     expect(infoPlist()).toContain('<key>NSAllowsArbitraryLoads</key><false/>');
     expect(infoPlist()).toContain('<key>NSAllowsLocalNetworking</key><false/>');
+  });
+
+  test("starts from Expo's scene delegate, in portrait", () => {
+    expect(infoPlist()).toContain(
+      '<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate</string>',
+    );
+    expect(read('ios/SocialCareShift/AppDelegate.swift')).toContain(
+      'ExpoReactNativeFactoryProvider',
+    );
+    expect(infoPlist()).toContain(
+      '<key>EXDefaultScreenOrientationMask</key><string>UIInterfaceOrientationMaskPortrait</string>',
+    );
+  });
+
+  test('may be woken to send', () => {
+    expect(infoPlist()).toMatch(
+      /UIBackgroundModes<\/key><array>(<string>\w+<\/string>)*<string>processing/,
+    );
+    expect(infoPlist()).toContain('<string>com.expo.modules.backgroundtask.processing</string>');
   });
 
   test('can be held in landscape', () => {

@@ -17,7 +17,7 @@ export async function walkEveryScreen(
   language: Language,
   look: Look,
 ): Promise<void> {
-  for (const part of [signIn, workTime, assignment, offline, differently, colleagues]) {
+  for (const part of [signIn, workTime, assignment, offline, differently, colleagues, fault]) {
     await part({ app, office, language, look });
   }
 }
@@ -190,4 +190,17 @@ async function colleagues({ app, office, language, look }: Walk): Promise<void> 
   await app.tap(/^Team north/);
   await app.control('textbox', texts.chat[language].message).waitFor();
   await look('thread');
+}
+
+/** React cannot render a title that is an object. */
+async function fault({ app, language, look }: Walk): Promise<void> {
+  const words = texts.restart[language];
+  const json = [{ id: 'broken', title: {}, body: '', priority: 'normal', status: 'open' }];
+  await app.page.route('/tasks', (route) => route.fulfill({ json }));
+  await app.page.reload();
+  await app.openTab(texts.common[language].tabs.Tasks);
+  await app.text(words.safe).waitFor();
+  await look('fault');
+  await app.tap(words.confirm);
+  await app.row('Gisela Muster').first().waitFor();
 }

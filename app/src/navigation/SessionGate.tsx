@@ -13,6 +13,7 @@ import {
 import { navigationThemeOf, useActiveTheme } from '../theme';
 import { CarerNavigator } from './CarerNavigator';
 import { InCurrentLanguage } from './InCurrentLanguage';
+import { TimeZoneWatch } from './TimeZoneWatch';
 
 const KEEP_PAGE_TITLE = { enabled: false };
 
@@ -30,6 +31,7 @@ export function SessionGate(): ReactNode {
         <NavigationContainer theme={navigationTheme} documentTitle={KEEP_PAGE_TITLE}>
           <OverlayHost>
             <CarerNavigator />
+            <TimeZoneWatch />
           </OverlayHost>
         </NavigationContainer>
       </SessionScope>

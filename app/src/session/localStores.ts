@@ -40,6 +40,13 @@ export class LocalStores {
     return unsent;
   }
 
+  /** Purges old data of one employee, and tells whether records are left to send. */
+  async hasPending(prefix: string): Promise<boolean> {
+    const localStore = await this.take(prefix);
+    await localStore.purge();
+    return statusOf(localStore).pending > 0;
+  }
+
   hasUnsavedBesides(signedIn: string | undefined): boolean {
     return [...this.open].some(
       ([prefix, open]) => prefix !== signedIn && statusOf(open).saveFailed,

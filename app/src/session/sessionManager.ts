@@ -47,6 +47,11 @@ export class SessionManager {
     });
   }
 
+  /** Whether a restart would lose something, of any employee. */
+  get hasUnsavedWork(): boolean {
+    return this.localStores.hasUnsavedBesides(undefined);
+  }
+
   /** Also the retry after the phase `unreadable`. */
   start(): Promise<void> {
     return this.opening(async () => {
@@ -58,6 +63,16 @@ export class SessionManager {
       if (login && tokens) await this.open(login, tokens);
       else this.update({ phase: 'signed_out' });
     });
+  }
+
+  /**
+   * For the system's background task. It starts the session only if all can be read and something
+   * is pending, so a phone that is still locked stays as it is, and starts as usual later.
+   */
+  async sendInBackground(): Promise<void> {
+    if (!this.session && (await this.inTurn(() => this.canSend()).catch(() => false)))
+      await this.start();
+    await this.session?.sendWaiting();
   }
 
   /** Goes on with what can be read. Unreadable records stay on the phone as they are. */
@@ -97,6 +112,13 @@ export class SessionManager {
   async setLanguage(language: Language): Promise<void> {
     this.update({ language });
     await this.inTurn(() => this.saveSettings());
+  }
+
+  private async canSend(): Promise<boolean> {
+    const { login } = await readDeviceSettings(this.device.storage);
+    const prefix = login && keyPrefixOf(login.employee);
+    if (!prefix || !(await readTokens(this.device.secrets, prefix))) return false;
+    return this.localStores.hasPending(prefix);
   }
 
   private async logIn(credentials: Credentials): Promise<SignInResult> {

@@ -23,6 +23,8 @@ export interface Sync {
   watchDay(date: Day): () => void;
   /** Resolves to whether the gateway has answered every item and sent the plan. */
   syncNow(): Promise<boolean>;
+  /** Sends what it can without waiting for any timer, and resolves when that is stored. */
+  sendWaiting(): Promise<void>;
   sendAgain(itemId: string): Promise<void>;
   /** Only takes a refused item of which the office has a copy. */
   dismiss(itemId: string): Promise<void>;
@@ -106,6 +108,11 @@ export function startSync(
     async syncNow() {
       await Promise.all([sender.retryNow(), plan.refresh()]);
       return !isBehind();
+    },
+    async sendWaiting() {
+      // The first round may only wait for a request that died while the app was suspended.
+      await probe();
+      await probe();
     },
     async sendAgain(itemId) {
       await localStore.commit((journal) => withRequeued(journal, itemId));

@@ -5,6 +5,7 @@ export { correction } from './correction';
 export { outcome } from './outcome';
 export { planNews } from './planNews';
 export { refusal } from './refusal';
+export { restart } from './restart';
 export { signature } from './signature';
 export { takeover } from './takeover';
 export { tasks } from './tasks';

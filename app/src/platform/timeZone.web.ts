@@ -1,0 +1,4 @@
+/** A browser follows the system's time zone by itself. */
+export function hasStaleTimeZone(): boolean {
+  return false;
+}
