@@ -32,11 +32,15 @@ export function idReused(): ApiError {
   return new ApiError(409, 'id_reused', 'This id was already used for other content.');
 }
 
-/** The message names the first fault, so that it is of use where only one line is shown. */
 export function faulty(status: number, code: string, details: Detail[]): ApiError {
-  const [first = '', ...more] = details.map(({ path, message }) =>
-    path ? `${path}: ${message}` : message,
-  );
-  const message = more.length > 0 ? `${first} (and ${more.length} more)` : first;
-  return new ApiError(status, code, message, details);
+  return new ApiError(status, code, inOneLine(details.map(toLine)), details);
+}
+
+export function toLine({ path, id, message }: Detail): string {
+  return path ? `${path}${id ? ` (id ${id})` : ''}: ${message}` : message;
+}
+
+/** Names the first fault, so that it is of use where only the message is shown. */
+export function inOneLine([first = '', ...more]: string[]): string {
+  return more.length > 0 ? `${first} (and ${more.length} more)` : first;
 }

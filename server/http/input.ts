@@ -55,18 +55,16 @@ export function validate<Output>(schema: z.ZodType<Output>, input: unknown): Out
   return data;
 }
 
-/** `at` is the path of `input` within the request. */
 export function check<Output>(
   schema: z.ZodType<Output>,
   input: unknown,
-  at: (string | number)[] = [],
 ): { data: Output; details?: undefined } | { data?: undefined; details: Detail[] } {
   const result = schema.safeParse(input, { error: explain });
   if (result.success) return { data: result.data };
   return {
     details: result.error.issues
       .slice(0, MAX_DETAILS)
-      .map(({ path, message }) => ({ path: [...at, ...path].join('.'), message })),
+      .map(({ path, message }) => ({ path: path.join('.'), message })),
   };
 }
 

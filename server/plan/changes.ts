@@ -8,10 +8,10 @@ import { reviewVisits } from '../records/review';
 
 // What follows from a change of plan. Each of these is called once the change is saved.
 
-export interface AssignmentChange {
+export interface Change<Row> {
   /** Absent for a new one. */
-  before?: AssignmentRow;
-  after: AssignmentRow;
+  before?: Row;
+  after: Row;
 }
 
 /**
@@ -20,7 +20,7 @@ export interface AssignmentChange {
  */
 export async function followAssignmentChanges(
   scope: WriteScope,
-  changes: AssignmentChange[],
+  changes: Change<AssignmentRow>[],
   takenById: string | null = null,
 ): Promise<string[]> {
   const withdrawals = changes.flatMap(({ before, after }): WithdrawalRow | [] => {

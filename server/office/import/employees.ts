@@ -43,7 +43,7 @@ export async function saveEmployees(
     const before = job.stored.employees.get(id);
     const newHash = newHashes.get(id);
     const row = {
-      orgId: job.organisation.id,
+      orgId: job.orgId,
       id,
       displayName,
       personnelNo,

@@ -2,8 +2,9 @@ import type { Organisation } from '../../auth/organisations';
 import { announceChange, daysOnPhones } from '../../chat/announce';
 import type { Context } from '../../context';
 import { dayOf } from '../../days';
-import type { Queries } from '../../db/tables';
-import { ApiError } from '../../http/apiError';
+import type { Database } from '../../db/database';
+import type { WriteScope } from '../../db/scope';
+import { ApiError, inOneLine } from '../../http/apiError';
 import { completePlan } from './completePlan';
 import { findConflicts } from './conflicts';
 import { hashNewPasswords, saveEmployees } from './employees';
@@ -37,23 +38,23 @@ class DryRun extends Error {
 /** Applies all of the plan in `body`, or none of it. */
 export async function importPlan(
   context: Context,
-  organisation: Organisation,
+  { id: orgId, timeZone }: Organisation,
   body: unknown,
   { replace, dryRun }: ImportOptions,
 ): Promise<ImportReply> {
   const { db } = context;
-  const reading = await readPlan(body, organisation.timeZone);
+  const reading = await readPlan(body, timeZone);
   if (replace && reading.ids.assignments.size === 0) {
     const message =
       'The plan has no assignments, so this would withdraw every visit of those days.';
     reading.faults.push({ path: 'replace', message });
   }
   // Hashing is slow on purpose, so it happens before carers have to wait for the transaction.
-  const newHashes = await hashNewPasswords(context, organisation.id, reading.plan.employees);
+  const newHashes = await hashNewPasswords(context, orgId, reading.plan.employees);
   try {
-    return await db.write(organisation.id, async (tx) => {
-      const job = await verify(tx, organisation, reading, context.now());
-      const days = await save(context, job, newHashes, replace);
+    return await db.write(orgId, async (tx) => {
+      const job = await verify({ tx, orgId, timeZone, now: context.now() }, reading);
+      const days = await save(db, job, newHashes, replace);
       const reply = await replyTo(job, days, dryRun);
       if (dryRun) throw new DryRun(reply);
       return reply;
@@ -66,45 +67,39 @@ export async function importPlan(
 
 /** Resolves to the days that the plan's assignments span. */
 async function save(
-  { db, now }: Context,
+  db: Database,
   job: Import,
   newHashes: Map<string, string>,
   replace: Days | undefined,
 ): Promise<Days | undefined> {
-  const { id: orgId, timeZone } = job.organisation;
+  const { tx, orgId, timeZone, now } = job;
   await saveEmployees(job, db, newHashes);
-  await saveClients(job, dayOf(now(), timeZone));
+  await saveClients(job, dayOf(now, timeZone));
   await saveCatalogue(job);
   const absent = replace ? await withdrawnByAbsence(job, replace) : [];
   const days = await saveSchedule(job, [...withdrawnByName(job), ...absent]);
   await saveTasks(job);
   const members = await saveThreads(job);
-  await followRecords(job, now());
+  await followRecords(job);
 
-  const carers = await carersWithNews(job, daysOnPhones(now(), timeZone));
-  await announceChange(db, job.tx, { type: 'plan', orgId, employeeIds: carers });
-  await announceChange(db, job.tx, { type: 'threads', orgId, employeeIds: members });
+  const carers = await carersWithNews(job, daysOnPhones(now, timeZone));
+  await announceChange(db, tx, { type: 'plan', orgId, employeeIds: carers });
+  await announceChange(db, tx, { type: 'threads', orgId, employeeIds: members });
   return days;
 }
 
-async function verify(
-  tx: Queries,
-  organisation: Organisation,
-  asSent: Reading,
-  now: number,
-): Promise<Import> {
-  const stored = await loadStored(tx, organisation.id, asSent);
-  const scope = { tx, orgId: organisation.id, timeZone: organisation.timeZone, now };
+async function verify(scope: WriteScope, asSent: Reading): Promise<Import> {
+  const stored = await loadStored(scope, asSent);
   const reading = await completePlan(await withoutPurged(scope, asSent, stored), stored);
   const faults = [...reading.faults];
   for (const conflict of findConflicts(reading, stored)) {
     if (faults.length >= MAX_REMARKS) break;
     faults.push(conflict);
   }
-  const [first, ...others] = remarkLines(faults);
-  if (!first) return { ...reading, tx, organisation, stored, changes: perList(() => new Map()) };
+  if (faults.length === 0)
+    return { ...reading, ...scope, stored, changes: perList(() => new Map()) };
 
-  const message = others.length > 0 ? `${first} (and ${others.length} more)` : first;
+  const message = inOneLine(remarkLines(faults));
   throw reading.faults.length > 0
     ? new ApiError(400, 'invalid_request', message, faults)
     : new ApiError(422, 'invalid_plan', message, faults);

@@ -6,7 +6,7 @@ import { saveChanged, type Import } from './save';
 import type { Item } from './schema';
 
 export async function saveClients(job: Import, today: Day): Promise<void> {
-  const orgId = job.organisation.id;
+  const { orgId } = job;
   const rows = job.plan.clients.map(({ id, displayName, addressText, careNotes = '' }) => {
     const lastSentOn = job.stored.clients.get(id)?.lastSentOn ?? today;
     return { orgId, id, displayName, addressText, careNotes, lastSentOn };
@@ -23,7 +23,7 @@ export async function saveClients(job: Import, today: Day): Promise<void> {
 }
 
 export function saveCatalogue(job: Import): Promise<void> {
-  const orgId = job.organisation.id;
+  const { orgId } = job;
   const rows = job.plan.catalogue.map(({ code, label, unit, maxQuantity, active = true }) => {
     return { orgId, code, label, unit, maxQuantity, active: toBit(active) };
   });
@@ -31,7 +31,7 @@ export function saveCatalogue(job: Import): Promise<void> {
 }
 
 export function saveTasks(job: Import): Promise<void> {
-  const orgId = job.organisation.id;
+  const { orgId } = job;
   const rows = job.plan.tasks.map((task) => {
     const { id, employeeId, title, body = '', dueAt = null, priority = 'normal' } = task;
     const blank = { employeeId, formerOwnerIds: '[]', comment: null, doneAt: null };
@@ -47,7 +47,7 @@ export function saveTasks(job: Import): Promise<void> {
 
 /** Resolves to the employees whose list of threads has changed. */
 export async function saveThreads(job: Import): Promise<string[]> {
-  const orgId = job.organisation.id;
+  const { orgId } = job;
   const affected: string[][] = [];
   for (const thread of job.plan.threads) {
     const { id, title } = thread;
@@ -63,7 +63,7 @@ export async function saveThreads(job: Import): Promise<string[]> {
 
 /** Those who stay keep their read mark. Resolves to those who joined or left. */
 async function saveMembers(
-  { tx, organisation: { id: orgId } }: Import,
+  { tx, orgId }: Import,
   { id: threadId, memberIds }: Item<'threads'>,
 ): Promise<string[]> {
   const members = await tx

@@ -1,5 +1,6 @@
 import type { Day, PlannedService } from '@social-care-shift/core';
-import type { Change, Import } from './save';
+import type { Change } from '../../plan/changes';
+import type { Import } from './save';
 
 /** The carers for whom the import changed a task, or anything that they see on these days. */
 export async function carersWithNews(job: Import, days: Day[]): Promise<string[]> {
@@ -16,14 +17,14 @@ export async function carersWithNews(job: Import, days: Day[]): Promise<string[]
 
 /** The visits whose client or service has changed under them. */
 async function reworded(
-  { tx, organisation, changes: { clients, catalogue } }: Import,
+  { tx, orgId, changes: { clients, catalogue } }: Import,
   days: Day[],
 ): Promise<{ ownerEmployeeId: string }[]> {
   if (clients.size + catalogue.size === 0) return [];
   const visits = await tx
     .selectFrom('assignments')
     .select(['ownerEmployeeId', 'clientId', 'plannedServices'])
-    .where((eb) => eb.and({ orgId: organisation.id, cancelled: 0 }))
+    .where((eb) => eb.and({ orgId, cancelled: 0 }))
     .where('day', 'in', days)
     .execute();
   return visits.filter(

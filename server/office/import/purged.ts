@@ -28,6 +28,9 @@ export async function withoutPurged(
     ...plan.tasks.filter(({ id }) => doneTasks.has(id)),
   ];
   const leftOut = new Set([...past, ...usedUp]);
+  const assignments = plan.assignments.filter((visit) => !leftOut.has(visit));
+  const emptyTourIds = new Set(past.map(({ tourId }) => tourId));
+  for (const { tourId } of assignments) emptyTourIds.delete(tourId);
   const summary = {
     path: 'assignments',
     message: `Visits left out because they were purged: ${past.length}.`,
@@ -36,7 +39,8 @@ export async function withoutPurged(
     ...reading,
     plan: {
       ...plan,
-      assignments: plan.assignments.filter((visit) => !leftOut.has(visit)),
+      tours: plan.tours.filter(({ id }) => stored.tours.has(id) || !emptyTourIds.has(id)),
+      assignments,
       tasks: plan.tasks.filter((task) => !leftOut.has(task)),
     },
     withdrawals: reading.withdrawals.filter(({ id }) => !wasBilled.has(id)),

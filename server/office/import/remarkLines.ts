@@ -1,4 +1,4 @@
-import type { Detail } from '../../http/apiError';
+import { toLine, type Detail } from '../../http/apiError';
 
 const NAMED_PER_LINE = 10;
 
@@ -11,11 +11,7 @@ export function remarkLines(remarks: Detail[]): string[] {
     if (alike) alike.push(remark);
     else kinds.set(kind, [remark]);
   }
-  return [...kinds.values()].map(([first, ...others]) => inFull(first) + repeats(others));
-}
-
-function inFull({ path, id, message }: Detail): string {
-  return path ? `${path}${id ? ` (id ${id})` : ''}: ${message}` : message;
+  return [...kinds.values()].map(([first, ...others]) => toLine(first) + repeats(others));
 }
 
 function repeats(others: Detail[]): string {

@@ -1,7 +1,8 @@
 import { detailSchema } from '@social-care-shift/core/wire';
 import { z } from 'zod';
+import type { Change } from '../../plan/changes';
 import { MAX_REMARKS } from './rows';
-import type { Change, Import } from './save';
+import type { Import } from './save';
 import { LISTS, perList, type List } from './listNames';
 import { findLacking, type Days } from './withdraw';
 

@@ -151,3 +151,33 @@ it('deletes nothing that is left out, and takes a cancellation back', async () =
   await resend();
   expect(await toursOf(anna)).toMatchObject([{ assignmentIds: ['a1', 'a2'] }]);
 });
+
+describe('a sheet', () => {
+  const send = (...carers) => {
+    const lines = carers.map(
+      (carer, index) => `v${index};6.1.2027;10:00;10:30;c1;${carer};wash;Früh`,
+    );
+    const text = ['id;date;start;end;client;carer;services;tour', ...lines].join('\n');
+    return gateway.office.send('/office/import', { csv: [{ name: 'assignments.csv', text }] });
+  };
+
+  it.each([[['ben', 'ben']], [['anna', 'ben']], [['cem', 'cem']]])(
+    'gives a visit of a tour that Ben took over back to Anna, after naming %j',
+    async (meanwhile) => {
+      await send('anna', 'anna');
+      const { tourId } = await anna.read('/assignments/v1');
+      await ben.send('/takeovers', takeover('tour', tourId));
+      await send(...meanwhile);
+      await send('anna', 'anna');
+      expect(await stateOf('v1')).toMatch(/^anna /);
+    },
+  );
+
+  it('names the line of a recorded visit that it changes', async () => {
+    await send('anna', 'anna');
+    await anna.send('/outbox', signedVisit('v1'));
+    expect((await send('cem', 'cem')).warnings).toMatchObject([
+      { path: 'assignments.csv, line 3', id: 'v1' },
+    ]);
+  });
+});

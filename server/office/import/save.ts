@@ -1,19 +1,13 @@
-import type { Organisation } from '../../auth/organisations';
 import { upsert } from '../../db/batches';
-import type { Queries, Tables } from '../../db/tables';
+import type { WriteScope } from '../../db/scope';
+import type { Tables } from '../../db/tables';
+import type { Change } from '../../plan/changes';
 import type { Reading } from './readPlan';
 import type { List } from './listNames';
 import type { Stored } from './stored';
 
-export interface Change<Row> {
-  before?: Row;
-  after: Row;
-}
-
 /** A plan without faults, inside its transaction. */
-export interface Import extends Omit<Reading, 'faults'> {
-  tx: Queries;
-  organisation: Organisation;
+export interface Import extends Omit<Reading, 'faults'>, WriteScope {
   stored: Stored;
   /** What has been written so far, by id. */
   changes: { [Name in List]: Map<string, Change<Tables[Name]>> };

@@ -1,4 +1,6 @@
 import { dayOf } from '../../days';
+import { byId } from '../../db/batches';
+import { rowsWith } from '../../db/lookups';
 import { toBit, type AssignmentRow, type TourRow } from '../../db/tables';
 import { paced } from '../../paced';
 import { movesWithTour, withOwner } from '../../plan/ownership';
@@ -27,7 +29,7 @@ export async function saveSchedule(
 
   const cancelled = withdrawn.map((row) => ({ ...row, cancelled: toBit(true) }));
   for await (const row of paced([...cancelled, ...(await loadCarriedAlong(job, tours))])) {
-    rows.push(settle(job, tours, row, inheritedOwner(job, tours, row)));
+    rows.push(withOwnerAndDay(job, tours, row, inheritedOwner(job, tours, row)));
   }
 
   const regrouped = regroupedTourIds(job, rows);
@@ -36,14 +38,15 @@ export async function saveSchedule(
   );
   await saveChanged(job, 'tours', tourRows);
   await saveChanged(job, 'assignments', rows);
+  await endTakeoversOfEmptyTours(job, tourRows);
   return from ? { from, to: later.at(-1) ?? from } : undefined;
 }
 
-function nextTour({ organisation, stored }: Import, item: Item<'tours'>): TourRow {
+function nextTour({ orgId, stored }: Import, item: Item<'tours'>): TourRow {
   const before = stored.tours.get(item.id);
   const keepsOwner = before?.importedOwnerId === item.ownerEmployeeId && !item.reassign;
   return {
-    orgId: organisation.id,
+    orgId,
     id: item.id,
     day: item.date,
     name: item.name,
@@ -71,7 +74,7 @@ function nextAssignment(job: Import, tours: Tours, item: Item<'assignments'>): A
   };
   const owner = item.reassign ? item.ownerEmployeeId : nextOwner(job, tours, planned, before);
   const fresh = {
-    orgId: job.organisation.id,
+    orgId: job.orgId,
     day: '',
     ownerEmployeeId: owner,
     formerOwnerIds: '[]',
@@ -81,7 +84,7 @@ function nextAssignment(job: Import, tours: Tours, item: Item<'assignments'>): A
     actualEnd: null,
     missed: toBit(false),
   };
-  return settle(job, tours, Object.assign(fresh, before, planned), owner);
+  return withOwnerAndDay(job, tours, Object.assign(fresh, before, planned), owner);
 }
 
 function nextOwner(
@@ -98,6 +101,8 @@ function nextOwner(
   const ownerEmployeeId = keepsOwner ? before.ownerEmployeeId : importedOwnerId;
   const tour = tours.get(tourId ?? '');
   if (!tour || tour.ownerEmployeeId === tour.importedOwnerId) return ownerEmployeeId;
+  // But it does know if it is taking the assignment away from that colleague.
+  if (before?.importedOwnerId === tour.ownerEmployeeId) return ownerEmployeeId;
   const follows = !before || movesWithTour({ ...before, ownerEmployeeId }, tour.importedOwnerId);
   return follows ? tour.ownerEmployeeId : ownerEmployeeId;
 }
@@ -110,14 +115,14 @@ function inheritedOwner({ stored }: Import, tours: Tours, assignment: Assignment
   return (moves ? after : assignment).ownerEmployeeId;
 }
 
-/** Gives the row its owner, its day and, if anything changed, its next version. */
-function settle(
-  { organisation, stored }: Import,
+/** If anything has changed, the row also gets its next version. */
+function withOwnerAndDay(
+  { timeZone, stored }: Import,
   tours: Tours,
   row: AssignmentRow,
   owner: string,
 ): AssignmentRow {
-  const day = tours.get(row.tourId ?? '')?.day ?? dayOf(row.plannedStart, organisation.timeZone);
+  const day = tours.get(row.tourId ?? '')?.day ?? dayOf(row.plannedStart, timeZone);
   return withVersion(withOwner({ ...row, day }, owner), stored.assignments.get(row.id));
 }
 
@@ -134,18 +139,11 @@ function withVersion<Row extends TourRow | AssignmentRow>(
 }
 
 /** The assignments that the plan leaves out, of the tours that it changes. */
-function loadCarriedAlong(
-  { tx, organisation, stored }: Import,
-  tours: Tours,
-): Promise<AssignmentRow[]> {
-  const changed = [...stored.tours.values()].filter((tour) => differs(tour, tours.get(tour.id)));
-  return addAssignments(
-    tx,
-    organisation.id,
-    stored,
-    'tourId',
-    changed.map(({ id }) => id),
+function loadCarriedAlong(job: Import, tours: Tours): Promise<AssignmentRow[]> {
+  const changedIds = [...job.stored.tours].flatMap(([id, tour]) =>
+    differs(tour, tours.get(id)) ? id : [],
   );
+  return addAssignments(job, 'tourId', changedIds);
 }
 
 /** The tours that gain or lose an assignment. */
@@ -158,4 +156,16 @@ function regroupedTourIds({ stored }: Import, assignments: AssignmentRow[]): Set
       return from === to ? [] : [from, to];
     }),
   );
+}
+
+/** Otherwise the colleague would get whatever the office plans into that tour later. */
+async function endTakeoversOfEmptyTours(job: Import, tours: TourRow[]): Promise<void> {
+  const taken = byId(tours.filter((tour) => tour.ownerEmployeeId !== tour.importedOwnerId));
+  const members = await rowsWith(job.tx, job.orgId, 'assignments', 'tourId', taken.keys());
+  for (const { tourId } of members) taken.delete(tourId ?? '');
+  const handedBack = [...taken.values()].map((tour) => ({
+    ...tour,
+    ownerEmployeeId: tour.importedOwnerId,
+  }));
+  await saveChanged(job, 'tours', handedBack);
 }

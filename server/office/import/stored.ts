@@ -1,4 +1,6 @@
-import { byId, inBatches } from '../../db/batches';
+import { byId } from '../../db/batches';
+import { rowsWith } from '../../db/lookups';
+import type { WriteScope } from '../../db/scope';
 import type { AssignmentRow, Queries, Tables } from '../../db/tables';
 import type { Reading } from './readPlan';
 import type { List } from './listNames';
@@ -7,8 +9,7 @@ import type { List } from './listNames';
 export type Stored = { [Name in List]: Map<string, Tables[Name]> };
 
 export async function loadStored(
-  tx: Queries,
-  orgId: string,
+  { tx, orgId }: WriteScope,
   { plan, ids }: Reading,
 ): Promise<Stored> {
   const catalogue = await tx
@@ -21,48 +22,30 @@ export async function loadStored(
     employees: await loadEmployees(tx, orgId),
     catalogue: new Map(catalogue.map((item) => [item.code, item])),
     clients: byId(await tx.selectFrom('clients').selectAll().where('orgId', '=', orgId).execute()),
-    tours: byId(await load(tx, orgId, 'tours', tourIds)),
+    tours: byId(await rowsWith(tx, orgId, 'tours', 'id', tourIds)),
     assignments: new Map(),
-    tasks: byId(await load(tx, orgId, 'tasks', ids.tasks)),
-    threads: byId(await load(tx, orgId, 'threads', ids.threads)),
+    tasks: byId(await rowsWith(tx, orgId, 'tasks', 'id', ids.tasks)),
+    threads: byId(await rowsWith(tx, orgId, 'threads', 'id', ids.threads)),
   };
-  await addAssignments(tx, orgId, stored, 'id', ids.assignments);
+  await addAssignments({ tx, orgId, stored }, 'id', ids.assignments);
   return stored;
 }
 
 /** Adds assignments to `stored`, with their tours. Resolves to those that it did not have. */
 export async function addAssignments(
-  tx: Queries,
-  orgId: string,
-  stored: Stored,
+  { tx, orgId, stored }: Pick<WriteScope, 'tx' | 'orgId'> & { stored: Stored },
   column: 'id' | 'tourId',
   values: Iterable<string>,
 ): Promise<AssignmentRow[]> {
-  const found = await load(tx, orgId, 'assignments', values, column);
+  const found = await rowsWith(tx, orgId, 'assignments', column, values);
   const added = found.filter(({ id }) => !stored.assignments.has(id));
   const tourIds = added.flatMap(({ tourId }) =>
     tourId && !stored.tours.has(tourId) ? tourId : [],
   );
   for (const row of added) stored.assignments.set(row.id, row);
-  for (const row of await load(tx, orgId, 'tours', tourIds)) stored.tours.set(row.id, row);
+  for (const row of await rowsWith(tx, orgId, 'tours', 'id', tourIds))
+    stored.tours.set(row.id, row);
   return added;
-}
-
-function load<Table extends 'tours' | 'assignments' | 'tasks' | 'threads'>(
-  tx: Queries,
-  orgId: string,
-  table: Table,
-  values: Iterable<string>,
-  column: keyof Tables[Table] = 'id',
-): Promise<Tables[Table][]> {
-  return inBatches(new Set(values), (batch) =>
-    tx
-      .selectFrom(table as 'threads')
-      .selectAll()
-      .where('orgId', '=', orgId)
-      .where(column as 'id', 'in', batch)
-      .execute(),
-  ) as Promise<Tables[Table][]>;
 }
 
 export async function loadEmployees(db: Queries, orgId: string): Promise<Stored['employees']> {

@@ -26,7 +26,7 @@ export function withdrawnByName({ withdrawals, stored, warnings }: Import): Assi
 
 /** The unstarted visits of those days that the plan does not name. */
 export async function findLacking(
-  { tx, organisation: { id: orgId }, ids }: Import,
+  { tx, orgId, ids }: Import,
   { from, to }: Days,
 ): Promise<string[]> {
   const started = tx
@@ -47,6 +47,5 @@ export async function findLacking(
 
 /** What `replace` withdraws. */
 export async function withdrawnByAbsence(job: Import, days: Days): Promise<AssignmentRow[]> {
-  const { tx, organisation, stored } = job;
-  return addAssignments(tx, organisation.id, stored, 'id', await findLacking(job, days));
+  return addAssignments(job, 'id', await findLacking(job, days));
 }
