@@ -34,3 +34,11 @@ export function ownRows<Table extends 'receipts' | 'timeEntries' | 'corrections'
     return (await query.execute(db)).rows;
   });
 }
+
+/** All queries of `read` see one state of the database, whatever is committed meanwhile. */
+export function readAtOneMoment<Result>(
+  db: Queries,
+  read: (tx: Queries) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().setIsolationLevel('repeatable read').execute(read);
+}

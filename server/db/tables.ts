@@ -143,7 +143,7 @@ export interface AssignmentRecordRow extends Received {
 /** A shift, break or activity. The stretches of an assignment are in its record. */
 export interface TimeEntryRow extends Received, Omit<Origin, 'basedOn'> {
   id: string;
-  /** The date of `start` in the organisation's time zone. */
+  /** The date of `start` in the organisation's time zone. If that is wrong, the day of arrival. */
   day: Day;
   kind: TimeEntry['kind'];
   start: Instant;
@@ -158,6 +158,8 @@ export interface TimeEntryRow extends Received, Omit<Origin, 'basedOn'> {
 
 export interface CorrectionRow extends Received {
   id: string;
+  /** Empty for what was never recorded. */
+  targetId: string;
   /** The work day that it is about. */
   day: Day;
   /** `CorrectionPayload` */

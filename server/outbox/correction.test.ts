@@ -1,21 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { at, refusal, signedVisit, startGateway, TODAY } from '../testing';
-
-const correction = (fields) => ({
-  id: randomUUID(),
-  entity: 'correction',
-  entityId: randomUUID(),
-  createdAt: at('08:00'),
-  payload: {
-    kind: 'assignment',
-    targetId: 'a1',
-    date: TODAY,
-    askedAt: at('08:00'),
-    deviceId: randomUUID(),
-    revision: 1,
-    ...fields,
-  },
-});
+import { at, correction, refusal, signedVisit, startGateway } from '../testing';
 
 let gateway, anna;
 beforeEach(async () => {

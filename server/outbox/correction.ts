@@ -21,7 +21,8 @@ export async function applyCorrections(
     const state = row && { day: row.day, payload: JSON.parse(row.payload) as CorrectionPayload };
     if (!round.admits(arrival) || !round.prevails(arrival, payload, state)) continue;
     const data = JSON.stringify(payload);
-    rows.push({ ...round.received(arrival), id, day: payload.date, payload: data });
+    const { targetId = '', date: day } = payload;
+    rows.push({ ...round.received(arrival), id, targetId, day, payload: data });
     round.publish(arrival, { type: 'correction', data });
   }
   await upsert(tx, 'corrections', ['orgId', 'id', 'employeeId'], rows);

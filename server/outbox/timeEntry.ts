@@ -1,12 +1,9 @@
-import { hasWrongDate, isOverlong } from '@social-care-shift/core';
-import { dayOf } from '../days';
 import { byId, upsert } from '../db/batches';
 import { ownRows } from '../db/lookups';
 import type { TimeEntryRow } from '../db/tables';
 import { ApiError } from '../http/apiError';
-import { toEntryPayload } from '../plan/timeEntriesOfDay';
+import { dayAndFlagsOf, toEntryPayload } from '../records/entry';
 import type { Arrival } from './delivery';
-import { raisedFlags } from './flags';
 import type { Round } from './round';
 import { purgedAmong } from './tombstones';
 
@@ -14,7 +11,7 @@ export async function applyTimeEntries(
   round: Round,
   arrivals: Arrival<'timeEntry'>[],
 ): Promise<void> {
-  const { tx, orgId, timeZone, now } = round.scope;
+  const { tx, orgId } = round.scope;
   const things = arrivals.map(({ employeeId, entityId }) => ({ employeeId, id: entityId }));
   const stored = byId(await ownRows(tx, orgId, 'timeEntries', 'id', things));
   const purged = await purgedAmong(
@@ -36,15 +33,11 @@ export async function applyTimeEntries(
     const state = replaced && { day: replaced.day, payload: toEntryPayload(replaced) };
     if (!round.prevails(arrival, arrival.payload, state)) continue;
 
-    const flags = raisedFlags({
-      clock_adjusted: entry.clockAdjusted,
-      overlong: !!end && isOverlong(entry, now),
-      wrong_date: hasWrongDate([entry], now),
-    });
+    const { day, flags } = dayAndFlagsOf(entry, round.scope, replaced?.day);
     const row = {
       ...round.received(arrival),
       id,
-      day: dayOf(start, timeZone),
+      day,
       kind,
       start,
       end,

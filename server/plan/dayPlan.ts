@@ -5,14 +5,11 @@ import { dayPlus } from '../days';
 import { byId } from '../db/batches';
 import type { Queries, TourRow } from '../db/tables';
 import { notFound } from '../http/apiError';
-import { counts, loadVisits, recordBy, type Visit } from '../records/visit';
-import { asSeenBy, isListedFor, toOwnRecord } from './ownView';
+import { counts, IS_UNFINISHED, loadVisits, recordBy, type Visit } from '../records/visit';
+import { asSeenBy, isListedFor, isListedOn, toOwnRecord } from './ownView';
 import { toTour } from './present';
 import { timeEntriesOfDay } from './timeEntriesOfDay';
 import { withdrawalsOf } from './withdrawals';
-
-/** Written out as in the partial index, which a bound parameter would not match. */
-const IS_UNFINISHED = sql<boolean>`status in ('in_progress', 'paused', 'ended')`;
 
 export async function readDayPlan(
   db: Queries,
@@ -20,11 +17,12 @@ export async function readDayPlan(
   date: Day,
 ): Promise<Required<DayPlan>> {
   const { current, left } = await visitsOfDay(db, carer, date);
-  const assignments = (await asSeenBy(db, carer, current)).sort(
+  const listed = current.filter((visit) => isListedOn(date, carer, visit));
+  const assignments = (await asSeenBy(db, carer, listed)).sort(
     (a, b) => compareText(a.plannedStart, b.plannedStart) || compareText(a.id, b.id),
   );
   const unlisted = current
-    .filter((visit) => !isListedFor(carer, visit))
+    .filter((visit) => !listed.includes(visit))
     .flatMap((visit) => recordBy(visit, carer.employeeId) ?? []);
   const tours = await toursOfDay(db, carer, date, assignments);
   return {
@@ -41,7 +39,9 @@ export async function readDayPlan(
 }
 
 export async function readAssignment(db: Queries, carer: Carer, id: string): Promise<Assignment> {
-  const [assignment] = await asSeenBy(db, carer, await loadVisits(db, carer.orgId, [id]));
+  const visits = await loadVisits(db, carer.orgId, [id]);
+  const listed = visits.filter((visit) => isListedFor(carer, visit));
+  const [assignment] = await asSeenBy(db, carer, listed);
   if (!assignment) throw notFound('assignment');
   return assignment;
 }
@@ -52,24 +52,25 @@ async function visitsOfDay(
   { orgId, employeeId }: Carer,
   day: Day,
 ): Promise<Record<'current' | 'left', Visit[]>> {
+  const isCurrent = sql.lit(1).as('isCurrent');
   const recorded = db
     .selectFrom('assignmentRecords')
-    .select('assignmentId as id')
+    .select(['assignmentId as id', isCurrent])
     .where((eb) => eb.and({ orgId, employeeId }));
-  const current = await db
+  const withdrawn = db
+    .selectFrom('withdrawals')
+    .select(['assignmentId as id', sql.lit(0).as('isCurrent')])
+    .where((eb) => eb.and({ orgId, day, employeeId }));
+  const rows = await db
     .selectFrom('assignments')
-    .select('id')
+    .select(['id', isCurrent])
     .where((eb) => eb.and({ orgId, day, ownerEmployeeId: employeeId }))
     .unionAll(recorded.where('day', 'in', [day, dayPlus(day, 1)]).where('tourDay', '=', day))
     .unionAll(recorded.where('tourDay', '<', day).where(IS_UNFINISHED))
+    .unionAll(withdrawn)
     .execute();
-  const withdrawn = await db
-    .selectFrom('withdrawals')
-    .select('assignmentId as id')
-    .where((eb) => eb.and({ orgId, day, employeeId }))
-    .execute();
-  const currentIds = byId(current);
-  const visits = await loadVisits(db, orgId, [...current, ...withdrawn].map(({ id }) => id).sort());
+  const currentIds = byId(rows.filter((row) => row.isCurrent));
+  const visits = await loadVisits(db, orgId, [...byId(rows).keys()].sort());
   return {
     current: visits.filter(({ id }) => currentIds.has(id)),
     left: visits.filter(({ id }) => !currentIds.has(id)),

@@ -1,4 +1,9 @@
-import { withoutStrokes, type Assignment, type AssignmentPayload } from '@social-care-shift/core';
+import {
+  withoutStrokes,
+  type Assignment,
+  type AssignmentPayload,
+  type Day,
+} from '@social-care-shift/core';
 import type { Carer } from '../auth/sessions';
 import type { CatalogueRow, Queries } from '../db/tables';
 import { counts, recordBy, type Kept, type Visit } from '../records/visit';
@@ -12,9 +17,14 @@ export function isListedFor({ employeeId }: Carer, visit: Visit): boolean {
   return visit.plan?.ownerEmployeeId === employeeId || (!!own && counts(own));
 }
 
-/** Those of the visits that are listed for the carer, with no more than they may read. */
-export async function asSeenBy(db: Queries, carer: Carer, visits: Visit[]): Promise<Assignment[]> {
-  const listed = visits.filter((visit) => isListedFor(carer, visit));
+/** Of a visit that was moved, only recorded work stays under the earlier day. */
+export function isListedOn(date: Day, carer: Carer, visit: Visit): boolean {
+  const own = recordBy(visit, carer.employeeId);
+  return isListedFor(carer, visit) && (visit.plan?.day === date || (!!own && counts(own)));
+}
+
+/** Visits that are listed for the carer, with no more than they may read. */
+export async function asSeenBy(db: Queries, carer: Carer, listed: Visit[]): Promise<Assignment[]> {
   const services = listed.flatMap(({ plan }) => plannedServicesOf(plan));
   const catalogue = await catalogueFor(db, carer.orgId, services);
   return listed.flatMap((visit) => toOwnAssignment(carer, visit, catalogue) ?? []);

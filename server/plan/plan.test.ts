@@ -1,3 +1,4 @@
+import { readAtOneMoment } from '../db/lookups';
 import {
   assignment,
   asStored,
@@ -14,6 +15,7 @@ import {
   tour,
   undoneVisit,
 } from '../testing';
+import { readDayPlan } from './dayPlan';
 
 let gateway, anna;
 beforeEach(async () => {
@@ -130,6 +132,17 @@ describe("a carer's day", () => {
     const rest = entry('break', { start: at('23:00'), end: at('23:20') });
     await record(entry('break', { end: at('07:20') }), shift, rest);
     expect((await day(TOMORROW)).timeEntries).toEqual([shift, rest]);
+  });
+
+  it('is read at one moment, whatever commits meanwhile', async () => {
+    const carer = { orgId: 'north', employeeId: 'anna', timeZone: 'Europe/Berlin' };
+    const before = await day();
+    const read = await readAtOneMoment(gateway.db.query, async (tx) => {
+      await tx.selectFrom('tours').selectAll().execute();
+      await gateway.db.write('north', (other) => other.deleteFrom('assignments').execute());
+      return readDayPlan(tx, carer, TODAY);
+    });
+    expect([read, await idsOf()]).toEqual([before, []]);
   });
 
   it.each(['', '?date=06.01.2027', '?date=2027-02-30'])('is not found with "%s"', async (query) => {

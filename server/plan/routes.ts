@@ -6,6 +6,7 @@ import {
 } from '@social-care-shift/core/wire';
 import { z } from 'zod';
 import type { Context } from '../context';
+import { readAtOneMoment } from '../db/lookups';
 import { idParamsSchema } from '../http/schemas';
 import type { Server } from '../http/server';
 import { isIssued, lostRecords, shownCursor } from '../office/feed/cursors';
@@ -22,12 +23,12 @@ export function planRoutes(app: Server, { db }: Context): void {
         response: { 200: dayPlanSchema },
       },
     },
-    async (request) => {
-      const plan = await readDayPlan(db.query, request.carer, request.query.date);
-      // A phone must not adopt a state that is older than what it was told had arrived.
-      if (await isIssued(db.query, request.carer.orgId, shownCursor(request))) return plan;
-      throw lostRecords();
-    },
+    (request) =>
+      readAtOneMoment(db.query, async (tx) => {
+        // A phone must not adopt a state that is older than what it was told had arrived.
+        if (!(await isIssued(tx, request.carer.orgId, shownCursor(request)))) throw lostRecords();
+        return readDayPlan(tx, request.carer, request.query.date);
+      }),
   );
 
   app.get(

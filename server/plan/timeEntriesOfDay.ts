@@ -4,24 +4,13 @@ import {
   workDayOf,
   type Day,
   type DayPlan,
-  type Origin,
   type TimeEntry,
-  type TimeEntryPayload,
 } from '@social-care-shift/core';
 import type { Carer } from '../auth/sessions';
 import { dayOf, dayPlus } from '../days';
 import { byId } from '../db/batches';
 import type { Queries, TimeEntryRow } from '../db/tables';
-
-export function toEntryPayload({
-  entry,
-  deviceId,
-  revision,
-  basedOn,
-}: TimeEntryRow): TimeEntryPayload {
-  const history = basedOn ? (JSON.parse(basedOn) as Origin['basedOn']) : undefined;
-  return { entry: JSON.parse(entry) as TimeEntry, deviceId, revision, basedOn: history };
-}
+import { toEntryPayload } from '../records/entry';
 
 /** The entries of a work day, and those left open before it. An open shift brings its breaks. */
 export async function timeEntriesOfDay(
@@ -49,7 +38,7 @@ export async function timeEntriesOfDay(
 
 async function entriesAround(
   db: Queries,
-  { orgId, employeeId }: Carer,
+  { orgId, employeeId, timeZone }: Carer,
   date: Day,
 ): Promise<TimeEntryRow[]> {
   const own = db
@@ -60,15 +49,15 @@ async function entriesAround(
   const rows = await own
     .where('day', '=', date)
     .unionAll(own.where('day', '<', date).where('end', 'is', null))
+    // The night shift that the day's first entries may belong to.
+    .unionAll(own.where('day', '=', dayPlus(date, -1)).where('kind', '=', 'shift'))
     .execute();
 
-  for (const { start, end } of rows.filter(({ kind }) => kind === 'shift')) {
+  const reachesOtherDays = ({ kind, end }: TimeEntryRow): boolean =>
+    kind === 'shift' && (!end || dayOf(end, timeZone) > date);
+  for (const { start, end } of byId(rows.filter(reachesOtherDays)).values()) {
     const since = own.where('start', '>=', start);
     rows.push(...(await (end ? since.where('start', '<', end) : since).execute()));
   }
-  // The night shift that the day's first entries may belong to.
-  rows.push(
-    ...(await own.where('day', '=', dayPlus(date, -1)).where('kind', '=', 'shift').execute()),
-  );
   return [...byId(rows).values()];
 }

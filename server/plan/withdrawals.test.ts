@@ -2,12 +2,14 @@ import {
   assignment,
   at,
   COPY,
+  missedVisit,
   PLAN,
   startedVisit,
   startGateway,
   takeover,
   TODAY,
   TOMORROW,
+  undoneVisit,
 } from '../testing';
 
 const MOVED = {
@@ -49,6 +51,20 @@ it.each([
   expect((await day()).withdrawals).toEqual(
     ids.map((each) => ({ id: each, reason: 'taken_over', ownerName: 'BEN' })),
   );
+});
+
+it.each([
+  ['missed', missedVisit],
+  ['undone', undoneVisit],
+])('lists a visit that was %s and then moved on its new day only', async (_what, item) => {
+  await anna.send('/outbox', item('a1'));
+  await replan(MOVED);
+  expect(await day()).toMatchObject({
+    assignments: [{ id: 'a2' }],
+    withdrawals: [{ id: 'a1', reason: 'moved' }],
+    unlistedRecords: [{ id: 'a1' }],
+  });
+  expect((await day(TOMORROW)).assignments).toMatchObject([{ id: 'a1' }]);
 });
 
 it("does not call yesterday's unfinished visit moved", async () => {

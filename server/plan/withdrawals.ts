@@ -12,12 +12,12 @@ export async function withdrawalsOf(
   date: Day,
   visits: Visit[],
 ): Promise<Withdrawal[]> {
-  const gone = visits
-    .flatMap((visit) => {
-      const copiedDate = recordBy(visit, employeeId)?.payload.planned?.date;
-      return visit.plan ? { ...visit.plan, copiedDate } : [];
-    })
-    .filter((plan) => plan.cancelled || plan.ownerEmployeeId !== employeeId || plan.day !== date);
+  const gone = visits.flatMap((visit) => {
+    const { plan } = visit;
+    const stays = plan?.ownerEmployeeId === employeeId && plan.day === date && !plan.cancelled;
+    if (!plan || stays) return [];
+    return { ...plan, copiedDate: recordBy(visit, employeeId)?.payload.planned?.date };
+  });
   const rows = await rowsWith(
     db,
     orgId,

@@ -7,12 +7,16 @@ import {
   type Day,
   type StoredRecord,
 } from '@social-care-shift/core';
+import { sql } from 'kysely';
 import { dayOf, dayPlus } from '../days';
 import { byId, inBatches } from '../db/batches';
 import { rowsWith } from '../db/lookups';
 import type { AssignmentRecordRow, Queries } from '../db/tables';
 import type { Flag } from '../outbox/flags';
 import { selectAssignments, type AssignmentWithClient } from '../plan/present';
+
+/** Written out as in the partial index, which a bound parameter would not match. */
+export const IS_UNFINISHED = sql<boolean>`status in ('in_progress', 'paused', 'ended')`;
 
 /** A record's row, with its JSON read. */
 export interface Kept extends Omit<AssignmentRecordRow, 'flags' | 'payload'> {

@@ -3,6 +3,7 @@ import {
   signedContent,
   toStrokesSvg,
   type AssignmentPayload,
+  type Correction,
   type Origin,
   type RecordCopy,
   type ServiceRecord,
@@ -54,6 +55,12 @@ export function doneTask(
   fields: { comment?: string } & Partial<Origin> = {},
 ): SnapshotOf<'task'> {
   return item('task', id, { status: 'done' as const, ...fields });
+}
+
+/** About a1, unless `fields` say otherwise. */
+export function correction(fields: Partial<Correction>): SnapshotOf<'correction'> {
+  const about = { kind: 'assignment' as const, targetId: 'a1', date: TODAY, askedAt: at('08:00') };
+  return item('correction', randomUUID(), { ...about, ...fields });
 }
 
 export function startedVisit(id: string, options: Omit<VisitOptions, 'signature'> = {}): Visit {

@@ -74,6 +74,7 @@ const reshape = script(
       "orgId" ${text} not null,
       "employeeId" ${text} not null,
       id ${text} not null,
+      "targetId" ${text} not null,
       day ${text} not null,
       "receivedAt" ${text} not null,
       payload text not null,
@@ -125,7 +126,6 @@ const reshape = script(
 // Where its event was purged, a time of the row's own stands in for that of its arrival.
 const finish = script(
   () => `
-    update "timeEntries" set "receivedAt" = start where "receivedAt" = '';
     update refusals set "receivedAt" = day || 'T12:00:00.000Z' where "receivedAt" = '';
     drop table "formerRecords"`,
 );

@@ -1,28 +1,16 @@
-import {
-  toInstant,
-  withCopy,
-  type AssignmentPayload,
-  type StoredRecord,
-} from '@social-care-shift/core';
+import { toMillis, type TimeEntry } from '@social-care-shift/core';
 import { sql } from 'kysely';
 import { sha256 } from '../../hashing';
-import { toVisitPlan } from '../../plan/present';
+import { dayAndFlagsOf } from '../../records/entry';
 import { flagAnew } from '../../records/review';
-import { loadVisits, toKept } from '../../records/visit';
-import { byId, upsert } from '../batches';
-import { rowsWith } from '../lookups';
+import { loadVisits } from '../../records/visit';
+import { upsert } from '../batches';
 import type { WriteScope } from '../scope';
-import type { AssignmentRecordRow, FeedEventRow, Queries } from '../tables';
+import type { AssignmentRecordRow, FeedEventRow, Queries, TimeEntryRow } from '../tables';
+import { convertVisitEvents, convertWithoutEvent, type FormerRecord } from './format2Records';
 
 const PAGE_ROWS = 200;
 const RECORD_KEY = ['assignmentId', 'employeeId'] as const;
-
-type FormerRecord = Pick<
-  AssignmentRecordRow,
-  'orgId' | 'assignmentId' | 'employeeId' | 'day' | 'billable' | 'flags' | 'payload'
->;
-type WithFormer = { formerRecords: FormerRecord };
-type Sent = Pick<FeedEventRow, 'entityId' | 'employeeId' | 'clientId' | 'data'>;
 
 /** Brings the rows of format 1 over, a page at a time. */
 export async function convertRows(tx: Queries): Promise<void> {
@@ -41,6 +29,9 @@ export async function convertRows(tx: Queries): Promise<void> {
     }
     for await (const records of pagesOf<FormerRecord>(scope, 'formerRecords', RECORD_KEY)) {
       await convertWithoutEvent(scope, records);
+    }
+    for await (const entries of pagesOf<TimeEntryRow>(scope, 'timeEntries', ['employeeId', 'id'])) {
+      await convertEntries(scope, entries);
     }
     // Only now are all the visits there that one might overlap. The feed is not told of old news.
     for await (const records of pagesOf<AssignmentRecordRow>(
@@ -71,112 +62,15 @@ async function* pagesOf<Row>(
   }
 }
 
-/** Gives the events their copy, and moves the records whose last state they hold. */
-async function convertVisitEvents(scope: WriteScope, events: FeedEventRow[]): Promise<void> {
-  if (events.length === 0) return;
-  const copy = await copierFor(scope, events);
-  const copied = events.map((event) => ({ ...event, data: JSON.stringify(copy(event)) }));
-  await upsert(scope.tx, 'feedEvents', ['orgId', 'position'], copied);
-
-  const records = await scope.tx
-    .withTables<WithFormer>()
-    .selectFrom('formerRecords')
-    .selectAll()
-    .where('orgId', '=', scope.orgId)
-    .where(
-      'assignmentId',
-      'in',
-      events.map(({ entityId }) => entityId),
-    )
-    .execute();
-  const rows = records.flatMap((former) => {
-    const last = events.find(
-      ({ entityId, employeeId, data }) =>
-        entityId === former.assignmentId &&
-        employeeId === former.employeeId &&
-        data === former.payload,
-    );
-    return last ? toRow(scope, former, copy(last), last.at) : [];
+async function convertEntries({ tx, timeZone }: WriteScope, rows: TimeEntryRow[]): Promise<void> {
+  const converted = rows.map((row) => {
+    // Where its event was purged, a time of its own stands in for that of its arrival.
+    const receivedAt = row.receivedAt || (row.end ?? row.start);
+    const entry = JSON.parse(row.entry) as TimeEntry;
+    const { day, flags } = dayAndFlagsOf(entry, { timeZone, now: toMillis(receivedAt) });
+    return { ...row, receivedAt, day, flags: JSON.stringify(flags) };
   });
-  await replaceFormer(scope, rows);
-}
-
-/** A record outlasts its event if it arrived before its day, and a purge came between the two. */
-async function convertWithoutEvent(scope: WriteScope, records: FormerRecord[]): Promise<void> {
-  const sent = ({ assignmentId, employeeId, payload }: FormerRecord): Sent => ({
-    entityId: assignmentId,
-    employeeId,
-    clientId: null,
-    data: payload,
-  });
-  const copy = await copierFor(scope, records.map(sent));
-  const receivedAt = toInstant(scope.now);
-  await replaceFormer(
-    scope,
-    records.map((former) => toRow(scope, former, copy(sent(former)), receivedAt)),
-  );
-}
-
-function toRow(
-  { timeZone }: WriteScope,
-  { orgId, assignmentId, employeeId, billable, day, flags }: FormerRecord,
-  payload: StoredRecord,
-  receivedAt: string,
-): AssignmentRecordRow {
-  const record = toKept(
-    { orgId, assignmentId, employeeId, billable, receivedAt, payload },
-    timeZone,
-    day,
-  );
-  return { ...record, flags, payload: JSON.stringify(payload) };
-}
-
-/** Deleting as it goes lets the new rows take the room of the old. */
-async function replaceFormer(
-  { tx, orgId }: WriteScope,
-  rows: AssignmentRecordRow[],
-): Promise<void> {
-  if (rows.length === 0) return;
-  await tx
-    .withTables<WithFormer>()
-    .deleteFrom('formerRecords')
-    .where((eb) =>
-      eb.or(
-        rows.map(({ assignmentId, employeeId }) => eb.and({ orgId, assignmentId, employeeId })),
-      ),
-    )
-    .execute();
-  await tx.insertInto('assignmentRecords').values(rows).execute();
-}
-
-async function copierFor(
-  { tx, orgId }: WriteScope,
-  page: Sent[],
-): Promise<(sent: Sent) => StoredRecord> {
-  const ids = (column: 'entityId' | 'employeeId'): string[] => page.map((sent) => sent[column]);
-  const plans = byId(await rowsWith(tx, orgId, 'assignments', 'id', ids('entityId')));
-  const carers = byId(await rowsWith(tx, orgId, 'employees', 'id', ids('employeeId')));
-  const clientIds = [...page, ...plans.values()].flatMap(({ clientId }) => clientId ?? []);
-  const clients = byId(await rowsWith(tx, orgId, 'clients', 'id', clientIds));
-  const catalogue = await tx
-    .selectFrom('catalogue')
-    .selectAll()
-    .where('orgId', '=', orgId)
-    .execute();
-
-  return ({ entityId, employeeId, clientId, data }) => {
-    const { displayName = '', personnelNo = '' } = carers.get(employeeId) ?? {};
-    const record = {
-      ...(JSON.parse(data) as AssignmentPayload),
-      carer: { displayName, personnelNo },
-    };
-    // A purge may have taken the assignment, or the client that it was for when this arrived.
-    const plan = plans.get(entityId);
-    if (!plan) return record;
-    const id = clientId ?? plan.clientId;
-    const client = { clientId: id, displayName: clients.get(id)?.displayName ?? id };
-    return withCopy(record, toVisitPlan({ ...plan, ...client }), catalogue);
-  };
+  await upsert(tx, 'timeEntries', ['orgId', 'employeeId', 'id'], converted);
 }
 
 async function noteArrival({ tx, orgId }: WriteScope, event: FeedEventRow): Promise<void> {

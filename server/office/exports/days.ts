@@ -1,6 +1,5 @@
 import {
   firstStart,
-  hasOverlap,
   lastEnd,
   minutesOf,
   minutesWithin,
@@ -76,14 +75,12 @@ function dayRow(page: Page, carer: Carer, entries: Entry[]): Row<typeof COLUMNS>
   };
 }
 
-/** Entries of one kind overlap only if they came from two phones, or from a wrong clock. */
 function flagsOf(entries: Entry[]): string[] {
-  const own = entries.flatMap((entry) => [
+  return entries.flatMap((entry) => [
     ...entry.flags,
     ...(entry.edited ? ['edited'] : []),
     ...(entry.end ? [] : [`${entry.kind}_open`]),
   ]);
-  return hasOverlap(entries) ? [...own, 'overlap'] : own;
 }
 
 function ofKind(entries: Entry[], ...kinds: Entry['kind'][]): Entry[] {

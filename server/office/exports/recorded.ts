@@ -37,3 +37,11 @@ export function stretchesOf({ record, assignmentId, day, flags, receivedAt }: Vi
   const ofVisit = { assignmentId, day, flags, receivedAt, client: record.client?.displayName };
   return record.timeEntries.map((stretch) => ({ note: record.note, ...stretch, ...ofVisit }));
 }
+
+/** Whichever of them arrived last may have caused a finding. */
+export function lastArrival(entry: Entry, others: Entry[]): Instant {
+  return others.reduce(
+    (last, { receivedAt }) => (receivedAt > last ? receivedAt : last),
+    entry.receivedAt,
+  );
+}

@@ -1,8 +1,8 @@
-import { byStart, workDayOf, type Day, type TimeEntry } from '@social-care-shift/core';
+import { byStart, hasOverlap, workDayOf, type Day, type TimeEntry } from '@social-care-shift/core';
 import { dayOf, dayPlus } from '../../days';
 import { visitsWhere, type Visit } from '../visits';
 import { END_OF_TIME, pagesOf, perCarer, type DatedTable, type Page, type Scope } from './pages';
-import { entriesOn, stretchesOf, visitsOn, type Entry } from './recorded';
+import { entriesOn, lastArrival, stretchesOf, visitsOn, type Entry } from './recorded';
 
 // Rows are stored under their calendar day. Their work day is found here, when they are read,
 // because it depends on a shift that can arrive after them.
@@ -39,22 +39,33 @@ export async function* workDaysOf(
     ];
     const entries = perCarer(page, nearby.sort(byStart), (own, carer) => {
       const shifts = [...own.filter(holdsEntries), ...(nightShifts.get(carer.id) ?? [])];
-      return own.filter((entry) => workDayIn(timeZone, entry, shifts) === page.day);
+      return withOverlaps(own.filter((entry) => workDayIn(timeZone, entry, shifts) === page.day));
     });
     yield { page, entries, visits };
   }
 }
 
-/** A visit with a wrong date stays under its planned day, so that the month's export has it. */
+/** What has a wrong date stays under the day it was filed under, so that the month has it. */
 function workDayIn(timeZone: string, entry: Entry, shifts: Shift[]): Day {
-  if (entry.kind === 'assignment' && entry.flags.includes('wrong_date')) return entry.day;
+  if (entry.flags.includes('wrong_date')) return entry.day;
   return workDayOf(entry, shifts, (time) => dayOf(time, timeZone));
 }
 
 /** A shift that runs from 1970 until today would take in all of its carer's work. */
-function holdsEntries({ kind, end, flags }: Pick<Entry, 'kind' | 'end' | 'flags'>): boolean {
-  const isBoundless = flags.includes('wrong_date') && (!end || flags.includes('overlong'));
-  return kind === 'shift' && !isBoundless;
+function holdsEntries({ kind, flags }: Pick<Entry, 'kind' | 'flags'>): boolean {
+  return kind === 'shift' && !flags.includes('wrong_date');
+}
+
+/** Two shifts or two breaks overlap only if they came from two phones, or from a wrong clock. */
+function withOverlaps(entries: Entry[]): Entry[] {
+  return entries.map((entry) => {
+    if (entry.kind !== 'shift' && entry.kind !== 'break') return entry;
+    const rivals = entries.filter(
+      (other) => other !== entry && other.kind === entry.kind && hasOverlap([entry, other]),
+    );
+    if (rivals.length === 0) return entry;
+    return { ...entry, flags: [...entry.flags, 'overlap'], receivedAt: lastArrival(entry, rivals) };
+  });
 }
 
 /** What is stored under the later days into which these shifts reach. */

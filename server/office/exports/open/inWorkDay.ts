@@ -1,7 +1,7 @@
 import { breakWarnings, workTotals, type Instant } from '@social-care-shift/core';
 import { outsideShifts } from '../days';
 import type { Page } from '../pages';
-import type { Entry } from '../recorded';
+import { lastArrival, type Entry } from '../recorded';
 import { listed } from '../table';
 import { editOf, findingsAbout, nameOf, spanOf, type Finding } from './finding';
 
@@ -44,12 +44,4 @@ function unpaid(page: Page, entry: Entry, shifts: Entry[]): Finding {
     detail: `${entry.activityType ?? entry.kind} ${spanOf(page, entry)}`,
     raisedAt: lastArrival(entry, shifts),
   };
-}
-
-/** Whichever of them arrived last may have caused the finding. */
-function lastArrival(entry: Entry, others: Entry[]): Instant {
-  return others.reduce(
-    (last, { receivedAt }) => (receivedAt > last ? receivedAt : last),
-    entry.receivedAt,
-  );
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   assignment,
   at,
+  correction,
   entry,
   entryItem,
   missedVisit,
@@ -139,6 +140,31 @@ test('each finding goes when its cause does', async () => {
   }
 });
 
+test('shifts that would be paid twice are listed, until they no longer overlap', async () => {
+  const { office, record } = await withAnna({ ...PLAN, assignments: [] });
+  const first = period('shift', '05:00', '07:10');
+  await record(first, period('shift', '07:00', '08:00'), period('shift', '08:00', '08:30'));
+  expect(await findings(office)).toEqual([
+    'flagged;;;P-anna;overlap: shift from 2027-01-06 05:00',
+    'flagged;;;P-anna;overlap: shift from 2027-01-06 07:00',
+  ]);
+  await record({ ...first, end: at('07:00') });
+  expect(await findings(office)).toEqual([]);
+});
+
+test.each(['1970-01-02', '2031-01-06'])(
+  'a shift dated %s is listed and paid in the month of its arrival',
+  async (day) => {
+    const { office, record } = await withAnna({ ...PLAN, assignments: [] });
+    await record(period('shift', '06:00', '08:00', day), period('break', '07:00', '07:10', day));
+    const january = '?from=2027-01-01&to=2027-01-31';
+    expect(await reasons(office, january)).toEqual(['flagged', 'flagged']);
+    expect(await rows(office, 'days', january)).toEqual([
+      expect.stringContaining(';120;10;110;wrong_date;'),
+    ]);
+  },
+);
+
 test('a missed visit is listed in place of a never started one, until it is planned anew', async () => {
   const { office, anna } = await withAnna(ONE_VISIT);
   await anna.send('/outbox', missedVisit('a1', { note: 'Rang twice' }));
@@ -161,11 +187,8 @@ test('a correction stands beside what is recorded', async () => {
     { kind: 'break', start: at('06:30'), end: at('06:45') },
     { kind: 'assignment', targetId: 'a1', note: 'No wash after all' },
   ]) {
-    const origin = { deviceId: randomUUID(), revision: 1 };
-    const payload = { ...asked, ...origin, date: TODAY, askedAt: at('08:50') };
-    const ids = { id: randomUUID(), entityId: randomUUID() };
     clock.now += 1;
-    await anna.send('/outbox', { ...ids, entity: 'correction', createdAt: at('08:50'), payload });
+    await anna.send('/outbox', correction({ targetId: undefined, ...asked }));
   }
 
   expect(await findings(office)).toEqual([
