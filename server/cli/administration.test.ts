@@ -6,9 +6,11 @@ import { inEmptyFolder } from './testing/checkout';
 
 test('purge shows its counts, and deletes only with --yes', async () => {
   const day = '2020-01-06';
+  const window = { plannedStart: at('07:00', day), plannedEnd: at('07:30', day) };
   const { environment, office, clock, signIn } = await startGateway({
     ...PLAN,
     tours: [tour('t1', { date: day })],
+    assignments: PLAN.assignments.map((each) => ({ ...each, ...window })),
   });
   clock.now = Date.parse(at('09:00', day));
   await (

@@ -27,11 +27,17 @@ export async function backup(file: string): Promise<void> {
   console.log(`Wrote ${resolve(file)}`);
 }
 
+export interface PurgeOptions {
+  before: string;
+  includeLeavers?: boolean;
+  yes?: boolean;
+}
+
 export async function purge(
   code: string,
-  { before, yes }: { before: string; yes?: boolean },
+  { before, includeLeavers, yes }: PurgeOptions,
 ): Promise<void> {
-  const scope = { orgId: toSignInName(code), before, now: Date.now() };
+  const scope = { orgId: toSignInName(code), before, includeLeavers, now: Date.now() };
   await using(existingDatabase(), async (db) => {
     const survey = await surveyPurge(db.query, scope);
     console.log(`Before ${before}, "${scope.orgId}" has:`);

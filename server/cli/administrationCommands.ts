@@ -38,9 +38,10 @@ export function addAdministrationCommands(program: Command): void {
     .description("delete an organisation's older plans, records, messages and feed events")
     .argument('<code>', 'the organisation')
     .requiredOption('--before <date>', 'the first day to keep', parseDay)
+    .option('--include-leavers', 'also take the unfinished work of inactive employees')
     .option('--yes', 'delete; without it, only the counts are shown')
     .addHelpText('after', DATABASE_HELP)
-    .action(async (code: string, options: { before: string; yes?: boolean }) =>
+    .action(async (code: string, options: Administration.PurgeOptions) =>
       (await load()).purge(code, options),
     );
 }

@@ -11,11 +11,12 @@ export interface PurgeScope {
   /** The first day that stays. */
   before: Day;
   now: number;
+  /** Also takes the unfinished work of employees who are no longer active. */
+  includeLeavers?: boolean;
 }
 
 /** Where a purge stops, in each of the measures that the tables use. */
-export interface Cutoff {
-  orgId: string;
+export interface Cutoff extends Pick<PurgeScope, 'orgId' | 'includeLeavers'> {
   day: Day;
   instant: Instant;
   clientsSentOn: Day;
@@ -24,7 +25,8 @@ export interface Cutoff {
   feedPosition: number;
 }
 
-export async function cutoffOf(db: Queries, { orgId, before, now }: PurgeScope): Promise<Cutoff> {
+export async function cutoffOf(db: Queries, scope: PurgeScope): Promise<Cutoff> {
+  const { orgId, before, now, includeLeavers } = scope;
   const { timeZone, feedPosition, feedReadPosition } = await db
     .selectFrom('organisations')
     .selectAll()
@@ -38,6 +40,7 @@ export async function cutoffOf(db: Queries, { orgId, before, now }: PurgeScope):
   const lately = dayPlus(today, -DAYS_A_SENT_CLIENT_STAYS);
   return {
     orgId,
+    includeLeavers,
     day: before,
     instant: moment.tz(before, timeZone).toISOString(),
     clientsSentOn: before < lately ? before : lately,

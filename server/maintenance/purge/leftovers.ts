@@ -1,7 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Tables } from '../../db/tables';
 import type { Cutoff } from './cutoff';
-import { IS_UNFINISHED, type Ids } from './things';
+import type { Ids } from './things';
+import { isFinished } from './unfinished';
 
 /** Rows that go after the things, and leave nothing behind. */
 export interface Leftover {
@@ -16,8 +17,8 @@ export interface Leftover {
 export function leftoversOf(cutoff: Cutoff, goingVisits?: Ids): Leftover[] {
   const isOld = sql`day < ${cutoff.day}`;
   const cameEarlier = sql`"receivedAt" < ${cutoff.instant}`;
-  // A refused item or a conflict may hold what an unfinished visit lacks.
-  const isSettled = sql`"entityId" not in (${unfinishedVisitIds(cutoff)})`;
+  // A correction, a conflict or a refused item may hold what unfinished work lacks.
+  const isSettled = isFinished('entityId', cutoff);
   return [
     {
       label: 'tours',
@@ -33,7 +34,12 @@ export function leftoversOf(cutoff: Cutoff, goingVisits?: Ids): Leftover[] {
     },
     { label: 'messages', table: 'messages', key: ['threadId', 'position'], isOld },
     { label: 'takeovers', table: 'takeovers', key: ['id'], isOld },
-    { label: 'corrections', table: 'corrections', key: ['id', 'employeeId'], isOld: cameEarlier },
+    {
+      label: 'corrections',
+      table: 'corrections',
+      key: ['id', 'employeeId'],
+      isOld: sql`${cameEarlier} and ${isFinished('targetId', cutoff)}`,
+    },
     {
       label: 'conflicts',
       table: 'conflicts',
@@ -53,11 +59,6 @@ export function leftoversOf(cutoff: Cutoff, goingVisits?: Ids): Leftover[] {
       isOld: sql`${isOld} and position <= ${cutoff.readPosition} and ${isSettled}`,
     },
   ];
-}
-
-export function unfinishedVisitIds({ orgId }: Cutoff): Ids {
-  return sql`select distinct "assignmentId" as id from "assignmentRecords"
-    where "orgId" = ${orgId} and ${IS_UNFINISHED}`;
 }
 
 export function isUnplanned(

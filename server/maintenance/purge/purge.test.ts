@@ -7,7 +7,9 @@ import {
   assignment,
   at,
   COPY,
+  correction,
   doneTask,
+  employee,
   entry,
   entryItem,
   ON_POSTGRES,
@@ -19,6 +21,7 @@ import {
   TOMORROW,
   tour,
 } from '../../testing';
+import { rows } from '../../testing/exports';
 import { purgeBefore } from './purge';
 import { surveyPurge } from './survey';
 
@@ -142,10 +145,13 @@ describe('keeps, and names,', () => {
     const { db, office, feed } = await afterSending(
       startedVisit('a1'),
       startedVisit('extra', { ...COPY, actualStart: at('08:30') }),
+      correction({ start: at('06:30') }),
       entryItem(entry('shift')),
       entryItem(entry('break', { start: at('08:00'), end: at('08:20') })),
     );
-    const [events, times] = [await feed(), await office.get('/office/export/times.csv')];
+    const exported = () => Promise.all([rows(office, 'times'), rows(office, 'open')]);
+    await office.send('/office/import', { assignments: [{ id: 'a2', cancelled: true }] });
+    const [events, before] = [await feed(), await exported()];
     expect((await surveyPurge(db.query, SCOPE)).kept).toEqual({
       'unfinished visits': ['a1', 'extra'],
       'open time entries': [`shift of anna on ${TODAY}`],
@@ -153,7 +159,7 @@ describe('keeps, and names,', () => {
     await purgeBefore(db, SCOPE);
     expect(await idsIn(db, 'assignments')).toEqual(['a1']);
     expect(await idsIn(db, 'assignmentRecords', 'assignmentId')).toEqual(['a1', 'extra']);
-    expect((await office.get('/office/export/times.csv')).text).toBe(times.text);
+    expect(await exported()).toEqual(before);
     expect(await feed()).toEqual(events);
   });
 
@@ -205,6 +211,60 @@ test('keeps a night shift that reaches into the named day, and a new entry dated
   expect(await idsIn(db, 'timeEntries')).toEqual(entries.map(({ id }) => id).sort());
 });
 
+test('keeps the shift around an unfinished visit, which would otherwise look unpaid', async () => {
+  const { db, office } = await afterSending(
+    startedVisit('a1', { status: 'paused', actualEnd: at('07:20') }),
+    entryItem(entry('shift', { end: at('08:30') })),
+  );
+  await purgeBefore(db, SCOPE);
+  expect(await rows(office, 'days')).toEqual([expect.stringMatching(/;90;0;90;;20;0$/)]);
+});
+
+test('keeps the visits of a night tour that lie in the named day', async () => {
+  const window = { plannedStart: at('02:00', TOMORROW), plannedEnd: at('02:30', TOMORROW) };
+  const { db } = await startGateway({
+    ...PLAN,
+    assignments: [assignment('a1'), assignment('night', window)],
+  });
+  await purgeBefore(db, SCOPE);
+  expect(await idsIn(db, 'assignments')).toEqual(['night']);
+});
+
+test("takes a leaver's unfinished work only when told to, and nobody else's", async () => {
+  const { db, office, signIn } = await afterSending(
+    startedVisit('a1'),
+    entryItem(entry('shift')),
+    entryItem(entry('break', { start: at('08:00'), end: at('08:20') })),
+  );
+  const ben = await signIn('ben');
+  const shift = entry('shift', { employeeId: 'ben' });
+  await ben.send('/outbox', entryItem(shift));
+  await ben.send('/outbox', startedVisit('extra', { ...COPY, employeeId: 'ben' }));
+  await office.send('/office/import', { employees: [employee('anna', { active: false })] });
+  await purgeBefore(db, SCOPE);
+  expect(await idsIn(db, 'assignmentRecords', 'assignmentId')).toEqual(['a1', 'extra']);
+
+  const scope = { ...SCOPE, includeLeavers: true };
+  expect((await surveyPurge(db.query, scope)).kept).toEqual({
+    'unfinished visits': ['extra'],
+    'open time entries': [`shift of ben on ${TODAY}`],
+  });
+  await purgeBefore(db, scope);
+  for (const table of ['assignmentRecords', 'timeEntries', 'feedEvents']) {
+    expect(new Set(await idsIn(db, table, 'employeeId'))).toEqual(new Set(['ben']));
+  }
+});
+
+test('takes a correction by the day on which it arrived', async () => {
+  const { db, clock, signIn } = await afterSending(correction({ note: 'In time' }));
+  const late = correction({ note: 'A day later' });
+  clock.now = toMillis(at('09:00', TOMORROW));
+  await (await signIn('anna')).send('/outbox', late);
+  expect((await surveyPurge(db.query, SCOPE)).counts).toMatchObject({ corrections: 1 });
+  await purgeBefore(db, SCOPE);
+  expect(await idsIn(db, 'corrections')).toEqual([late.entityId]);
+});
+
 test('spares a visit that is signed or planned anew while it runs', async () => {
   const { db, anna, office } = await afterSending();
   const write = jest.fn(db.write).mockImplementationOnce(async (orgId, work) => {
@@ -244,7 +304,20 @@ describe('afterwards', () => {
     }
   });
 
-  test('a resent plan brings back no visit and no task, and says so', async () => {
+  test('a later change to an entry or task reaches the office, and counts nowhere', async () => {
+    const shift = entry('shift', { end: at('08:30') });
+    const { db, anna, office, feed } = await afterSending(entryItem(shift), doneTask('k1'));
+    await purgeBefore(db, SCOPE);
+    const items = [entryItem({ ...shift, note: 'Flat tyre' }), doneTask('k1', { comment: 'Late' })];
+    await anna.send('/outbox/batch', { items });
+    expect(await feed()).toMatchObject(
+      items.map(({ entity, payload }) => ({ type: 'conflict', data: { entity, payload } })),
+    );
+    expect((await rows(office, 'open')).join()).toContain('Flat tyre');
+    expect(await rows(office, 'days')).toEqual([]);
+  });
+
+  test('a resent plan brings back no tour, no visit and no task, and says so', async () => {
     const { db, anna, office } = await afterSending(signedVisit('a1'), doneTask('k1'));
     await purgeBefore(db, SCOPE);
     expect((await office.send('/office/import', PLAN)).warnings).toMatchObject([
@@ -252,6 +325,7 @@ describe('afterwards', () => {
       { id: 'k1', message: expect.stringContaining('purged') },
     ]);
     expect(await anna.read('/tasks')).toEqual([]);
+    expect(await idsIn(db, 'tours')).toEqual([]);
     expect((await office.get('/office/export/open.csv')).text).not.toContain('never_started');
   });
 
@@ -277,6 +351,7 @@ describe('afterwards', () => {
       startedVisit('a1', { deviceId: randomUUID(), note: 'Erna sleeps' }),
       signedVisit('extra', COPY),
       doneTask('k1', { comment: 'For Erna' }),
+      correction({ note: 'Erna had no wash' }),
     );
     expect((await surveyPurge(db.query, SCOPE)).counts).toMatchObject({
       conflicts: 1,

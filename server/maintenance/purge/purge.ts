@@ -14,7 +14,7 @@ const BREATHER_MILLIS = 100;
 /** Deletes in short transactions, so carers can go on. If it is interrupted, run it again. */
 export async function purgeBefore(db: Database, scope: PurgeScope): Promise<void> {
   const cutoff = await cutoffOf(db.query, scope);
-  for (const thing of THINGS) await buryAll(db, thing, cutoff);
+  for (const thing of THINGS) await purgeThings(db, thing, cutoff);
   for (const leftover of leftoversOf(cutoff)) {
     while ((await deleteBatch(db, leftover, cutoff)) === BATCH_ROWS) await sleep(BREATHER_MILLIS);
   }
@@ -22,21 +22,21 @@ export async function purgeBefore(db: Database, scope: PurgeScope): Promise<void
   if (db.dialect === 'sqlite') await sql`pragma wal_checkpoint(truncate)`.execute(db.query);
 }
 
-async function buryAll(db: Database, thing: Thing, cutoff: Cutoff): Promise<void> {
-  const buryBatch = async (batch: string[]): Promise<[]> => {
+async function purgeThings(db: Database, thing: Thing, cutoff: Cutoff): Promise<void> {
+  const purgeBatch = async (batch: string[]): Promise<[]> => {
     await db.write(cutoff.orgId, async (tx) => {
       // What a carer or the office has touched since the purge began is judged anew.
       const sinceThen = { ...cutoff, readPosition: cutoff.feedPosition };
       const ids = await list(tx, dueIds(thing, sinceThen, batch));
-      if (ids.length > 0) await bury(tx, cutoff.orgId, thing, ids);
+      if (ids.length > 0) await replaceWithTombstones(tx, cutoff.orgId, thing, ids);
     });
     if (batch.length === BATCH_ROWS) await sleep(BREATHER_MILLIS);
     return [];
   };
-  await inBatches(await list(db.query, dueIds(thing, cutoff)), buryBatch, BATCH_ROWS);
+  await inBatches(await list(db.query, dueIds(thing, cutoff)), purgeBatch, BATCH_ROWS);
 }
 
-async function bury(
+async function replaceWithTombstones(
   tx: Queries,
   orgId: string,
   { kind, parts }: Thing,

@@ -1,8 +1,9 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Queries } from '../../db/tables';
 import { cutoffOf, type Cutoff, type PurgeScope } from './cutoff';
-import { isUnplanned, leftoversOf, unfinishedVisitIds } from './leftovers';
+import { isUnplanned, leftoversOf } from './leftovers';
 import { dueIds, overIds, THINGS, VISIT, type Ids } from './things';
+import { openEntries, unfinishedVisits } from './unfinished';
 
 /** What a purge would do. */
 export interface Survey {
@@ -42,11 +43,14 @@ export async function surveyPurge(db: Queries, scope: PurgeScope): Promise<Surve
 
 function* keptIds(cutoff: Cutoff): Generator<[string, Ids]> {
   const { orgId, day, clientsSentOn } = cutoff;
-  yield ['unfinished visits', sql`${unfinishedVisitIds(cutoff)} and day < ${day}`];
+  yield [
+    'unfinished visits',
+    sql`select distinct "assignmentId" as id from ${unfinishedVisits(cutoff)} and day < ${day}`,
+  ];
   yield [
     'open time entries',
-    sql`select kind || ' of ' || "employeeId" || ' on ' || day as id from "timeEntries"
-      where "orgId" = ${orgId} and "end" is null and day < ${day}`,
+    sql`select kind || ' of ' || "employeeId" || ' on ' || day as id
+      from ${openEntries(cutoff)} and day < ${day}`,
   ];
   yield [
     'clients that the office still sends',

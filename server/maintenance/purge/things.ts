@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Tables } from '../../db/tables';
 import type { Cutoff } from './cutoff';
+import { isFinished, openEntries, unfinishedVisits } from './unfinished';
 
 /** A query with the one column `id`. */
 export type Ids = RawBuilder<{ id: string }>;
@@ -21,17 +22,20 @@ interface Part {
   isOver: (cutoff: Cutoff) => RawBuilder<unknown>;
 }
 
-export const IS_UNFINISHED = sql`status in ('in_progress', 'paused', 'ended')`;
-
 export const VISIT: Thing = {
   label: 'assignments, with their records',
   kind: 'assignment',
   parts: [
-    { table: 'assignments', idColumn: 'id', isOver: ({ day }) => sql`day < ${day}` },
+    {
+      table: 'assignments',
+      idColumn: 'id',
+      // A night tour has its day, and may still be under way on the next.
+      isOver: ({ day, instant }) => sql`day < ${day} and "plannedEnd" <= ${instant}`,
+    },
     {
       table: 'assignmentRecords',
       idColumn: 'assignmentId',
-      isOver: ({ day }) => sql`day < ${day} and "lastDay" < ${day} and not ${IS_UNFINISHED}`,
+      isOver: (cutoff) => sql`"lastDay" < ${cutoff.day} and ${isFinished('assignmentId', cutoff)}`,
     },
   ],
 };
@@ -43,15 +47,16 @@ const TIME_ENTRY: Thing = {
     {
       table: 'timeEntries',
       idColumn: 'id',
-      // A day goes whole: without its shift or its breaks, the rest of a night would count wrongly.
-      isOver: ({ orgId, day, instant }) => sql`case
-        when flags like '%wrong_date%' then "end" is not null and "receivedAt" < ${instant}
-        else day < ${day} and not exists (
+      // A day goes whole: without its shift or its breaks, the work that stays would count wrongly.
+      isOver: (cutoff) => sql`day < ${cutoff.day}
+        and ("employeeId", day) not in (
+          select "employeeId", day from ${openEntries(cutoff)}
+          union select "employeeId", "tourDay" from ${unfinishedVisits(cutoff)})
+        and not exists (
           select 1 from "timeEntries" other
-          where other."orgId" = ${orgId} and other.day = "timeEntries".day
+          where other."orgId" = ${cutoff.orgId} and other.day = "timeEntries".day
             and other."employeeId" = "timeEntries"."employeeId"
-            and coalesce(other."end", ${instant}) >= ${instant})
-        end`,
+            and other."end" >= ${cutoff.instant} and other.flags not like '%wrong_date%')`,
     },
   ],
 };
