@@ -19,7 +19,11 @@ export const MANIFEST = 'manifest.json';
 const LONGEST_INLINE = 1024;
 
 /** Short values by key. `null` stands for a value that has a file of its own. */
-type Manifest = Record<string, string | null>;
+type Manifest = Map<string, string | null>;
+
+export function parseManifest(text?: string | null): Manifest {
+  return new Map(JSON.parse(text ?? '[]') as [string, string | null][]);
+}
 
 /** `RNCAsyncStorage.mm`. The items are files. */
 class IosStorage extends NativeStorage {
@@ -28,19 +32,19 @@ class IosStorage extends NativeStorage {
   private readonly cache = new Map<string, string>();
 
   override getAllKeys(): Promise<string[]> {
-    return this.withManifest((manifest) => Promise.resolve(Object.keys(manifest)));
+    return this.withManifest((manifest) => Promise.resolve([...manifest.keys()]));
   }
 
   override getItem(key: string): Promise<string | null> {
     return this.withManifest(async (manifest) => {
-      if (manifest[key] !== null) return manifest[key] ?? null;
+      if (manifest.get(key) !== null) return manifest.get(key) ?? null;
       try {
         const value = this.cache.get(key) ?? (await super.getItem(key));
-        if (value === null) delete manifest[key];
+        if (value === null) manifest.delete(key);
         else this.cache.set(key, value);
         return value;
       } catch (error) {
-        if (!this.isPatched) delete manifest[key];
+        if (!this.isPatched) manifest.delete(key);
         throw error;
       }
     });
@@ -48,24 +52,24 @@ class IosStorage extends NativeStorage {
 
   override setItem(key: string, value: string): Promise<void> {
     return this.change(async (manifest) => {
-      const hasFile = manifest[key] === null;
+      const hasFile = manifest.get(key) === null;
       if (value.length <= LONGEST_INLINE && !(hasFile && this.isPatched)) {
         if (hasFile) await this.removeFile(key);
-        manifest[key] = value;
+        manifest.set(key, value);
         return true;
       }
       if (!this.isPatched) this.cache.set(key, value);
       await super.setItem(key, value);
       this.cache.set(key, value);
-      manifest[key] = null;
+      manifest.set(key, null);
       return !hasFile;
     });
   }
 
   override removeItem(key: string): Promise<void> {
     return this.change(async (manifest) => {
-      if (manifest[key] === null) await this.removeFile(key);
-      return key in manifest && delete manifest[key];
+      if (manifest.get(key) === null) await this.removeFile(key);
+      return manifest.delete(key);
     });
   }
 
@@ -79,7 +83,7 @@ class IosStorage extends NativeStorage {
     return this.withManifest(async (manifest) => {
       if (!(await job(manifest)) && !(this.isPatched && this.isManifestUnwritten)) return;
       this.isManifestUnwritten = true;
-      await super.setItem(MANIFEST, JSON.stringify(manifest));
+      await super.setItem(MANIFEST, JSON.stringify([...manifest]));
       this.isManifestUnwritten = false;
     });
   }
@@ -91,10 +95,10 @@ class IosStorage extends NativeStorage {
   private async readManifest(): Promise<Manifest> {
     const text = await super.getItem(MANIFEST);
     try {
-      return JSON.parse(text ?? '{}') as Manifest;
+      return parseManifest(text);
     } catch (error) {
       if (this.isPatched) throw error;
-      return {};
+      return new Map();
     }
   }
 }

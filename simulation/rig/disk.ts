@@ -1,5 +1,5 @@
 import { MemoryStorage, type StorageOperation } from '../../app/src/testing/memoryStorage';
-import { ASYNC_STORAGE, MANIFEST, type Platform } from './asyncStorage';
+import { ASYNC_STORAGE, MANIFEST, parseManifest, type Platform } from './asyncStorage';
 import { never, sleep } from './time';
 
 /** What a phone keeps when the app dies. */
@@ -20,8 +20,8 @@ export class Disk {
 
   /** Those that the app would find at its next start. */
   get keys(): string[] {
-    if (this.platform !== 'ios') return [...this.items.keys()];
-    return Object.keys(JSON.parse(this.items.get(MANIFEST) ?? '{}') as object);
+    const listed = this.platform === 'ios' ? parseManifest(this.items.get(MANIFEST)) : this.items;
+    return [...listed.keys()];
   }
 
   get text(): string {
