@@ -178,3 +178,42 @@ test(
     expect(await rig.audit()).toEqual(NOTHING_AMISS);
   }),
 );
+
+test.each([
+  ['service', 'before', removeService('visit-1', 'LK2')],
+  ['service', 'after', removeService('visit-1', 'LK2')],
+  ['start', 'before', undoStart('visit-1')],
+  ['start', 'after', undoStart('visit-1')],
+])(
+  'a %s taken back on one phone is a conflict, if it arrives %s the other has it signed',
+  withRig(async (rig, _what, order, takeBack) => {
+    const [first, second] = await twoPhones(rig, 3);
+    const [early, late] = order === 'before' ? [first, second] : [second, first];
+    late.handset.setSignal(false);
+    await first.tap(takeBack);
+    await second.sign('visit-1');
+    await early.waitUntilSent();
+    late.handset.setSignal(true);
+    await late.waitUntilSent();
+
+    expect(await conflicts(rig)).toMatchObject([{ data: { payload: { tookBack: true } } }]);
+    expect(await rig.office.export('open')).toContainEqual(
+      expect.objectContaining({ reason: 'conflict' }),
+    );
+    expect(await rig.audit()).toEqual(NOTHING_AMISS);
+  }),
+);
+
+test(
+  'the same ticks on both phones are no conflict',
+  withRig(async (rig) => {
+    const [first, second] = await twoPhones(rig, 1);
+    first.handset.setSignal(false);
+    await first.visit('visit-1', 2);
+    await second.visit('visit-1');
+    first.handset.setSignal(true);
+    await first.waitUntilSent();
+    expect(await conflicts(rig)).toEqual([]);
+    expect(await rig.audit()).toEqual(NOTHING_AMISS);
+  }),
+);

@@ -22,14 +22,14 @@ const ENTITIES = Object.keys(OUTBOX_KINDS) as Entity[];
 export type Thing = Pick<Snapshot, 'entity' | 'entityId'>;
 export type ThingState = Thing & Pick<Snapshot, 'payload'>;
 
-export function originIn({ deviceId, revision, basedOn }: Origin): Origin {
-  return { deviceId, revision, ...(basedOn && { basedOn }) };
+export function originIn({ deviceId, revision, basedOn, tookBack }: Origin): Origin {
+  return { deviceId, revision, ...(basedOn && { basedOn }), ...(tookBack && { tookBack }) };
 }
 
 export function withoutOrigin<Payload extends Origin>(
   payload: Payload,
 ): Omit<Payload, keyof Origin> {
-  const { deviceId, revision, basedOn, ...state } = payload;
+  const { deviceId, revision, basedOn, tookBack, ...state } = payload;
   return state;
 }
 

@@ -42,6 +42,17 @@ describe('against a visit that phone A has ended with a service', () => {
       REPLACES,
     ],
     ["B's signature on other services", visit(from(B, 1), 'signed', signature('b')), OVERRULES],
+    [
+      "B's undo of an earlier state",
+      visit(from(B, 1, { [A]: 4 }), 'planned', { tookBack: true }),
+      OVERRULED,
+    ],
+    ["B's undo of a start of its own", visit(from(B, 2), 'planned', { tookBack: true }), CONTAINED],
+    [
+      "B's same quantity in another unit",
+      visit(from(B, 1), 'ended', { services: [{ code: 'wash', quantity: 1, unit: 'minutes' }] }),
+      OVERRULED,
+    ],
     ['itself with a copy of the plan', { ...stored, client: { displayName: 'Erna' } }, CONTAINED],
   ])('%s', (_, incoming, verdict) => {
     expect(reconcile(incoming, stored)).toEqual(verdict);
@@ -63,6 +74,19 @@ describe('against a shift that phone B took up and closed', () => {
     expect(reconcile(incoming, stored)).toEqual(verdict);
   });
 });
+
+it.each([{ client: { id: 'other' } }, { planned: { start: time(90) } }])(
+  'tells of the same "Did not take place" for %j',
+  (difference) => {
+    const said = {
+      missed: { reason: 'other' },
+      client: { id: 'one' },
+      planned: { start: time(0) },
+    };
+    const again = visit(from(B, 1), 'planned', { ...said, ...difference });
+    expect(reconcile(again, visit(from(A, 1), 'planned', said))).toEqual(OVERRULED);
+  },
+);
 
 it('lets no second signature stand, not even from the same phone', () => {
   const first = visit(from(A, 1), 'signed', signature('first'));

@@ -1,3 +1,4 @@
+import { isSameClient } from './assignment/copy';
 import type { AssignmentRecord, Origin, Signature, Snapshot, TimeEntry } from './wire';
 
 /** The state of one thing, with its origin. */
@@ -65,9 +66,26 @@ function signatureOf(state: State): Signature | undefined {
   return 'services' in state ? state.signature : undefined;
 }
 
+/** The office learns nothing from `other` once it has `holder`. */
 export function holdsAll(holder: State, other: State): boolean {
-  const held = new Set(detailsOf(holder));
-  return detailsOf(other).every((detail) => held.has(detail));
+  return !lacksAnyOf(holder, other) && !mayUndo(holder, other) && !isOtherClient(holder, other);
+}
+
+export function lacksAnyOf(state: State, other: State): boolean {
+  const held = new Set(detailsOf(state));
+  return detailsOf(other).some((detail) => !held.has(detail));
+}
+
+/** Both grew from one state, so what only `holder` has may be just what `other` took back. */
+function mayUndo(holder: State, other: State): boolean {
+  if (!other.tookBack || comesAfter(holder, other)) return false;
+  const phones = new Map(historyOf(holder));
+  return historyOf(other).some(([deviceId]) => phones.has(deviceId)) && lacksAnyOf(other, holder);
+}
+
+function isOtherClient(a: State, b: State): boolean {
+  const [one, other] = [a, b].map((state) => ('services' in state ? state.client : undefined));
+  return !!one && !!other && !isSameClient(one, other);
 }
 
 /** What the carer recorded, as texts to compare. The copy of the plan is not the carer's doing. */
@@ -81,9 +99,10 @@ function detailsOf(state: State): string[] {
 function recordDetails(record: AssignmentRecord): string[] {
   const { actualEnd, note, missed, signature, services, omitted = [] } = record;
   return [
-    ...details({ actualEnd, note, missed: missed?.reason, signature: signature?.id }),
+    ...details({ actualEnd, note, signature: signature?.id }),
+    ...details({ missed: missed && `${missed.reason} ${record.planned?.start}` }),
     ...record.timeEntries.flatMap(entryDetails),
-    ...services.map(({ code, quantity }) => `service ${quantity} ${code}`),
+    ...services.map(({ code, quantity, unit }) => `service ${quantity} ${unit} ${code}`),
     ...omitted.flatMap(({ code, reason }) => (reason ? `omitted ${reason} ${code}` : [])),
   ];
 }

@@ -12,8 +12,6 @@ export interface Audit {
   wrong: string[];
   /** The office had it, and a restore took it when the phone rightly had no copy any more. */
   takenByRestore: string[];
-  /** Taken back on one phone, and still in the state with which another phone went on. */
-  keptByOtherPhone: string[];
 }
 
 /** Holds all that the office has ever read against what the screens said. */
@@ -55,7 +53,6 @@ export async function audit(oracle: Oracle, archive: Archive): Promise<Audit> {
     ],
     wrong: [...[...deliveries].flatMap(unexplained), ...visitFaults(feed, new Set(billed))],
     takenByRestore: found('takenByRestore'),
-    keptByOtherPhone: found('keptByOtherPhone'),
   };
 }
 

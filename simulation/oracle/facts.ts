@@ -65,19 +65,22 @@ function recordFacts(record: AssignmentRecord): Facts {
     signature: signature && describeSigning(signature),
   };
   const [first] = timeEntries;
-  if (first) facts[`client at ${first.id}`] = `${client?.displayName} (${client?.id})`;
+  if (first)
+    facts[`client at ${first.capturedStart ?? first.start}`] =
+      `${client?.displayName} (${client?.id})`;
   for (const stretch of timeEntries) Object.assign(facts, timeFacts(stretch));
   for (const { code, quantity, unit } of record.services) facts[code] = `${quantity} ${unit}`;
   for (const { code, reason } of omitted) facts[`omission of ${code}`] = reason;
   return facts;
 }
 
-function timeFacts({ id, start, end, capturedStart, capturedEnd }: TimeEntry): Facts {
+function timeFacts({ start, end, capturedStart, capturedEnd }: TimeEntry): Facts {
+  const since = capturedStart ?? start;
   return {
-    [`start of ${id}`]: capturedStart ?? start,
-    [`end of ${id}`]: capturedEnd ?? end,
-    [`edited start of ${id}`]: capturedStart && start,
-    [`edited end of ${id}`]: capturedEnd && end,
+    [`time from ${since}`]: 'recorded',
+    [`end of ${since}`]: capturedEnd ?? end,
+    [`edited start of ${since}`]: capturedStart && start,
+    [`edited end of ${since}`]: capturedEnd && end,
   };
 }
 

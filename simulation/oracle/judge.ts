@@ -6,7 +6,7 @@ import type { Assurance, Claim } from './oracle';
 const CROSSING = MINUTE;
 
 export interface Finding {
-  kind: 'lost' | 'takenByRestore' | 'keptByOtherPhone';
+  kind: 'lost' | 'takenByRestore';
   text: string;
 }
 
@@ -51,11 +51,20 @@ export class Judge {
 
   /** The office has it, or has what a later tap, on any phone that showed it, made of it. */
   private isHonoured(claim: Claim, held: Delivery[]): boolean {
-    const isHeld = ({ name, value, before }: Claim): boolean =>
-      value === undefined
-        ? held.length === 0 || held.some(({ facts }) => facts[name] !== before[name])
-        : held.some(({ facts }) => facts[name] === value);
-    return isHeld(claim) || this.lineOf(claim).some(isHeld);
+    return this.lineOf(claim).some((last) => {
+      const { name, value, before } = last;
+      if (value !== undefined) return held.some(({ facts }) => facts[name] === value);
+      const isGone = held.length === 0 || held.some(({ facts }) => facts[name] !== before[name]);
+      return isGone || this.wasRecordedTwice(last);
+    });
+  }
+
+  /** Two histories each recorded this same value, and one has taken back its own. */
+  private wasRecordedTwice({ name, before }: Claim): boolean {
+    const taps = this.claims.filter((claim) => claim.name === name && claim.value === before[name]);
+    return (
+      taps.length > 1 && taps.some(({ phone, savedAt }) => phone !== taps[0]?.phone || !savedAt)
+    );
   }
 
   /** The claim, those that changed its value, those that changed theirs, and so on. */
@@ -70,10 +79,7 @@ export class Judge {
 
   private causeOf(claim: Claim, lastSeen: number, moment: number): Finding['kind'] {
     const restores = this.restores.filter((restore) => lastSeen < restore && restore <= moment);
-    if (restores.some((at) => this.tookLastCopy(claim, at, moment))) return 'takenByRestore';
-    const held = heldAt(moment, this.deliveries);
-    const isKept = this.lineOf(claim).some((last) => this.isKeptByOtherPhone(last, held));
-    return isKept ? 'keptByOtherPhone' : 'lost';
+    return restores.some((at) => this.tookLastCopy(claim, at, moment)) ? 'takenByRestore' : 'lost';
   }
 
   /** The office had it until the restore, and the phone's copy was no longer due. */
@@ -95,21 +101,6 @@ export class Judge {
     return (
       this.claims.some((later) => later.at > at && later.phone === phone) ||
       this.deliveries.some((later) => later.at > at && later.payload.deviceId === payload.deviceId)
-    );
-  }
-
-  /**
-   * A detail was taken back on one phone, and another that did not know has gone on with it.
-   * The first then holds nothing that the standing state lacks, which is no conflict.
-   */
-  private isKeptByOtherPhone({ value, before, phone }: Claim, held: Delivery[]): boolean {
-    const own = this.claims.filter((claim) => claim.phone === phone && claim.savedAt);
-    const isOtherPhones = ([name, fact]: [string, string | undefined]): boolean =>
-      fact !== undefined &&
-      fact !== before[name] &&
-      !own.some((claim) => claim.name === name && claim.value === fact);
-    return (
-      value === undefined && held.some(({ facts }) => Object.entries(facts).some(isOtherPhones))
     );
   }
 }

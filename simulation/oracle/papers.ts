@@ -79,7 +79,8 @@ function* outcomeChecks(event: FiledEvent, open: Row[], office: Office): Generat
     const detail = reason ? `(${code}): ${reason}` : `(${code})`;
     yield [`open has the omission of ${code} in ${thing}`, lists('omitted', detail), true];
   }
-  if (!plan && status === 'planned') yield [`the open points of discarded ${thing}`, open, []];
+  if (!plan && status === 'planned')
+    yield [`the open points of discarded ${thing}`, open.filter(isAboutRecord), []];
   else if (!plan) yield [`extra ${thing} is flagged`, event.flags.includes('not_in_plan'), true];
   else if (missed && office.isPlanComplete) {
     const saidOf = [event.employeeId, client?.id, planned?.start, false];
@@ -99,6 +100,10 @@ function correctionChecks(feed: FiledEvent[], open: Row[]): Check[] {
       const isListed = listed.some(({ detail }) => detail?.endsWith(note));
       return [`open has correction ${entityId}`, isListed, true];
     });
+}
+
+function isAboutRecord({ reason }: Row): boolean {
+  return reason !== 'correction' && reason !== 'conflict';
 }
 
 function visitOf({ employeeId, entityId }: FiledEvent): string {

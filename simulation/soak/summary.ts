@@ -10,7 +10,6 @@ export const COUNTS = {
   purged: 'billable visits purged',
   restores: 'backups restored',
   takenByRestore: "details that a restore took after the phone's copy had rightly gone",
-  keptByOtherPhone: 'details taken back on one phone, with which another had gone on',
   lost: 'lost',
   doubled: 'doubled',
   wrong: 'other faults',

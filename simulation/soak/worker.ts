@@ -15,7 +15,6 @@ async function summarise(seed: number): Promise<Summary> {
       purged: billed.filter(({ isPurged }) => isPurged).length,
       restores,
       takenByRestore: report.takenByRestore.length,
-      keptByOtherPhone: report.keptByOtherPhone.length,
       lost: lost.length,
       doubled: doubled.length,
       wrong: wrong.length,

@@ -5,7 +5,6 @@ export const NOTHING_AMISS = {
   doubled: [],
   wrong: [],
   takenByRestore: [],
-  keptByOtherPhone: [],
 };
 
 export const LAST_EVENING_OF_A_MONTH = { start: Date.parse('2027-01-31T21:00:00+01:00') };

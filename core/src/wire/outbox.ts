@@ -22,6 +22,10 @@ export const originSchema = z.object({
     .describe(
       "By deviceId, the newest revision of each other phone that this state's history has.",
     ),
+  tookBack: z
+    .boolean()
+    .optional()
+    .describe('In this history, something recorded was removed or replaced.'),
 });
 export type Origin = z.infer<typeof originSchema>;
 

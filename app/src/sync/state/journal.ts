@@ -2,6 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
   buildOn,
   changedThings,
+  hasThing,
+  lacksAnyOf,
   NO_WORK,
   originIn,
   payloadOf,
@@ -57,8 +59,12 @@ export function withWork(journal: Journal, work: Work, stamp: Stamp): Journal {
   const items = changedThings(journal.work, work).map((thing, index) => {
     const previous = origins[keyOf(thing)];
     const basedOn = previous && buildOn(previous, deviceId);
-    const origin = originIn({ deviceId, revision: revision + 1 + index, basedOn });
-    const payload = payloadOf(work, thing, origin);
+    const origin = { deviceId, revision: revision + 1 + index, basedOn };
+    const tookBack =
+      previous?.tookBack ??
+      (hasThing(journal.work, thing) &&
+        lacksAnyOf(payloadOf(work, thing, origin), payloadOf(journal.work, thing, origin)));
+    const payload = payloadOf(work, thing, originIn({ ...origin, tookBack }));
     const createdAt = toInstant(first + index);
     return toOutboxItem({ ...thing, id: stamp.newId(), createdAt, payload } as Snapshot);
   });
