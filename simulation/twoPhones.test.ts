@@ -4,6 +4,7 @@ import {
   HOUR,
   MINUTE,
   noteAssignment,
+  noteEntry,
   removeService,
   SECOND,
   setService,
@@ -214,6 +215,23 @@ test(
     first.handset.setSignal(true);
     await first.waitUntilSent();
     expect(await conflicts(rig)).toEqual([]);
+    expect(await rig.audit()).toEqual(NOTHING_AMISS);
+  }),
+);
+
+test(
+  "a shift's note that was deleted on one phone is a conflict when the other ends the shift with it",
+  withRig(async (rig) => {
+    const [first, second] = await twoPhones(rig, 0);
+    const [shiftId] = Object.keys(first.state.journal.work.entries);
+    await first.tap(noteEntry(shiftId, 'Meant for another day'));
+    await first.waitUntilSent();
+    await second.refresh();
+    await first.tap(noteEntry(shiftId, ''));
+    await first.waitUntilSent();
+    await second.tap(endShift);
+    await second.waitUntilSent();
+    expect(await conflicts(rig)).toMatchObject([{ entityId: shiftId }]);
     expect(await rig.audit()).toEqual(NOTHING_AMISS);
   }),
 );

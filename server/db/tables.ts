@@ -141,7 +141,7 @@ export interface AssignmentRecordRow extends Received {
 }
 
 /** A shift, break or activity. The stretches of an assignment are in its record. */
-export interface TimeEntryRow extends Received, Omit<Origin, 'basedOn'> {
+export interface TimeEntryRow extends Received, Pick<Origin, 'deviceId' | 'revision'> {
   id: string;
   /** The date of `start` in the organisation's time zone. If that is wrong, the day of arrival. */
   day: Day;
@@ -150,6 +150,7 @@ export interface TimeEntryRow extends Received, Omit<Origin, 'basedOn'> {
   end: Instant | null;
   /** `Origin['basedOn']` */
   basedOn: Json | null;
+  tookBack: Bit;
   /** `Flag[]` */
   flags: Json;
   /** `TimeEntry` */

@@ -1,6 +1,6 @@
 import { byId, upsert } from '../db/batches';
 import { ownRows } from '../db/lookups';
-import type { TimeEntryRow } from '../db/tables';
+import { toBit, type TimeEntryRow } from '../db/tables';
 import { ApiError } from '../http/apiError';
 import { dayAndFlagsOf, toEntryPayload } from '../records/entry';
 import type { Arrival } from './delivery';
@@ -22,7 +22,7 @@ export async function applyTimeEntries(
 
   const rows: TimeEntryRow[] = [];
   for (const arrival of arrivals) {
-    const { entry, deviceId, revision, basedOn } = arrival.payload;
+    const { entry, deviceId, revision, basedOn, tookBack = false } = arrival.payload;
     const { id, kind, start, end = null } = entry;
     if (!round.admits(arrival, objectionTo(arrival))) continue;
     if (purged.has(id)) {
@@ -44,6 +44,7 @@ export async function applyTimeEntries(
       deviceId,
       revision,
       basedOn: basedOn ? JSON.stringify(basedOn) : null,
+      tookBack: toBit(tookBack),
       flags: JSON.stringify(flags),
       entry: JSON.stringify(entry),
     };

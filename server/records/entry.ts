@@ -1,6 +1,7 @@
 import {
   hasWrongDate,
   isOverlong,
+  originIn,
   type Day,
   type Origin,
   type TimeEntry,
@@ -29,12 +30,8 @@ export function dayAndFlagsOf(
   };
 }
 
-export function toEntryPayload({
-  entry,
-  deviceId,
-  revision,
-  basedOn,
-}: TimeEntryRow): TimeEntryPayload {
-  const history = basedOn ? (JSON.parse(basedOn) as Origin['basedOn']) : undefined;
-  return { entry: JSON.parse(entry) as TimeEntry, deviceId, revision, basedOn: history };
+export function toEntryPayload(row: TimeEntryRow): TimeEntryPayload {
+  const basedOn = row.basedOn ? (JSON.parse(row.basedOn) as Origin['basedOn']) : undefined;
+  const origin = originIn({ ...row, basedOn, tookBack: !!row.tookBack });
+  return { entry: JSON.parse(row.entry) as TimeEntry, ...origin };
 }

@@ -31,6 +31,14 @@ export async function workShift(rig: Rig, carer: Carer, end: number): Promise<vo
   if (carer.isSignedIn && dice.chance(0.95)) await carer.tap(endShift);
   await sleep(dice.between(0, MINUTE));
   carer.handset.kill();
+  if (dice.chance(0.3)) await wakeInBackground(carer, dice);
+}
+
+async function wakeInBackground({ handset }: Carer, dice: Dice): Promise<void> {
+  await sleep(dice.between(MINUTE, 30 * MINUTE));
+  void handset.boot().sendInBackground();
+  await sleep(dice.between(0, 30 * SECOND));
+  handset.kill();
 }
 
 /** Kills are aimed at the writes of a tap, and most of all at those of a signing. */

@@ -46,6 +46,7 @@ const reshape = script(
       where flags <> '[]';
 
     alter table "timeEntries" add column "basedOn" text;
+    alter table "timeEntries" add column "tookBack" integer not null default 0;
     alter table "timeEntries" add column "receivedAt" ${text} not null default '';
     create index "breaksByEnd" on "timeEntries" ("orgId", "employeeId", "end", start)
       where kind = 'break';
