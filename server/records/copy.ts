@@ -4,6 +4,7 @@ import {
   isSameClient,
   withCopy,
   withGivenCopy,
+  worded,
   type AssignmentPayload,
   type AssignmentRecord,
   type ServiceCatalogItem,
@@ -27,7 +28,11 @@ export function completeCopy(
   const begun = earlier?.status === 'planned' ? undefined : earlier;
   const followed = begun && plan ? followingPlan(begun, plan, catalogue) : begun;
   const source = payload.client ? payload : followed;
-  if (!source?.client) return plan ? withCopy(payload, plan, catalogue) : payload;
+  if (!source?.client) {
+    if (plan) return withCopy(payload, plan, catalogue);
+    // The assignment is purged, so only the catalogue can add anything.
+    return { ...payload, services: payload.services.map((each) => worded(each, catalogue)) };
+  }
 
   const { client, planned } = source;
   const id = plan && isSameClient(client, plan.client) ? plan.client.id : client.id;

@@ -95,7 +95,8 @@ export function withPlanned(
   return withOmissions({ ...record, planned, services });
 }
 
-function worded<Service extends PlannedService>(
+/** Gives a service that lacks them its label and unit. */
+export function worded<Service extends PlannedService>(
   service: Service,
   known: readonly Pick<PlannedService, 'code' | 'label' | 'unit'>[],
 ): Service {

@@ -336,6 +336,15 @@ describe('afterwards', () => {
     expect(await feed()).toMatchObject([{ entityId: 'a1', clientId: 'c1', billable: true }]);
   });
 
+  test('so is one without its copy, with the wording of the catalogue', async () => {
+    const { db, anna, office } = await afterSending();
+    await purgeBefore(db, SCOPE);
+    await anna.send('/outbox', signedVisit('a1'));
+    expect(await rows(office, 'services')).toEqual([
+      expect.stringContaining(';wash;Ganzwaschung;1;flat;'),
+    ]);
+  });
+
   test('a visit can be planned for a time ahead, unless it was billed', async () => {
     const { db, office } = await afterSending(signedVisit('a1'));
     await purgeBefore(db, SCOPE);
