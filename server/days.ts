@@ -19,3 +19,9 @@ export function clockTimeOf(time: Instant | number, timeZone: string): string {
 export function dayPlus(day: Day, count: number): Day {
   return toInstant(toMillis(day) + count * DAY).slice(0, DAY_FORMAT.length);
 }
+
+/** The days that a phone may have cached. Yesterday is among them for a night tour. */
+export function daysOnPhones(now: number, timeZone: string): Day[] {
+  const today = dayOf(now, timeZone);
+  return [dayPlus(today, -1), today, dayPlus(today, 1)];
+}

@@ -1,5 +1,3 @@
-import type { Day } from '@social-care-shift/core';
-import { dayOf, dayPlus } from '../days';
 import { inBatches } from '../db/batches';
 import type { Database } from '../db/database';
 import type { ChangeNotice } from '../db/engine';
@@ -19,10 +17,4 @@ export async function announceChange(
     async (employeeIds) => [await db.announce(tx, { ...change, employeeIds })],
     EMPLOYEES_PER_NOTICE,
   );
-}
-
-/** The days that a phone may have cached. Yesterday is among them for a night tour. */
-export function daysOnPhones(now: number, timeZone: string): Day[] {
-  const today = dayOf(now, timeZone);
-  return [dayPlus(today, -1), today, dayPlus(today, 1)];
 }

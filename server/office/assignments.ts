@@ -9,7 +9,7 @@ import type { Server } from '../http/server';
 import { FLAGS } from '../outbox/flags';
 import { catalogueFor } from '../plan/catalogue';
 import { fromCopy, plannedServicesOf, toAssignment } from '../plan/present';
-import { counts, loadVisits } from '../records/visit';
+import { stillCounts, loadVisits } from '../records/visit';
 
 const officeAssignmentSchema = assignmentSchema.omit({ record: true }).extend({
   cancelled: z.boolean(),
@@ -49,7 +49,7 @@ export async function findAssignment(
   const [visit] = await loadVisits(db, orgId, [id]);
   const { plan, records = [] } = visit ?? {};
   records.sort((a, b) => b.billable - a.billable || compareText(a.employeeId, b.employeeId));
-  const recorded = records.find(counts);
+  const recorded = records.find(stillCounts);
   const assignment = plan
     ? toAssignment(plan, await catalogueFor(db, orgId, plannedServicesOf(plan)))
     : recorded && fromCopy(recorded);

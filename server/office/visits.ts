@@ -10,7 +10,7 @@ import type { Queries, Tables } from '../db/tables';
 import type { Flag } from '../outbox/flags';
 
 /** One carer's record of a visit. Exports and printed pages show it without a look at the plan. */
-export interface Visit {
+export interface RecordedVisit {
   assignmentId: string;
   employeeId: string;
   /** The billing day. */
@@ -28,7 +28,7 @@ export interface Visit {
 export async function visitsWhere(
   query: Queries,
   condition: ExpressionOrFactory<Tables, 'assignmentRecords', SqlBool>,
-): Promise<Visit[]> {
+): Promise<RecordedVisit[]> {
   const rows = await query
     .selectFrom('assignmentRecords')
     .select(['assignmentId', 'employeeId', 'day', 'payload', 'billable', 'missed', 'flags'])

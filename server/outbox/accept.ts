@@ -44,7 +44,7 @@ export async function acceptAll(scope: WriteScope, deliveries: Delivery[]): Prom
   let cursor: string | undefined;
   for (const distinct of inRounds(deliveries.filter((delivery) => !errors.has(delivery)))) {
     const round = new Round(scope, distinct);
-    cursor = (await play(round)) ?? cursor;
+    cursor = (await applyRound(round)) ?? cursor;
     for (const [delivery, error] of round.refusals) errors.set(delivery, error);
   }
   return { errors, cursor: cursor ?? (await lastCursor(tx, orgId)) };
@@ -65,7 +65,7 @@ function* inRounds(deliveries: Delivery[]): Generator<Delivery[]> {
 }
 
 /** Returns the cursor of the items' last event, if they have one. */
-async function play(round: Round): Promise<string | undefined> {
+async function applyRound(round: Round): Promise<string | undefined> {
   const { scope } = round;
   const fresh = await withoutReceipts(round);
   for (const kind of Object.keys(APPLY) as Entity[]) await applyKind(round, kind, fresh);

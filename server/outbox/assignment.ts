@@ -7,15 +7,15 @@ import { catalogueFor } from '../plan/catalogue';
 import { isOrWasOwner } from '../plan/ownership';
 import { plannedServicesOf, toVisitPlan } from '../plan/present';
 import { completeCopy } from '../records/copy';
-import { fitsCatalogue, flagRecords, type Case } from '../records/flagging';
+import { fitsCatalogue, flagRecords, type VisitAndRecord } from '../records/flagging';
 import { saveRecords } from '../records/save';
 import {
-  counts,
+  stillCounts,
   loadVisits,
   putRecord,
   recordBy,
-  toKept,
-  type Kept,
+  toVisitRecord,
+  type VisitRecord,
   type Visit,
 } from '../records/visit';
 import type { Arrival } from './delivery';
@@ -32,9 +32,9 @@ interface Known {
   catalogue: CatalogueRow[];
 }
 
-interface Replacement extends Case {
+interface Replacement extends VisitAndRecord {
   arrival: Item;
-  replaced: Kept | undefined;
+  replaced: VisitRecord | undefined;
 }
 
 export async function applyAssignments(round: Round, arrivals: Item[]): Promise<void> {
@@ -45,7 +45,7 @@ export async function applyAssignments(round: Round, arrivals: Item[]): Promise<
 
   for (const [index, { arrival, visit, record, replaced }] of replacements.entries()) {
     // The office need not hear of an extra visit that was discarded before it knew of it.
-    const isNews = visit.plan || replaced || counts(record);
+    const isNews = visit.plan || replaced || stillCounts(record);
     if (isNews && events[index]) {
       const clientId = record.payload.client ? record.clientId : visit.plan?.clientId;
       round.publish(arrival, { ...events[index], clientId, billable: !!record.billable });
@@ -99,7 +99,7 @@ function replacementBy(arrival: Item, round: Round, known: Known): Replacement |
   const isBilled = known.purged.get(id) || visit.records.some(({ billable }) => billable);
   const billable = toBit(payload.status === 'signed' && !isBilled);
   const given = { ...round.received(arrival), assignmentId: id, billable, payload };
-  const record = toKept(given, round.scope.timeZone, replaced?.tourDay ?? plan?.date);
+  const record = toVisitRecord(given, round.scope.timeZone, replaced?.tourDay ?? plan?.date);
   putRecord(visit, record);
   const mismatchesCatalogue = !fitsCatalogue(payload.services, known.catalogue);
   return { arrival, visit, record, replaced, mismatchesCatalogue };
@@ -112,7 +112,7 @@ function objectionTo(arrival: Item, visit: Visit, { purged }: Known): ApiError |
   const mayRecord = visit.plan
     ? isOrWasOwner(visit.plan, employeeId)
     : payload.client || isBlank || purged.has(visit.id);
-  if (!mayRecord && !(own && counts(own))) return notFound('assignment');
+  if (!mayRecord && !(own && stillCounts(own))) return notFound('assignment');
   if (!own || faults.length > 0 || !isSecondSignature(payload, own.payload)) return undefined;
   return new ApiError(409, 'already_signed', 'This assignment already has another signature.');
 }

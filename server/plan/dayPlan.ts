@@ -5,7 +5,7 @@ import { dayPlus } from '../days';
 import { byId } from '../db/batches';
 import type { Queries, TourRow } from '../db/tables';
 import { notFound } from '../http/apiError';
-import { counts, IS_UNFINISHED, loadVisits, recordBy, type Visit } from '../records/visit';
+import { stillCounts, IS_UNFINISHED, loadVisits, recordBy, type Visit } from '../records/visit';
 import { asSeenBy, isListedFor, isListedOn, toOwnRecord } from './ownView';
 import { toTour } from './present';
 import { timeEntriesOfDay } from './timeEntriesOfDay';
@@ -31,7 +31,7 @@ export async function readDayPlan(
     assignments,
     ...(await timeEntriesOfDay(db, carer, date)),
     cancelledAssignmentIds: unlisted
-      .filter((record) => record.tourDay < date && counts(record))
+      .filter((record) => record.tourDay < date && stillCounts(record))
       .map(({ assignmentId }) => assignmentId),
     withdrawals: await withdrawalsOf(db, carer, date, [...current, ...left]),
     unlistedRecords: unlisted.map((own) => ({ id: own.assignmentId, record: toOwnRecord(own) })),

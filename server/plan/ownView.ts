@@ -6,7 +6,7 @@ import {
 } from '@social-care-shift/core';
 import type { Carer } from '../auth/sessions';
 import type { CatalogueRow, Queries } from '../db/tables';
-import { counts, recordBy, type Kept, type Visit } from '../records/visit';
+import { stillCounts, recordBy, type VisitRecord, type Visit } from '../records/visit';
 import { catalogueFor } from './catalogue';
 import { wasOwner } from './ownership';
 import { fromCopy, plannedServicesOf, toAssignment } from './present';
@@ -14,13 +14,13 @@ import { fromCopy, plannedServicesOf, toAssignment } from './present';
 export function isListedFor({ employeeId }: Carer, visit: Visit): boolean {
   const own = recordBy(visit, employeeId);
   if (visit.plan?.cancelled) return own?.status === 'signed';
-  return visit.plan?.ownerEmployeeId === employeeId || (!!own && counts(own));
+  return visit.plan?.ownerEmployeeId === employeeId || (!!own && stillCounts(own));
 }
 
 /** Of a visit that was moved, only recorded work stays under the earlier day. */
 export function isListedOn(date: Day, carer: Carer, visit: Visit): boolean {
   const own = recordBy(visit, carer.employeeId);
-  return isListedFor(carer, visit) && (visit.plan?.day === date || (!!own && counts(own)));
+  return isListedFor(carer, visit) && (visit.plan?.day === date || (!!own && stillCounts(own)));
 }
 
 /** Visits that are listed for the carer, with no more than they may read. */
@@ -30,7 +30,9 @@ export async function asSeenBy(db: Queries, carer: Carer, listed: Visit[]): Prom
   return listed.flatMap((visit) => toOwnAssignment(carer, visit, catalogue) ?? []);
 }
 
-export function toOwnRecord({ payload: { carer: _carer, ...payload } }: Kept): AssignmentPayload {
+export function toOwnRecord({
+  payload: { carer: _carer, ...payload },
+}: VisitRecord): AssignmentPayload {
   return withoutStrokes(payload);
 }
 

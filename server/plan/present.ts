@@ -8,7 +8,7 @@ import {
 } from '@social-care-shift/core';
 import type { SelectQueryBuilder } from 'kysely';
 import type { AssignmentRow, ClientRow, Queries, Tables, TourRow } from '../db/tables';
-import type { Kept } from '../records/visit';
+import type { VisitRecord } from '../records/visit';
 
 export type AssignmentWithClient = AssignmentRow & Omit<ClientRow, 'orgId' | 'id' | 'lastSentOn'>;
 
@@ -73,7 +73,7 @@ export function toAssignment(
 }
 
 /** An assignment made from a record alone. A client without an id gets the assignment's. */
-export function fromCopy(record: Kept): Omit<Assignment, 'record'> {
+export function fromCopy(record: VisitRecord): Omit<Assignment, 'record'> {
   const { status, client, planned, actualStart, actualEnd } = record.payload;
   const { id: clientId = record.assignmentId, displayName = '' } = client ?? {};
   const plannedStart = planned?.start ?? actualStart ?? record.receivedAt;

@@ -17,22 +17,22 @@ import { toBit, type AssignmentRow, type CatalogueRow } from '../db/tables';
 import { raisedFlags, type FlagChecks } from '../outbox/flags';
 import { toVisitPlan } from '../plan/present';
 import { breaksDuring, visitsDuring } from './spans';
-import { loadVisits, type Kept, type Visit } from './visit';
+import { loadVisits, type VisitRecord, type Visit } from './visit';
 
 /** One of the records of a visit. */
-export interface Case {
+export interface VisitAndRecord {
   visit: Visit;
-  record: Kept;
+  record: VisitRecord;
   mismatchesCatalogue: boolean;
 }
 
-/** The cases, with each record flagged by how the plan and its carer's other work stand now. */
-export async function flagRecords<Flagged extends Case>(
+/** Flags each record by how the plan and its carer's other work stand now. */
+export async function flagRecords<Flagged extends VisitAndRecord>(
   scope: WriteScope,
-  cases: Flagged[],
+  pairs: Flagged[],
 ): Promise<Flagged[]> {
-  const busy = await busyTimesAround(scope, cases);
-  return cases.map((each) => {
+  const busy = await busyTimesAround(scope, pairs);
+  return pairs.map((each) => {
     const { record } = each;
     const others = busy.get(record.employeeId)?.filter((time) => touches(time, record));
     const isWork = record.status !== 'planned';
@@ -51,12 +51,12 @@ export function fitsCatalogue(services: ServiceRecord[], catalogue: CatalogueRow
   });
 }
 
-function isMissed({ visit: { plan }, record: { employeeId, payload } }: Case): boolean {
+function isMissed({ visit: { plan }, record: { employeeId, payload } }: VisitAndRecord): boolean {
   if (!payload.missed || !plan) return !!payload.missed;
   return plan.ownerEmployeeId === employeeId && isStillMissed(payload, toVisitPlan(plan));
 }
 
-function againstPlan({ visit: { plan }, record }: Case, timeZone: string): FlagChecks {
+function againstPlan({ visit: { plan }, record }: VisitAndRecord, timeZone: string): FlagChecks {
   if (!plan) return { not_in_plan: true };
   const { client, missed } = record.payload;
   const { clientId: id, displayName } = plan;
@@ -71,7 +71,7 @@ function againstPlan({ visit: { plan }, record }: Case, timeZone: string): FlagC
 /** A night's visit that is a little early or late crosses midnight without having been moved. */
 const ON_TIME = 3 * HOUR;
 
-function isMoved(record: Kept, plan: AssignmentRow, timeZone: string): boolean {
+function isMoved(record: VisitRecord, plan: AssignmentRow, timeZone: string): boolean {
   const { day, tourDay } = record;
   const { actualStart: start, planned } = record.payload;
   if (!start) return planned?.start !== plan.plannedStart;
@@ -81,13 +81,16 @@ function isMoved(record: Kept, plan: AssignmentRow, timeZone: string): boolean {
   return day !== dayOf(plan.plannedStart, timeZone) && apart(start, plan.plannedStart) > ON_TIME;
 }
 
-function doubtsAboutWork({ visit, record, mismatchesCatalogue }: Case, busy: Period[]): FlagChecks {
+function doubtsAboutWork(
+  { visit, record, mismatchesCatalogue }: VisitAndRecord,
+  busy: Period[],
+): FlagChecks {
   const { timeEntries, planned } = record.payload;
   const receivedAt = toMillis(record.receivedAt);
   const closed = timeEntries.filter(({ end }) => end);
   // An extra visit is planned to take no time.
   const { start = record.receivedAt, end = start } = planned ?? {};
-  const isRival = ({ employeeId, status }: Kept): boolean =>
+  const isRival = ({ employeeId, status }: VisitRecord): boolean =>
     employeeId !== record.employeeId && status !== 'planned';
   return {
     // A signed record is not billable only if another one is, though that may have been purged.
@@ -103,15 +106,18 @@ function doubtsAboutWork({ visit, record, mismatchesCatalogue }: Case, busy: Per
 
 type BusyTime = Period & { visitId?: string };
 
-function touches({ visitId, start, end = start }: BusyTime, record: Kept): boolean {
+function touches({ visitId, start, end = start }: BusyTime, record: VisitRecord): boolean {
   if (!record.start || visitId === record.assignmentId) return false;
   return record.payload.timeEntries.some((own) => own.start < end && start < (own.end ?? start));
 }
 
-/** By carer, the breaks and the stretches of visits near the cases, which need not be saved yet. */
-async function busyTimesAround(scope: WriteScope, cases: Case[]): Promise<Map<string, BusyTime[]>> {
-  const spans = cases.map(({ record }) => record);
-  const known = new Map(cases.map(({ visit }) => [visit.id, visit]));
+/** By carer, the breaks and the stretches of visits near these records, saved or not. */
+async function busyTimesAround(
+  scope: WriteScope,
+  pairs: VisitAndRecord[],
+): Promise<Map<string, BusyTime[]>> {
+  const spans = pairs.map(({ record }) => record);
+  const known = new Map(pairs.map(({ visit }) => [visit.id, visit]));
   const nearIds = (await visitsDuring(scope, spans)).filter((id) => !known.has(id));
   const visits = [...known.values(), ...(await loadVisits(scope.tx, scope.orgId, nearIds))];
 

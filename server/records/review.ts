@@ -5,7 +5,7 @@ import { appendEvents, type NewEvent } from '../office/feed/events';
 import { catalogueFor } from '../plan/catalogue';
 import { fitsCatalogue, flagRecords } from './flagging';
 import { saveRecords } from './save';
-import { counts, loadVisits, type Kept, type Visit } from './visit';
+import { stillCounts, loadVisits, type VisitRecord, type Visit } from './visit';
 
 /**
  * Flags the stored records of these assignments anew, and tells the office of each that changes.
@@ -14,7 +14,7 @@ import { counts, loadVisits, type Kept, type Visit } from './visit';
 export function reviewVisits(scope: WriteScope, ids: Iterable<string>): Promise<string[]> {
   return inBatches(new Set(ids), async (batch) => {
     const visits = await loadVisits(scope.tx, scope.orgId, await recordedAmong(scope, batch));
-    const recorded = visits.filter(({ records }) => records.some(counts));
+    const recorded = visits.filter(({ records }) => records.some(stillCounts));
     await appendEvents(scope, await flagAnew(scope, visits));
     return recorded.map(({ id }) => id);
   });
@@ -23,11 +23,11 @@ export function reviewVisits(scope: WriteScope, ids: Iterable<string>): Promise<
 /** Saves the records whose flags no longer hold, and returns their feed events. */
 export async function flagAnew(scope: WriteScope, visits: Visit[]): Promise<NewEvent[]> {
   // A later catalogue can clear a record, but casts no doubt on one that fitted when it came.
-  const isDoubted = ({ flags }: Kept): boolean => flags.includes('catalogue_mismatch');
+  const isDoubted = ({ flags }: VisitRecord): boolean => flags.includes('catalogue_mismatch');
   const doubted = visits.flatMap(({ records }) => records.filter(isDoubted));
   const services = doubted.flatMap(({ payload }) => payload.services);
   const catalogue = await catalogueFor(scope.tx, scope.orgId, services);
-  const cases = visits.flatMap((visit) =>
+  const pairs = visits.flatMap((visit) =>
     visit.records.map((record) => ({
       visit,
       record,
@@ -36,7 +36,7 @@ export async function flagAnew(scope: WriteScope, visits: Visit[]): Promise<NewE
     })),
   );
 
-  const changed = (await flagRecords(scope, cases)).flatMap(({ visit, record, before }) => {
+  const changed = (await flagRecords(scope, pairs)).flatMap(({ visit, record, before }) => {
     const gained = record.flags.some((flag) => !before.flags.includes(flag));
     if (gained) return { visit, record: { ...record, flaggedAt: toInstant(scope.now) } };
     const isSame = record.flags.length === before.flags.length && record.missed === before.missed;

@@ -2,7 +2,7 @@ import { inBatches, upsert } from '../db/batches';
 import type { WriteScope } from '../db/scope';
 import type { AssignmentRow } from '../db/tables';
 import type { NewEvent } from '../office/feed/events';
-import type { Case } from './flagging';
+import type { VisitAndRecord } from './flagging';
 import { putRecord, recordBy, type Visit } from './visit';
 
 const PROGRESS = ['status', 'actualStart', 'actualEnd', 'missed', 'version'] as const;
@@ -10,9 +10,9 @@ const PROGRESS = ['status', 'actualStart', 'actualEnd', 'missed', 'version'] as 
 /** Saves the records and lets their assignments follow. Returns each record's feed event. */
 export async function saveRecords(
   { tx }: WriteScope,
-  cases: Pick<Case, 'visit' | 'record'>[],
+  pairs: Pick<VisitAndRecord, 'visit' | 'record'>[],
 ): Promise<NewEvent[]> {
-  const written = cases.map(({ record }) => ({ record, data: JSON.stringify(record.payload) }));
+  const written = pairs.map(({ record }) => ({ record, data: JSON.stringify(record.payload) }));
   const rows = written.map(({ record, data }) => ({
     ...record,
     flags: JSON.stringify(record.flags),
@@ -20,8 +20,8 @@ export async function saveRecords(
   }));
   await upsert(tx, 'assignmentRecords', ['orgId', 'assignmentId', 'employeeId'], rows);
 
-  for (const { visit, record } of cases) putRecord(visit, record);
-  const progressed = [...new Set(cases.map(({ visit }) => visit))].flatMap(withProgress);
+  for (const { visit, record } of pairs) putRecord(visit, record);
+  const progressed = [...new Set(pairs.map(({ visit }) => visit))].flatMap(withProgress);
   await inBatches(progressed, (batch) =>
     tx
       .insertInto('assignments')

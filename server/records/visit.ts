@@ -19,7 +19,7 @@ import { selectAssignments, type AssignmentWithClient } from '../plan/present';
 export const IS_UNFINISHED = sql<boolean>`status in ('in_progress', 'paused', 'ended')`;
 
 /** A record's row, with its JSON read. */
-export interface Kept extends Omit<AssignmentRecordRow, 'flags' | 'payload'> {
+export interface VisitRecord extends Omit<AssignmentRecordRow, 'flags' | 'payload'> {
   flags: Flag[];
   payload: StoredRecord;
 }
@@ -28,7 +28,7 @@ export interface Kept extends Omit<AssignmentRecordRow, 'flags' | 'payload'> {
 export interface Visit {
   id: string;
   plan: AssignmentWithClient | undefined;
-  records: Kept[];
+  records: VisitRecord[];
 }
 
 /** One for each id, in their order, also where nothing is stored. */
@@ -47,27 +47,34 @@ export async function loadVisits(db: Queries, orgId: string, ids: string[]): Pro
   return [...visits.values()];
 }
 
-export function recordBy({ records }: Visit, employeeId: string | undefined): Kept | undefined {
+export function recordBy(
+  { records }: Visit,
+  employeeId: string | undefined,
+): VisitRecord | undefined {
   return records.find((record) => record.employeeId === employeeId);
 }
 
-export function putRecord(visit: Visit, record: Kept): void {
+export function putRecord(visit: Visit, record: VisitRecord): void {
   const others = visit.records.filter(({ employeeId }) => employeeId !== record.employeeId);
   visit.records = [...others, record];
 }
 
 /** False for an undone start, a discarded visit, and a missed one that was planned anew. */
-export function counts({ status, missed }: Kept): boolean {
+export function stillCounts({ status, missed }: VisitRecord): boolean {
   return status !== 'planned' || !!missed;
 }
 
 type Given = Pick<
-  Kept,
+  VisitRecord,
   'orgId' | 'assignmentId' | 'employeeId' | 'billable' | 'receivedAt' | 'payload'
 >;
 
 /** A record with the columns that follow from its payload, not yet flagged. */
-export function toKept(given: Given, timeZone: string, dayIfBlank: Day | undefined): Kept {
+export function toVisitRecord(
+  given: Given,
+  timeZone: string,
+  dayIfBlank: Day | undefined,
+): VisitRecord {
   const { payload, receivedAt } = given;
   const { planned, timeEntries } = payload;
   const calendar = (time: string): Day => dayOf(time, timeZone);

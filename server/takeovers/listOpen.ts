@@ -1,7 +1,7 @@
 import type { OpenTakeovers } from '@social-care-shift/core';
 import type { Carer } from '../auth/sessions';
-import { daysOnPhones } from '../chat/announce';
 import type { Context } from '../context';
+import { daysOnPhones } from '../days';
 import { byId } from '../db/batches';
 import type { AssignmentRow } from '../db/tables';
 import { movesWithTour } from '../plan/ownership';

@@ -1,6 +1,6 @@
 import { isStillDue } from '@social-care-shift/core';
 import type { Carer } from '../auth/sessions';
-import { daysOnPhones } from '../chat/announce';
+import { daysOnPhones } from '../days';
 import type { AssignmentRow, Queries } from '../db/tables';
 
 /** The names of the carer's team, by id and with their own. Those without a team form one. */

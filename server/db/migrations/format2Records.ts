@@ -5,7 +5,7 @@ import {
   type StoredRecord,
 } from '@social-care-shift/core';
 import { toVisitPlan } from '../../plan/present';
-import { toKept } from '../../records/visit';
+import { toVisitRecord } from '../../records/visit';
 import { byId, upsert } from '../batches';
 import { rowsWith } from '../lookups';
 import type { WriteScope } from '../scope';
@@ -73,7 +73,7 @@ function toRow(
   payload: StoredRecord,
   receivedAt: string,
 ): AssignmentRecordRow {
-  const record = toKept(
+  const record = toVisitRecord(
     { orgId, assignmentId, employeeId, billable, receivedAt, payload },
     timeZone,
     day,

@@ -8,7 +8,7 @@ import {
 } from '@social-care-shift/core';
 import { localTime, perCarer, type Carer, type Page } from './pages';
 import type { Entry } from './recorded';
-import { listed, type Columns, type Row, type Table } from './table';
+import { flagsCell, type Columns, type Row, type Table } from './table';
 import { workDaysOf } from './workDays';
 
 const COLUMNS = {
@@ -64,7 +64,7 @@ function dayRow(page: Page, carer: Carer, entries: Entry[]): Row<typeof COLUMNS>
     shift_minutes: totals.shiftMinutes,
     break_minutes: totals.breakMinutes,
     worked_minutes: totals.workedMinutes,
-    flags: listed([
+    flags: flagsCell([
       ...flagsOf(shifts),
       ...flagsOf(ofKind(entries, 'break')),
       ...entries.flatMap(({ flags }) => flags.filter((flag) => ABOUT_TIME.includes(flag))),

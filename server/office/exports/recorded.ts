@@ -1,6 +1,6 @@
 import { byStart, type Day, type Instant, type TimeEntry } from '@social-care-shift/core';
 import type { Flag } from '../../outbox/flags';
-import { visitsWhere, type Visit } from '../visits';
+import { visitsWhere, type RecordedVisit } from '../visits';
 import { onPage, type Page } from './pages';
 
 /** A shift, break, activity or stretch of a visit, with what the gateway knows about it. */
@@ -13,7 +13,7 @@ export interface Entry extends TimeEntry {
   client?: string;
 }
 
-export function visitsOn(page: Page): Promise<Visit[]> {
+export function visitsOn(page: Page): Promise<RecordedVisit[]> {
   return visitsWhere(page.query, onPage(page, 'assignmentRecords'));
 }
 
@@ -33,7 +33,13 @@ export async function entriesOn(page: Page): Promise<Entry[]> {
     .sort(byStart);
 }
 
-export function stretchesOf({ record, assignmentId, day, flags, receivedAt }: Visit): Entry[] {
+export function stretchesOf({
+  record,
+  assignmentId,
+  day,
+  flags,
+  receivedAt,
+}: RecordedVisit): Entry[] {
   const ofVisit = { assignmentId, day, flags, receivedAt, client: record.client?.displayName };
   return record.timeEntries.map((stretch) => ({ note: record.note, ...stretch, ...ofVisit }));
 }

@@ -1,8 +1,8 @@
 import { totalMinutes } from '@social-care-shift/core';
-import { signerOf, type Visit } from '../visits';
+import { signerOf, type RecordedVisit } from '../visits';
 import { localTime, pagesOf, perCarer, type Page } from './pages';
 import { visitsOn } from './recorded';
-import { listed, yesOrNo, type Columns, type Row, type Table } from './table';
+import { flagsCell, yesOrNo, type Columns, type Row, type Table } from './table';
 
 const COLUMNS = {
   date: 'day',
@@ -38,7 +38,10 @@ export const servicesTable: Table = {
   },
 };
 
-function serviceRows(page: Page, { assignmentId, record, flags }: Visit): Row<typeof COLUMNS>[] {
+function serviceRows(
+  page: Page,
+  { assignmentId, record, flags }: RecordedVisit,
+): Row<typeof COLUMNS>[] {
   const { client, carer, signature, timeEntries } = record;
   const [start, end] = [localTime(page, record.actualStart), localTime(page, record.actualEnd)];
   const minutes = totalMinutes(timeEntries, page.now);
@@ -58,7 +61,7 @@ function serviceRows(page: Page, { assignmentId, record, flags }: Visit): Row<ty
     signature_status: signature?.status,
     signer: signerOf(signature),
     edited: yesOrNo(timeEntries.some(({ edited }) => edited)),
-    flags: listed(flags),
+    flags: flagsCell(flags),
     note: record.note,
     hash: signature?.contentHash,
     minutes,

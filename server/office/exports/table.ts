@@ -15,7 +15,7 @@ export interface Table {
   rowsOf: (scope: Scope) => AsyncIterable<Row<Columns>[]>;
 }
 
-export function listed(flags: string[]): string {
+export function flagsCell(flags: string[]): string {
   return [...new Set(flags)].join(' ');
 }
 

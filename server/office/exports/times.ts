@@ -1,7 +1,7 @@
 import { minutesOf, totalSeconds } from '@social-care-shift/core';
 import { localTime, perCarer, type Carer, type Page } from './pages';
 import type { Entry } from './recorded';
-import { listed, yesOrNo, type Columns, type Row, type Table } from './table';
+import { flagsCell, yesOrNo, type Columns, type Row, type Table } from './table';
 import { workDaysOf } from './workDays';
 
 const COLUMNS = {
@@ -41,7 +41,7 @@ function timeRow(page: Page, carer: Carer, entry: Entry): Row<typeof COLUMNS> {
     end: localTime(page, entry.end),
     minutes: minutesOf(entry, page.now),
     edited: yesOrNo(entry.edited),
-    flags: listed(entry.flags),
+    flags: flagsCell(entry.flags),
     note: entry.note,
     seconds: totalSeconds([entry], page.now),
   };

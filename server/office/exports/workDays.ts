@@ -1,6 +1,6 @@
 import { byStart, hasOverlap, workDayOf, type Day, type TimeEntry } from '@social-care-shift/core';
 import { dayOf, dayPlus } from '../../days';
-import { visitsWhere, type Visit } from '../visits';
+import { visitsWhere, type RecordedVisit } from '../visits';
 import { END_OF_TIME, pagesOf, perCarer, type DatedTable, type Page, type Scope } from './pages';
 import { entriesOn, lastArrival, stretchesOf, visitsOn, type Entry } from './recorded';
 
@@ -14,7 +14,7 @@ export interface WorkDay {
   /** All that belongs to this work day, in the order in which each carer began it. */
   entries: Entry[];
   /** The visits that are billed under this day. */
-  visits: Visit[];
+  visits: RecordedVisit[];
 }
 
 /** Also yields the days on which only `furtherTables` have rows. */

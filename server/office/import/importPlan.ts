@@ -1,7 +1,7 @@
 import type { Organisation } from '../../auth/organisations';
-import { announceChange, daysOnPhones } from '../../chat/announce';
+import { announceChange } from '../../chat/announce';
 import type { Context } from '../../context';
-import { dayOf } from '../../days';
+import { dayOf, daysOnPhones } from '../../days';
 import type { Database } from '../../db/database';
 import type { WriteScope } from '../../db/scope';
 import { ApiError, inOneLine } from '../../http/apiError';

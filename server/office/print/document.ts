@@ -3,7 +3,7 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Organisation } from '../../auth/organisations';
 import { sha256 } from '../../hashing';
-import type { Visit } from '../visits';
+import type { RecordedVisit } from '../visits';
 import { html, Markup } from './html';
 import { STYLES } from './styles';
 import { wordingIn, type Language, type Wording } from './wording';
@@ -121,6 +121,6 @@ export function strokesOf({ status, strokesSvg = '' }: Signature, t: Wording): M
 }
 
 /** Whether what is stored still has the hash that was signed. */
-export function verifies({ assignmentId, record }: Visit): boolean {
+export function verifies({ assignmentId, record }: RecordedVisit): boolean {
   return record.signature?.contentHash === sha256(signedContent(assignmentId, record));
 }

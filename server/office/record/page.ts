@@ -2,11 +2,11 @@ import type { Signature } from '@social-care-shift/core';
 import { fact, strokesOf, verifies, type Paper, type Printing } from '../print/document';
 import { html, type Markup } from '../print/html';
 import type { Wording } from '../print/wording';
-import { signerOf, type Visit } from '../visits';
+import { signerOf, type RecordedVisit } from '../visits';
 import { servicesTable, timesTable } from './tables';
 
 /** It goes to clients and insurers, so the carer's note to the office is not on it. */
-export function recordPaper(visit: Visit, { t, now }: Printing): Paper {
+export function recordPaper(visit: RecordedVisit, { t, now }: Printing): Paper {
   const { assignmentId, record } = visit;
   const { client, signature, actualStart = visit.receivedAt } = record;
   return {
@@ -30,12 +30,12 @@ export function recordPaper(visit: Visit, { t, now }: Printing): Paper {
   };
 }
 
-function alertsOf(visit: Visit, t: Wording): string[] {
+function alertsOf(visit: RecordedVisit, t: Wording): string[] {
   if (!visit.record.signature) return [t.unsigned];
   return [...(visit.billable ? [] : [t.notBillable]), ...(verifies(visit) ? [] : [t.differs])];
 }
 
-function parties({ assignmentId, record }: Visit, t: Wording): Markup {
+function parties({ assignmentId, record }: RecordedVisit, t: Wording): Markup {
   const { client, carer, planned } = record;
   const plan = planned
     ? `${t.plannedFor}: ${t.momentOf(planned.start)} – ${t.clockOf(planned.end)}`
@@ -47,7 +47,7 @@ function parties({ assignmentId, record }: Visit, t: Wording): Markup {
   </dl>`;
 }
 
-function flagList({ flags }: Visit, t: Wording): Markup | false {
+function flagList({ flags }: RecordedVisit, t: Wording): Markup | false {
   const items = flags.map((flag) => html`<li>${t.flag[flag]}</li>`);
   return (
     items.length > 0 &&

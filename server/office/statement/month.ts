@@ -2,7 +2,7 @@ import type { Day } from '@social-care-shift/core';
 import { sql, type RawBuilder } from 'kysely';
 import { dayPlus } from '../../days';
 import type { Queries } from '../../db/tables';
-import { visitsWhere, type Visit } from '../visits';
+import { visitsWhere, type RecordedVisit } from '../visits';
 
 /** `YYYY-MM` */
 export type Month = string;
@@ -14,7 +14,7 @@ interface Scope {
 }
 
 /** A client whose name a carer typed has no id. */
-type BilledClient = { id: string } | { visits: Visit[] };
+type BilledClient = { id: string } | { visits: RecordedVisit[] };
 
 export function daysOf(month: Month): Day[] {
   const days = Array.from({ length: 31 }, (_, index) => dayPlus(`${month}-01`, index));
@@ -37,7 +37,7 @@ export async function billedClients(scope: Scope, onlyId?: string): Promise<Bill
   return onlyId ? known : [...known, ...(await typedClients(scope))];
 }
 
-export async function visitsOf(scope: Scope, client: BilledClient): Promise<Visit[]> {
+export async function visitsOf(scope: Scope, client: BilledClient): Promise<RecordedVisit[]> {
   if ('visits' in client) return client.visits;
   return visitsWhere(scope.query, (eb) => eb('clientId', '=', client.id).and(inMonth(scope)));
 }
@@ -46,7 +46,7 @@ async function typedClients(scope: Scope): Promise<BilledClient[]> {
   const visits = await visitsWhere(scope.query, (eb) =>
     eb('clientId', 'is', null).and(inMonth(scope)),
   );
-  const nameOf = ({ record }: Visit): string | undefined => record.client?.displayName;
+  const nameOf = ({ record }: RecordedVisit): string | undefined => record.client?.displayName;
   const names = new Set(visits.filter(({ billable }) => billable).map(nameOf));
   return [...names].map((name) => ({ visits: visits.filter((visit) => nameOf(visit) === name) }));
 }

@@ -2,12 +2,12 @@ import { isUnfinished, totalMinutes, type Signature } from '@social-care-shift/c
 import { fact, strokesOf, tableHead, verifies, type Paper, type Printing } from '../print/document';
 import { html, type Markup } from '../print/html';
 import type { Wording } from '../print/wording';
-import { signerOf, type Visit } from '../visits';
+import { signerOf, type RecordedVisit } from '../visits';
 import type { Month } from './month';
 import { servicesByDay } from './servicesByDay';
 
 /** `all` are one client's records of the month. It counts the billable ones, as `services` does. */
-export function statementPaper(month: Month, all: Visit[], printing: Printing): Paper {
+export function statementPaper(month: Month, all: RecordedVisit[], printing: Printing): Paper {
   const { t, now } = printing;
   const visits = all.filter(({ billable }) => billable);
   const id = visits[0]?.record.client?.id;
@@ -37,23 +37,23 @@ export function statementPaper(month: Month, all: Visit[], printing: Printing): 
 }
 
 /** Begun, and not yet completed by anybody. */
-function stillToBill(all: Visit[]): Visit[] {
+function stillToBill(all: RecordedVisit[]): RecordedVisit[] {
   const billed = new Set(all.filter(({ billable }) => billable).map((each) => each.assignmentId));
   return all.filter(
     ({ record, assignmentId }) => isUnfinished(record) && !billed.has(assignmentId),
   );
 }
 
-function alertAbout(visits: Visit[], alert: string, t: Wording): string[] {
+function alertAbout(visits: RecordedVisit[], alert: string, t: Wording): string[] {
   const named = visits.map((visit) => `${dateOf(visit, t)} (${visit.assignmentId})`);
   return named.length > 0 ? [`${alert} ${named.join(', ')}`] : [];
 }
 
-function dateOf({ record, receivedAt }: Visit, t: Wording): string {
+function dateOf({ record, receivedAt }: RecordedVisit, t: Wording): string {
   return t.shortDateOf(record.actualStart ?? receivedAt);
 }
 
-function visitsTable(visits: Visit[], printing: Printing): Markup {
+function visitsTable(visits: RecordedVisit[], printing: Printing): Markup {
   const { t } = printing;
   return html`<h2>${t.statement.visits}</h2>
     <table class="visits">
@@ -64,7 +64,7 @@ function visitsTable(visits: Visit[], printing: Printing): Markup {
     </table>`;
 }
 
-function visitRow(visit: Visit, { t, now }: Printing): Markup {
+function visitRow(visit: RecordedVisit, { t, now }: Printing): Markup {
   const { timeEntries, services, carer, signature } = visit.record;
   const spans = timeEntries.map(
     ({ start, end }) => html`<div>${t.clockOf(start)} – ${end && t.clockOf(end)}</div>`,

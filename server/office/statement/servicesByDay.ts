@@ -1,7 +1,7 @@
 import { compareText, type Day, type ServiceRecord } from '@social-care-shift/core';
 import { html, type Markup } from '../print/html';
 import type { Wording } from '../print/wording';
-import type { Visit } from '../visits';
+import type { RecordedVisit } from '../visits';
 import { daysOf, type Month } from './month';
 
 /** Of the columns of days, so many lie under a service's total, and the rest under its name. */
@@ -13,7 +13,7 @@ interface Line extends Pick<ServiceRecord, 'code' | 'label' | 'unit' | 'quantity
 }
 
 /** The grid of the paper form that insurers know: a line per service, a column per day. */
-export function servicesByDay(month: Month, visits: Visit[], t: Wording): Markup {
+export function servicesByDay(month: Month, visits: RecordedVisit[], t: Wording): Markup {
   const days = daysOf(month);
   const headings = days.map((day) => html`<th class="${shadeOf(day)}">${day.slice(-2)}</th>`);
   return html`<h2>${t.statement.servicesByDay}</h2>
@@ -28,7 +28,7 @@ export function servicesByDay(month: Month, visits: Visit[], t: Wording): Markup
 }
 
 /** A code whose label or unit changed within the month has a line for each, as each was signed. */
-function linesOf(visits: Visit[]): Line[] {
+function linesOf(visits: RecordedVisit[]): Line[] {
   const lines = new Map<string, Line>();
   for (const { day, record } of visits) {
     for (const { code, label, unit, quantity } of record.services) {

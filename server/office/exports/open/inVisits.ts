@@ -1,7 +1,7 @@
 import { isUnfinished, toInstant, type StoredRecord } from '@social-care-shift/core';
-import type { Visit } from '../../visits';
+import type { RecordedVisit } from '../../visits';
 import { localTime, onPage, type Page } from '../pages';
-import { listed } from '../table';
+import { flagsCell } from '../table';
 import { editOf, findingsAbout, joined, type Finding, type Reason } from './finding';
 
 /** Having no record, these alone are told from the plan. */
@@ -36,7 +36,7 @@ export async function neverStarted(page: Page): Promise<Finding[]> {
   }));
 }
 
-export function inVisit(page: Page, visit: Visit): Finding[] {
+export function inVisit(page: Page, visit: RecordedVisit): Finding[] {
   const { employeeId, assignmentId: assignment, record, receivedAt: raisedAt } = visit;
   const about = { employeeId, assignment, client: record.client?.displayName, raisedAt };
   const { status, signature, missed, note } = record;
@@ -56,7 +56,9 @@ export function inVisit(page: Page, visit: Visit): Finding[] {
       ['note', note],
       ['edited', joined(', ', ...record.timeEntries.map((stretch) => editOf(page, stretch)))],
     ]),
-    ...findingsAbout({ ...about, raisedAt: visit.flaggedAt }, [['flagged', listed(visit.flags)]]),
+    ...findingsAbout({ ...about, raisedAt: visit.flaggedAt }, [
+      ['flagged', flagsCell(visit.flags)],
+    ]),
   ];
 }
 

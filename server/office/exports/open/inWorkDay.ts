@@ -1,8 +1,8 @@
-import { breakWarnings, workTotals, type Instant } from '@social-care-shift/core';
+import { breakWarnings, workTotals } from '@social-care-shift/core';
 import { outsideShifts } from '../days';
 import type { Page } from '../pages';
 import { lastArrival, type Entry } from '../recorded';
-import { listed } from '../table';
+import { flagsCell } from '../table';
 import { editOf, findingsAbout, nameOf, spanOf, type Finding } from './finding';
 
 /** `entries` are one carer's. */
@@ -23,7 +23,7 @@ function inEntry(page: Page, entry: Entry): Finding[] {
     ['shift_open', kind === 'shift' && !end && name],
     ['note', note && `${name}: ${note}`],
     ['edited', editOf(page, entry)],
-    ['flagged', flags.length > 0 && `${listed(flags)}: ${name}`],
+    ['flagged', flags.length > 0 && `${flagsCell(flags)}: ${name}`],
   ]);
 }
 
