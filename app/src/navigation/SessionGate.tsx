@@ -1,7 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { OverlayHost } from '../components';
-import { useLanguage } from '../hooks/useLanguage';
 import { SessionScope, useSessionManager } from '../hooks/useSession';
 import { useStartUp } from '../hooks/useStartUp';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
@@ -12,7 +11,7 @@ import {
 } from '../screens/startUp/startUpScreens';
 import { navigationThemeOf, useActiveTheme } from '../theme';
 import { CarerNavigator } from './CarerNavigator';
-import { InCurrentLanguage } from './InCurrentLanguage';
+import { InCurrentLanguage, useLanguage } from './InCurrentLanguage';
 import { TimeZoneWatch } from './TimeZoneWatch';
 
 const KEEP_PAGE_TITLE = { enabled: false };

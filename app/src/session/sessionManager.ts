@@ -1,6 +1,7 @@
 import type { Store } from '@reduxjs/toolkit';
 import type { Credentials, Tokens } from '@social-care-shift/core';
 import { asGatewayError } from '../backend/gatewayError';
+import type { Language } from '../i18n';
 import type { Device } from '../platform/device';
 import { UnreadableError } from '../storage/keyValue';
 import { planActions } from '../store/plan.slice';
@@ -17,13 +18,7 @@ import {
   writeDeviceSettings,
   writeTokens,
 } from './session.storage';
-import {
-  createSignInStore,
-  signInChanged,
-  type Language,
-  type Login,
-  type SignInState,
-} from './signIn.slice';
+import { createSignInStore, signInChanged, type Login, type SignInState } from './signIn.slice';
 
 export type SignInResult = 'signed_in' | 'wrong_credentials' | 'throttled' | 'unreachable';
 export type SignOutResult = 'signed_out' | 'storage_failed' | { blockedBy: number };

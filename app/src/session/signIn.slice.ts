@@ -1,7 +1,6 @@
 import { configureStore, createSlice, type PayloadAction, type Store } from '@reduxjs/toolkit';
 import type { Employee } from '@social-care-shift/core';
-
-export type Language = 'de' | 'en';
+import type { Language } from '../i18n';
 
 export interface Login {
   orgCode: string;

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useActiveTheme, useStyles, type TextColor, type Theme } from '../../theme';
 import { Icon } from './Icon';
@@ -71,6 +71,16 @@ export function Button({
   );
 }
 
+/** Shares the width among its children, and moves one to the next line before its label breaks. */
+export function ButtonRow({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles(stylesFor);
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
 const stylesFor = ({ colors, washes, radius, space, target }: Theme) =>
   StyleSheet.create({
     button: {
@@ -95,4 +105,6 @@ const stylesFor = ({ colors, washes, radius, space, target }: Theme) =>
     danger: { backgroundColor: washes.red },
     unfilled: { backgroundColor: colors.raised },
     faded: { opacity: 0.7 },
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+    cell: { flexGrow: 1, maxWidth: '100%' },
   });

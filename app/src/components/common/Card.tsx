@@ -74,6 +74,16 @@ export function CardRow({ label, value, children, first }: RowProps): ReactNode 
   );
 }
 
+/** The small capitals above a group of cards. */
+export function GroupLabel({ children }: { children: string }): ReactNode {
+  const styles = useStyles(stylesFor);
+  return (
+    <Text variant="small" color="muted" role="heading" style={styles.label}>
+      {children}
+    </Text>
+  );
+}
+
 const stylesFor = ({ colors, radius, space, target }: Theme) =>
   StyleSheet.create({
     card: {
@@ -98,4 +108,5 @@ const stylesFor = ({ colors, radius, space, target }: Theme) =>
     divided: { borderTopWidth: 1, borderColor: colors.border },
     heading: { paddingVertical: space.sm },
     group: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    label: { marginTop: space.sm, letterSpacing: 0.7, textTransform: 'uppercase' },
   });

@@ -1,11 +1,13 @@
+import { SECOND } from '@social-care-shift/core';
 import { createContext, useContext, type ReactNode } from 'react';
 import {
   PixelRatio,
-  Text as NativeText,
   StyleSheet,
+  Text as NativeText,
   type TextProps,
   type TextStyle,
 } from 'react-native';
+import { useNow } from '../../hooks/useNow';
 import { TYPE_SCALE, useStyles, type TextColor, type TextVariant, type Theme } from '../../theme';
 
 interface Props extends TextProps {
@@ -49,6 +51,11 @@ export function Text({
       ]}
     />
   );
+}
+
+/** A piece of text that redraws itself each second, and nothing around it. Put it inside a Text. */
+export function Ticking({ text }: { text: (now: number) => string }): ReactNode {
+  return text(useNow(SECOND));
 }
 
 const inksFor = ({ colors }: Theme): Record<string, TextStyle> =>

@@ -1,11 +1,17 @@
-import { createContext, useCallback, useContext, useRef, useState } from 'react';
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { t } from '../../i18n';
 import { useStyles, type Theme } from '../../theme';
-import { Button } from '../common/Button';
-import { ButtonRow } from '../common/ButtonRow';
+import { Button, ButtonRow } from '../common/Button';
 import { Text } from '../common/Text';
 import { Overlay, OverlayPanel } from './Overlay';
 

@@ -1,5 +1,9 @@
-import type { ActivityType } from '@social-care-shift/core';
-import { ACTIVITY_TYPES, stopActivity, totalSeconds } from '@social-care-shift/core';
+import {
+  ACTIVITY_TYPES,
+  stopActivity,
+  totalSeconds,
+  type ActivityType,
+} from '@social-care-shift/core';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useState, type ReactNode } from 'react';
@@ -7,10 +11,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { formatTimer } from '../../i18n/format';
-import { Button } from '../common/Button';
-import { ButtonRow } from '../common/ButtonRow';
-import { Text } from '../common/Text';
-import { Ticking } from '../common/Ticking';
+import { Button, ButtonRow } from '../common/Button';
+import { Text, Ticking } from '../common/Text';
 import { Choice } from '../forms/Choice';
 import { Sheet } from '../overlays/Sheet';
 import { activityView } from './activity.view';

@@ -1,8 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
-import { Banner, Button, useAsk, useNotify } from '../../components';
-import { useSyncNow } from '../../components/layout/StatusNotices';
+import { Banner, Button, useAsk, useNotify, useSyncNow } from '../../components';
 import { useSession, useSessionManager, useSyncStatus } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { useChat } from '../chat/ChatScope';

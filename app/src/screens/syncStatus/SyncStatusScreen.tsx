@@ -11,8 +11,8 @@ import {
   Screen,
   StatusNotices,
   useContentStyle,
+  useSyncNow,
 } from '../../components';
-import { useSyncNow } from '../../components/layout/StatusNotices';
 import { useAppSelector, useSyncStatus } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { OutboxCard } from './OutboxCard';

@@ -26,6 +26,7 @@ import {
   OverlongPrompt,
   Ticking,
   TileLine,
+  useOverlongEntry,
 } from '../../components';
 import { entrySubject, workDayIn } from '../../components/corrections/subjects';
 import { useRecording } from '../../components/recording/useRecording';
@@ -35,7 +36,6 @@ import { entryName, formatTimer } from '../../i18n/format';
 import { selectWorkTime } from '../../store/time.selectors';
 import { ShiftSummary } from './ShiftSummary';
 import { TimeLink } from './TimeLink';
-import { useOverlongEntry } from './useOverlongEntry';
 import { statusLine, type WorkLine } from './workTime.view';
 
 const LOOKS = {
