@@ -88,13 +88,13 @@ export function selectUnfinishedAssignments(state: RootState): CarerAssignment[]
     .sort(byPlan);
 }
 
-const byName = weakMapMemoize((days: PlanCache['days']) =>
-  [...clientsById(days).values()].sort((a, b) => a.displayName.localeCompare(b.displayName)),
+const byName = weakMapMemoize(({ days, kept }: PlanCache) =>
+  [...clientsById(days, kept).values()].sort((a, b) => a.displayName.localeCompare(b.displayName)),
 );
 
 /** The clients of the cached days. */
 export function selectClients({ plan }: RootState): Client[] {
-  return byName(plan.days);
+  return byName(plan);
 }
 
 /** Start takes what the screen showed. Resume catches up with what has changed since End. */

@@ -15,8 +15,10 @@ export const assignmentsById = weakMapMemoize(
 );
 
 export const clientsById = weakMapMemoize(
-  (days: PlanCache['days']): ReadonlyMap<string, Client> =>
-    new Map([...assignmentsById(days).values()].map(({ client }) => [client.id, client])),
+  (days: PlanCache['days'], kept: PlanCache['kept']): ReadonlyMap<string, Client> => {
+    const visits = [...Object.values(kept), ...assignmentsById(days).values()];
+    return new Map(visits.flatMap(({ client }) => (client ? [[client.id, client]] : [])));
+  },
 );
 
 /** An entry for another day or client describes another visit. */
@@ -41,7 +43,7 @@ export function briefingFor(
     !!source?.client && isSameClient(source.client, client);
   const own = [assignmentsById(days).get(id), former, entry].find(isTheirs);
   return {
-    client: clientsById(days).get(client.id ?? '') ?? own?.client,
+    client: clientsById(days, kept).get(client.id ?? '') ?? own?.client,
     notes: own?.notes,
     tourId: (former ?? entry)?.tourId,
   };

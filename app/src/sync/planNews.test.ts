@@ -6,7 +6,11 @@ import {
   undoStart,
   type Withdrawal,
 } from '@social-care-shift/core';
-import { selectAssignmentsOn, selectCopyToStart } from '../store/assignments.selectors';
+import {
+  selectAssignmentsOn,
+  selectClients,
+  selectCopyToStart,
+} from '../store/assignments.selectors';
 import { planActions } from '../store/plan.slice';
 import { plannedAssignment } from '../testing/fixtures';
 import { signedInPhone } from '../testing/testPhone';
@@ -188,4 +192,13 @@ test('a missed visit is open again once the office plans it for a new time', asy
   expect(visit().status).toBe('missed');
   await replan(plannedAssignment('a-1', 'Gisela Muster', '15:00'));
   expect(visit()).toMatchObject({ status: 'planned', plannedStart: '2027-01-06T14:00:00.000Z' });
+});
+
+test('the client of a withdrawn visit can have an extra one, with her care notes', async () => {
+  const { session, start, replan } = await setUp();
+  await start();
+  await replan(null, { reason: 'cancelled' });
+  const [{ id, displayName }] = selectClients(session.store.getState());
+  await session.recorder.apply(startAssignment('extra', { client: { id, displayName } }));
+  expect(shown(session, 'extra')).toMatchObject(AT_GISELAS);
 });

@@ -65,6 +65,7 @@ export function TodayScreen(): ReactNode {
             <Button kind="plain" label={t('today.backToToday')} onPress={() => pick(home)} />
           )}
           <WorkCard
+            date={date}
             progress={
               isHome && day.assignments.length > 0 ? progressOf(day.assignments) : undefined
             }

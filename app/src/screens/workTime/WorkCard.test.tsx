@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { startShift } from '@social-care-shift/core';
+import { act, screen } from '@testing-library/react-native';
 import { pickTime } from '../../testing/pickTime';
 import { renderApp, tap } from '../../testing/renderApp';
 import { local } from '../../testing/timeEntries';
@@ -51,6 +52,17 @@ test('ending an overlong shift asks for its true end, which reaches the office',
     entity: 'correction',
     payload: { kind: 'shift', date: '2027-01-06', end: new Date(local('14:00')).toISOString() },
   });
+});
+
+test('the summary of a shift left open since yesterday does not count today’s tour', async () => {
+  const { session } = await renderApp();
+  const evening = Date.parse('2027-01-05T18:00');
+  await act(() =>
+    session.recorder.apply((work, stamp) => startShift(work, { ...stamp, now: evening })),
+  );
+  await tap('End shift');
+  expect(screen.getByText('13 h 15 min')).toBeOnTheScreen();
+  expect(screen.queryByText('Assignments')).toBeNull();
 });
 
 test('a travel that ran for hours is asked about, also when a visit stopped it', async () => {

@@ -8,6 +8,7 @@ import {
   stopActivity,
   totalSeconds,
   workStatus,
+  type Day,
   type TimeEntry,
 } from '@social-care-shift/core';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -34,6 +35,7 @@ import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { entryName, formatTimer } from '../../i18n/format';
 import { selectWorkTime } from '../../store/time.selectors';
+import { dayOf } from '../../utils/calendar';
 import { ShiftSummary } from './ShiftSummary';
 import { TimeLink } from './TimeLink';
 import { statusLine, type WorkLine } from './workTime.view';
@@ -47,12 +49,13 @@ const LOOKS = {
 interface Props {
   /** The time of a day that the carer has picked, which then takes the place of today's. */
   pickedDay?: WorkLine;
-  /** How many of the shift's assignments are done, for its summary. */
+  /** The day that is shown, and how many of its assignments are done, for its shift's summary. */
+  date: Day;
   progress?: string;
 }
 
 /** Whether the carer is off, working or on break, and the buttons that change it. */
-export function WorkCard({ pickedDay, progress }: Props): ReactNode {
+export function WorkCard({ pickedDay, date, progress }: Props): ReactNode {
   const { record } = useRecording();
   const work = useAppSelector(selectWorkTime);
   const today = useAppSelector((state) => state.runtime.today);
@@ -68,8 +71,9 @@ export function WorkCard({ pickedDay, progress }: Props): ReactNode {
 
   async function finishShift() {
     const shift = runningEntry(work, 'shift');
+    if (!shift || !(await record(endShift))) return;
     // A night's assignments leave the list as its shift ends, so the summary keeps their count.
-    if (shift && (await record(endShift))) setEnded({ shiftId: shift.id, progress });
+    setEnded({ shiftId: shift.id, progress: dayOf(shift.start) === date ? progress : undefined });
   }
 
   return (
