@@ -16,7 +16,7 @@ import {
   type ThingState,
   type Work,
 } from '@social-care-shift/core';
-import { keyOf, keysOf, toOutboxItem, type OutboxItem, type SentItem } from './outbox';
+import { keyOf, toOutboxItem, type OutboxItem, type SentItem } from './outbox';
 
 /** One employee's work and outbox, which are stored together or not at all. */
 export interface Journal {
@@ -68,13 +68,14 @@ export function withWork(journal: Journal, work: Work, stamp: Stamp): Journal {
     const createdAt = toInstant(first + index);
     return toOutboxItem({ ...thing, id: stamp.newId(), createdAt, payload } as Snapshot);
   });
-  const replaced = keysOf(items);
+  const isReplaced = ({ entity, entityId }: OutboxItem): boolean =>
+    items.some((item) => item.entityId === entityId && item.entity === entity);
   return {
     ...journal,
     work,
     revision: revision + items.length,
     origins: { ...origins, ...originsOf(items) },
-    outbox: [...outbox.filter((item) => !replaced.has(keyOf(item))), ...items],
+    outbox: [...outbox.filter((item) => !isReplaced(item)), ...items],
   };
 }
 

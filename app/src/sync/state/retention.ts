@@ -80,9 +80,18 @@ export function withoutRecords(journal: Journal, ids: ReadonlySet<string>): Jour
   return keepOnly(journal, ({ entity, entityId }) => entity !== 'assignment' || !ids.has(entityId));
 }
 
+export function withoutThings(journal: Journal, things: readonly Thing[]): Journal {
+  const dropped = keysOf(things);
+  return {
+    ...journal,
+    work: keepThings(journal.work, (thing) => !dropped.has(keyOf(thing))),
+    origins: keepWhere(journal.origins, (_, key) => !dropped.has(key)),
+  };
+}
+
 function keepOnly(journal: Journal, keep: (thing: Thing) => boolean): Journal {
   const work = keepThings(journal.work, keep);
-  if (work === journal.work) return journal;
-  const dropped = keysOf(changedThings(work, journal.work));
-  return { ...journal, work, origins: keepWhere(journal.origins, (_, key) => !dropped.has(key)) };
+  return work === journal.work
+    ? journal
+    : withoutThings(journal, changedThings(work, journal.work));
 }

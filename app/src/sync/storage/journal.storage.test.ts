@@ -133,3 +133,14 @@ test('storage that a backlog has filled empties once the office has the backlog'
   await expect(disk.saveJournal(withoutOldWork(sent, '2027-01-20', later))).rejects.toThrow('Full');
   expect(storage.text).not.toContain('<svg');
 });
+
+test('an unsent time entry is stored once, and comes back with its origin', async () => {
+  const storage = new MemoryStorage();
+  const disk = await open(storage);
+  const journal = tap(disk.stored.journal, startActivity('travel'));
+
+  await disk.saveJournal(journal);
+
+  expect(storage.text.match(/travel/g)).toHaveLength(1);
+  expect((await open(storage)).stored.journal).toEqual(journal);
+});

@@ -1,4 +1,5 @@
 import {
+  hasThing,
   withoutStrokes,
   withStates,
   type AssignmentRecord,
@@ -8,14 +9,16 @@ import { mapValues } from '../../utils/tables';
 import { originsOf, type Journal } from '../state/journal';
 import {
   isSigned,
+  isUnanswered,
   keyOf,
   keysOf,
   oldestFirst,
   toOutboxItem,
   type Delivery,
+  type OutboxItem,
   type SignedSnapshot,
 } from '../state/outbox';
-import { withoutRecords } from '../state/retention';
+import { withoutThings } from '../state/retention';
 
 // A signed visit's item is written once, under a key of its own. So no tap rewrites a signature, and
 // no row grows towards the 2 MB beyond which Android can write it but never read it again.
@@ -29,10 +32,12 @@ export interface MainPart extends Journal {
 export function splitJournal(journal: Journal): { main: MainPart; signed: SignedSnapshot[] } {
   const [unsent, sent] = [journal.outbox.filter(isSigned), journal.sent.filter(isSigned)];
   const signedItems: MainPart['signedItems'] = {};
-  for (const { id, entity, entityId, createdAt, payload, ...standing } of [...unsent, ...sent]) {
-    if ('sentAt' in standing || standing.error || standing.attempts > 0) signedItems[id] = standing;
+  const tried = unsent.filter(({ error, attempts }) => error || attempts > 0);
+  for (const { id, entity, entityId, createdAt, payload, ...standing } of [...tried, ...sent]) {
+    signedItems[id] = standing;
   }
-  const rest = withoutRecords(journal, new Set(unsent.map(({ entityId }) => entityId)));
+  const entryItems = journal.outbox.filter((item) => tellsWholeEntry(item, journal));
+  const rest = withoutThings(journal, [...unsent, ...entryItems]);
   const main = {
     ...mapRecords(rest, withoutStrokes),
     outbox: journal.outbox.filter((item) => !isSigned(item)),
@@ -40,6 +45,16 @@ export function splitJournal(journal: Journal): { main: MainPart; signed: Signed
     signedItems,
   };
   return { main, signed: [...unsent, ...sent] };
+}
+
+/** Such a time entry is stored in its item alone, since every tap writes a backlog's entries again. */
+function tellsWholeEntry(item: OutboxItem, { work, origins }: Journal): boolean {
+  return (
+    item.entity === 'timeEntry' &&
+    isUnanswered(item) &&
+    item.payload.entry === work.entries[item.entityId] &&
+    item.payload.revision === origins[keyOf(item)]?.revision
+  );
 }
 
 /** An unsent signed item overrides what the main part, which is written later, says of its visit. */
@@ -63,10 +78,14 @@ export function joinJournal(
   });
   const overridden = keysOf(unsent);
   const others = main.outbox.filter((item) => !overridden.has(keyOf(item)));
+  const entryItems = others.filter(
+    (item) => item.entity === 'timeEntry' && isUnanswered(item) && !hasThing(work, item),
+  );
+  const states = [...entryItems, ...unsent];
   return {
     ...main,
-    work: withStates(work, unsent),
-    origins: { ...main.origins, ...originsOf(unsent) },
+    work: withStates(work, states),
+    origins: { ...main.origins, ...originsOf(states) },
     outbox: [...others, ...unsent].sort(oldestFirst),
     sent,
   };
