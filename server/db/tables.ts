@@ -143,7 +143,7 @@ export interface AssignmentRecordRow extends Received {
 /** A shift, break or activity. The stretches of an assignment are in its record. */
 export interface TimeEntryRow extends Received, Pick<Origin, 'deviceId' | 'revision'> {
   id: string;
-  /** The date of `start` in the organisation's time zone. If that is wrong, the day of arrival. */
+  /** The date of `start` in the organisation's time zone. */
   day: Day;
   kind: TimeEntry['kind'];
   start: Instant;

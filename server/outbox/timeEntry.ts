@@ -1,8 +1,9 @@
+import { dayOf } from '../days';
 import { byId, upsert } from '../db/batches';
 import { ownRows } from '../db/lookups';
 import { toBit, type TimeEntryRow } from '../db/tables';
 import { ApiError } from '../http/apiError';
-import { dayAndFlagsOf, toEntryPayload } from '../records/entry';
+import { entryFlags, toEntryPayload } from '../records/entry';
 import type { Arrival } from './delivery';
 import type { Round } from './round';
 import { purgedAmong } from './tombstones';
@@ -11,7 +12,7 @@ export async function applyTimeEntries(
   round: Round,
   arrivals: Arrival<'timeEntry'>[],
 ): Promise<void> {
-  const { tx, orgId } = round.scope;
+  const { tx, orgId, timeZone, now } = round.scope;
   const things = arrivals.map(({ employeeId, entityId }) => ({ employeeId, id: entityId }));
   const stored = byId(await ownRows(tx, orgId, 'timeEntries', 'id', things));
   const purged = await purgedAmong(
@@ -33,11 +34,11 @@ export async function applyTimeEntries(
     const state = replaced && { day: replaced.day, payload: toEntryPayload(replaced) };
     if (!round.prevails(arrival, arrival.payload, state)) continue;
 
-    const { day, flags } = dayAndFlagsOf(entry, round.scope, replaced?.day);
+    const flags = entryFlags(entry, now);
     const row = {
       ...round.received(arrival),
       id,
-      day,
+      day: dayOf(start, timeZone),
       kind,
       start,
       end,

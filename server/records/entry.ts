@@ -2,32 +2,20 @@ import {
   hasWrongDate,
   isOverlong,
   originIn,
-  type Day,
   type Origin,
   type TimeEntry,
   type TimeEntryPayload,
 } from '@social-care-shift/core';
-import { dayOf } from '../days';
-import type { WriteScope } from '../db/scope';
 import type { TimeEntryRow } from '../db/tables';
 import { raisedFlags, type Flag } from '../outbox/flags';
 
-/** The day and the flags of a shift, break or activity that arrives `now`. */
-export function dayAndFlagsOf(
-  entry: TimeEntry,
-  { now, timeZone }: Pick<WriteScope, 'now' | 'timeZone'>,
-  earlierDay?: Day,
-): { day: Day; flags: Flag[] } {
-  // A shift from 1970 would be in no month's payroll, and on no month's open list.
-  const isMisdated = hasWrongDate([{ start: entry.start }], now);
-  return {
-    day: isMisdated ? (earlierDay ?? dayOf(now, timeZone)) : dayOf(entry.start, timeZone),
-    flags: raisedFlags({
-      clock_adjusted: entry.clockAdjusted,
-      overlong: !!entry.end && isOverlong(entry, now),
-      wrong_date: hasWrongDate([entry], now),
-    }),
-  };
+/** The flags of a shift, break or activity. */
+export function entryFlags(entry: TimeEntry, arrivedAt: number): Flag[] {
+  return raisedFlags({
+    clock_adjusted: entry.clockAdjusted,
+    overlong: !!entry.end && isOverlong(entry, arrivedAt),
+    wrong_date: hasWrongDate([entry], arrivedAt),
+  });
 }
 
 export function toEntryPayload(row: TimeEntryRow): TimeEntryPayload {

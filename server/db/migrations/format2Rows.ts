@@ -1,7 +1,7 @@
 import { toMillis, type TimeEntry } from '@social-care-shift/core';
 import { sql } from 'kysely';
 import { sha256 } from '../../hashing';
-import { dayAndFlagsOf } from '../../records/entry';
+import { entryFlags } from '../../records/entry';
 import { flagAnew } from '../../records/review';
 import { loadVisits } from '../../records/visit';
 import { upsert } from '../batches';
@@ -62,13 +62,13 @@ async function* pagesOf<Row>(
   }
 }
 
-async function convertEntries({ tx, timeZone }: WriteScope, rows: TimeEntryRow[]): Promise<void> {
+async function convertEntries({ tx }: WriteScope, rows: TimeEntryRow[]): Promise<void> {
   const converted = rows.map((row) => {
     // Where its event was purged, a time of its own stands in for that of its arrival.
     const receivedAt = row.receivedAt || (row.end ?? row.start);
     const entry = JSON.parse(row.entry) as TimeEntry;
-    const { day, flags } = dayAndFlagsOf(entry, { timeZone, now: toMillis(receivedAt) });
-    return { ...row, receivedAt, day, flags: JSON.stringify(flags) };
+    const flags = entryFlags(entry, toMillis(receivedAt));
+    return { ...row, receivedAt, flags: JSON.stringify(flags) };
   });
   await upsert(tx, 'timeEntries', ['orgId', 'employeeId', 'id'], converted);
 }

@@ -48,7 +48,8 @@ const TIME_ENTRY: Thing = {
       table: 'timeEntries',
       idColumn: 'id',
       // A day goes whole: without its shift or its breaks, the work that stays would count wrongly.
-      isOver: (cutoff) => sql`day < ${cutoff.day}
+      isOver: (cutoff) => sql`case when flags like '%wrong_date%'
+          then "receivedAt" < ${cutoff.instant} else day < ${cutoff.day} end
         and ("employeeId", day) not in (
           select "employeeId", day from ${openEntries(cutoff)}
           union select "employeeId", "tourDay" from ${unfinishedVisits(cutoff)})

@@ -245,7 +245,7 @@ describe('the work day', () => {
     ]);
   });
 
-  test('of a visit or a shift is never 1970', async () => {
+  test('of a visit is never 1970, and a shift of 1970 takes in nothing', async () => {
     const { office, anna, record } = await withAnna();
     await record(entry('shift', { start: at('06:00', '1970-01-02') }));
     await anna.send('/outbox', visitOf('a1', period('assignment', '07:00', '07:25', '1970-01-02')));
@@ -256,7 +256,8 @@ describe('the work day', () => {
       `${TODAY} assignment 20`,
     ]);
     expect(await rows(office, 'days')).toEqual([
-      expect.stringMatching(/^2027-01-06;.*wrong_date shift_open;45;0$/),
+      expect.stringMatching(/^1970-01-02;.*wrong_date/),
+      expect.stringMatching(/^2027-01-06;.*wrong_date outside_shift;45;0$/),
     ]);
   });
 });

@@ -77,7 +77,7 @@ export function localTime(scope: Scope, instant: Instant | null | undefined): st
   return instant ? clockTimeOf(instant, scope.organisation.timeZone) : undefined;
 }
 
-function carersOf({ query, organisation }: Scope): Promise<Carer[]> {
+export function carersOf({ query, organisation }: Scope): Promise<Carer[]> {
   return query
     .selectFrom('employees')
     .leftJoin('contacts', (join) =>

@@ -1,7 +1,9 @@
 import { byStart, type Day, type Instant, type TimeEntry } from '@social-care-shift/core';
+import { sql, type RawBuilder } from 'kysely';
+import { dayOf } from '../../days';
 import type { Flag } from '../../outbox/flags';
 import { visitsWhere, type RecordedVisit } from '../visits';
-import { onPage, type Page } from './pages';
+import { END_OF_TIME, onPage, type Page, type Scope } from './pages';
 
 /** A shift, break, activity or stretch of a visit, with what the gateway knows about it. */
 export interface Entry extends TimeEntry {
@@ -18,11 +20,27 @@ export function visitsOn(page: Page): Promise<RecordedVisit[]> {
 }
 
 /** The page's shifts, breaks and activities, in the order in which they began. */
-export async function entriesOn(page: Page): Promise<Entry[]> {
-  const rows = await page.query
+export function entriesOn(page: Page): Promise<Entry[]> {
+  return entriesWhere(page, onPage(page, 'timeEntries'));
+}
+
+/** Those that arrived on the export's days, but that a wrong date puts outside of them. */
+export async function misdatedEntries(scope: Scope): Promise<Entry[]> {
+  const { organisation, from = '', to = END_OF_TIME } = scope;
+  const outside = await entriesWhere(
+    scope,
+    sql`"orgId" = ${organisation.id} and flags like '%wrong_date%' and day not between ${from} and ${to}`,
+  );
+  return outside
+    .map((entry) => ({ ...entry, day: dayOf(entry.receivedAt, organisation.timeZone) }))
+    .filter(({ day }) => from <= day && day <= to);
+}
+
+async function entriesWhere({ query }: Scope, condition: RawBuilder<boolean>): Promise<Entry[]> {
+  const rows = await query
     .selectFrom('timeEntries')
     .select(['entry', 'flags', 'day', 'receivedAt'])
-    .where(onPage(page, 'timeEntries'))
+    .where(condition)
     .execute();
   return rows
     .map(({ entry, flags, ...row }) => ({

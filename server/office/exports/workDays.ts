@@ -45,15 +45,16 @@ export async function* workDaysOf(
   }
 }
 
-/** What has a wrong date stays under the day it was filed under, so that the month has it. */
+/** A visit with a wrong date stays under its planned day, so that the month's export has it. */
 function workDayIn(timeZone: string, entry: Entry, shifts: Shift[]): Day {
-  if (entry.flags.includes('wrong_date')) return entry.day;
+  if (entry.kind === 'assignment' && entry.flags.includes('wrong_date')) return entry.day;
   return workDayOf(entry, shifts, (time) => dayOf(time, timeZone));
 }
 
 /** A shift that runs from 1970 until today would take in all of its carer's work. */
-function holdsEntries({ kind, flags }: Pick<Entry, 'kind' | 'flags'>): boolean {
-  return kind === 'shift' && !flags.includes('wrong_date');
+function holdsEntries({ kind, end, flags }: Pick<Entry, 'kind' | 'end' | 'flags'>): boolean {
+  const isBoundless = flags.includes('wrong_date') && (!end || flags.includes('overlong'));
+  return kind === 'shift' && !isBoundless;
 }
 
 /** Two shifts or two breaks overlap only if they came from two phones, or from a wrong clock. */

@@ -16,7 +16,7 @@ export function inWorkDay(page: Page, entries: Entry[]): Finding[] {
   ];
 }
 
-function inEntry(page: Page, entry: Entry): Finding[] {
+export function inEntry(page: Page, entry: Entry): Finding[] {
   const { employeeId, receivedAt: raisedAt, kind, end, note, flags } = entry;
   const name = nameOf(page, entry);
   return findingsAbout({ employeeId, raisedAt }, [

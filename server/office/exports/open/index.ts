@@ -1,10 +1,19 @@
-import { localTime, perCarer, type Carer, type DatedTable, type Page } from '../pages';
+import {
+  carersOf,
+  localTime,
+  perCarer,
+  type Carer,
+  type DatedTable,
+  type Page,
+  type Scope,
+} from '../pages';
+import { misdatedEntries } from '../recorded';
 import type { Columns, Row, Table } from '../table';
 import { workDaysOf } from '../workDays';
 import type { Finding } from './finding';
 import { conflicts, corrections, refusals } from './inSentItems';
 import { inVisit, neverStarted } from './inVisits';
-import { inWorkDay } from './inWorkDay';
+import { inEntry, inWorkDay } from './inWorkDay';
 
 const COLUMNS = {
   date: 'day',
@@ -23,20 +32,34 @@ const FURTHER_TABLES: DatedTable[] = ['assignments', 'corrections', 'conflicts',
 export const openTable: Table = {
   columns: COLUMNS,
   async *rowsOf(scope) {
-    const { raisedFrom = '' } = scope;
     for await (const { page, visits, entries } of workDaysOf(scope, FURTHER_TABLES)) {
-      const findings = [
+      yield openRows(page, [
         ...(await neverStarted(page)),
         ...visits.flatMap((visit) => inVisit(page, visit)),
         ...perCarer(page, entries, (own) => inWorkDay(page, own)),
         ...(await corrections(page)),
         ...(await conflicts(page)),
         ...(await refusals(page)),
-      ].filter(({ raisedAt }) => raisedAt >= raisedFrom);
-      yield perCarer(page, findings, (own, carer) => own.map((each) => openRow(page, carer, each)));
+      ]);
     }
+    yield await misdatedRows(scope);
   },
 };
+
+/** A shift dated 1970 would otherwise be on no month's list. */
+async function misdatedRows(scope: Scope): Promise<Row<typeof COLUMNS>[]> {
+  const carers = await carersOf(scope);
+  return (await misdatedEntries(scope)).flatMap((entry) => {
+    const page = { ...scope, day: entry.day, carers };
+    return openRows(page, inEntry(page, entry));
+  });
+}
+
+function openRows(page: Page, findings: Finding[]): Row<typeof COLUMNS>[] {
+  const { raisedFrom = '' } = page;
+  const asked = findings.filter(({ raisedAt }) => raisedAt >= raisedFrom);
+  return perCarer(page, asked, (own, carer) => own.map((each) => openRow(page, carer, each)));
+}
 
 function openRow(page: Page, carer: Carer, finding: Finding): Row<typeof COLUMNS> {
   return {
