@@ -235,3 +235,17 @@ test(
     expect(await rig.audit()).toEqual(NOTHING_AMISS);
   }),
 );
+
+test.each([0, 1])(
+  'once a start is undone on the second phone, phone %i records the visit anew without a conflict',
+  withRig(async (rig, index) => {
+    const phones = await twoPhones(rig, 2);
+    await phones[1].tap(undoStart('visit-1'));
+    await sleep(6 * MINUTE);
+    await phones[index].handset.launch();
+    await sleep(SECOND);
+    await phones[index].visit('visit-1');
+    expect(await conflicts(rig)).toEqual([]);
+    expect(await rig.audit()).toEqual(NOTHING_AMISS);
+  }),
+);

@@ -32,6 +32,9 @@ export async function audit(oracle: Oracle, archive: Archive): Promise<Audit> {
     if (objection === 'not_found') return archive.restores.some((restore) => restore <= at);
     if (objection === 'internal_error') return archive.breakdowns.includes(at);
     if (objection !== 'conflict' && objection !== 'already_signed') return !objection;
+    const isAcrossPurge = (purge: number): boolean =>
+      purge <= at && claims.some((claim) => claim.at < purge);
+    if (objection === 'conflict' && archive.purges.some(isAcrossPurge)) return true;
     // Two histories take two phones, or one that sent from memory and then died.
     const phones = oracle.phones.filter((one) => one.employeeId === claims[0]?.phone.employeeId);
     return phones.length > 1 || claims.some(({ savedAt }) => !savedAt);

@@ -15,6 +15,7 @@ export interface FiledEvent extends FeedEvent {
 export class Archive {
   readonly events: FiledEvent[] = [];
   readonly restores: number[] = [];
+  readonly purges: number[] = [];
   /** The events in the last backup, each with whether it was purged by then. */
   private backedUp = new Map<FiledEvent, boolean | undefined>();
 
@@ -53,6 +54,7 @@ export class Archive {
 
   async purge(before: Day): Promise<void> {
     const feed = (await this.read()).filter(({ isPurged }) => !isPurged);
+    this.purges.push(Date.now());
     await this.gateway.purge(before);
     const visits = feed.filter(({ type }) => type === 'assignment');
     const gone = new Set(visits.map(({ entityId }) => entityId));

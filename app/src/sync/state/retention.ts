@@ -33,6 +33,8 @@ export function withoutOldWork(journal: Journal, firstDay: Day, now: number): Jo
       const record = recordOf(work, thing.entityId);
       const { planned, signature, missed } = record;
       if (isUnfinished(record) || (planned?.date ?? '') >= firstDay) return true;
+      // A new start must be known to come after the undone one.
+      if (record.status === 'planned' && !missed) return justSent.has(keyOf(thing));
       // Without its record, a visit that is still due would look undone in a plan fetched earlier.
       if (planned && isStillDue({ plannedStart: planned.start }, now)) return true;
       return (signature?.signedAt ?? missed?.at ?? '') >= windowStart;
