@@ -35,8 +35,11 @@ export function isSettled({ status }: Pick<CarerAssignment, 'status'>): boolean 
   return status === 'signed' || status === 'transmitted' || status === 'missed';
 }
 
-const itemsByThing = weakMapMemoize(
-  (outbox: OutboxItem[]) => new Map(outbox.map((item) => [keyOf(item), item])),
+const itemsByVisit = weakMapMemoize(
+  (outbox: OutboxItem[]) =>
+    new Map(
+      outbox.filter(({ entity }) => entity === 'assignment').map((item) => [item.entityId, item]),
+    ),
 );
 
 /** Ids by the day that the record fixes, if it does, so that no tap goes through a backlog's days. */
@@ -63,7 +66,7 @@ export function selectAssignment(
   const extraStart = own?.planned ? undefined : own?.timeEntries[0];
   const workDay = extraStart && workDayOf(extraStart, entriesOfKind(journal.work, 'shift'), dayOf);
   const key = keyOf({ entity: 'assignment', entityId: id });
-  const unsent = itemsByThing(journal.outbox).get(key);
+  const unsent = itemsByVisit(journal.outbox).get(id);
   const isSignedAndSent = own?.status === 'signed' && !unsent && key in journal.origins;
   return toCarerAssignment(plan, id, entry, own, workDay, isSignedAndSent, unsent?.error);
 }
