@@ -1,4 +1,4 @@
-import { setImmediate as everythingElse } from 'node:timers/promises';
+import promisedTimers, { setImmediate as everythingElse } from 'node:timers/promises';
 import { install } from '@sinonjs/fake-timers';
 
 export interface Time {
@@ -22,10 +22,13 @@ export const REAL_TIME: Time = { hold: (job) => job(), stop: () => undefined };
  * do. What happens in which order therefore never depends on the speed of the machine.
  */
 export function startVirtualTime(now: number): Time {
+  const realPause = promisedTimers.setTimeout;
   const clock = install({
     now,
     toFake: ['Date', 'setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'],
   });
+  // The gateway pauses with this inside a job, where the virtual clock would never get on.
+  promisedTimers.setTimeout = realPause;
   const jobs: (() => Promise<void>)[] = [];
   let isRunning = true;
 
