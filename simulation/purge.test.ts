@@ -53,3 +53,25 @@ test(
     expect(await billableVisits(rig)).toEqual(['visit-2']);
   }, LAST_EVENING_OF_A_MONTH),
 );
+
+test.each([true, false])(
+  'a purge hides no restore from a phone, and without one brings nothing back (restored: %s)',
+  withRig(async (rig, isRestored) => {
+    const anna = await rig.carerWithVisits('anna', 1);
+    const ben = await rig.carerWithVisits('ben', 1);
+    await rig.archive.backUp();
+    await anna.visit('visit-1');
+    anna.handset.kill();
+    if (isRestored) await rig.archive.restore();
+    await ben.visit('visit-2');
+    ben.handset.kill();
+    await sleep(5 * HOUR);
+    await rig.purge();
+
+    await anna.handset.launch();
+    await sleep(HOUR);
+    expect(await billableVisits(rig)).toEqual(isRestored ? ['visit-1'] : []);
+    expect(anna.handset.link.posts).toHaveLength(5);
+    expect(await rig.audit()).toEqual(NOTHING_AMISS);
+  }, LAST_EVENING_OF_A_MONTH),
+);

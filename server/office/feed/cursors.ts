@@ -6,7 +6,7 @@ import { ApiError } from '../../http/apiError';
 /** The cursor before the first event. */
 export const START = '0';
 const CURSOR = /^([1-9]\d{0,8})-[0-9a-f]{12}$/;
-/** Any nonce is good for the position of a purged event. */
+/** Stands in for the nonce of a purged event. */
 const PURGED_NONCE = '000000000000';
 
 export function toCursor({ position, nonce }: Pick<FeedEventRow, 'position' | 'nonce'>): string {
@@ -30,7 +30,10 @@ export async function lastCursor(db: Queries, orgId: string): Promise<string> {
   return position > 0 ? toCursor({ position, nonce: nonce ?? PURGED_NONCE }) : START;
 }
 
-/** After a restore, positions are given out a second time; their nonces are not. */
+/**
+ * After a restore, positions are given out a second time; their nonces are not. A purge takes that
+ * proof away, so a cursor from before it counts as not issued.
+ */
 export async function issuedAmong(
   db: Queries,
   orgId: string,
@@ -51,15 +54,21 @@ export async function issuedAmong(
   const nonces = new Map(rows.map(({ position, nonce }) => [position, nonce]));
   for (const cursor of wellFormed) {
     const position = positionOf(cursor);
-    const nonce = nonces.get(position);
-    // An issued position without its event has been purged.
-    if (nonce ? toCursor({ position, nonce }) === cursor : position <= end) issued.add(cursor);
+    const nonce = nonces.get(position) ?? PURGED_NONCE;
+    if (position <= end && toCursor({ position, nonce }) === cursor) issued.add(cursor);
   }
   return issued;
 }
 
 export async function isIssued(db: Queries, orgId: string, cursor: string): Promise<boolean> {
   return (await issuedAmong(db, orgId, [cursor])).has(cursor);
+}
+
+/** A reader of the feed may also go on from an event that has been purged. */
+export async function isReadable(db: Queries, orgId: string, cursor: string): Promise<boolean> {
+  const forms = [cursor, toCursor({ position: positionOf(cursor), nonce: PURGED_NONCE })];
+  const issued = await issuedAmong(db, orgId, forms);
+  return forms.some((form) => issued.has(form));
 }
 
 /** The newest cursor that the phone behind this request has been given. */

@@ -1,6 +1,6 @@
 import type { FeedEventRow, Queries } from '../../db/tables';
 import type { Flag } from '../../outbox/flags';
-import { isIssued, positionOf, START, toCursor, unknownCursor } from './cursors';
+import { isReadable, positionOf, START, toCursor, unknownCursor } from './cursors';
 import type { FeedEvent, FeedPage } from './schema';
 
 export async function readFeed(
@@ -9,7 +9,7 @@ export async function readFeed(
   { after, limit }: { after?: string; limit: number },
 ): Promise<FeedPage> {
   const cursor = after || START;
-  if (!(await isIssued(db, orgId, cursor))) {
+  if (!(await isReadable(db, orgId, cursor))) {
     throw unknownCursor('read the feed from its start and skip the events that you have');
   }
   const rows = await db
