@@ -1,4 +1,13 @@
-import { endShift, HOUR, MINUTE, SECOND, setService, startShift } from '@social-care-shift/core';
+import {
+  endShift,
+  HOUR,
+  MINUTE,
+  SECOND,
+  setService,
+  startAssignment,
+  startShift,
+  undoStart,
+} from '@social-care-shift/core';
 import type { Carer } from './rig/carer';
 import type { Fate } from './rig/link';
 import { CATALOGUE } from './rig/plan';
@@ -158,5 +167,26 @@ test(
     expect(anna.state.journal.work).toEqual(work);
     expect(anna.sees('visit-1').status).toBe('transmitted');
     expect(anna.outbox).toEqual([]);
+  }),
+);
+
+test(
+  'the office hears of a discarded extra visit that it knew only as a kept copy',
+  withRig(async (rig) => {
+    const anna = await rig.carerWithVisits('anna', 0);
+    const { link } = anna.handset;
+    link.fateOf = () => 'breakdown';
+    link.cutAt = () => 0.25;
+    await anna.tap(startAssignment('extra', { client: { displayName: 'A neighbour' } }));
+    await sleep(SECOND);
+    link.fateOf = () => 'delivered';
+    await anna.tap(undoStart('extra'));
+    await anna.waitUntilSent();
+
+    expect(await rig.office.feed()).toMatchObject([
+      { type: 'refused' },
+      { type: 'assignment', data: { status: 'planned' } },
+    ]);
+    expect(await rig.audit()).toEqual(NOTHING_AMISS);
   }),
 );

@@ -45,7 +45,8 @@ export async function applyAssignments(round: Round, arrivals: Item[]): Promise<
 
   for (const [index, { arrival, visit, record, replaced }] of replacements.entries()) {
     // The office need not hear of an extra visit that was discarded before it knew of it.
-    const isNews = visit.plan || replaced || stillCounts(record);
+    const isNews =
+      visit.plan || replaced || stillCounts(record) || (await wasRefused(round, visit.id));
     if (isNews && events[index]) {
       const clientId = record.payload.client ? record.clientId : visit.plan?.clientId;
       round.publish(arrival, { ...events[index], clientId, billable: !!record.billable });
@@ -55,6 +56,10 @@ export async function applyAssignments(round: Round, arrivals: Item[]): Promise<
       if (state?.flags.includes('overlap')) round.changedTimes.push(state);
     }
   }
+}
+
+async function wasRefused({ scope: { tx, orgId } }: Round, id: string): Promise<boolean> {
+  return (await rowsWith(tx, orgId, 'refusals', 'entityId', [id])).length > 0;
 }
 
 async function loadKnown({ scope }: Round, arrivals: Item[]): Promise<Known> {
