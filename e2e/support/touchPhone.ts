@@ -53,11 +53,13 @@ export class TouchPhone {
 
   async restartWith(stored: Stored): Promise<void> {
     await this.page.clock.setSystemTime(todayAt('13:30'));
-    await this.page.evaluate((items) => {
+    // In the new page, since the old one still writes as it is left.
+    const replacing = await this.page.addInitScript((items) => {
       localStorage.clear();
       Object.assign(localStorage, items);
     }, stored);
     await this.page.reload();
+    await replacing.dispose();
     await this.page.locator('[role=tablist]').waitFor();
     await this.pass(BETWEEN_TAPS);
   }
