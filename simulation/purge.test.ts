@@ -51,6 +51,9 @@ test(
       await late.visit('visit-2');
     });
     expect(await billableVisits(rig)).toEqual(['visit-2']);
+
+    await rig.purge();
+    expect(await rig.audit()).toEqual(NOTHING_AMISS);
   }, LAST_EVENING_OF_A_MONTH),
 );
 

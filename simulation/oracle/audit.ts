@@ -1,6 +1,6 @@
 import { isUnfinished, type AssignmentRecord } from '@social-care-shift/core';
 import type { Archive, FiledEvent } from '../rig/archive';
-import { deliveriesByThing, type Delivery } from './deliveries';
+import { deliveriesByThing, lastBeforePurges, type Delivery } from './deliveries';
 import { Judge, type Finding } from './judge';
 import type { Claim, Oracle } from './oracle';
 
@@ -62,10 +62,10 @@ export async function audit(oracle: Oracle, archive: Archive): Promise<Audit> {
 function* visitFaults(feed: FiledEvent[], billed: Set<string>): Generator<string> {
   for (const [thing, all] of deliveriesByThing(feed.filter(({ type }) => type === 'assignment'))) {
     const signed = all.find(({ facts }) => facts.signature);
-    const purged = all.findLast(({ event }) => event.isPurged)?.payload;
+    const purged = lastBeforePurges(all).map(({ payload }) => payload as AssignmentRecord);
     if (signed && !billed.has(signed.event.entityId)) yield `${thing} is signed and not billable`;
     if (signed && !all.at(-1)?.facts.signature) yield `${thing} was signed and is open again`;
-    if (purged && isUnfinished(purged as AssignmentRecord)) yield `${thing} was purged unfinished`;
+    if (purged.some(isUnfinished)) yield `${thing} was purged unfinished`;
   }
 }
 

@@ -42,6 +42,14 @@ export function heldAt(moment: number, deliveries: Delivery[]): Delivery[] {
     ({ at, event: { erasedAt = Infinity } }) => at <= moment && moment < erasedAt,
   );
   const accepted = present.filter(({ objection }) => !objection);
-  const standing = [accepted.at(-1), accepted.findLast(({ event }) => event.isPurged)];
+  const standing = [accepted.at(-1), ...lastBeforePurges(accepted)];
   return present.filter((delivery) => delivery.objection ?? standing.includes(delivery));
+}
+
+/** A visit that arrives again after a purge is taken by the next one too. */
+export function lastBeforePurges(accepted: Delivery[]): Delivery[] {
+  return accepted.filter(
+    ({ event: { purgedAt } }, index) =>
+      purgedAt && purgedAt !== accepted[index + 1]?.event.purgedAt,
+  );
 }

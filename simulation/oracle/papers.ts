@@ -16,7 +16,7 @@ export async function paperFaults(
   office: Office,
   archive: Archive,
 ): Promise<string[]> {
-  const feed = (await archive.read()).filter(({ isPurged }) => !isPurged);
+  const feed = (await archive.read()).filter(({ purgedAt }) => !purgedAt);
   const [services, open] = [await office.export('services'), await office.export('open')];
   const billed = feed.filter(({ billable }) => billable);
   const checks: Check[] = [

@@ -7,8 +7,8 @@ import type { Office } from './office';
 export interface FiledEvent extends FeedEvent {
   /** When a restore took it from the gateway. */
   erasedAt?: number;
-  /** A purge has since taken its visit or correction. */
-  isPurged?: boolean;
+  /** When a purge took its visit or correction. */
+  purgedAt?: number;
 }
 
 /** Every event that was ever in the feed, and what the administrator has done to it since. */
@@ -16,8 +16,8 @@ export class Archive {
   readonly events: FiledEvent[] = [];
   readonly restores: number[] = [];
   readonly purges: number[] = [];
-  /** The events in the last backup, each with whether it was purged by then. */
-  private backedUp = new Map<FiledEvent, boolean | undefined>();
+  /** The events in the last backup, each with its `purgedAt` of that time. */
+  private backedUp = new Map<FiledEvent, number | undefined>();
 
   constructor(
     private readonly gateway: GatewayProcess,
@@ -38,13 +38,13 @@ export class Archive {
   }
 
   async backUp(): Promise<void> {
-    this.backedUp = new Map((await this.read()).map((event) => [event, event.isPurged]));
+    this.backedUp = new Map((await this.read()).map((event) => [event, event.purgedAt]));
     await this.gateway.backUp();
   }
 
   async restore(): Promise<void> {
     for (const event of await this.read()) {
-      if (this.backedUp.has(event)) event.isPurged = this.backedUp.get(event);
+      if (this.backedUp.has(event)) event.purgedAt = this.backedUp.get(event);
       else event.erasedAt = Date.now();
     }
     this.restores.push(Date.now());
@@ -53,15 +53,16 @@ export class Archive {
   }
 
   async purge(before: Day): Promise<void> {
-    const feed = (await this.read()).filter(({ isPurged }) => !isPurged);
+    const feed = (await this.read()).filter(({ purgedAt }) => !purgedAt);
     this.purges.push(Date.now());
     await this.gateway.purge(before);
     const visits = feed.filter(({ type }) => type === 'assignment');
     const gone = new Set(visits.map(({ entityId }) => entityId));
     for (const id of gone) if ((await this.office.records(id)).length > 0) gone.delete(id);
-    for (const event of visits) event.isPurged = gone.has(event.entityId);
-    for (const event of feed.filter(({ type }) => type === 'correction')) {
-      event.isPurged = dayOf(event.at) < before;
-    }
+    const purged = [
+      ...visits.filter(({ entityId }) => gone.has(entityId)),
+      ...feed.filter(({ type, at }) => type === 'correction' && dayOf(at) < before),
+    ];
+    for (const event of purged) event.purgedAt = Date.now();
   }
 }

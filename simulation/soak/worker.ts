@@ -12,7 +12,7 @@ async function summarise(seed: number): Promise<Summary> {
       ...taps,
       billable: billed.length,
       conflicts: feed.filter(({ type }) => type === 'conflict').length,
-      purged: billed.filter(({ isPurged }) => isPurged).length,
+      purged: billed.filter(({ purgedAt }) => purgedAt).length,
       restores,
       takenByRestore: report.takenByRestore.length,
       lost: lost.length,
