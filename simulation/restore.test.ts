@@ -128,3 +128,38 @@ test(
     expect(anna.sees('visit-1').status).toBe('transmitted');
   }),
 );
+
+test.each([false, true])(
+  'sending again reopens nothing that a second phone has finished (restarted meanwhile: %s)',
+  withRig(async (rig, isRestarted) => {
+    const [anna, spare] = [await rig.carerWithVisits('anna', 1), rig.carer('anna')];
+    await spare.signIn();
+    await rig.archive.backUp();
+    await anna.tap(startShift);
+    await anna.visit('visit-1', 1);
+    await spare.refresh();
+    await spare.visit('visit-1');
+    await spare.tap(endShift);
+    await spare.waitUntilSent();
+    await anna.refresh();
+    const { handset } = anna;
+    handset.kill();
+    await rig.archive.restore();
+    await sleep(6 * MINUTE);
+    spare.handset.kill();
+    await sleep(44 * HOUR);
+
+    if (isRestarted) {
+      handset.link.fateOf = ({ items }) => (items.length > 0 ? 'no_signal' : 'delivered');
+      await handset.launch();
+      await sleep(10 * SECOND);
+      expect(anna.outbox).toHaveLength(2);
+      handset.link.fateOf = () => 'delivered';
+    }
+    await handset.launch();
+    await sleep(10 * SECOND);
+    const { work, origins, outbox } = anna.state.journal;
+    expect([work.records, work.entries, origins, outbox]).toEqual([{}, {}, {}, []]);
+    expect(await rig.audit()).toEqual(NOTHING_AMISS);
+  }),
+);

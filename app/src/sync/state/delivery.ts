@@ -6,6 +6,7 @@ import { originsOf, type Journal } from './journal';
 import {
   isDismissible,
   isUnanswered,
+  isUnderWay,
   keyOf,
   keysOf,
   MAX_ATTEMPTS,
@@ -69,9 +70,11 @@ export function afterRestore(journal: Journal, cursor: string | undefined): Jour
   const unsent = keysOf(journal.outbox);
   const lost = journal.sent.filter((item) => !unsent.has(keyOf(item)));
   const outbox = [...lost, ...journal.outbox].map(toOutboxItem).sort(oldestFirst);
-  const purged = lost.filter((item) => !hasThing(journal.work, item));
+  // Work under way has left the phone only because it was finished elsewhere, or cancelled.
+  const shown = lost.filter((item) => hasThing(journal.work, item) || !isUnderWay(item));
+  const purged = shown.filter((item) => !hasThing(journal.work, item));
   const work = withStates(journal.work, purged);
-  const origins = { ...originsOf(lost), ...journal.origins };
+  const origins = { ...originsOf(shown), ...journal.origins };
   return { ...journal, work, origins, outbox, sent: [], cursor: undefined };
 }
 

@@ -1,4 +1,10 @@
-import { compareText, type Instant, type Snapshot, type Thing } from '@social-care-shift/core';
+import {
+  compareText,
+  isUnfinished,
+  type Instant,
+  type Snapshot,
+  type Thing,
+} from '@social-care-shift/core';
 
 export const MAX_ATTEMPTS = 5;
 
@@ -45,6 +51,12 @@ export function oldestFirst(a: Snapshot, b: Snapshot): number {
 
 export function isSigned<Item extends Snapshot>(item: Item): item is Item & SignedSnapshot {
   return item.entity === 'assignment' && item.payload.status === 'signed';
+}
+
+/** A visit that is started and not signed, or a time entry that is still running. */
+export function isUnderWay(item: Snapshot): boolean {
+  if (item.entity === 'assignment') return isUnfinished(item.payload);
+  return item.entity === 'timeEntry' && !item.payload.entry.end;
 }
 
 /** The gateway has neither acknowledged nor refused it, so the app goes on trying. */

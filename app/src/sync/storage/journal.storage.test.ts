@@ -8,6 +8,7 @@ import {
   signAssignment,
   startActivity,
   startAssignment,
+  stopActivity,
   toInstant,
   type Rule,
 } from '@social-care-shift/core';
@@ -134,10 +135,10 @@ test('storage that a backlog has filled empties once the office has the backlog'
   expect(storage.text).not.toContain('<svg');
 });
 
-test('an unsent time entry is stored once, and comes back with its origin', async () => {
+test('an unsent time entry that has ended is stored once, and comes back with its origin', async () => {
   const storage = new MemoryStorage();
   const disk = await open(storage);
-  const journal = tap(disk.stored.journal, startActivity('travel'));
+  const journal = tap(tap(disk.stored.journal, startActivity('travel')), stopActivity);
 
   await disk.saveJournal(journal);
 

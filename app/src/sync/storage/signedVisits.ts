@@ -10,6 +10,7 @@ import { originsOf, type Journal } from '../state/journal';
 import {
   isSigned,
   isUnanswered,
+  isUnderWay,
   keyOf,
   keysOf,
   oldestFirst,
@@ -50,11 +51,14 @@ export function splitJournal(journal: Journal): { main: MainPart; signed: Signed
 /** Such a time entry is stored in its item alone, since every tap writes a backlog's entries again. */
 function tellsWholeEntry(item: OutboxItem, { work, origins }: Journal): boolean {
   return (
-    item.entity === 'timeEntry' &&
-    isUnanswered(item) &&
+    isUnsentClosedEntry(item) &&
     item.payload.entry === work.entries[item.entityId] &&
     item.payload.revision === origins[keyOf(item)]?.revision
   );
+}
+
+function isUnsentClosedEntry(item: OutboxItem): item is OutboxItem & { entity: 'timeEntry' } {
+  return item.entity === 'timeEntry' && isUnanswered(item) && !isUnderWay(item);
 }
 
 /** An unsent signed item overrides what the main part, which is written later, says of its visit. */
@@ -78,9 +82,7 @@ export function joinJournal(
   });
   const overridden = keysOf(unsent);
   const others = main.outbox.filter((item) => !overridden.has(keyOf(item)));
-  const entryItems = others.filter(
-    (item) => item.entity === 'timeEntry' && isUnanswered(item) && !hasThing(work, item),
-  );
+  const entryItems = others.filter((item) => isUnsentClosedEntry(item) && !hasThing(work, item));
   const states = [...entryItems, ...unsent];
   return {
     ...main,
