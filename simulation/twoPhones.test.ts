@@ -139,6 +139,22 @@ test(
 );
 
 test(
+  "a signature is not reported as saved when the other phone's arrives just before it",
+  withRig(async (rig) => {
+    const [first, second] = await twoPhones(rig, 3);
+    await second.sign('visit-1');
+    await second.waitUntilSent();
+    first.handset.disk.latency = () => 2 * SECOND;
+    void first.refresh();
+    await sleep(SECOND);
+
+    expect(first.sees('visit-1').status).toBe('ended');
+    expect(await first.sign('visit-1')).toBe('read_only');
+    expect(await rig.audit()).toEqual(NOTHING_AMISS);
+  }),
+);
+
+test(
   "a signature is not put under the other phone's services, which the screen had yet to show",
   withRig(async (rig) => {
     const [first, second] = await twoPhones(rig, 3);

@@ -27,6 +27,21 @@ test('a visit goes from planned through in progress and ended to signed', () => 
   });
 });
 
+test('signing again changes nothing, and is refused unless it is the same signing', () => {
+  const carer = ended().at('07:49', sign('A'));
+  const { work } = carer;
+  expect(carer.tries(sign('A'))).toBeUndefined();
+  expect(carer.tries(sign('A', { ...SIGNING, signerName: 'Her son' }))).toBe('read_only');
+  expect(carer.work).toBe(work);
+});
+
+test('End closes its own visit, even if another should be running as well', () => {
+  const carer = new Carer().at('07:17', start('B'), wash('B'));
+  const A = new Carer().at('07:00', start('A')).record('A');
+  carer.work = { ...carer.work, records: { A, ...carer.work.records } };
+  expect(carer.at('07:48', endAssignment('B')).record('B').actualEnd).toBe(instant('07:48'));
+});
+
 test('End without a service is refused, and the visit keeps running', () => {
   const carer = new Carer().at('07:17', start('A')).at('07:30');
   expect(carer.tries(endAssignment('A'))).toBe('no_service');

@@ -1,8 +1,8 @@
 import { LIMITS } from '../limits';
 import { beginEntry } from '../time/entries';
-import { pauseRunningAssignment, stopCurrentOccupation } from '../time/running';
+import { pauseIfRunning, stopCurrentOccupation } from '../time/running';
 import type { AssignmentRecord } from '../wire';
-import { changeUnsigned, recordOf, runningAssignmentId, withRecord, type Rule } from '../work';
+import { changeUnsigned, recordOf, withRecord, type Rule } from '../work';
 import { withPlanned, type RecordCopy } from './copy';
 import { isStillMissed } from './missed';
 import { withOmissions } from './omissions';
@@ -37,8 +37,7 @@ function taking(record: AssignmentRecord, copy: RecordCopy): AssignmentRecord {
 }
 
 export function pauseAssignment(assignmentId: string): Rule {
-  return (work, { now }) =>
-    runningAssignmentId(work) === assignmentId ? pauseRunningAssignment(work, now) : work;
+  return (work, { now }) => pauseIfRunning(work, assignmentId, now);
 }
 
 /** From paused, the end is the moment of the pause. */
@@ -48,10 +47,7 @@ export function endAssignment(assignmentId: string): Rule {
     if (record.status === 'ended') return record;
     return withOmissions(withStretches(record, 'ended', record.timeEntries));
   });
-  return (work, stamp) => {
-    const isRunning = runningAssignmentId(work) === assignmentId;
-    return end(isRunning ? pauseRunningAssignment(work, stamp.now) : work, stamp);
-  };
+  return (work, stamp) => end(pauseIfRunning(work, assignmentId, stamp.now), stamp);
 }
 
 /**

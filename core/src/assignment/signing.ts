@@ -10,7 +10,9 @@ export type Signing = Pick<Signature, 'status' | 'signerName' | 'signerRole' | '
 export function signAssignment(assignmentId: string, signing: Signing, contentHash: string): Rule {
   return (work, stamp) => {
     const record = recordOf(work, assignmentId);
-    if (record.status === 'signed') return work;
+    if (record.signature) {
+      return isRepeatOf(record.signature, signing) ? work : { violation: 'read_only' };
+    }
     const violation = record.status === 'ended' ? signingViolation(signing) : 'not_ended';
     if (violation) return { violation };
     const signature: Signature = {
@@ -25,6 +27,16 @@ export function signAssignment(assignmentId: string, signing: Signing, contentHa
     };
     return withRecord(work, assignmentId, { ...record, status: 'signed', signature });
   };
+}
+
+/** As after a double tap. Any other signing would be reported as saved, and be gone. */
+function isRepeatOf(signature: Signature, signing: Signing): boolean {
+  return (
+    signature.status === signing.status &&
+    signature.signerName === signing.signerName.trim() &&
+    signature.signerRole === signing.signerRole &&
+    (signing.status !== 'signed' || signature.strokesSvg === signing.strokesSvg)
+  );
 }
 
 function signingViolation(signing: Signing): ViolationCode | undefined {

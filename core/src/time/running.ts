@@ -23,10 +23,9 @@ export function stopRunning(
   return entry ? withEntry(work, closeEntry(work, entry, now)) : work;
 }
 
-export function pauseRunningAssignment(work: Work, now: number): Work {
-  const id = runningAssignmentId(work);
-  if (id === undefined) return work;
+export function pauseIfRunning(work: Work, id: string, now: number): Work {
   const record = recordOf(work, id);
+  if (record.status !== 'in_progress') return work;
   const stretches = record.timeEntries.map((stretch) =>
     stretch.end ? stretch : closeEntry(work, stretch, now),
   );
@@ -35,5 +34,6 @@ export function pauseRunningAssignment(work: Work, now: number): Work {
 
 export function stopCurrentOccupation(work: Work, now: number): Work {
   const idle = stopRunning(stopRunning(work, 'break', now), 'activity', now);
-  return { ...pauseRunningAssignment(idle, now), pausedActivity: undefined };
+  const visitId = runningAssignmentId(idle);
+  return { ...(visitId ? pauseIfRunning(idle, visitId, now) : idle), pausedActivity: undefined };
 }
