@@ -23,6 +23,15 @@ const CONTAINED = { stands: 'stored', conflict: false };
 const OVERRULES = { stands: 'incoming', conflict: true };
 const OVERRULED = { stands: 'stored', conflict: true };
 
+it.each([
+  ['another comment', 'Second', OVERRULES],
+  ['no comment', undefined, OVERRULES],
+  ['the same comment', 'First', REPLACES],
+])('a task that its phone does again with %s', (_, comment, verdict) => {
+  const done = { status: 'done', comment: 'First', ...from(A, 1) };
+  expect(reconcile({ ...done, comment, ...from(A, 2) }, done)).toEqual(verdict);
+});
+
 describe('against a visit that phone A has ended with a service', () => {
   const stored = visit(from(A, 5), 'ended', washed);
   it.each([

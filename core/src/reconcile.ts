@@ -21,7 +21,9 @@ const PROGRESS = { planned: 0, in_progress: 1, paused: 1, ended: 2, signed: FINA
 export function reconcile<Same extends State>(incoming: Same, stored: Same): Verdict {
   const stands = prevails(incoming, stored) ? 'incoming' : 'stored';
   const [standing, other] = stands === 'incoming' ? [incoming, stored] : [stored, incoming];
-  const isCovered = comesAfter(standing, other) || holdsAll(standing, other);
+  // A done task is never changed, so a phone that does it again has forgotten the first time.
+  const isDoneAgain = stands === 'incoming' && 'status' in stored && stored.status === 'done';
+  const isCovered = (comesAfter(standing, other) && !isDoneAgain) || holdsAll(standing, other);
   return { stands, conflict: !isCovered || isSecondSignature(incoming, stored) };
 }
 
