@@ -1,7 +1,14 @@
-import { endShift, HOUR, SECOND, startActivity, startShift } from '@social-care-shift/core';
+import {
+  endShift,
+  HOUR,
+  markMissed,
+  SECOND,
+  startActivity,
+  startShift,
+} from '@social-care-shift/core';
 import { selectTasks } from '../app/src/store/tasks.selectors';
 import type { Carer } from './rig/carer';
-import { CLIENTS } from './rig/plan';
+import { CLIENTS, plannedVisit } from './rig/plan';
 import { sleep } from './rig/time';
 import { billableVisits, withRig } from './testing/withRig';
 
@@ -78,5 +85,41 @@ test(
     await anna.handset.launch();
     await sleep(HOUR);
     expect(clientDataOn(anna)).toEqual(['client-2', 'Client No. 2.', 'client-3', 'Client No. 3.']);
+  }),
+);
+
+test(
+  'a missed visit that is planned again for the next day is started without a conflict',
+  withRig(async (rig) => {
+    const yesterday = await rig.carerWithVisits('anna', 1);
+    await yesterday.tap(markMissed('visit-1', yesterday.sees('visit-1').copy, 'nobody_opened'));
+    await sleep(DAY);
+    await rig.office.change('visit-1', plannedVisit(1, 'anna', Date.now()));
+
+    const anna = rig.carer('anna');
+    await anna.signIn();
+    await anna.tap(startShift);
+    await anna.waitUntilSent();
+    await anna.visit('visit-1');
+
+    expect(await billableVisits(rig)).toEqual(['visit-1']);
+    expect((await rig.office.feed()).map(({ type }) => type)).not.toContain('conflict');
+  }),
+);
+
+test(
+  'a done task stays done when a clock that was a week behind is put right',
+  withRig(async (rig) => {
+    await rig.office.assignTask('anna');
+    const anna = await rig.carerWithVisits('anna', 1);
+    anna.handset.link.fateOf = ({ items }) => (items.length > 0 ? 'delivered' : 'unavailable');
+    anna.handset.clockOffset = -7 * DAY;
+    await anna.completeTask(selectTasks(anna.state)[0], 'Collected');
+    await anna.waitUntilSent();
+
+    anna.handset.clockOffset = 0;
+    await anna.handset.launch();
+    await sleep(SECOND);
+    expect(selectTasks(anna.state)).toMatchObject([{ status: 'done', comment: 'Collected' }]);
   }),
 );

@@ -9,7 +9,7 @@ import { dayOf } from '../utils/calendar';
 import { createTurns, succeeds } from '../utils/promises';
 import { journalSlice, type Journal } from './state/journal';
 import { blocksSignOut } from './state/outbox';
-import { leftAfterSignOut, withoutOldWork } from './state/retention';
+import { leftAfterSignOut, offersOf, withoutOldWork } from './state/retention';
 import { openEmployeeStorage, type EmployeeStorage } from './storage/employee.storage';
 
 const RETRY_SAVE_AFTER = 5 * SECOND;
@@ -29,7 +29,7 @@ export interface LocalStore {
   commit(change: Change): Promise<boolean>;
   /** A change that drops what the phone need no longer keep. */
   withoutOld(journal: Journal): Journal;
-  /** Commits that change, and drops the days that have left the cache window. */
+  /** Drops the days that have left the cache window, and commits that change. */
   purge(): Promise<void>;
   /** Writes what was not worth a write of its own. */
   flush(): Promise<void>;
@@ -80,8 +80,9 @@ export async function openLocalStore(device: Device, prefix: string): Promise<Lo
 
   function withoutOld(journal: Journal): Journal {
     const now = device.now();
-    const [firstDay] = selectCacheWindow({ ...store.getState(), journal }, now);
-    return withoutOldWork(journal, firstDay, now);
+    const state = { ...store.getState(), journal };
+    const window = selectCacheWindow(state, now);
+    return withoutOldWork(journal, window[0], now, offersOf(state.plan, window));
   }
 
   return {
@@ -89,9 +90,9 @@ export async function openLocalStore(device: Device, prefix: string): Promise<Lo
     commit,
     withoutOld,
     async purge() {
-      await commit(withoutOld);
       const window = selectCacheWindow(store.getState(), device.now());
       store.dispatch(planActions.oldPlanPurged({ today: dayOf(device.now()), window }));
+      await commit(withoutOld);
     },
     flush: () =>
       inTurn(async () => {

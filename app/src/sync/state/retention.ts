@@ -13,6 +13,7 @@ import {
   type TimeEntry,
   type Work,
 } from '@social-care-shift/core';
+import type { PlanCache } from '../../store/plan.slice';
 import { dayOf, dayPlus, startOfDay } from '../../utils/calendar';
 import { keepWhere } from '../../utils/tables';
 import type { Journal } from './journal';
@@ -20,11 +21,19 @@ import { isDismissible, keyOf, keysOf, type SentItem } from './outbox';
 
 const KEEP_SENT_FOR = 48 * HOUR;
 
-/** Drops what is finished, with the gateway, and older than the first of the cached days. */
-export function withoutOldWork(journal: Journal, firstDay: Day, now: number): Journal {
+/**
+ * Drops what is finished, with the gateway, and older than the first of the cached days. What the
+ * plan still `offers` stays, or a tap on it would begin a second history.
+ */
+export function withoutOldWork(
+  journal: Journal,
+  firstDay: Day,
+  now: number,
+  offers: readonly Thing[],
+): Journal {
   const { work } = journal;
   const sent = recentlySent(journal, now);
-  const [unsent, justSent] = [keysOf(journal.outbox), keysOf(sent)];
+  const [needed, justSent] = [keysOf([...journal.outbox, ...offers]), keysOf(sent)];
   const isOfRecentDay = inWorkDaySince(work, dayPlus(dayOf(now), -1));
   const windowStart = startOfDay(firstDay);
 
@@ -45,8 +54,17 @@ export function withoutOldWork(journal: Journal, firstDay: Day, now: number): Jo
 
   return keepOnly(
     sent.length < journal.sent.length ? { ...journal, sent } : journal,
-    (thing) => unsent.has(keyOf(thing)) || isCurrent(thing),
+    (thing) => needed.has(keyOf(thing)) || isCurrent(thing),
   );
+}
+
+export function offersOf({ days, tasks }: PlanCache, window: readonly Day[]): Thing[] {
+  const visits = window.flatMap((date) => days[date]?.assignments ?? []);
+  const openTasks = tasks.filter(({ status }) => status === 'open');
+  return [
+    ...visits.map(({ id }): Thing => ({ entity: 'assignment', entityId: id })),
+    ...openTasks.map(({ id }): Thing => ({ entity: 'task', entityId: id })),
+  ];
 }
 
 /**

@@ -131,7 +131,9 @@ test('storage that a backlog has filled empties once the office has the backlog'
     later,
   );
   storage.before = (operation) => operation === 'write' && Promise.reject(new Error('Full'));
-  await expect(disk.saveJournal(withoutOldWork(sent, '2027-01-20', later))).rejects.toThrow('Full');
+  await expect(disk.saveJournal(withoutOldWork(sent, '2027-01-20', later, []))).rejects.toThrow(
+    'Full',
+  );
   expect(storage.text).not.toContain('<svg');
 });
 
