@@ -1,4 +1,11 @@
-import { endShift, HOUR, noteEntry, startShift } from '@social-care-shift/core';
+import {
+  endShift,
+  HOUR,
+  markMissed,
+  noteEntry,
+  startShift,
+  undoStart,
+} from '@social-care-shift/core';
 import { selectTasks } from '../app/src/store/tasks.selectors';
 import type { Carer } from './rig/carer';
 import type { Rig } from './rig/rig';
@@ -54,6 +61,26 @@ test(
 
     await rig.purge();
     expect(await rig.audit()).toEqual(NOTHING_AMISS);
+  }, LAST_EVENING_OF_A_MONTH),
+);
+
+test(
+  'the office hears that a missed visit was taken back, also after its purge',
+  withRig(async (rig) => {
+    const anna = await rig.carerWithVisits('anna', 1);
+    await anna.tap(markMissed('visit-1', anna.sees('visit-1').copy, 'nobody_opened'));
+    await anna.waitUntilSent();
+    anna.handset.setSignal(false);
+    await anna.tap(undoStart('visit-1'));
+    await sleep(5 * HOUR);
+    await rig.purge();
+
+    anna.handset.setSignal(true);
+    await anna.waitUntilSent();
+    const feed = await rig.office.feed();
+    expect(feed).toMatchObject([{ type: 'assignment', data: { status: 'planned' } }]);
+    expect(feed[0].data).not.toHaveProperty('missed');
+    expect(await rig.office.export('open')).toEqual([]);
   }, LAST_EVENING_OF_A_MONTH),
 );
 

@@ -45,8 +45,8 @@ export async function applyAssignments(round: Round, arrivals: Item[]): Promise<
 
   for (const [index, { arrival, visit, record, replaced }] of replacements.entries()) {
     // The office need not hear of an extra visit that was discarded before it knew of it.
-    const isNews =
-      visit.plan || replaced || stillCounts(record) || (await wasRefused(round, visit.id));
+    const wasKnown = visit.plan || replaced || known.purged.has(visit.id);
+    const isNews = wasKnown || stillCounts(record) || (await wasRefused(round, visit.id));
     if (isNews && events[index]) {
       const clientId = record.payload.client ? record.clientId : visit.plan?.clientId;
       round.publish(arrival, { ...events[index], clientId, billable: !!record.billable });
