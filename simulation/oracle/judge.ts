@@ -84,12 +84,10 @@ export class Judge {
 
   /** The office had it until the restore, and the phone's copy was no longer due. */
   private tookLastCopy(claim: Claim, restore: number, moment: number): boolean {
-    const holders = heldAt(restore - 1, this.deliveries).filter((delivery) =>
-      this.isHonoured(claim, [delivery]),
-    );
-    if (holders.length === 0 || this.isHonoured(claim, heldAt(restore, this.deliveries))) {
-      return false;
-    }
+    const holdersAt = (at: number): Delivery[] =>
+      heldAt(at, this.deliveries).filter((delivery) => this.isHonoured(claim, [delivery]));
+    const holders = holdersAt(restore - 1);
+    if (holders.length === 0 || holdersAt(restore).length > 0) return false;
     return (
       claim.phone.mayHaveForgotten(claim.at, moment) ||
       holders.every((holder) => holder.objection && this.hasMovedOnFrom(holder, claim))
