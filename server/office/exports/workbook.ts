@@ -19,10 +19,13 @@ const LOOKS: Record<Kind, { width: number; numFmt?: string }> = {
 /** Past Excel's limit of rows, the library goes on in a further sheet. */
 export function workbookOf(table: Table, scope: Scope, name: string): AsyncIterable<Uint8Array> {
   const columns = Object.entries(table.columns).map(([header, kind]): ColumnDef => ({
-    ...LOOKS[kind],
     header,
     width: Math.max(LOOKS[kind].width, header.length + 2),
-    style: { alignment: { horizontal: 'left', vertical: 'top', wrapText: kind === 'sentence' } },
+    style: {
+      // Beside the style, the library would merge the two anew for every cell.
+      numFmt: LOOKS[kind].numFmt,
+      alignment: { horizontal: 'left', vertical: 'top', wrapText: kind === 'sentence' },
+    },
   }));
   const options = { name, columns, freezePane: { rows: 1 } };
   return writeXlsxStream(valuesOf(table, scope), options) as ReadableStream<Uint8Array>;
