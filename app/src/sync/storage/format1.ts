@@ -27,7 +27,7 @@ import type { MainPart } from './signedVisits';
 // Converts what the first release stored, in memory. The next save writes it: each signed item over
 // its own key, then the main key, and only then do the shelves go. Every step of that can be opened.
 
-/** What format 1 kept of the plan beside a record. */
+/** What format 1 kept of the plan beside a record: as at the first Start, even an undone one. */
 interface Heading extends Omit<VisitPlan, 'client'> {
   id: string;
   clientName: string;
@@ -105,13 +105,14 @@ export class Format1Converter {
     return payload === item.payload ? item : { ...item, id: this.newId(), payload };
   }
 
+  /** The copy is what format 1's screens showed: the cached plan, and failing that the heading. */
   private record<Kept extends AssignmentRecord>(record: Kept, heading: Heading | undefined): Kept {
     if (!heading) return record;
-    const planned = Object.values(this.plan.days)
+    const cached = Object.values(this.plan.days)
       .flatMap((day) => day.assignments)
-      .find(({ id, client }) => id === heading.id && client.displayName === heading.clientName);
-    const client = { id: planned?.client.id, displayName: heading.clientName };
-    return withCopy(record, { ...heading, client }, this.plan.catalogue);
+      .find(({ id }) => id === heading.id);
+    const shown = cached ?? { ...heading, client: { displayName: heading.clientName } };
+    return withCopy(record, shown, this.plan.catalogue);
   }
 }
 

@@ -25,6 +25,14 @@ async function openOffline({ storage, secrets }, writesLeft = Infinity, isKilled
   return { sessionManager, gateway, device };
 }
 
+/** The format 1 phone with another cached plan, or with none. */
+function withStoredPlan(change: (text: string) => string | undefined) {
+  const storage = format1.storage
+    .map(([key, text]) => [key, key.endsWith('/plan') ? change(text) : text])
+    .filter(([, text]) => text);
+  return { ...format1, storage };
+}
+
 test('a phone stored in format 1 opens whole, and sends all that was unsent', async () => {
   const { sessionManager, gateway } = await openOffline(format1);
   const session = sessionManager.session!;
@@ -62,6 +70,37 @@ test('a visit gets its copy of the plan, and with it a new item id', async () =>
   });
   const wasStored = ({ id }) => JSON.stringify(format1).includes(id);
   expect([wasStored(shift), wasStored(signed)]).toEqual([true, false]);
+});
+
+test.each([
+  ['another client', 'client-a-3', 'Paula Neu'],
+  ['a new name', 'client-a-1', 'Gisela Meyer'],
+])('the copy has %s that the screens showed after the first Start', async (_, id, displayName) => {
+  const { sessionManager, gateway } = await openOffline(
+    withStoredPlan((text) =>
+      text.replaceAll('client-a-1', id).replace('Gisela Muster', displayName),
+    ),
+  );
+  await sessionManager.session!.syncNow();
+  expect(gateway.received[1].payload.client).toEqual({ id, displayName });
+});
+
+test('the planned services, and so the omissions, are those that the screens showed', async () => {
+  const { sessionManager } = await openOffline(
+    withStoredPlan((text) => text.replace('032301', 'LK31')),
+  );
+  expect(shown(sessionManager.session!, 'a-1').record).toMatchObject({
+    planned: { services: [{ code: 'LK2' }, { code: 'LK31' }] },
+    omitted: [{ code: 'LK31' }],
+  });
+});
+
+test('a visit that the cached plan lacks keeps the name and window from its Start', async () => {
+  const { sessionManager, gateway } = await openOffline(withStoredPlan(() => undefined));
+  await sessionManager.session!.syncNow();
+  const { client, planned } = gateway.received[1].payload;
+  expect(client).toEqual({ displayName: 'Gisela Muster' });
+  expect(planned.start).toBe('2027-01-06T06:20:00.000Z');
 });
 
 test('a signed visit that was refused stays refused', async () => {
