@@ -10,6 +10,7 @@ import {
   startAssignment,
   undoStart,
   withCopy,
+  type Rule,
 } from '..';
 import {
   Carer,
@@ -83,6 +84,49 @@ test.each([
 test('from End on, the plan is not followed', () => {
   const record = ticked().at('07:40', endAssignment('A')).record('A');
   expect(followingPlan(record, planFor('A'), CATALOGUE)).toBe(record);
+});
+
+describe('a record that got its copy without a catalogue', () => {
+  const WORDED = { quantity: 15, label: 'Company', unit: 'minutes' };
+  function unworded(...rules: Rule[]) {
+    const record = ticked()
+      .at('07:40', ...rules)
+      .record('A');
+    const services = record.services.map((each) => ({
+      ...each,
+      label: undefined,
+      unit: undefined,
+    }));
+    return withCopy({ ...record, services, client: undefined }, plan, []);
+  }
+
+  describe.each([
+    ['running', []],
+    ['ended', [endAssignment('A')]],
+  ])('and is %s', (_, rules) => {
+    test.each([
+      ['from the catalogue', plan, CATALOGUE],
+      ['from the plan', { ...plan, plannedServices: copyOf(plan, CATALOGUE).planned.services }, []],
+      ['though the plan is for another client', { ...plan, client: OTHER_CLIENT }, CATALOGUE],
+      ['though it has left the plan', undefined, CATALOGUE],
+    ])('gets its wording %s', (_, current, catalogue) => {
+      expect(followingPlan(unworded(...rules), current, catalogue)).toMatchObject({
+        client: plan.client,
+        services: [WORDED],
+        planned: { services: [WORDED] },
+      });
+    });
+  });
+
+  test('keeps that wording after End', () => {
+    const record = followingPlan(unworded(endAssignment('A')), plan, CATALOGUE);
+    expect(followingPlan(record, plan, [{ ...COMPANY, label: 'Errand' }])).toBe(record);
+  });
+
+  test('stays as it was signed', () => {
+    const record = unworded(endAssignment('A'), sign('A'));
+    expect(followingPlan(record, plan, CATALOGUE)).toBe(record);
+  });
 });
 
 test('an extra visit has a client alone, and discarding it leaves nothing', () => {

@@ -1,5 +1,6 @@
-import type { Assignment, AssignmentRecord, PlannedService, ServiceCatalogItem } from '../wire';
+import type { Assignment, AssignmentRecord, PlannedService } from '../wire';
 import { withOmissions } from './omissions';
+import { isUnfinished } from './record';
 
 export type RecordedClient = NonNullable<AssignmentRecord['client']>;
 
@@ -18,7 +19,7 @@ export interface VisitPlan extends Pick<
   client: RecordedClient;
 }
 
-type Wordings = readonly Pick<ServiceCatalogItem, 'code' | 'label' | 'unit'>[];
+type Wordings = readonly Pick<PlannedService, 'code' | 'label' | 'unit'>[];
 
 /** Of the client it takes id and name alone: no address, no notes. */
 export function copyOf(plan: VisitPlan, catalogue: Wordings = []): Required<RecordCopy> {
@@ -50,15 +51,10 @@ export function withCopy<Kept extends AssignmentRecord>(
 export function withGivenCopy<Kept extends AssignmentRecord>(
   record: Kept,
   copy: RecordCopy,
-  wordings: readonly Pick<PlannedService, 'code' | 'label' | 'unit'>[],
+  wordings: Wordings,
 ): Kept {
-  const known = [...wordings, ...(copy.planned?.services ?? [])].filter(({ unit }) => unit);
-  const planned = copy.planned && {
-    ...copy.planned,
-    services: copy.planned.services.map((service) => worded(service, known)),
-  };
-  const services = record.services.map((service) => worded(service, known));
-  return withOmissions({ ...record, client: copy.client, planned, services });
+  const copied = { ...record, client: copy.client, planned: copy.planned };
+  return withOmissions(withWording(copied, wordings));
 }
 
 /** A client without an id was typed, or recorded by a phone that kept names alone. */
@@ -67,18 +63,20 @@ export function isSameClient(a: RecordedClient, b: RecordedClient): boolean {
 }
 
 /**
- * Brings a running or paused record up to date with the plan; unchanged, it is the same object.
- * A plan that is now for another client or day describes another visit, and is not followed.
+ * Brings a record up to date with the plan until End, and gives it the wording that it lacks until
+ * it is signed. Unchanged, it is the same object.
  */
 export function followingPlan(
   record: AssignmentRecord,
-  plan: VisitPlan,
+  plan: VisitPlan | undefined,
   catalogue: Wordings,
 ): AssignmentRecord {
-  if (record.status !== 'in_progress' && record.status !== 'paused') return record;
-  return withPlanned(record, copyOf(plan, catalogue));
+  if (!isUnfinished(record)) return record;
+  const whole = withWording(record, [...(plan?.plannedServices ?? []), ...catalogue]);
+  return plan && record.status !== 'ended' ? withPlanned(whole, copyOf(plan, catalogue)) : whole;
 }
 
+/** A plan that is now for another client or day describes another visit, and is not followed. */
 export function withPlanned(
   record: AssignmentRecord,
   { client, planned }: RecordCopy,
@@ -95,11 +93,21 @@ export function withPlanned(
   return withOmissions({ ...record, planned, services });
 }
 
+/** With no wording to add, it is the same object. */
+function withWording<Kept extends AssignmentRecord>(record: Kept, wordings: Wordings): Kept {
+  const { services, planned } = record;
+  const plannedServices = planned?.services ?? [];
+  const known = [...wordings, ...plannedServices].filter(({ unit }) => unit);
+  if ([...services, ...plannedServices].every((one) => worded(one, known) === one)) return record;
+  return {
+    ...record,
+    services: services.map((one) => worded(one, known)),
+    planned: planned && { ...planned, services: plannedServices.map((one) => worded(one, known)) },
+  };
+}
+
 /** Gives a service that lacks them its label and unit. */
-export function worded<Service extends PlannedService>(
-  service: Service,
-  known: readonly Pick<PlannedService, 'code' | 'label' | 'unit'>[],
-): Service {
+export function worded<Service extends PlannedService>(service: Service, known: Wordings): Service {
   const item = service.unit ? undefined : known.find(({ code }) => code === service.code);
   return item?.unit ? { ...service, label: item.label, unit: item.unit } : service;
 }
