@@ -6,7 +6,7 @@ import { byId } from '../db/batches';
 import type { AssignmentRow } from '../db/tables';
 import { movesWithTour } from '../plan/ownership';
 import { selectAssignments, toOutline, toTour } from '../plan/present';
-import { isUnderWay, offeredAt, teamOf } from './rules';
+import { isOwnersVisit, isUnderWay, offeredAt, teamOf } from './rules';
 
 export async function listOpen({ db, now }: Context, carer: Carer): Promise<OpenTakeovers> {
   const days = daysOnPhones(now(), carer.timeZone);
@@ -27,11 +27,10 @@ export async function listOpen({ db, now }: Context, carer: Carer): Promise<Open
     .where('cancelled', '=', 0)
     .execute();
   const offered = assignments.filter(offeredAt(now(), carer.timeZone));
-  const underWay = tourIdsOf(assignments.filter(isUnderWay));
-  const begun = tourIdsOf(
-    assignments.filter(({ status, missed }) => status !== 'planned' || missed),
-  );
   const toursById = byId(tours);
+  const ofOwners = assignments.filter((row) => isOwnersVisit(row, toursById.get(row.tourId ?? '')));
+  const underWay = tourIdsOf(ofOwners.filter(isUnderWay));
+  const begun = tourIdsOf(ofOwners.filter(({ status, missed }) => status !== 'planned' || missed));
 
   return {
     tours: tours.flatMap((row) => {

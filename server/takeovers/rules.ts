@@ -1,7 +1,7 @@
 import { isStillDue } from '@social-care-shift/core';
 import type { Carer } from '../auth/sessions';
 import { daysOnPhones } from '../days';
-import type { AssignmentRow, Queries } from '../db/tables';
+import type { AssignmentRow, Queries, TourRow } from '../db/tables';
 
 /** The names of the carer's team, by id and with their own. Those without a team form one. */
 export async function teamOf(
@@ -34,7 +34,12 @@ export function offeredAt(now: number, timeZone: string): IsOffered {
   };
 }
 
-/** Whether its owner is at a client's, so that the tour cannot be taken. */
+/** A tour may also hold other carers' visits, which say nothing of how far its owner is. */
+export function isOwnersVisit(assignment: AssignmentRow, tour: TourRow | undefined): boolean {
+  return assignment.ownerEmployeeId === tour?.ownerEmployeeId;
+}
+
+/** Whether its owner is at a client's, so that their tour cannot be taken. */
 export function isUnderWay(assignment: Pick<AssignmentRow, 'status' | 'cancelled'>): boolean {
   return assignment.status === 'in_progress' && !assignment.cancelled;
 }

@@ -11,7 +11,7 @@ import { appendEvents } from '../office/feed/events';
 import { followAssignmentChanges } from '../plan/changes';
 import { movesWithTour, withOwner } from '../plan/ownership';
 import { findEarlier, toTakeover } from './accepted';
-import { isUnderWay, offeredAt, teamOf, type IsOffered } from './rules';
+import { isOwnersVisit, isUnderWay, offeredAt, teamOf, type IsOffered } from './rules';
 
 export function takeOver(
   context: Context,
@@ -64,7 +64,8 @@ async function releaseTour(
     .where((eb) => eb.and({ orgId, tourId: tour.id }))
     .execute();
   const unstarted = assignments.filter((each) => movesWithTour(each, tour.ownerEmployeeId));
-  if (assignments.some(isUnderWay) || !unstarted.some(isOffered)) throw conflict();
+  const ofOwner = assignments.filter((each) => isOwnersVisit(each, tour));
+  if (ofOwner.some(isUnderWay) || !unstarted.some(isOffered)) throw conflict();
   await changeTour(tx, orgId, tour.id, { ownerEmployeeId: carer.employeeId });
   // A cancelled one goes along unseen, so that it is in the right hands if the office restores it.
   return unstarted.filter((each) => isOffered(each) || each.cancelled);

@@ -89,6 +89,19 @@ describe('the list', () => {
   });
 });
 
+it.each([
+  ['running', startedVisit('cems', { employeeId: 'cem' })],
+  ['signed', signedVisit('cems', { employeeId: 'cem' })],
+  ['missed', missedVisit('cems')],
+])("a third carer's %s visit neither begins a tour nor holds it back", async (_, visit) => {
+  await replan({ assignments: [assignment('cems', { ownerEmployeeId: 'cem' })] });
+  await (await gateway.signIn('cem')).send('/outbox', visit);
+  const { tours } = await ben.read('/takeovers/open');
+  expect(tours).toMatchObject([{ begun: false, assignmentIds: ['a1', 'a2'] }]);
+  await ben.send('/takeovers', takeover('tour', 't1', { version: tours[0].version }));
+  expect((await dayOf(ben)).tours).toMatchObject([{ assignmentIds: ['a1', 'a2'] }]);
+});
+
 describe("last evening's tour", () => {
   const benAt = (time) => {
     gateway.clock.now = Date.parse(at(time, TOMORROW));
