@@ -22,7 +22,8 @@ export const takeover = bilingual(
     show: 'Show {{day}}',
     conflict: 'Already taken over or changed',
     unanswered: 'No answer yet. You will see the result as soon as the server can be reached.',
-    lost: '{{name}} was not taken over. Please try again.',
+    unconfirmed:
+      '{{name}} is not in your plan yet, but your request may still arrive. Try again to be sure.',
   },
   {
     title: 'Übernehmen',
@@ -46,6 +47,7 @@ export const takeover = bilingual(
     show: '{{day}} anzeigen',
     conflict: 'Bereits übernommen oder geändert',
     unanswered: 'Noch keine Antwort. Sie sehen das Ergebnis, sobald der Server erreichbar ist.',
-    lost: '{{name}} wurde nicht übernommen. Bitte versuchen Sie es erneut.',
+    unconfirmed:
+      '{{name}} steht noch nicht in Ihrem Plan, die Anfrage kann aber noch ankommen. Versuchen Sie es zur Sicherheit erneut.',
   },
 );

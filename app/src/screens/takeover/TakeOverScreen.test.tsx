@@ -52,12 +52,26 @@ test('an unanswered takeover is never fired later, and trying again reuses its i
   gateway.behaviour = 'answer';
   await setOnline(true);
   await pass(5 * SECOND);
-  expect(screen.getByText(/^Hans Beispiel was not taken over/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Hans Beispiel is not in your plan yet/)).toBeOnTheScreen();
   await pass(MINUTE);
   expect(request).toHaveBeenCalledTimes(1);
 
   await takeOver();
   expect(request.mock.calls[1]).toEqual(request.mock.calls[0]);
+});
+
+test('a request that arrives late is not reported as failed, and shows as new on Today', async () => {
+  const { gateway, session, socket, visit } = await openTakeOver();
+  jest.spyOn(session.api, 'takeOver').mockRejectedValue(new GatewayError('unreachable'));
+  await takeOver();
+  expect(screen.getByText(/your request may still arrive/)).toBeOnTheScreen();
+
+  await tap('Back');
+  gateway.fixtures.assignments.push(visit);
+  act(() => socket.emit({ type: 'plan' }));
+  await pass(SECOND);
+  expect(screen.getByRole('button', { name: /^Hans Beispiel, 13:00/ })).toBeOnTheScreen();
+  expect(screen.getByText('New')).toBeOnTheScreen();
 });
 
 test('when the reply is lost, the app finds out by itself, also on another screen', async () => {

@@ -33,14 +33,15 @@ export function useTakeovers(): Takeovers {
   const [requestIds] = useState(() => new Map<string, string>());
 
   /** A plain call, because a mutation would be paused offline and fired later. */
-  async function request(offer: Offer): Promise<'accepted' | 'conflict' | 'lost'> {
+  async function request(offer: Offer): Promise<'accepted' | 'conflict' | 'unconfirmed'> {
     const id = requestIds.get(offer.key) ?? device.newId();
     requestIds.set(offer.key, id);
     setAttempt({ offer, stage: 'sent' });
     const answer = await answerTo(api.takeOver({ id, ...offer.target }));
     if (answer) return answer === 'yes' ? 'accepted' : 'conflict';
     setAttempt({ offer, stage: 'unanswered' });
-    return (await answerTo(lookUp(id))) === 'yes' ? 'accepted' : 'lost';
+    // A no is not final. If the request still arrives, the socket tells of the changed plan.
+    return (await answerTo(lookUp(id))) === 'yes' ? 'accepted' : 'unconfirmed';
   }
 
   /** Asks until the gateway answers, also once this screen is closed. Asking takes nothing over. */
