@@ -84,6 +84,18 @@ test('the plan is fetched when the gateway says so, and when it may have said so
   expect(refresh).toHaveBeenCalledTimes(2);
 });
 
+test.each([
+  ['is down', (socket: FakeChat) => socket.drop()],
+  ['has fallen silent unnoticed', (socket: FakeChat) => (socket.behaviour = 'silent')],
+])('the plan is fetched when the carer replaces a socket that %s', async (_, cutOff) => {
+  const { session, socket, chat } = await setUp();
+  const refresh = jest.spyOn(session, 'refreshPlan');
+  cutOff(socket);
+  chat.reconnect();
+  await wait();
+  expect(refresh).toHaveBeenCalledTimes(1);
+});
+
 test('an unconfirmed message survives a restart and is still stored once', async () => {
   const { device, session, socket, send, stop, chatOf, stored } = await setUp();
   socket.behaviour = 'silent';

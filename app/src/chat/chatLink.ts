@@ -31,6 +31,7 @@ export class ChatLink {
   private watchdog: ReturnType<typeof setTimeout> | undefined;
   private nextPing: ReturnType<typeof setTimeout> | undefined;
   private failures = 0;
+  private mayHaveMissedFrames = false;
   private openedAt: number | undefined;
   private renewal: Promise<boolean> | undefined;
 
@@ -43,6 +44,8 @@ export class ChatLink {
 
   /** Starts afresh, without waiting out a backoff. */
   connect(): void {
+    // The socket that this replaces may have fallen silent unnoticed.
+    if (this.socket) this.mayHaveMissedFrames = true;
     this.failures = 0;
     this.listener.onStatus('connecting');
     this.open();
@@ -69,7 +72,8 @@ export class ChatLink {
         this.noteSignOfLife();
         this.openedAt = this.device.now();
         this.listener.onStatus('open');
-        if (this.failures > 0) this.listener.onRecovered();
+        if (this.mayHaveMissedFrames) this.listener.onRecovered();
+        this.mayHaveMissedFrames = false;
       },
       onFrame: (frame) => {
         this.noteSignOfLife();
@@ -83,6 +87,7 @@ export class ChatLink {
     const now = this.device.now();
     if (now - (this.openedAt ?? now) >= STEADY_AFTER) this.failures = 0;
     this.disconnect();
+    this.mayHaveMissedFrames = true;
     const isFirstFailure = this.failures++ === 0;
     const needsToken = closeCode === CHAT_CLOSE_UNAUTHORIZED;
     this.listener.onStatus(needsToken && isFirstFailure ? 'connecting' : 'down');
