@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buildOn, reconcile } from './reconcile';
+import { buildOn, holdsAll, reconcile } from './reconcile';
 
 const [A, B] = ['phone-a', 'phone-b'];
 const time = (minute) => new Date(Date.UTC(2027, 0, 6, 6, minute)).toISOString();
@@ -57,6 +57,7 @@ describe('against a visit that phone A has ended with a service', () => {
       OVERRULED,
     ],
     ["B's undo of a start of its own", visit(from(B, 2), 'planned', { tookBack: true }), CONTAINED],
+    ["B's undo that does not tell its history", visit(from(B, 1), 'planned'), OVERRULED],
     [
       "B's same quantity in another unit",
       visit(from(B, 1), 'ended', { services: [{ code: 'wash', quantity: 1, unit: 'minutes' }] }),
@@ -65,6 +66,26 @@ describe('against a visit that phone A has ended with a service', () => {
     ['itself with a copy of the plan', { ...stored, client: { displayName: 'Erna' } }, CONTAINED],
   ])('%s', (_, incoming, verdict) => {
     expect(reconcile(incoming, stored)).toEqual(verdict);
+  });
+});
+
+describe('an undo that does not tell its history', () => {
+  const undo = visit(from(A, 2), 'planned');
+
+  it.each([
+    ['a new start', visit(from(B, 1), 'in_progress'), REPLACES],
+    [
+      '"Did not take place"',
+      visit(from(B, 1), 'planned', { missed: { reason: 'other' } }),
+      REPLACES,
+    ],
+    ['another undo', visit(from(B, 1), 'planned'), CONTAINED],
+  ])('is, once it stands, in no conflict with %s', (_, incoming, verdict) => {
+    expect(reconcile(incoming, undo)).toEqual(verdict);
+  });
+
+  it('stays a conflict when the visit is signed', () => {
+    expect(holdsAll(visit(from(B, 2), 'signed', signature('b')), undo)).toBe(false);
   });
 });
 

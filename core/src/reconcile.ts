@@ -19,6 +19,8 @@ const PROGRESS = { planned: 0, in_progress: 1, paused: 1, ended: 2, signed: FINA
  * is further, or else the one that holds more. On a tie it is the stored one.
  */
 export function reconcile<Same extends State>(incoming: Same, stored: Same): Verdict {
+  // An undo that stands is known to have taken back its own history, and no later start.
+  if (isUndoOfUnknownStart(stored)) return reconcile(incoming, { ...stored, tookBack: true });
   const stands = prevails(incoming, stored) ? 'incoming' : 'stored';
   const [standing, other] = stands === 'incoming' ? [incoming, stored] : [stored, incoming];
   // A done task is never changed, so a phone that does it again has forgotten the first time.
@@ -78,11 +80,17 @@ export function lacksAnyOf(state: State, other: State): boolean {
   return detailsOf(other).some((detail) => !held.has(detail));
 }
 
-/** Both grew from one state, so what only `holder` has may be just what `other` took back. */
+/** If both grew from one state, what only `holder` has may be just what `other` took back. */
 function mayUndo(holder: State, other: State): boolean {
-  if (!other.tookBack || comesAfter(holder, other)) return false;
+  if (comesAfter(holder, other) || !lacksAnyOf(other, holder)) return false;
+  if (!other.tookBack) return isUndoOfUnknownStart(other);
   const phones = new Map(historyOf(holder));
-  return historyOf(other).some(([deviceId]) => phones.has(deviceId)) && lacksAnyOf(other, holder);
+  return historyOf(other).some(([deviceId]) => phones.has(deviceId));
+}
+
+/** A blank record is always an undo. A sender that does not mark it so tells no history. */
+function isUndoOfUnknownStart(state: State): boolean {
+  return 'services' in state && state.status === 'planned' && !state.missed && !state.tookBack;
 }
 
 function isOtherClient(a: State, b: State): boolean {
