@@ -1,5 +1,6 @@
 import { endShift, HOUR, SECOND, startShift, workStatus } from '@social-care-shift/core';
 import { GatewayError } from '../backend/gatewayError';
+import { draftActions } from '../chat/drafts.slice';
 import { SessionManager } from '../session/sessionManager';
 import { SIGNING } from '../testing/fixtures';
 import { signedInPhone } from '../testing/testPhone';
@@ -170,6 +171,26 @@ describe('at start-up', () => {
     await restarted.session!.refreshPlan();
     expect(restarted.session!.store.getState().runtime.setAside).toBe(1);
     expect(shown(restarted.session!, 'a-2').addressText).toBe('Gartenstraße 31');
+  });
+
+  test('damaged chat messages are set aside with a notice, and new ones are stored beside them', async () => {
+    const { sessionManager, device, keyOf } = await closedPhone();
+    const [key, damaged] = [keyOf('drafts'), '{"unconfirmed":"She has had a fall'];
+    device.storage.items.set(key, damaged);
+    await sessionManager.start();
+    await sessionManager.setAsideUnreadable();
+    const draft = { text: 'Hello' };
+    sessionManager.session!.store.dispatch(draftActions.draftSaved({ threadId: 't', draft }));
+    await pass();
+    sessionManager.session!.stop();
+
+    const restarted = new SessionManager(device);
+    await restarted.start();
+    expect(restarted.session!.store.getState()).toMatchObject({
+      runtime: { setAside: 1 },
+      drafts: { byThread: { t: draft } },
+    });
+    expect(device.storage.items.get(key)).toBe(damaged);
   });
 
   test('missing tokens ask for a sign-in and wipe nothing', async () => {

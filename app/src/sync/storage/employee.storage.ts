@@ -61,7 +61,7 @@ export async function openEmployeeStorage(
   if (unreadable.length > 0) {
     throw new UnreadableError(async () => {
       for (const key of unreadable) {
-        const isCache = key === keys.plan || key === keys.drafts;
+        const isCache = key === keys.plan;
         await (isCache ? storage.removeItem(key) : storage.setItem(setAsideMarker(key), 'true'));
       }
     });

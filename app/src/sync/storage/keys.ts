@@ -33,12 +33,15 @@ export function employeeKeys(prefix: string, existing: ReadonlySet<string>): Emp
     key.endsWith(SET_ASIDE) || existing.has(setAsideMarker(key));
   const under = (folder: string): string[] =>
     [...existing].filter((key) => key.startsWith(folder) && !isSetAside(key));
-  let generation = 1;
-  while (isSetAside(`${prefix}journal/${generation}`)) generation++;
+  const inUse = (name: string, first = name): string => {
+    let key = prefix + first;
+    for (let generation = 2; isSetAside(key); generation++) key = `${prefix}${name}/${generation}`;
+    return key;
+  };
   return {
-    journal: `${prefix}journal/${generation}`,
+    journal: inUse('journal', 'journal/1'),
     plan: `${prefix}plan`,
-    drafts: `${prefix}drafts`,
+    drafts: inUse('drafts'),
     signedItems: under(`${prefix}sealed/`),
     signedItem: (itemId) => `${prefix}sealed/${itemId}`,
     shelves: under(`${prefix}shelved/`),
