@@ -107,9 +107,9 @@ test(
   }),
 );
 
-test(
-  "a visit that the backup has as a colleague's is refused, and accepted once the plan is sent again",
-  withRig(async (rig) => {
+test.each([false, true])(
+  "a visit that the backup has as a colleague's is refused, and accepted once the plan is sent again (signed out meanwhile: %s)",
+  withRig(async (rig, signsOut) => {
     const anna = await rig.carerWithVisits('anna', 0);
     await rig.office.plan('ben', 1);
     await rig.archive.backUp();
@@ -122,7 +122,9 @@ test(
     expect(anna.sees('visit-1').rejection).toMatchObject({ cause: 'refused' });
     expect(await rig.office.feed()).toMatchObject([{ type: 'refused' }]);
 
+    if (signsOut) expect(await anna.handset.sessionManager?.signOut()).toBe('signed_out');
     await giveToAnna();
+    if (signsOut) await anna.signIn();
     await sleep(6 * MINUTE);
     expect(await billableVisits(rig)).toEqual(['visit-1']);
     expect(anna.sees('visit-1').status).toBe('transmitted');

@@ -1,18 +1,21 @@
 import { SECOND } from '@social-care-shift/core';
 import { isDismissible } from '../../app/src/sync/state/outbox';
 import { thingOf } from '../oracle/facts';
+import { wronglyShownOpen } from '../oracle/shownOpen';
 import type { Carer } from '../rig/carer';
+import type { Office } from '../rig/office';
 import { sleep } from '../rig/time';
 import { calmDown } from './mishaps';
 
 /**
  * With the faults over, every carer opens the app once more on each phone that they used, and taps
- * nothing. Resolves to what is still stuck on a phone after that.
+ * nothing. Resolves to what is still stuck on a phone after that: unsent, or wrongly shown as open.
  */
-export async function collect(carers: Carer[], drawer: Carer[]): Promise<string[]> {
+export async function collect(office: Office, carers: Carer[], drawer: Carer[]): Promise<string[]> {
   const stuck: string[] = [];
   // Whoever is still signed in on a shared phone has to go first.
-  for (const carer of [...carers, ...carers, ...drawer]) stuck.push(...(await drain(carer)));
+  for (const carer of [...carers, ...carers, ...drawer])
+    stuck.push(...(await drain(carer, office)));
   for (const { id, handset } of [...carers, ...drawer]) {
     const left = handset.disk.keys.filter((key) => key.startsWith('account/'));
     if (left.length > 0) stuck.push(`After signing out, ${id}'s phone holds ${left.join(', ')}`);
@@ -20,7 +23,7 @@ export async function collect(carers: Carer[], drawer: Carer[]): Promise<string[
   return stuck;
 }
 
-async function drain(carer: Carer): Promise<string[]> {
+async function drain(carer: Carer, office: Office): Promise<string[]> {
   const { handset } = carer;
   calmDown(handset);
   await handset.launch();
@@ -36,6 +39,9 @@ async function drain(carer: Carer): Promise<string[]> {
   const stuck = carer.outbox.map(
     ({ entity, entityId }) => `${thingOf(carer.id, entity, entityId)} is still in the outbox`,
   );
+  // A state that has just lost to another phone's gives way with the refresh that follows.
+  await sleep(30 * SECOND);
+  stuck.push(...(await wronglyShownOpen(carer, office)));
   await handset.sessionManager?.signOut();
   handset.kill();
   return stuck;

@@ -67,7 +67,7 @@ export async function simulate(
 
     await sleep(LONGEST_DETOUR);
     if (rig.dice.chance(0.5)) await rig.purge();
-    const stuck = await collect(carers, [spare, ...drawer]);
+    const stuck = await collect(rig.office, carers, [spare, ...drawer]);
     const audit = await rig.audit();
     return {
       ...audit,

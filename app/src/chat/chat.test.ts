@@ -76,8 +76,10 @@ test('a quiet socket that still answers is kept', async () => {
 
 test('the plan is fetched when the gateway says so, and when it may have said so unheard', async () => {
   const { session, socket } = await setUp();
-  const refresh = jest.spyOn(session, 'refreshPlan');
+  const refresh = jest.spyOn(session.api, 'getTasks');
   socket.emit({ type: 'plan' });
+  socket.emit({ type: 'plan' });
+  await wait(SECOND);
   expect(refresh).toHaveBeenCalledTimes(1);
   socket.drop();
   await wait(SECOND);

@@ -80,7 +80,7 @@ export class Chat {
 
   private receive(frame: GatewayFrame): void {
     if (frame.type === 'pong') return;
-    if (frame.type === 'plan') return void this.session.refreshPlan();
+    if (frame.type === 'plan') return this.session.planChanged();
     if (frame.type === 'message') this.listener.onMessage(frame);
     if ('clientId' in frame) this.settle(frame);
     void this.refetch(THREADS_QUERY_KEY);

@@ -1,4 +1,4 @@
-import { startShift } from '@social-care-shift/core';
+import { DAY, HOUR, startShift } from '@social-care-shift/core';
 import { GatewayError } from '../backend/gatewayError';
 import { draftActions } from '../chat/drafts.slice';
 import { CREDENTIALS } from '../testing/fixtures';
@@ -52,18 +52,78 @@ test('signing out is blocked by unsent records, and then leaves nothing behind',
   expect(device.storage.text).not.toContain('Anna');
 });
 
-test('a refused record that the office has no copy of waits for the next sign-in', async () => {
-  const { sessionManager, session, device } = await signedInPhone();
-  const reply = { status: 413, code: 'too_large', message: 'Too large' };
-  jest.spyOn(session.api, 'send').mockRejectedValue(new GatewayError('refused', reply));
-  await signVisit(session, 'a-1');
-  await pass();
-  expect(await sessionManager.signOut()).toBe('signed_out');
-  expect(device.storage.text).not.toMatch(/Gartenstraße|Otto/);
-  await sessionManager.signIn(CREDENTIALS);
-  expect(shown(sessionManager.session!, 'a-1')).toMatchObject({
-    status: 'signed',
-    rejection: { code: 'too_large' },
+describe('a refused record that the office has no copy of waits for the next sign-in', () => {
+  const tooLarge = new GatewayError('refused', { status: 413, code: 'too_large', message: '' });
+
+  /** Signs in again, with these failures ahead. */
+  async function nextSession(...failures: GatewayError[]) {
+    const { sessionManager, session, device, gateway } = await signedInPhone();
+    const send = jest.spyOn(session.api, 'send').mockRejectedValue(tooLarge);
+    await signVisit(session, 'a-1');
+    await pass();
+    expect(await sessionManager.signOut()).toBe('signed_out');
+    expect(device.storage.text).not.toMatch(/Gartenstraße|Otto/);
+
+    send.mockReset().mockImplementation(gateway.connect({} as never).send);
+    for (const failure of failures) send.mockRejectedValueOnce(failure);
+    jest.spyOn(gateway, 'connect').mockReturnValue(session.api);
+    await sessionManager.signIn(CREDENTIALS);
+    await pass();
+    return { send, visit: () => shown(sessionManager.session!, 'a-1') };
+  }
+
+  test('and is then sent', async () => {
+    const { visit } = await nextSession();
+    expect(visit().status).toBe('transmitted');
+  });
+
+  test('and is then tried until there is an answer, and no longer', async () => {
+    const { send, visit } = await nextSession(new GatewayError('unreachable'), tooLarge);
+    await pass(HOUR);
+    expect(send).toHaveBeenCalledTimes(2);
+    expect(visit()).toMatchObject({ status: 'signed', rejection: { code: 'too_large' } });
+  });
+});
+
+describe('four days on, a background run leaves no client data', () => {
+  async function afterVisit() {
+    const phone = await signedInPhone();
+    await signVisit(phone.session, 'a-1');
+    await pass();
+    return phone;
+  }
+
+  async function afterExpiry() {
+    const phone = await afterVisit();
+    phone.gateway.behaviour = 'expire';
+    await phone.session.refreshPlan();
+    await pass();
+    phone.gateway.behaviour = 'answer';
+    return phone;
+  }
+
+  async function expectNoneAfterRun(sessionManager: SessionManager, { storage }) {
+    expect(storage.text).toContain('<svg');
+    jest.setSystemTime(Date.now() + 4 * DAY);
+    await sessionManager.sendInBackground();
+    expect(storage.text).not.toMatch(/Gartenstraße|Gisela|<svg/);
+  }
+
+  test.each([
+    ['a session', afterVisit],
+    ['an expired session', afterExpiry],
+  ])('with %s in memory', async (_, setUp) => {
+    const { sessionManager, device } = await setUp();
+    await expectNoneAfterRun(sessionManager, device);
+  });
+
+  test("of a colleague's, if the app was closed", async () => {
+    const { sessionManager, device, gateway } = await afterExpiry();
+    gateway.fixtures.employee = { ...gateway.fixtures.employee, id: 'colleague' };
+    await sessionManager.signIn(CREDENTIALS);
+    await pass();
+    sessionManager.session!.stop();
+    await expectNoneAfterRun(new SessionManager(device), device);
   });
 });
 

@@ -68,6 +68,7 @@ export class SessionManager {
     if (!this.session && (await this.inTurn(() => this.canSend()).catch(() => false)))
       await this.start();
     await this.session?.sendWaiting();
+    await this.inTurn(() => this.tidy());
   }
 
   /** Goes on with what can be read. Unreadable records stay on the phone as they are. */
@@ -113,7 +114,9 @@ export class SessionManager {
     const { login } = await readDeviceSettings(this.device.storage);
     const prefix = login && keyPrefixOf(login.employee);
     if (!prefix || !(await readTokens(this.device.secrets, prefix))) return false;
-    return this.localStores.hasPending(prefix);
+    const hasPending = await this.localStores.hasPending(prefix);
+    if (!hasPending) await this.localStores.tidyAllBut(prefix);
+    return hasPending;
   }
 
   private async logIn(credentials: Credentials): Promise<SignInResult> {

@@ -8,7 +8,6 @@ import {
   NO_WORK,
   payloadOf,
   reconcile,
-  recordOf,
   withRecord,
   withStates,
   type DayPlan,
@@ -25,6 +24,8 @@ export interface FetchedDays {
   cached: readonly DayPlan[];
   /** Days outside the cache window, which a screen is showing. */
   other: readonly DayPlan[];
+  /** Days that only tell what has become of work that is open on this phone. */
+  lookedUp: readonly DayPlan[];
 }
 
 /**
@@ -58,8 +59,11 @@ export function hasRivalState(journal: Journal, days: FetchedDays): boolean {
 }
 
 /** Of another day, only what can still be worked on comes onto the phone. The rest is looked at. */
-function statesIn({ cached, other }: FetchedDays, { work, deviceId }: Journal): ThingState[] {
-  return [...cached, ...other].flatMap((day) => {
+function statesIn(
+  { cached, other, lookedUp }: FetchedDays,
+  { work, deviceId }: Journal,
+): ThingState[] {
+  return [...cached, ...other, ...lookedUp].flatMap((day) => {
     const isCached = cached.includes(day);
     const states: ThingState[] = [];
     const take = (state: ThingState, isWanted: boolean): void => {
@@ -71,7 +75,7 @@ function statesIn({ cached, other }: FetchedDays, { work, deviceId }: Journal): 
       take({ entity: 'assignment', entityId, payload }, isWanted);
     }
     for (const { id: entityId, record: payload } of day.unlistedRecords ?? []) {
-      take({ entity: 'assignment', entityId, payload }, false);
+      take({ entity: 'assignment', entityId, payload }, isUnfinished(payload));
     }
     for (const entry of day.timeEntries) {
       const origin = day.timeEntryOrigins?.[entry.id] ?? { deviceId, revision: 0 };
@@ -121,12 +125,4 @@ export function withCopiesUpdated(
     if (updated && updated !== record) work = withRecord(work, assignment.id, updated);
   }
   return work === journal.work ? journal : { ...journal, work };
-}
-
-/** Left unfinished on an earlier day, cancelled since, and with the office in full. */
-export function abandonedAssignmentIds(journal: Journal, firstDay: DayPlan): string[] {
-  const unsent = keysOf(journal.outbox);
-  return firstDay.cancelledAssignmentIds
-    .filter((entityId) => !unsent.has(keyOf({ entity: 'assignment', entityId })))
-    .filter((id) => isUnfinished(recordOf(journal.work, id)));
 }

@@ -1,4 +1,11 @@
-import { lookUp, recordOf, type Day, type DayPlan, type Work } from '@social-care-shift/core';
+import {
+  isUnfinished,
+  lookUp,
+  recordOf,
+  type Day,
+  type DayPlan,
+  type Work,
+} from '@social-care-shift/core';
 import type { PlanCache, PlannedDay, WithdrawalCause, WithdrawnVisit } from '../store/plan.slice';
 import { changesBetween } from '../store/planChanges';
 import { assignmentsById, briefingFor, describesVisit } from '../store/planLookups';
@@ -9,28 +16,25 @@ type Days = PlanCache['days'];
 interface Carer {
   employeeId: string;
   work: Work;
-  /** Unfinished visits of earlier days that the office has cancelled. */
-  abandonedIds: string[];
 }
 
 /** The fetched days as they are cached, with what the carer must be told about them. */
 export function withNews(
   old: PlanCache,
   fetched: readonly DayPlan[],
-  { employeeId, work, abandonedIds }: Carer,
+  { employeeId, work }: Carer,
 ): Pick<PlanCache, 'days' | 'withdrawals' | 'kept' | 'unseen'> {
   const days = Object.fromEntries(fetched.map((day) => [day.date, toPlannedDay(day, employeeId)]));
   const withdrawals = [
     ...old.withdrawals.map((notice) => ({ date: old.fetchedOn, ...notice })),
     ...untouchedVisits(old, work),
-    ...abandonedIds.flatMap((id) => abandonedVisit(work, id, fetched[0]?.date) ?? []),
   ]
     .filter(({ id, date }) => date && days[date] && assignmentsById(days).get(id)?.date !== date)
     .map((notice) => ({ ...notice, cause: causeOf(fetched, notice) }));
   return {
     days,
     withdrawals,
-    kept: keptVisits(old, days, fetched, work),
+    kept: { ...withdrawnOfEarlierDays(fetched, work), ...keptVisits(old, days, fetched, work) },
     unseen: unseenChanges(old, days),
   };
 }
@@ -60,13 +64,6 @@ function untouchedVisits({ days }: PlanCache, work: Work): WithdrawnVisit[] {
     }));
 }
 
-function abandonedVisit(work: Work, id: string, date?: Day): WithdrawnVisit | undefined {
-  const { client, planned } = recordOf(work, id);
-  return (
-    client && planned && { id, clientName: client.displayName, plannedStart: planned.start, date }
-  );
-}
-
 function causeOf(fetched: readonly DayPlan[], visit: { id: string; date?: Day }): WithdrawalCause {
   const day = fetched.find(({ date }) => date === visit.date);
   return day?.withdrawals?.find(({ id }) => id === visit.id) ?? { reason: 'unknown' };
@@ -88,6 +85,17 @@ function keptVisits(
     return [[id, { ...briefingFor(old, id, client), date, cause: planned && cause }] as const];
   });
   return Object.fromEntries(kept);
+}
+
+/** Once its day has passed, an unfinished visit keeps only the cause for which it left the plan. */
+function withdrawnOfEarlierDays([first]: readonly DayPlan[], work: Work): PlanCache['kept'] {
+  if (!first) return {};
+  const { date, withdrawals = [] } = first;
+  const causes = withdrawals.filter(({ id, date: movedTo }) => {
+    const { status, planned } = recordOf(work, id);
+    return isUnfinished({ status }) && planned && planned.date < date && planned.date !== movedTo;
+  });
+  return Object.fromEntries(causes.map((cause) => [cause.id, { date, cause }]));
 }
 
 /** On the first load of a day nothing is new, and a change that is taken back is none. */

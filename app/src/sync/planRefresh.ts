@@ -10,13 +10,15 @@ import type { LocalStore } from './localStore';
 import { hasRivalState } from './merge';
 import { stampNow } from './recorder';
 import { afterRestore } from './state/delivery';
+import { daysToLookUp } from './state/openWork';
 import { takePlan } from './takePlan';
 
-/** The plan's one way in: the cached days, any other day on a screen, catalogue and tasks. */
+/** The plan's one way in: the cached days, others on a screen or with open work, catalogue and tasks. */
 export class PlanRefresher {
   /** A day is listed once for each screen that shows it. */
   private readonly shownDays: Day[] = [];
   private latest: Promise<void> | undefined;
+  private isChangeAnnounced = false;
   private hasSeenRival = false;
   private isStopped = false;
 
@@ -35,11 +37,18 @@ export class PlanRefresher {
     return query?.status === 'error' && query.fetchStatus === 'idle';
   }
 
-  readonly refresh = async (): Promise<void> => {
+  readonly refresh = (): Promise<void> => {
+    this.isChangeAnnounced = false;
     this.latest = this.query();
-    // A later refresh cuts this one short, and the caller must not go on before that one is done.
-    let awaited: Promise<void> | undefined;
-    while (awaited !== this.latest) await (awaited = this.latest);
+    return this.untilIdle();
+  };
+
+  /** If each of a burst of changes cut the last refresh short, a weak link would deliver none. */
+  readonly changeAnnounced = (): void => {
+    this.isChangeAnnounced = true;
+    void this.untilIdle().then(() => {
+      if (this.isChangeAnnounced) void this.refresh();
+    });
   };
 
   readonly watchDay = (date: Day): (() => void) => {
@@ -58,6 +67,12 @@ export class PlanRefresher {
   stop(): void {
     this.isStopped = true;
     void this.queryClient.cancelQueries({ queryKey: PLAN_QUERY_KEY });
+  }
+
+  /** A later refresh cuts an earlier one short, so this waits for the last. */
+  private async untilIdle(): Promise<void> {
+    let awaited: Promise<void> | undefined;
+    while (awaited !== this.latest) await (awaited = this.latest);
   }
 
   private async query(): Promise<void> {
@@ -99,11 +114,16 @@ export class PlanRefresher {
       api.getTasks(signal),
       this.checkClock(),
     ]);
-    this.hasSeenRival = hasRivalState(localStore.store.getState().journal, { cached, other });
+    const lookedUp = await getDays(daysToLookUp(asked.work, [...cached, ...other]));
+    const days = { cached, other, lookedUp };
+    this.hasSeenRival = hasRivalState(localStore.store.getState().journal, days);
     const stamp = stampNow(this.device, this.employeeId);
-    await takePlan(localStore, { asked, cached, other, catalogue, tasks }, stamp, signal);
+    await takePlan(localStore, { asked, ...days, catalogue, tasks }, stamp, signal);
+    if (signal.aborted) return;
     // A night shift or tour that this phone did not know of brings yesterday into the window.
-    if (!signal.aborted && this.window()[0] !== window[0]) await this.fetchAcrossRestore(signal);
+    if (this.window()[0] !== window[0]) await this.fetchAcrossRestore(signal);
+    // What has turned out to be finished may be too old to keep.
+    if (lookedUp.length > 0) await localStore.purge();
   }
 
   private async checkClock(): Promise<void> {

@@ -8,6 +8,7 @@ import {
   startShift,
 } from '@social-care-shift/core';
 import { GatewayError } from '../backend/gatewayError';
+import { SessionManager } from '../session/sessionManager';
 import { CREDENTIALS } from '../testing/fixtures';
 import { signedInPhone } from '../testing/testPhone';
 import { onFakeClock, pass, shown, signVisit } from '../testing/visits';
@@ -174,6 +175,37 @@ test('only an item that the office has a copy of can be dismissed, and is not tr
   await session.syncNow();
   await session.dismiss(outbox()[0].id);
   expect([outbox(), shown(session, 'a-1').status]).toEqual([[], 'signed']);
+});
+
+test('a dismissed visit of which the gateway has nothing is planned again, and is resent after a restore', async () => {
+  const { session, device, gateway, outbox } = await setUp();
+  gateway.behaviour = 'refuse';
+  await signVisit(session, 'a-1');
+  await pass();
+  const [{ id, payload }] = outbox();
+  await session.dismiss(id);
+  await pass();
+  expect(shown(session, 'a-1').status).toBe('planned');
+
+  session.stop();
+  gateway.behaviour = 'answer';
+  const restarted = new SessionManager(device);
+  await restarted.start();
+  await pass();
+  jest.spyOn(restarted.session!.api, 'getDay').mockRejectedValueOnce(new GatewayError('restored'));
+  await restarted.session!.refreshPlan();
+  await pass();
+  expect(gateway.received).toMatchObject([{ id, payload: { signature: payload.signature } }]);
+});
+
+test('a dismissed visit that is still under way stays, to be finished', async () => {
+  const { session, gateway, outbox } = await setUp();
+  gateway.behaviour = 'refuse';
+  await session.recorder.apply(startAssignment('a-1', shown(session, 'a-1').copy));
+  await pass();
+  await session.dismiss(outbox()[0].id);
+  await pass();
+  expect([outbox(), shown(session, 'a-1').status]).toEqual([[], 'in_progress']);
 });
 
 test('an exception while sending costs a wait, and stops nothing for good', async () => {

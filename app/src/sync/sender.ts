@@ -9,6 +9,7 @@ import type { LocalStore } from './localStore';
 import { afterRestore, withAnswer } from './state/delivery';
 import {
   isCurableByPlan,
+  isKeptByOffice,
   isUnanswered,
   MAX_ATTEMPTS,
   snapshotIn,
@@ -20,6 +21,8 @@ export class Sender {
   private readonly batching = new Batching();
   /** Rejected items that are due one more attempt. */
   private readonly extraAttempts = new Set<string>();
+  /** Refused before this session, with no copy at the office. A new answer replaces the item. */
+  private readonly refusedEarlier: WeakSet<OutboxItem>;
   private readonly silenceListeners: (() => void)[] = [];
   private readonly unsubscribe: () => void;
   private draining: Promise<void> | undefined;
@@ -35,6 +38,9 @@ export class Sender {
     private readonly api: GatewayApi,
     private readonly onAcknowledged: () => void,
   ) {
+    this.refusedEarlier = new WeakSet(
+      this.state.journal.outbox.filter((item) => !isUnanswered(item) && !isKeptByOffice(item)),
+    );
     let { revision } = this.state.journal;
     this.unsubscribe = localStore.store.subscribe(() => {
       // Older items get their turn before a new one, in case the gateway is back.
@@ -77,7 +83,7 @@ export class Sender {
   }
 
   planRefreshed(): void {
-    this.grantAttempts(isCurableByPlan);
+    this.grantAttempts((item) => isCurableByPlan(item) || this.refusedEarlier.has(item));
     void this.wake();
   }
 

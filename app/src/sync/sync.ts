@@ -19,11 +19,13 @@ export interface Sync {
   recorder: Recorder;
   /** Supersedes a refresh under way. Never rejects: the plan query holds the outcome. */
   refreshPlan(): Promise<void>;
+  /** The gateway has announced a change. One refresh follows the one under way. */
+  planChanged(): void;
   /** Makes a day part of the plan, also outside the cache window, until the result is called. */
   watchDay(date: Day): () => void;
   /** Resolves to whether the gateway has answered every item and sent the plan. */
   syncNow(): Promise<boolean>;
-  /** Sends what it can without waiting for any timer, and resolves when that is stored. */
+  /** Drops old data and sends what it can, without any timer. Resolves when that is stored. */
   sendWaiting(): Promise<void>;
   sendAgain(itemId: string): Promise<void>;
   /** Only takes a refused item of which the office has a copy. */
@@ -104,12 +106,14 @@ export function startSync(
   return {
     recorder: createRecorder(device, { ...localStore, commit: commitTap }, employeeId),
     refreshPlan: plan.refresh,
+    planChanged: plan.changeAnnounced,
     watchDay: plan.watchDay,
     async syncNow() {
       await Promise.all([sender.retryNow(), plan.refresh()]);
       return !isBehind();
     },
     async sendWaiting() {
+      await localStore.purge();
       // The first round may only wait for a request that died while the app was suspended.
       await probe();
       await probe();

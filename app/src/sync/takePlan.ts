@@ -4,16 +4,11 @@ import { planActions } from '../store/plan.slice';
 import { runtimeChanged } from '../store/runtime.slice';
 import { dayOf } from '../utils/calendar';
 import type { LocalStore } from './localStore';
-import {
-  abandonedAssignmentIds,
-  mergeFromGateway,
-  withCopiesUpdated,
-  type FetchedDays,
-} from './merge';
+import { mergeFromGateway, withCopiesUpdated, type FetchedDays } from './merge';
 import { withNews } from './planNews';
 import type { Journal } from './state/journal';
 import { isUnanswered } from './state/outbox';
-import { withoutRecords } from './state/retention';
+import { withoutDismissed } from './state/retention';
 
 interface FetchedPlan extends FetchedDays {
   /** The journal as it was when the plan was asked for. */
@@ -34,26 +29,19 @@ export async function takePlan(
 ): Promise<void> {
   const { asked, cached, other, catalogue, tasks } = fetched;
   let { work } = store.getState().journal;
-  let abandoned: string[] = [];
   await commit((journal) => {
     if (signal.aborted) return journal;
-    const merged = mergeFromGateway(journal, asked, fetched, stamp);
+    const merged = withoutDismissed(mergeFromGateway(journal, asked, fetched, stamp));
     const updated = withCopiesUpdated(merged, [...cached, ...other], catalogue);
     work = updated.work;
-    abandoned = cached[0] ? abandonedAssignmentIds(updated, cached[0]) : [];
-    const result = withoutRecords(updated, new Set(abandoned));
     // Reading alone is no sync while records wait to be sent.
-    return result.outbox.some(isUnanswered)
-      ? result
-      : { ...result, lastSyncAt: toInstant(stamp.now) };
+    return updated.outbox.some(isUnanswered)
+      ? updated
+      : { ...updated, lastSyncAt: toInstant(stamp.now) };
   });
   if (signal.aborted) return;
 
-  const news = withNews(store.getState().plan, cached, {
-    employeeId: stamp.employeeId,
-    work,
-    abandonedIds: abandoned,
-  });
+  const news = withNews(store.getState().plan, cached, { employeeId: stamp.employeeId, work });
   const fetchedOn = dayOf(stamp.now);
   store.dispatch(planActions.planFetched({ ...news, catalogue, tasks, fetchedOn }));
   const otherDays = replaceEqualDeep(

@@ -10,7 +10,7 @@ export const startUp = bilingual(
     setAside: 'Set aside and go on',
     setAsideTitle: 'Set the unreadable part aside?',
     setAsideMessage:
-      'It stays on this phone but is not sent. Signed assignments that can be read are still sent. Tell the office, since unsent times may be missing.',
+      'It stays on this phone but is not sent. Signed assignments that can be read are still sent. Tell the office, since unsent times or messages may be missing.',
     setAsideConfirm: 'Set aside',
   },
   {
@@ -24,7 +24,7 @@ export const startUp = bilingual(
     setAside: 'Beiseitelegen und weiter',
     setAsideTitle: 'Unlesbaren Teil beiseitelegen?',
     setAsideMessage:
-      'Er bleibt auf diesem Handy, wird aber nicht gesendet. Lesbare unterschriebene Einsätze werden weiter gesendet. Sagen Sie dem Büro Bescheid, denn ungesendete Zeiten können fehlen.',
+      'Er bleibt auf diesem Handy, wird aber nicht gesendet. Lesbare unterschriebene Einsätze werden weiter gesendet. Sagen Sie dem Büro Bescheid, denn ungesendete Zeiten oder Nachrichten können fehlen.',
     setAsideConfirm: 'Beiseitelegen',
   },
 );
@@ -111,9 +111,9 @@ export const settings = bilingual(
       unconfirmedMessages_other:
         '{{count}} chat messages may not have arrived. Signing out deletes them.',
       refused_one:
-        'The server rejected {{count}} record. Unless the office has a copy, it waits on this phone for your next sign-in.',
+        'The server rejected {{count}} record. If the office has no copy, or can still put it under your name, it waits on this phone for your next sign-in.',
       refused_other:
-        'The server rejected {{count}} records. Those of which the office has no copy wait on this phone for your next sign-in.',
+        'The server rejected {{count}} records. Those that the office has no copy of, or can still put under your name, wait on this phone for your next sign-in.',
       unprocessed_one:
         'The server cannot process {{count}} record, but the office has a copy. It is tried again at your next sign-in.',
       unprocessed_other:
@@ -148,9 +148,9 @@ export const settings = bilingual(
       unconfirmedMessages_other:
         '{{count}} Chat-Nachrichten sind vielleicht nicht angekommen. Abmelden löscht sie.',
       refused_one:
-        'Der Server hat {{count}} Eintrag abgelehnt. Hat das Büro keine Kopie, wartet er auf diesem Handy auf Ihre nächste Anmeldung.',
+        'Der Server hat {{count}} Eintrag abgelehnt. Hat das Büro keine Kopie oder kann es ihn Ihnen noch zuordnen, wartet er auf diesem Handy auf Ihre nächste Anmeldung.',
       refused_other:
-        'Der Server hat {{count}} Einträge abgelehnt. Die ohne Kopie im Büro warten auf diesem Handy auf Ihre nächste Anmeldung.',
+        'Der Server hat {{count}} Einträge abgelehnt. Was das Büro nicht als Kopie hat oder Ihnen noch zuordnen kann, wartet auf diesem Handy auf Ihre nächste Anmeldung.',
       unprocessed_one:
         'Der Server kann {{count}} Eintrag nicht verarbeiten, aber das Büro hat eine Kopie. Bei Ihrer nächsten Anmeldung wird er erneut gesendet.',
       unprocessed_other:

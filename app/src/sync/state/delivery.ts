@@ -70,7 +70,7 @@ export function afterRestore(journal: Journal, cursor: string | undefined): Jour
   const unsent = keysOf(journal.outbox);
   const lost = journal.sent.filter((item) => !unsent.has(keyOf(item)));
   const outbox = [...lost, ...journal.outbox].map(toOutboxItem).sort(oldestFirst);
-  // Work under way has left the phone only because it was finished elsewhere, or cancelled.
+  // Work under way has left the phone only because it was finished elsewhere.
   const shown = lost.filter((item) => hasThing(journal.work, item) || !isUnderWay(item));
   const purged = shown.filter((item) => !hasThing(journal.work, item));
   const work = withStates(journal.work, purged);

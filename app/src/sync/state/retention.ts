@@ -17,7 +17,8 @@ import type { PlanCache } from '../../store/plan.slice';
 import { dayOf, dayPlus, startOfDay } from '../../utils/calendar';
 import { keepWhere } from '../../utils/tables';
 import type { Journal } from './journal';
-import { isDismissible, keyOf, keysOf, type SentItem } from './outbox';
+import { openWorkIn } from './openWork';
+import { isCurableByPlan, isDismissible, keyOf, keysOf, type SentItem } from './outbox';
 
 const KEEP_SENT_FOR = 48 * HOUR;
 
@@ -91,13 +92,18 @@ function inWorkDaySince(work: Work, day: Day): (entry: TimeEntry) => boolean {
 
 /** What waits on the phone after signing out: what exists nowhere else, or may yet be accepted. */
 export function leftAfterSignOut(journal: Journal): Journal {
-  const outbox = journal.outbox.filter((item) => !isDismissible(item));
+  const outbox = journal.outbox.filter((item) => !isDismissible(item) || isCurableByPlan(item));
   const unsent = keysOf(outbox);
   return keepOnly({ ...journal, outbox, sent: [] }, (thing) => unsent.has(keyOf(thing)));
 }
 
-export function withoutRecords(journal: Journal, ids: ReadonlySet<string>): Journal {
-  return keepOnly(journal, ({ entity, entityId }) => entity !== 'assignment' || !ids.has(entityId));
+/**
+ * Drops the dismissed states that a refresh has left without an origin, as the gateway has nothing
+ * in their place. Open work stays, since it may be accepted once it is finished.
+ */
+export function withoutDismissed(journal: Journal): Journal {
+  const needed = keysOf([...journal.outbox, ...openWorkIn(journal.work)]);
+  return keepOnly(journal, (thing) => keyOf(thing) in journal.origins || needed.has(keyOf(thing)));
 }
 
 export function withoutThings(journal: Journal, things: readonly Thing[]): Journal {
