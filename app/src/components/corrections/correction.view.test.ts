@@ -1,10 +1,11 @@
-import { toInstant } from '@social-care-shift/core';
+import { MINUTE, toInstant } from '@social-care-shift/core';
 import { entry, local } from '../../testing/timeEntries';
 import { correctionView, describeCorrection } from './correction.view';
 import { entrySubject, unrecordedSubjects } from './subjects';
 
 const at = (time: string) => toInstant(local(time));
-const YESTERDAY = '2027-01-05';
+const timeOfDay = (time: string) => (local(time) - local('00:00')) / MINUTE;
+const [YESTERDAY, TODAY] = ['2027-01-05', '2027-01-06'];
 
 test('the true end of a shift that ran overnight lies on the day it began, and only that is asked', () => {
   const forgotten = entrySubject(entry('shift', '2027-01-05T06:00:20', '05:55'), YESTERDAY);
@@ -45,4 +46,28 @@ test('a start after the recorded end, or an end in the future, is not possible',
     false,
     true,
   ]);
+});
+
+test.each([
+  ['the second shift', '16:00', '22:30', '19:45', '20:15'],
+  ['a second shift that is missing too', '11:00', '12:00', '19:45', '20:15'],
+  ['the time before a shift that is still open', '16:00', undefined, '15:30', '16:00'],
+])('a break in %s lies on the day itself', (_, from, to, start, end) => {
+  const shifts = [entry('shift', '06:00', '10:00'), entry('shift', from, to)];
+  const [rest] = unrecordedSubjects(TODAY, shifts, local('23:00'));
+  const picks = { start: timeOfDay(start), end: timeOfDay(end) };
+  const { request } = correctionView(rest, picks, local('23:00'));
+  expect(request).toEqual({ kind: 'break', date: TODAY, start: at(start), end: at(end) });
+});
+
+test.each([
+  [entry('shift', '2027-01-05T06:00', '2027-01-05T10:00'), '19:00', '22:30'],
+  [entry('shift', '2027-01-05T22:00', '07:00'), '06:00', '10:00'],
+])('a missing second shift begins on the day itself (%#)', (worked, start, end) => {
+  const [, shift] = unrecordedSubjects(YESTERDAY, [worked], local('23:00'));
+  const picks = { start: timeOfDay(start), end: timeOfDay(end) };
+  expect(correctionView(shift, picks, local('23:00')).request).toMatchObject({
+    start: at(`${YESTERDAY}T${start}`),
+    end: at(`${YESTERDAY}T${end}`),
+  });
 });

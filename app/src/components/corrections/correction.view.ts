@@ -2,11 +2,13 @@ import {
   couldHaveBeen,
   HOUR,
   minutesOf,
+  startsWithin,
   toInstant,
   toMillis,
   wholeMinutes,
   type Correction,
   type CorrectionRequest,
+  type Day,
   type Edge,
   type Instant,
   type Period,
@@ -14,7 +16,7 @@ import {
 import moment from 'moment';
 import { t } from '../../i18n';
 import { formatDay, formatHoursMinutes, formatTimeOrDay } from '../../i18n/format';
-import { dayOf, nearestLocalTime } from '../../utils/calendar';
+import { dayOf, dayPlus, nearestLocalTime } from '../../utils/calendar';
 import type { Subject } from './subjects';
 
 const EDGES = ['start', 'end'] as const;
@@ -77,11 +79,13 @@ function changedTimes(subject: Subject, picks: Picks): Partial<Period> {
     : changes;
 }
 
-function pickedStart({ kind, targetId, date, start }: Subject, timeOfDay: number): number {
-  // A shift makes its own work day. All else lies near the time that the sheet opened on.
-  return kind === 'shift' && targetId === undefined
-    ? moment(date).minutes(timeOfDay).valueOf()
-    : nearestLocalTime(timeOfDay, toMillis(start));
+/** What was never recorded lies on its day, unless only a shift's hours after midnight hold it. */
+function pickedStart({ targetId, date, start, shifts = [] }: Subject, timeOfDay: number): number {
+  if (targetId !== undefined) return nearestLocalTime(timeOfDay, toMillis(start));
+  const on = (day: Day): number => moment(day).minutes(timeOfDay).valueOf();
+  const isOnShift = (time: number): boolean =>
+    shifts.some((shift) => startsWithin({ start: toInstant(time) }, shift));
+  return [date, dayPlus(date, 1)].map(on).find(isOnShift) ?? on(date);
 }
 
 function changed(from: Instant | undefined, to: number): Instant | undefined {

@@ -17,7 +17,10 @@ import {
 import { dayOf, startOfDay } from '../../utils/calendar';
 
 /** What a correction is about, with the times that its sheet opens on. */
-export type Subject = Pick<Correction, 'kind' | 'targetId' | 'date'> & Period;
+export interface Subject extends Pick<Correction, 'kind' | 'targetId' | 'date'>, Period {
+  /** For a break that was never recorded, the shifts of its work day. */
+  shifts?: Period[];
+}
 
 export function entrySubject({ id, kind, start, end }: TimeEntry, date: Day): Subject {
   return { kind, targetId: id, date, start, end };
@@ -49,11 +52,14 @@ export function unrecordedSubjects(
     const end = wholeMinutes(Math.min(likelyEnd, now)) * MINUTE;
     return { kind, date, start: toInstant(Math.max(midnight, end - length)), end: toInstant(end) };
   };
-  const worked = entries.find(({ kind }) => kind === 'shift');
+  const shifts = entries
+    .filter(({ kind }) => kind === 'shift')
+    .map(({ start, end = toInstant(now) }) => ({ start, end }));
+  const [worked] = shifts;
   const halfway = worked
-    ? (toMillis(worked.start) + (worked.end ? toMillis(worked.end) : now)) / 2
+    ? (toMillis(worked.start) + toMillis(worked.end)) / 2
     : midnight + 12 * HOUR;
   const shift = until('shift', midnight + 14 * HOUR, 8 * HOUR);
-  const rest = until('break', halfway, 30 * MINUTE);
+  const rest = { ...until('break', halfway, 30 * MINUTE), shifts };
   return worked ? [rest, shift] : [shift, rest];
 }
