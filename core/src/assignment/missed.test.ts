@@ -38,7 +38,7 @@ test('starting takes it back and keeps the note, and undoing leaves nothing', ()
   expect(missed().at('07:30', undoStart('A')).record('A')).toEqual(BLANK_RECORD);
 });
 
-test('it holds until the office plans another start or client', () => {
+test('it holds until the office plans a later start or another client', () => {
   const plans = [
     plan,
     { ...plan, plannedStart: instant('16:00') },
@@ -49,6 +49,13 @@ test('it holds until the office plans another start or client', () => {
     false,
     false,
   ]);
+});
+
+test('it also holds for a new start that had already come when the carer reported it', () => {
+  const holdsFor = (time: string, client = plan.client) =>
+    isStillMissed(missed().record('A'), { client, plannedStart: instant(time) });
+  expect(['07:00', '07:25', '07:26'].map((time) => holdsFor(time))).toEqual([true, true, false]);
+  expect(holdsFor('07:25', { ...plan.client, id: 'c-2' })).toBe(false);
 });
 
 test('its note does not pass to a visit that is planned anew', () => {

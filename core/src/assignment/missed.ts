@@ -25,11 +25,14 @@ export function markMissed(
   };
 }
 
-/** "Did not take place" holds for the start and the client that it was said of. */
+/**
+ * "Did not take place" holds for the client and the start that it was said of, and for any other
+ * start that had come by then, which a phone without signal may not have known.
+ */
 export function isStillMissed(
   { missed, planned, client }: Pick<AssignmentRecord, 'missed' | 'planned' | 'client'>,
   plan: Pick<VisitPlan, 'plannedStart' | 'client'>,
 ): boolean {
-  if (!missed || !client) return false;
-  return planned?.start === plan.plannedStart && isSameClient(client, plan.client);
+  if (!missed || !client || !isSameClient(client, plan.client)) return false;
+  return plan.plannedStart === planned?.start || plan.plannedStart <= missed.at;
 }
