@@ -1,3 +1,4 @@
+import { MINUTE } from '@social-care-shift/core';
 import type { Office } from './support/office';
 import { todayAt } from './support/midday';
 import { visit } from './support/plan';
@@ -80,7 +81,9 @@ test('starting takes "Did not take place" back, and an ended visit can be resume
   await anna.control('radio', 'Client declined').click();
   await anna.tap('Save');
   await anna.button('Take back').waitFor();
-  await anna.tap('Start', 'All as planned', 'End', 'Resume', 'End');
+  await anna.tap('Start', 'All as planned', 'End', 'Resume');
+  await anna.page.clock.setSystemTime(Date.now() + 2 * MINUTE);
+  await anna.tap('End');
   await anna.sign();
   await latest(office).toMatchObject({ billable: true, data: { timeEntries: [{}, {}] } });
   expect(await office.export('open')).not.toMatch(/missed|conflict/);

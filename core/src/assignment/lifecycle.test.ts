@@ -150,3 +150,21 @@ test('an ended visit can be resumed, and the time in between is not counted', ()
   expect(carer.record('A').actualEnd).toBe(instant('08:00'));
   expect(totalMinutes(carer.record('A').timeEntries, carer.now)).toBe(36);
 });
+
+test.each([
+  ['at once', '07:55', []],
+  ['within a minute', '07:55:59', []],
+  ['after a pause', '07:55:10', [pauseAssignment('A')]],
+])('a slip on Resume that is ended %s leaves the record as it was', (_, time, rules) => {
+  const carer = ended().at('07:55', start('A'));
+  expect(carer.at(time, ...rules, endAssignment('A')).record('A')).toEqual(ended().record('A'));
+});
+
+test.each([
+  ['it took a minute', '07:56', []],
+  ['a service was ticked in it', '07:55:10', [setService('A', INSULIN, 1)]],
+  ['the clock was set back in it', '07:00', []],
+])('a resumed stretch stays if %s', (_, time, rules) => {
+  const carer = ended().at('07:55', start('A'));
+  expect(carer.at(time, ...rules, endAssignment('A')).record('A').timeEntries).toHaveLength(2);
+});

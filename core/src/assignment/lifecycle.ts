@@ -1,7 +1,9 @@
 import { LIMITS } from '../limits';
 import { beginEntry } from '../time/entries';
+import { toMillis } from '../time/instant';
+import { totalSeconds } from '../time/minutes';
 import { pauseIfRunning, stopCurrentOccupation } from '../time/running';
-import type { AssignmentRecord } from '../wire';
+import type { AssignmentRecord, TimeEntry } from '../wire';
 import { changeUnsigned, recordOf, withRecord, type Rule } from '../work';
 import { withPlanned, type RecordCopy } from './copy';
 import { isStillMissed } from './missed';
@@ -40,14 +42,33 @@ export function pauseAssignment(assignmentId: string): Rule {
   return (work, { now }) => pauseIfRunning(work, assignmentId, now);
 }
 
-/** From paused, the end is the moment of the pause. */
+/** From paused, the end is the moment of the pause. A slip on Resume does not move it. */
 export function endAssignment(assignmentId: string): Rule {
-  const end = changeUnsigned(assignmentId, (record) => {
+  return endWithStretches(assignmentId, withoutSlip);
+}
+
+/** Ends the visit with those of its closed stretches that `keep` returns. */
+export function endWithStretches(
+  assignmentId: string,
+  keep: (record: AssignmentRecord, now: number) => TimeEntry[],
+): Rule {
+  const end = changeUnsigned(assignmentId, (record, { now }) => {
     if (record.services.length === 0) return { violation: 'no_service' };
     if (record.status === 'ended') return record;
-    return withOmissions(withStretches(record, 'ended', record.timeEntries));
+    return withOmissions(withStretches(record, 'ended', keep(record, now)));
   });
   return (work, stamp) => end(pauseIfRunning(work, assignmentId, stamp.now), stamp);
+}
+
+/** A slip is a last, resumed stretch of under a minute, since whose start no service was ticked. */
+function withoutSlip({ timeEntries, services }: AssignmentRecord, now: number): TimeEntry[] {
+  const resumed = timeEntries.slice(1).pop();
+  // Under a clock that was set back, a stretch only looks short.
+  if (!resumed || now < toMillis(resumed.start)) return timeEntries;
+  const isSlip =
+    totalSeconds([resumed], now) < 60 &&
+    services.every(({ performedAt }) => performedAt < resumed.start);
+  return isSlip ? timeEntries.slice(0, -1) : timeEntries;
 }
 
 /**
