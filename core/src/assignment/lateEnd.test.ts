@@ -4,6 +4,8 @@ import {
   pauseAssignment,
   setService,
   startActivity,
+  startBreak,
+  startShift,
   stopActivity,
   totalMinutes,
 } from '..';
@@ -31,4 +33,16 @@ test.each([
   expect(totalMinutes(record.timeEntries, carer.now)).toBe(minutes);
   const entries = [...record.timeEntries, ...carer.entries('activity')];
   expect(entries.filter(({ end, clockAdjusted }) => !end || clockAdjusted)).toEqual([]);
+});
+
+test.each([
+  ['another visit', [start('B')]],
+  ['a break', [startShift, startBreak]],
+])('while %s runs, it goes on, and the paused visit ends at its pause', (_, rules) => {
+  const carer = paused().at('08:20', ...rules);
+  const others = () => [carer.work.entries, carer.record('B')];
+  const before = others();
+  carer.at('08:25', wash, endAssignmentNow('A'));
+  expect(others()).toEqual(before);
+  expect(carer.record('A').actualEnd).toBe(instant('08:10'));
 });

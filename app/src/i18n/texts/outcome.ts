@@ -43,6 +43,8 @@ export const outcome = bilingual(
       message: 'It has been paused since {{time}}, but you recorded services after that.',
       atPause: 'At the pause, {{time}}',
       now: 'Now, {{time}}',
+      notNow:
+        'A break or another visit is running now. If the time is wrong, correct the end afterwards.',
     },
     extra: {
       title: 'Extra visit',
@@ -97,6 +99,8 @@ export const outcome = bilingual(
       message: 'Er ist seit {{time}} pausiert, aber Sie haben danach noch Leistungen erfasst.',
       atPause: 'Beim Unterbrechen, {{time}}',
       now: 'Jetzt, {{time}}',
+      notNow:
+        'Jetzt läuft eine Pause oder ein anderer Einsatz. Falls die Uhrzeit nicht stimmt, korrigieren Sie das Ende danach.',
     },
     extra: {
       title: 'Zusätzlicher Einsatz',

@@ -93,6 +93,24 @@ test('a paused visit ends at the moment of the pause', async () => {
   expect(screen.getByText('10 min')).toBeOnTheScreen();
 });
 
+test('while another visit runs, a paused one cannot end now, and the other runs on', async () => {
+  await startVisit();
+  await tap('Back');
+  await tap(/^Otto Normal/);
+  await tap('Start');
+  await tap('Pause and start');
+  await tap('Back');
+  jest.setSystemTime(Date.now() + 5 * MINUTE);
+  await tap(/^Gisela Muster/);
+  await tap('All as planned');
+  await tap('End');
+  expect(screen.queryByText(/^Now, /)).toBeNull();
+
+  await tap('At the pause, 07:15');
+  await tap('Back');
+  expect(screen.getByLabelText(/^Otto Normal.*In progress$/)).toBeOnTheScreen();
+});
+
 test('a phone number in the notes is dialled with a tap', async () => {
   const fixtures = todaysFixtures();
   fixtures.assignments[0]!.notes = 'Daughter: 0171 / 392 00 12';

@@ -1,4 +1,5 @@
 import {
+  canEndNow,
   endAssignment,
   endAssignmentNow,
   lastEnd,
@@ -10,6 +11,7 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { Button, Sheet, Text } from '../../components';
 import { useNow } from '../../hooks/useNow';
+import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { formatTimeOfDay, formatTimeOrDay } from '../../i18n/format';
 import type { CarerAssignment } from '../../store/assignments.selectors';
@@ -23,6 +25,7 @@ interface Props {
 /** A sheet and not a yes-or-no question, so that backing out ends nothing. */
 export function LateEndSheet({ assignment: { id, record }, onEnd, onClose }: Props): ReactNode {
   const now = useNow(SECOND);
+  const offersNow = useAppSelector(({ journal }) => canEndNow(journal.work));
   const time = formatTimeOrDay(lastEnd(record.timeEntries) ?? now, now);
   return (
     <Sheet title={t('outcome.lateEnd.title')} onClose={onClose}>
@@ -34,13 +37,17 @@ export function LateEndSheet({ assignment: { id, record }, onEnd, onClose }: Pro
         label={t('outcome.lateEnd.atPause', { time })}
         onPress={() => onEnd(endAssignment(id))}
       />
-      <Button
-        large
-        kind="outlined"
-        icon={Square}
-        label={t('outcome.lateEnd.now', { time: formatTimeOfDay(now) })}
-        onPress={() => onEnd(endAssignmentNow(id))}
-      />
+      {offersNow ? (
+        <Button
+          large
+          kind="outlined"
+          icon={Square}
+          label={t('outcome.lateEnd.now', { time: formatTimeOfDay(now) })}
+          onPress={() => onEnd(endAssignmentNow(id))}
+        />
+      ) : (
+        <Text color="muted">{t('outcome.lateEnd.notNow')}</Text>
+      )}
     </Sheet>
   );
 }
