@@ -13,8 +13,9 @@ export function selectCacheWindow(state: RootState, now: number): [Day, Day] {
   return isNight ? [yesterday, today] : [today, dayPlus(today, 1)];
 }
 
+/** A visit that did not take place counts too, since the door may yet open. */
 export function isOutstanding(visit: CarerAssignment, now: number): boolean {
-  return !isSettled(visit) && isStillDue(visit, now);
+  return (!isSettled(visit) || visit.status === 'missed') && isStillDue(visit, now);
 }
 
 /** Until six, yesterday: whoever signs in or is given a night tour then must find it. Else today. */

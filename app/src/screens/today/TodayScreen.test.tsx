@@ -1,8 +1,10 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { MINUTE } from '@social-care-shift/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform, RefreshControl } from 'react-native';
-import { plannedAssignment } from '../../testing/fixtures';
+import { plannedAssignment, todaysFixtures } from '../../testing/fixtures';
 import { pass, renderApp, tap } from '../../testing/renderApp';
+import { draw } from '../signature/testing/draw';
 import * as view from './today.view';
 
 async function pullToRefresh() {
@@ -68,6 +70,42 @@ test('yesterday’s unfinished visit stays on Today', async () => {
   await pass(0);
   expect(screen.getByText('Thu, 7 January')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Gisela Muster.*Wed, 6 January/)).toBeOnTheScreen();
+});
+
+describe('the last visit of a night tour without a shift', () => {
+  beforeEach(async () => {
+    const visit = plannedAssignment('a-1', 'Gisela Muster', '02:00', '2027-01-07');
+    const assignments = [{ ...visit, date: '2027-01-06', notes: 'Son: 0171 3920012' }];
+    const { device, setOnline } = await renderApp({ ...todaysFixtures(), assignments });
+    await setOnline(false);
+    jest.setSystemTime(new Date('2027-01-07T02:00'));
+    act(() => device.bringToForeground());
+    await pass(MINUTE);
+    await tap('Start');
+  });
+
+  test('stays with its notes when nobody opened, and can still be started', async () => {
+    await tap('Did not take place');
+    await tap('Nobody opened', 'radio');
+    await tap('Save');
+    expect(screen.getByText('Call 0171 3920012')).toBeOnTheScreen();
+    await tap('Back');
+    await tap(/^Gisela Muster/);
+    await tap('Start');
+    expect(screen.getByText('All as planned')).toBeOnTheScreen();
+  });
+
+  test('stays in view once it is signed, without its notes', async () => {
+    await tap('All as planned');
+    await tap('End');
+    await tap('Sign');
+    draw([10, 50], [200, 80]);
+    await tap('Confirm');
+    expect(screen.getByText(/^Gisela Muster · Client/)).toBeOnTheScreen();
+    expect(screen.queryByText(/0171/)).toBeNull();
+    await tap('Back');
+    expect(screen.getByLabelText(/^Gisela Muster.*Signed$/)).toBeOnTheScreen();
+  });
 });
 
 test('a failed save is shown, and never beside the claim that all is saved', async () => {

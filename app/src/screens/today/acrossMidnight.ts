@@ -1,15 +1,24 @@
-import { HOUR, toMillis } from '@social-care-shift/core';
+import { HOUR, isStillDue, toMillis } from '@social-care-shift/core';
 import type { CarerAssignment } from '../../store/assignments.selectors';
 import { isOutstanding } from '../../store/cacheWindow';
+import { dayOf } from '../../utils/calendar';
 
 /** After a longer wait for the next visit, that visit is another shift's. */
 const LONGEST_WAIT = 6 * HOUR;
 
 /** Of yesterday's visits, those that are still due, each with the rest of its tour. */
 export function stillRunning(yesterday: CarerAssignment[], now: number): CarerAssignment[] {
-  const due = yesterday.filter((visit) => isOutstanding(visit, now));
+  const due = yesterday.filter(
+    (visit) => isOutstanding(visit, now) || wasSignedTonight(visit, now),
+  );
   const tours = new Set(due.flatMap(({ tourId }) => tourId ?? []));
   return yesterday.filter((visit) => due.includes(visit) || tours.has(visit.tourId ?? ''));
+}
+
+/** Or else signing the night's last visit would leave an empty day, with no word of its delivery. */
+function wasSignedTonight(visit: CarerAssignment, now: number): boolean {
+  const { signature } = visit.record;
+  return !!signature && dayOf(signature.signedAt) === dayOf(now) && isStillDue(visit, now);
 }
 
 /**
