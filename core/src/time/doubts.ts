@@ -8,12 +8,17 @@ const SERVICE_SLACK_MINUTES = 5;
 
 type Timed = Pick<TimeEntry, 'kind' | 'start' | 'end'>;
 
-/** A shift, break or activity that has been running for so long that the carer is reminded of it. */
-export function isForgotten(entry: Timed, now: number): boolean {
-  return !entry.end && minutesOf(entry, now) > (entry.kind === 'shift' ? 12 : 2) * 60;
+/** A shift, break or activity so long that the carer is asked for its true end. */
+export function isUnusuallyLong(entry: Timed, now: number): boolean {
+  return minutesOf(entry, now) > (entry.kind === 'shift' ? 12 : 2) * 60;
 }
 
-/** A shift, break or activity too long to be believed without asking. */
+/** It is still running, so the carer is reminded of it. */
+export function isForgotten(entry: Timed, now: number): boolean {
+  return !entry.end && isUnusuallyLong(entry, now);
+}
+
+/** A shift, break or activity so long that it is flagged for the office, whatever the carer says. */
 export function isOverlong(entry: Timed, now: number): boolean {
   return minutesOf(entry, now) > (entry.kind === 'shift' ? 14 : 3) * 60;
 }

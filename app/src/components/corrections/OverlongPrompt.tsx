@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { isOverlong, toMillis, type TimeEntry, type Work } from '@social-care-shift/core';
+import { isUnusuallyLong, toMillis, type TimeEntry, type Work } from '@social-care-shift/core';
 import { useState, type ReactNode } from 'react';
 import { t } from '../../i18n';
 import { formatHoursMinutes } from '../../i18n/format';
@@ -29,7 +29,7 @@ export function useOverlongEntry(work: Work): [TimeEntry | undefined, () => void
     (entry) =>
       entry.end &&
       toMillis(entry.end) >= since &&
-      isOverlong(entry, since) &&
+      isUnusuallyLong(entry, since) &&
       !settled.includes(entry.id),
   );
   return [overlong, () => overlong && setSettled([...settled, overlong.id])];

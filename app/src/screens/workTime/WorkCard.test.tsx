@@ -54,6 +54,16 @@ test('ending an overlong shift asks for its true end, which reaches the office',
   });
 });
 
+test.each([
+  ['shift', ['Start shift'], '20:01'],
+  ['break', ['Start shift', 'Start break'], '10:01'],
+])('a %s that the carer was reminded of asks for its true end', async (kind, starts, end) => {
+  await renderApp();
+  for (const start of starts) await tapAt('08:00', start);
+  await tapAt(end, `End ${kind}`);
+  expect(screen.getByText(new RegExp(`^This ${kind} lasted`))).toBeOnTheScreen();
+});
+
 test('the summary of a shift left open since yesterday does not count today’s tour', async () => {
   const { session } = await renderApp();
   const evening = Date.parse('2027-01-05T18:00');
@@ -61,6 +71,7 @@ test('the summary of a shift left open since yesterday does not count today’s 
     session.recorder.apply((work, stamp) => startShift(work, { ...stamp, now: evening })),
   );
   await tap('End shift');
+  await tap('Close');
   expect(screen.getByText('13 h 15 min')).toBeOnTheScreen();
   expect(screen.queryByText('Assignments')).toBeNull();
 });
