@@ -159,6 +159,29 @@ test('the travel on either side gives way to a visit, but is never swallowed', (
   ]);
 });
 
+test('travel that gave way follows the visit back, as far as its captured time', () => {
+  const carer = new Carer().at('08:00', startActivity('travel')).at('08:20:30', ...visit);
+  carer.at('08:50:30', endAssignment('A'), startActivity('travel'));
+  const captured = carer.entries('activity');
+  const travelAround = (from: string, to: string) =>
+    carer.at('09:10', pick(edge('start'), from), pick(edge('end'), to)).entries('activity');
+
+  travelAround('08:06', '09:00');
+  expect(travelAround('08:10', '08:55')).toMatchObject([
+    { end: instant('08:10'), edited: true },
+    { start: instant('08:55'), edited: true },
+  ]);
+  expect(travelAround('08:20', '08:50')).toEqual(captured);
+  travelAround('08:06', '09:00');
+  expect(travelAround('08:25', '08:45')).toEqual(captured);
+});
+
+test('travel that the carer has shortened by itself does not follow the visit', () => {
+  const carer = new Carer().at('08:00', startActivity('travel')).at('08:20', ...visit);
+  carer.at('08:30', pick(carer.edge('activity', 'end'), '08:15'), pick(edge('start'), '08:25'));
+  expect(carer.entries('activity')).toMatchObject([{ end: instant('08:15') }]);
+});
+
 test('a break edited to 12:00 – 12:30 is 30 minutes, and enough', () => {
   const carer = new Carer().at('08:00', startShift).at('12:00:40', startBreak);
   carer.at('12:25', endBreak).at('15:00', endShift, pick(carer.edge('break', 'end'), '12:30'));

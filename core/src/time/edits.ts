@@ -53,7 +53,7 @@ export function editTime(target: EditTarget, picked: number): Rule {
 
     const time = exactTime(range, picked);
     const entry = moved(range.entry, target.edge, time, range.captured);
-    const cleared = shortenedActivities(work, range, target.edge, time).reduce(withEntry, work);
+    const cleared = adjoiningActivities(work, range, target.edge, time).reduce(withEntry, work);
     if (target.entity === 'timeEntry') return withEntry(cleared, entry);
     const record = recordOf(work, target.entityId);
     const stretches = record.timeEntries.map((other) => (other.id === entry.id ? entry : other));
@@ -68,16 +68,22 @@ function exactTime(range: EditRange, picked: number): number {
   return Math.min(Math.max(wanted, range.earliest.at), range.latest.at);
 }
 
-/** The activities that the edge passes into on its way to `time`, cut off there. */
-function shortenedActivities(work: Work, range: EditRange, edge: Edge, time: number): TimeEntry[] {
+/**
+ * The activities that change as the edge moves to `time`. One that it passes into is cut off there,
+ * and one that it has cut before follows it back, as far as its captured time.
+ */
+function adjoiningActivities(work: Work, range: EditRange, edge: Edge, time: number): TimeEntry[] {
   const facing = edge === 'start' ? 'end' : 'start';
-  const isPassed = (at: number): boolean =>
-    edge === 'start' ? time < at && at <= range.current : range.current <= at && at < time;
+  const isFurtherOut = (a: number, b: number): boolean => (edge === 'start' ? a < b : a > b);
   return Object.values(work.entries).flatMap((other) => {
-    const at = other[facing];
-    return at && givesWay(other, range.entry) && isPassed(toMillis(at))
-      ? moved(other, facing, time, capturedAt(other, facing, at))
-      : [];
+    const instant = other[facing];
+    if (!instant || !givesWay(other, range.entry)) return [];
+    const [at, captured] = [toMillis(instant), capturedAt(other, facing, instant)];
+    const isPassed = isFurtherOut(time, at) && !isFurtherOut(range.current, at);
+    if (isPassed) return moved(other, facing, time, captured);
+    const wasCut = at === range.current && isFurtherOut(at, captured);
+    const restored = isFurtherOut(time, captured) ? time : captured;
+    return wasCut ? moved(other, facing, restored, captured) : [];
   });
 }
 
