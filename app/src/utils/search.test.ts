@@ -1,4 +1,4 @@
-import { search } from './search';
+import { hasSameWords, search } from './search';
 
 const CATALOGUE = [
   ['LK 2', 'Teilwaschung'],
@@ -23,4 +23,13 @@ test.each([
   ['insulin', []],
 ])('"%s" finds %j', (query, codes) => {
   expect(search(CATALOGUE, query, (item) => item.join(' ')).map(([code]) => code)).toEqual(codes);
+});
+
+test.each([
+  ['Mueller, eva', 'Eva Müller', true],
+  ['Eva Meier Schulz', 'Eva Meier-Schulz', true],
+  ['Dr.Eva Meier', 'Dr. Eva Meier', true],
+  ['Eva Meier', 'Eva Meier-Schulz', false],
+])('"%s" has the words of "%s": %s', (a, b, isSame) => {
+  expect(hasSameWords(a, b)).toBe(isSame);
 });

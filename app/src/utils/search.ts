@@ -11,14 +11,14 @@ export function search<Item>(
   });
 }
 
-/** "Müller, Eva" has the words of "eva mueller". */
+/** "Müller-Schulz, Eva" has the words of "eva mueller schulz". */
 export function hasSameWords(a: string, b: string): boolean {
   return wordsOf(a).sort().join() === wordsOf(b).sort().join();
 }
 
 function wordsOf(text: string): string[] {
   return text
-    .split(/[\s,]+/)
+    .split(/[\s,.-]+/)
     .map(fold)
     .filter(Boolean);
 }

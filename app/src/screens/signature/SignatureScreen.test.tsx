@@ -76,13 +76,16 @@ test.each(['client', 'representative'])('another name is a %s only on request', 
   expect(signature()?.strokesSvg).toContain('M20 100l380 60');
 });
 
-test("the client's name in another order raises no question", async () => {
-  const { signature } = await openSignature();
-  await type('Signer name', 'muster, Gisela ');
-  draw([10, 50], [200, 80]);
-  await tap('Confirm');
-  expect(signature()?.signerRole).toBe('client');
-});
+test.each(['muster, Gisela ', 'Giséla Muster'])(
+  "the client's name as %j raises no question",
+  async (name) => {
+    const { signature } = await openSignature();
+    await type('Signer name', name);
+    draw([10, 50], [200, 80]);
+    await tap('Confirm');
+    expect(signature()?.signerRole).toBe('client');
+  },
+);
 
 test('the strokes stay in view on the visit, also once the office has them', async () => {
   const { setOnline } = await openSignature();

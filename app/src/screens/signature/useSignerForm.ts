@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { object, string } from 'yup';
 import { t } from '../../i18n';
+import { hasSameWords } from '../../utils/search';
 
 interface Signer {
   signerName: string;
@@ -36,7 +37,8 @@ export function useSignerForm(clientName: string): SignerForm {
   const [signerName, signerRole] = useWatch({ control, name: ['signerName', 'signerRole'] });
   const names = useRef<Record<SignerRole, string>>({ client: clientName, representative: '' });
   const signer = { signerName, signerRole };
-  const isDoubtful = signerRole === 'client' && isOtherName(signerName, clientName);
+  const isDoubtful =
+    signerRole === 'client' && signerName.trim() !== '' && !hasSameWords(signerName, clientName);
 
   return {
     control,
@@ -50,17 +52,4 @@ export function useSignerForm(clientName: string): SignerForm {
       reset({ signerRole: role, signerName: names.current[role] });
     },
   };
-}
-
-/** "muster, gisela" is no other name than "Gisela Muster", and a blank is none at all. */
-function isOtherName(typed: string, clientName: string): boolean {
-  const wordsOf = (name: string): string =>
-    name
-      .normalize()
-      .toLowerCase()
-      .split(/[\s,.-]+/)
-      .filter(Boolean)
-      .sort()
-      .join(' ');
-  return ![wordsOf(clientName), ''].includes(wordsOf(typed));
 }
