@@ -4,7 +4,6 @@ import {
   followingPlan,
   hasThing,
   isUnfinished,
-  lookUp,
   NO_WORK,
   payloadOf,
   reconcile,
@@ -119,10 +118,10 @@ export function withCopiesUpdated(
   catalogue: ServiceCatalogItem[],
 ): Journal {
   let { work } = journal;
-  for (const assignment of days.flatMap((day) => day.assignments)) {
-    const record = lookUp(work.records, assignment.id);
-    const updated = record && followingPlan(record, assignment, catalogue);
-    if (updated && updated !== record) work = withRecord(work, assignment.id, updated);
+  const plans = new Map(days.flatMap((day) => day.assignments).map((plan) => [plan.id, plan]));
+  for (const [id, record] of Object.entries(work.records)) {
+    const updated = followingPlan(record, plans.get(id), catalogue);
+    if (updated !== record) work = withRecord(work, id, updated);
   }
   return work === journal.work ? journal : { ...journal, work };
 }
