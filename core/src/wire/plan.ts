@@ -74,7 +74,7 @@ export const dayPlanSchema = z.object({
   unlistedRecords: z
     .array(z.object({ id: idSchema, record: assignmentPayloadSchema }))
     .optional()
-    .describe("The caller's records of visits that are not listed: cancelled or discarded ones."),
+    .describe("The caller's records of visits that are not listed: cancelled, discarded or moved."),
 });
 export type DayPlan = z.infer<typeof dayPlanSchema>;
 
