@@ -18,6 +18,11 @@ import { selectAssignments, type AssignmentWithClient } from '../plan/present';
 /** Written out as in the partial index, which a bound parameter would not match. */
 export const IS_UNFINISHED = sql<boolean>`status in ('in_progress', 'paused', 'ended')`;
 
+/** Of a row in `assignmentRecords`: it is blank, and no plan stands behind it. */
+export const IS_DISCARDED = sql<boolean>`status = 'planned' and missed = 0 and not exists (
+  select 1 from assignments
+  where assignments."orgId" = "assignmentRecords"."orgId" and assignments.id = "assignmentId")`;
+
 /** A record's row, with its JSON read. */
 export interface VisitRecord extends Omit<AssignmentRecordRow, 'flags' | 'payload'> {
   flags: Flag[];

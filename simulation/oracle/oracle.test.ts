@@ -36,13 +36,17 @@ async function visitsGoDifferently(rig: Rig) {
   await anna.tap(startAssignment('extra', { client: { displayName: 'A neighbour' } }));
   await anna.waitUntilSent();
   anna.handset.setSignal(false);
+  const about = { kind: 'assignment', targetId: 'visit-1', date: '2027-01-31' } as const;
+  await anna.tap(askForCorrection({ ...about, targetId: 'extra', note: 'It began earlier' }));
   await anna.tap(undoStart('extra'));
+  await anna.tap(startAssignment('unsent', { client: { displayName: 'Another neighbour' } }));
+  await anna.tap(askForCorrection({ ...about, targetId: 'unsent', note: 'It began later' }));
+  await anna.tap(undoStart('unsent'));
   await anna.visit('visit-1', 3);
   await anna.tap(removeService('visit-1', 'LK2'));
   await anna.tap(explainOmission('visit-1', 'LK2', 'not_needed'));
   await anna.sign('visit-1');
   await anna.tap(markMissed('visit-2', anna.sees('visit-2').copy, 'nobody_opened'));
-  const about = { kind: 'assignment', targetId: 'visit-1', date: '2027-01-31' } as const;
   await anna.tap(askForCorrection({ ...about, note: 'It took longer' }));
   anna.handset.setSignal(true);
   await anna.waitUntilSent();
@@ -148,6 +152,11 @@ describe.each([
       ['a dropped discard', dropsItems(({ entityId }) => entityId === 'extra'), /lost: .*extra/],
       ['a batch that is cut short', dropsItems((_, index) => index > 2), /lost: .*It took longer/],
       ['an unlisted correction', inDatabase('delete from corrections'), /open has correction/],
+      [
+        'a listed correction of a discarded visit',
+        dropsItems(({ entityId }) => entityId === 'unsent'),
+        /open has correction.*true instead of false/,
+      ],
       ['"all is sent" a minute before it is', commitsLate, /lost: .*visit-1, signature/],
     ],
   ],

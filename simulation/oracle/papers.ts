@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { signedContent, type StoredRecord } from '@social-care-shift/core';
+import { signedContent, type Correction, type StoredRecord } from '@social-care-shift/core';
 import type { Archive, FiledEvent } from '../rig/archive';
 import type { Office, Row } from '../rig/office';
 import { describeSigning, thingOf } from './facts';
-import type { Oracle, Shown } from './oracle';
+import type { Claim, Oracle, Shown } from './oracle';
 import { summaryInCsv, summaryInFeed, summaryOnPage } from './summaries';
 
 /** What is compared, what it is, and what it must be. */
@@ -12,7 +12,7 @@ type Check = [what: string, found: unknown, expected: unknown];
 
 /** Holds the records, exports and printed pages of this moment against the feed and the screens. */
 export async function paperFaults(
-  { shown }: Oracle,
+  oracle: Oracle,
   office: Office,
   archive: Archive,
 ): Promise<string[]> {
@@ -25,12 +25,27 @@ export async function paperFaults(
       new Set(services.map(({ assignment }) => assignment)),
       new Set(billed.map(({ entityId }) => entityId)),
     ],
-    ...correctionChecks(feed, open),
   ];
 
   const latest = new Map(
     feed.filter(({ type }) => type === 'assignment').map((event) => [visitOf(event), event]),
   );
+  for (const event of feed.filter(({ type }) => type === 'correction')) {
+    const { kind, targetId = '', note = '' } = event.data as Correction;
+    const visitId = kind === 'assignment' ? targetId : '';
+    const visit = thingOf(event.employeeId, 'assignment', visitId);
+    const told = latest.get(visit);
+    const isDiscarded = told
+      ? await isBlankWithoutPlan(told, office)
+      : isDiscardedUntold(oracle.claims.get(visit) ?? [], office.visits.has(visitId), archive);
+    if (isDiscarded === undefined) continue;
+    const isListed = open.some(
+      (row) =>
+        row.reason === 'correction' && row.assignment === visitId && row.detail?.endsWith(note),
+    );
+    checks.push([`open has correction ${event.entityId}`, isListed, !isDiscarded]);
+  }
+
   const billedThings = new Set(billed.map(visitOf));
   for (const [thing, event] of latest) {
     const { entityId, employeeId } = event;
@@ -42,7 +57,7 @@ export async function paperFaults(
     checks.push(...outcomeChecks(event, rowsIn(open), office));
     if (!record.signature) continue;
 
-    const screen = shown.get(thing + describeSigning(record.signature));
+    const screen = oracle.shown.get(thing + describeSigning(record.signature));
     checks.push(...signedChecks(event, screen));
     if (!billedThings.has(thing)) continue;
     const page = await office.page(entityId);
@@ -70,11 +85,13 @@ function signedChecks(event: FiledEvent, screen: Shown | undefined): Check[] {
 /** What went differently is among the open points, and what was discarded is not. */
 function* outcomeChecks(event: FiledEvent, open: Row[], office: Office): Generator<Check> {
   const thing = visitOf(event);
-  const { status, client, planned, missed, omitted = [] } = event.data as StoredRecord;
+  const { status, client, planned, missed, note, omitted = [] } = event.data as StoredRecord;
   const plan = office.visits.get(event.entityId);
   const lists = (reason: string, detail: string): boolean =>
     open.some((row) => row.reason === reason && row.detail?.includes(detail));
 
+  if (note)
+    yield [`open has the note on ${thing}`, lists('note', note) || lists('missed', note), true];
   for (const { code, reason } of omitted) {
     const detail = reason ? `(${code}): ${reason}` : `(${code})`;
     yield [`open has the omission of ${code} in ${thing}`, lists('omitted', detail), true];
@@ -91,19 +108,35 @@ function* outcomeChecks(event: FiledEvent, open: Row[], office: Office): Generat
   }
 }
 
-function correctionChecks(feed: FiledEvent[], open: Row[]): Check[] {
-  const listed = open.filter(({ reason }) => reason === 'correction');
-  return feed
-    .filter(({ type }) => type === 'correction')
-    .map(({ entityId, data }) => {
-      const { note = '' } = data as { note?: string };
-      const isListed = listed.some(({ detail }) => detail?.endsWith(note));
-      return [`open has correction ${entityId}`, isListed, true];
-    });
+async function isBlankWithoutPlan(
+  { entityId, data }: FiledEvent,
+  office: Office,
+): Promise<boolean> {
+  const { status, missed } = data as StoredRecord;
+  if (status !== 'planned' || missed) return false;
+  const records = await office.records(entityId);
+  return records.length === 0 || records.some(({ flags }) => flags.includes('not_in_plan'));
+}
+
+/**
+ * The feed tells nothing of a visit that was discarded before the gateway knew of it, so only its
+ * phone can. Undefined while the gateway may or may not have the discard.
+ */
+function isDiscardedUntold(
+  claims: Claim[],
+  isPlanned: boolean,
+  archive: Archive,
+): boolean | undefined {
+  const losses = [...archive.restores, ...archive.purges];
+  const undone = claims.findLast(({ name, value }) => name.startsWith('client at') && !value);
+  if (!undone || (isPlanned && losses.length === 0)) return false;
+  const { phone, memory, at } = undone;
+  const isSent = phone.assurances.some((said) => said.memory === memory && said.at > at);
+  return isSent && !isPlanned && losses.every((loss) => loss < at) ? true : undefined;
 }
 
 function isAboutRecord({ reason }: Row): boolean {
-  return reason !== 'correction' && reason !== 'conflict';
+  return reason !== 'conflict';
 }
 
 function visitOf({ employeeId, entityId }: FiledEvent): string {

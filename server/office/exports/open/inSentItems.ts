@@ -4,7 +4,9 @@ import type {
   TaskPayload,
   TimeEntryPayload,
 } from '@social-care-shift/core';
+import { sql } from 'kysely';
 import type { ConflictRow } from '../../../db/tables';
+import { IS_DISCARDED } from '../../../records/visit';
 import { visitsWhere } from '../../visits';
 import { onPage, type Page } from '../pages';
 import { joined, spanOf, type Finding } from './finding';
@@ -13,11 +15,18 @@ import { joined, spanOf, type Finding } from './finding';
 
 type Description = Pick<Finding, 'detail' | 'assignment' | 'client'>;
 
+/** A visit that has not arrived yet, or was purged, has no record, so its correction is listed. */
+const IS_STILL_WANTED = sql<boolean>`not exists (
+  select 1 from "assignmentRecords"
+  where "orgId" = corrections."orgId" and "assignmentId" = corrections."targetId"
+    and "employeeId" = corrections."employeeId" and ${IS_DISCARDED})`;
+
 export async function corrections(page: Page): Promise<Finding[]> {
   const rows = await page.query
     .selectFrom('corrections')
     .select(['employeeId', 'receivedAt as raisedAt', 'payload'])
     .where(onPage(page, 'corrections'))
+    .where(IS_STILL_WANTED)
     .orderBy('receivedAt')
     .execute();
   const findings: Finding[] = [];

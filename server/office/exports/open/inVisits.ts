@@ -40,11 +40,11 @@ export function inVisit(page: Page, visit: RecordedVisit): Finding[] {
   const { employeeId, assignmentId: assignment, record, receivedAt: raisedAt } = visit;
   const about = { employeeId, assignment, client: record.client?.displayName, raisedAt };
   const { status, signature, missed, note } = record;
-  // An undone start, or a missed visit that is planned anew, leaves nothing to chase.
+  // An undone start, or a missed visit that is planned anew, leaves only its note.
   if (status === 'planned') {
     return findingsAbout(about, [
       ['missed', visit.missed && joined(': ', missed?.reason, note)],
-      ['note', !missed && note],
+      ['note', !visit.missed && note],
     ]);
   }
   const lacksStrokes = signature && signature.status !== 'signed';

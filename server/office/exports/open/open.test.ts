@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   assignment,
   at,
+  COPY,
   correction,
   entry,
   entryItem,
@@ -173,7 +174,15 @@ test('a missed visit is listed in place of a never started one, until it is plan
 
   const anew = { plannedStart: at('11:00'), plannedEnd: at('11:30') };
   await office.send('/office/import', { assignments: [assignment('a1', anew)] });
-  expect(await findings(office)).toEqual([]);
+  expect(await findings(office)).toEqual(['note;a1;Erna Müller;P-anna;Rang twice']);
+});
+
+test('the note on a missed visit is listed although the visit had gone to a colleague', async () => {
+  const { office, anna } = await withAnna(ONE_VISIT);
+  const bens = { ownerEmployeeId: 'ben', plannedStart: at('17:00'), plannedEnd: at('17:30') };
+  await office.send('/office/import', { assignments: [assignment('a1', bens)] });
+  await anna.send('/outbox', missedVisit('a1', { note: 'In hospital' }));
+  expect(await findings(office)).toEqual(['note;a1;Erna Müller;P-anna;In hospital']);
 });
 
 test('a correction stands beside what is recorded', async () => {
@@ -195,6 +204,45 @@ test('a correction stands beside what is recorded', async () => {
     'correction;;;P-anna;break not recorded: really from 2027-01-06 06:30 to 2027-01-06 06:45',
     'correction;a1;Erna Müller;P-anna;assignment from 2027-01-06 07:00 to 2027-01-06 07:25: No wash after all',
   ]);
+});
+
+test.each(['1970-01-02', '2031-01-06'])(
+  "a correction dated %s is filed under its visit's day, or else under its arrival",
+  async (date) => {
+    const { office, signIn, clock } = await withAnna(ONE_VISIT);
+    clock.now = Date.parse(at('09:00', TOMORROW));
+    const items = [
+      signedVisit('a1', { actualStart: at('07:00', date), actualEnd: at('07:25', date) }),
+      correction({ date, note: 'No insulin' }),
+      correction({ date, kind: 'shift', targetId: randomUUID(), note: 'Until nine' }),
+    ];
+    await (await signIn('anna')).send('/outbox/batch', { items });
+    const january = await cells(office, 0, 2, '?from=2027-01-01&to=2027-01-31');
+    expect(january.filter((row) => row.endsWith('correction'))).toEqual([
+      `${TODAY};correction`,
+      `${TOMORROW};correction`,
+    ]);
+  },
+);
+
+test('a correction is listed before its extra visit arrives, but not while that is discarded', async () => {
+  const { office, anna, record } = await withAnna({ ...PLAN, assignments: [] });
+  await record(period('shift', '06:00', '09:00'));
+  const steps = [
+    [correction({ targetId: 'extra', start: at('06:30') }), ['correction']],
+    [undoneVisit('extra'), []],
+    [signedVisit('extra', COPY), ['flagged', 'correction']],
+  ];
+  for (const [item, expected] of steps) {
+    await anna.send('/outbox', item);
+    expect(await reasons(office)).toEqual(expected);
+  }
+});
+
+test('a correction stays when the start of a planned visit is undone', async () => {
+  const { office, anna } = await withAnna(ONE_VISIT);
+  await anna.send('/outbox/batch', { items: [correction({ note: 'Late' }), undoneVisit('a1')] });
+  expect(await reasons(office)).toEqual(['never_started', 'correction']);
 });
 
 test("a conflict says what the carer's other phone has", async () => {
