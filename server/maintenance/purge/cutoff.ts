@@ -17,6 +17,7 @@ export interface PurgeScope {
 
 /** Where a purge stops, in each of the measures that the tables use. */
 export interface Cutoff extends Pick<PurgeScope, 'orgId' | 'includeLeavers'> {
+  timeZone: string;
   day: Day;
   instant: Instant;
   clientsSentOn: Day;
@@ -41,6 +42,7 @@ export async function cutoffOf(db: Queries, scope: PurgeScope): Promise<Cutoff> 
   return {
     orgId,
     includeLeavers,
+    timeZone,
     day: before,
     instant: moment.tz(before, timeZone).toISOString(),
     clientsSentOn: before < lately ? before : lately,

@@ -1,8 +1,9 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Tables } from '../../db/tables';
+import type { FeedEventRow, Tables } from '../../db/tables';
 import type { Cutoff } from './cutoff';
 import type { Ids } from './things';
 import { isFinished } from './unfinished';
+import { unreadIds } from './unread';
 
 /** Rows that go after the things, and leave nothing behind. */
 export interface Leftover {
@@ -19,6 +20,8 @@ export function leftoversOf(cutoff: Cutoff, goingVisits?: Ids): Leftover[] {
   const cameEarlier = sql`"receivedAt" < ${cutoff.instant}`;
   // A correction, a conflict or a refused item may hold what unfinished work lacks.
   const isSettled = isFinished('entityId', cutoff);
+  const isRead = (column: string, type: FeedEventRow['type']): RawBuilder<unknown> =>
+    sql`${sql.ref(column)} not in (${unreadIds(cutoff, type)})`;
   return [
     {
       label: 'tours',
@@ -38,19 +41,19 @@ export function leftoversOf(cutoff: Cutoff, goingVisits?: Ids): Leftover[] {
       label: 'corrections',
       table: 'corrections',
       key: ['id', 'employeeId'],
-      isOld: sql`${cameEarlier} and ${isFinished('targetId', cutoff)}`,
+      isOld: sql`${cameEarlier} and ${isFinished('targetId', cutoff)} and ${isRead('id', 'correction')}`,
     },
     {
       label: 'conflicts',
       table: 'conflicts',
       key: ['entityId', 'entity', 'employeeId', 'deviceId', 'revision'],
-      isOld: sql`${cameEarlier} and ${isSettled}`,
+      isOld: sql`${cameEarlier} and ${isSettled} and ${isRead('entityId', 'conflict')}`,
     },
     {
       label: 'refused items',
       table: 'refusals',
       key: ['employeeId', 'fingerprint'],
-      isOld: sql`${isOld} and ${isSettled}`,
+      isOld: sql`${isOld} and ${isSettled} and ${isRead('entityId', 'refused')}`,
     },
     {
       label: 'feed events',

@@ -20,8 +20,9 @@ import {
   TODAY,
   TOMORROW,
   tour,
+  undoneVisit,
 } from '../../testing';
-import { rows } from '../../testing/exports';
+import { period, rows } from '../../testing/exports';
 import { purgeBefore } from './purge';
 import { surveyPurge } from './survey';
 
@@ -195,6 +196,87 @@ describe('keeps, and names,', () => {
     await purgeBefore(db, SCOPE);
     expect(await idsIn(db, 'assignmentRecords', 'assignmentId')).toEqual([]);
   });
+});
+
+describe('with an event unread,', () => {
+  const JANUARY = { ...SCOPE, before: '2027-02-01' };
+
+  async function purgeWith(read, unread) {
+    const { db, office, clock, signIn } = await startGateway({ ...PLAN, assignments: [] });
+    clock.now = toMillis(at('23:00', TOMORROW));
+    const anna = await signIn('anna');
+    const { cursor } = await anna.send('/outbox/batch', { items: read });
+    await office.read(`/office/feed?after=${cursor}`);
+    await anna.post('/outbox', unread);
+    const exported = () => Promise.all([rows(office, 'days'), rows(office, 'open')]);
+    const [before, { kept }] = [await exported(), await surveyPurge(db.query, JANUARY)];
+    await purgeBefore(db, JANUARY);
+    return { db, kept, before, after: await exported() };
+  }
+
+  const day = [period('shift', '07:00', '15:00'), period('break', '11:00', '11:45')];
+  const night = [
+    entry('shift', { start: at('21:00'), end: at('06:00', TOMORROW) }),
+    period('break', '23:00', '23:15'),
+    period('break', '02:00', '02:20', TOMORROW),
+  ];
+  const itemsOf = (entries) => entries.map((each) => entryItem(each));
+
+  test.each([
+    ['a shift', day, 0],
+    ['a break', day, 1],
+    ['a night shift', night, 0],
+    ['a break after midnight', night, 2],
+  ])('%s keeps its whole work day', async (_what, entries, unread) => {
+    const { kept, before, after } = await purgeWith(
+      itemsOf(entries.toSpliced(unread, 1)),
+      entryItem(entries[unread]),
+    );
+    expect(after).toEqual(before);
+    expect(kept).toEqual({ 'unread time entries': entries.map(({ id }) => id).sort() });
+  });
+
+  test('a visit keeps the shift around it', async () => {
+    const times = { actualStart: at('03:00', TOMORROW), actualEnd: at('03:25', TOMORROW) };
+    const visit = signedVisit('extra', { client: COPY.client, ...times });
+    const { before, after } = await purgeWith(itemsOf(night), visit);
+    expect(after).toEqual(before);
+  });
+
+  test('a day keeps nothing of the night before it', async () => {
+    const next = period('shift', '18:00', '22:00', TOMORROW);
+    const { db } = await purgeWith(itemsOf(night), entryItem(next));
+    expect(await idsIn(db, 'timeEntries')).toEqual([next.id]);
+  });
+
+  test.each([
+    ['correction', correction({ note: 'No wash' })],
+    ['conflict', startedVisit('a1', { ...COPY, deviceId: randomUUID(), note: 'Asleep' })],
+    ['refused', signedVisit('a1', COPY)],
+  ])('a row of %s stays with its visit', async (reason, item) => {
+    const { before, after } = await purgeWith([signedVisit('a1', COPY), ...itemsOf(day)], item);
+    expect(before.join()).toContain(`;${reason};a1;`);
+    expect(after).toEqual(before);
+  });
+});
+
+test('keeps the shift around a visit that stays because it is now planned ahead', async () => {
+  const { db, office } = await afterSending(
+    signedVisit('a1'),
+    entryItem(entry('shift', { end: at('08:30') })),
+  );
+  await office.send('/office/import', { ...TWO_DAYS, assignments: [assignment('a1', tomorrow)] });
+  await purgeBefore(db, SCOPE);
+  expect(await rows(office, 'days')).toEqual([expect.stringMatching(/;90;0;90;;25;0$/)]);
+});
+
+test('brings no late correction of a discarded visit back into the open list', async () => {
+  const { db, office, clock, signIn } = await afterSending(startedVisit('extra', COPY));
+  clock.now = toMillis(at('09:00', TOMORROW));
+  const items = [correction({ targetId: 'extra', note: 'Late' }), undoneVisit('extra')];
+  await (await signIn('anna')).send('/outbox/batch', { items });
+  await purgeBefore(db, SCOPE);
+  expect(await rows(office, 'open')).toEqual([]);
 });
 
 test('keeps a night shift that reaches into the named day, and a new entry dated 1970', async () => {

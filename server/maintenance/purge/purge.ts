@@ -5,7 +5,8 @@ import type { Database } from '../../db/database';
 import type { Queries } from '../../db/tables';
 import { cutoffOf, type Cutoff, type PurgeScope } from './cutoff';
 import { leftoversOf, type Leftover } from './leftovers';
-import { dueIds, THINGS, type Ids, type Thing } from './things';
+import { dueIds, goingIds, list, THINGS, type Thing } from './things';
+import { asIfRead } from './unread';
 
 const BATCH_ROWS = 1000;
 /** A gateway that waits for SQLite's write lock looks again at least this often. */
@@ -26,14 +27,13 @@ async function purgeThings(db: Database, thing: Thing, cutoff: Cutoff): Promise<
   const purgeBatch = async (batch: string[]): Promise<[]> => {
     await db.write(cutoff.orgId, async (tx) => {
       // What a carer or the office has touched since the purge began is judged anew.
-      const sinceThen = { ...cutoff, readPosition: cutoff.feedPosition };
-      const ids = await list(tx, dueIds(thing, sinceThen, batch));
+      const ids = await list(tx, dueIds(thing, asIfRead(cutoff), batch));
       if (ids.length > 0) await replaceWithTombstones(tx, cutoff.orgId, thing, ids);
     });
     if (batch.length === BATCH_ROWS) await sleep(BREATHER_MILLIS);
     return [];
   };
-  await inBatches(await list(db.query, dueIds(thing, cutoff)), purgeBatch, BATCH_ROWS);
+  await inBatches(await goingIds(db.query, thing, cutoff), purgeBatch, BATCH_ROWS);
 }
 
 async function replaceWithTombstones(
@@ -79,8 +79,4 @@ async function deleteBatch(
     where "orgId" = ${orgId} and ${isOld} limit ${BATCH_ROWS})`;
   const { numAffectedRows } = await db.write(orgId, (tx) => deletion.execute(tx));
   return Number(numAffectedRows);
-}
-
-async function list(db: Queries, ids: Ids): Promise<string[]> {
-  return (await ids.execute(db)).rows.map(({ id }) => id);
 }

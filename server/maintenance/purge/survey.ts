@@ -2,8 +2,9 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Queries } from '../../db/tables';
 import { cutoffOf, type Cutoff, type PurgeScope } from './cutoff';
 import { isUnplanned, leftoversOf } from './leftovers';
-import { dueIds, overIds, THINGS, VISIT, type Ids } from './things';
+import { dueIds, goingIds, list, THINGS, VISIT, type Ids } from './things';
 import { openEntries, unfinishedVisits } from './unfinished';
+import { asIfRead } from './unread';
 
 /** What a purge would do. */
 export interface Survey {
@@ -25,15 +26,19 @@ export async function surveyPurge(db: Queries, scope: PurgeScope): Promise<Surve
   };
 
   const counts: Survey['counts'] = {};
-  for (const thing of THINGS)
-    counts[thing.label] = await count(sql`(${dueIds(thing, cutoff)}) due`);
+  const kept: Survey['kept'] = {};
+  const keep = (reason: string, ids: string[]): void => {
+    if (ids.length > 0) kept[reason] = ids.sort();
+  };
+  for (const [reason, ids] of keptIds(cutoff)) keep(reason, await list(db, ids));
+  for (const thing of THINGS) {
+    const going = new Set(await goingIds(db, thing, cutoff));
+    const unread = (await goingIds(db, thing, asIfRead(cutoff))).filter((id) => !going.has(id));
+    counts[thing.label] = going.size;
+    keep(`unread ${thing.label}`, unread);
+  }
   for (const { label, table, isOld } of leftoversOf(cutoff, dueIds(VISIT, cutoff))) {
     counts[label] = await count(sql`${sql.table(table)} where "orgId" = ${orgId} and ${isOld}`);
-  }
-  const kept: Survey['kept'] = {};
-  for (const [reason, ids] of keptIds(cutoff)) {
-    const { rows } = await ids.execute(db);
-    if (rows.length > 0) kept[reason] = rows.map(({ id }) => id).sort();
   }
   const unreadEvents = await count(
     sql`"feedEvents" where "orgId" = ${orgId} and position > ${readPosition} and day < ${day}`,
@@ -57,10 +62,4 @@ function* keptIds(cutoff: Cutoff): Generator<[string, Ids]> {
     sql`select id from clients where "orgId" = ${orgId} and "lastSentOn" >= ${clientsSentOn}
       and ${isUnplanned('clients', cutoff, dueIds(VISIT, cutoff))}`,
   ];
-  for (const thing of THINGS) {
-    yield [
-      `unread ${thing.label}`,
-      sql`${overIds(thing, cutoff)} except select id from (${dueIds(thing, cutoff)}) due`,
-    ];
-  }
 }

@@ -1,7 +1,10 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Tables } from '../../db/tables';
+import type { Queries, Tables } from '../../db/tables';
+import { IS_DISCARDED } from '../../records/visit';
 import type { Cutoff } from './cutoff';
-import { isFinished, openEntries, unfinishedVisits } from './unfinished';
+import { isFinished } from './unfinished';
+import { targetsOfUnreadCorrections, unreadIds } from './unread';
+import { ofWholeWorkDays } from './workDays';
 
 /** A query with the one column `id`. */
 export type Ids = RawBuilder<{ id: string }>;
@@ -35,7 +38,11 @@ export const VISIT: Thing = {
     {
       table: 'assignmentRecords',
       idColumn: 'assignmentId',
-      isOver: (cutoff) => sql`"lastDay" < ${cutoff.day} and ${isFinished('assignmentId', cutoff)}`,
+      // A discarded visit's blank record is what keeps a correction of it off the open list.
+      isOver: (cutoff) => sql`"lastDay" < ${cutoff.day} and ${isFinished('assignmentId', cutoff)}
+        and not (${IS_DISCARDED} and "assignmentId" in (
+          select "targetId" from corrections
+          where "orgId" = ${cutoff.orgId} and "receivedAt" >= ${cutoff.instant}))`,
     },
   ],
 };
@@ -47,17 +54,8 @@ const TIME_ENTRY: Thing = {
     {
       table: 'timeEntries',
       idColumn: 'id',
-      // A day goes whole: without its shift or its breaks, the work that stays would count wrongly.
-      isOver: (cutoff) => sql`case when flags like '%wrong_date%'
-          then "receivedAt" < ${cutoff.instant} else day < ${cutoff.day} end
-        and ("employeeId", day) not in (
-          select "employeeId", day from ${openEntries(cutoff)}
-          union select "employeeId", "tourDay" from ${unfinishedVisits(cutoff)})
-        and not exists (
-          select 1 from "timeEntries" other
-          where other."orgId" = ${cutoff.orgId} and other.day = "timeEntries".day
-            and other."employeeId" = "timeEntries"."employeeId"
-            and other."end" >= ${cutoff.instant} and other.flags not like '%wrong_date%')`,
+      isOver: (cutoff) => sql`${isFinished('id', cutoff)} and case when flags like '%wrong_date%'
+        then "receivedAt" else coalesce("end", start) end < ${cutoff.instant}`,
     },
   ],
 };
@@ -82,21 +80,26 @@ const TASK: Thing = {
 export const THINGS = [VISIT, TIME_ENTRY, TASK];
 
 /** Those that the purge takes. */
-export function dueIds(thing: Thing, cutoff: Cutoff, among?: string[]): Ids {
-  return sql`${overIds(thing, cutoff, among)} except ${unreadIds(thing, cutoff)}`;
+export async function goingIds(db: Queries, thing: Thing, cutoff: Cutoff): Promise<string[]> {
+  const due = await list(db, dueIds(thing, cutoff));
+  if (thing !== TIME_ENTRY) return due;
+  const visits = await goingIds(db, VISIT, cutoff);
+  return ofWholeWorkDays(db, cutoff, { entries: new Set(due), visits: new Set(visits) });
 }
 
-export function overIds({ parts }: Thing, cutoff: Cutoff, among?: string[]): Ids {
+/** Those that are over and read, each judged by itself. */
+export function dueIds({ kind, parts }: Thing, cutoff: Cutoff, among?: string[]): Ids {
   const all = parts.map((part) => idsIn(part, cutoff, among));
-  const current = parts.map(
-    (part) => sql`${idsIn(part, cutoff, among)} and not (${part.isOver(cutoff)})`,
-  );
-  return sql`${sql.join(all, sql` union `)} except ${sql.join(current, sql` except `)}`;
+  const staying = [
+    ...parts.map((part) => sql`${idsIn(part, cutoff, among)} and not (${part.isOver(cutoff)})`),
+    unreadIds(cutoff, kind, 'conflict', 'refused'),
+    targetsOfUnreadCorrections(cutoff),
+  ];
+  return sql`${sql.join(all, sql` union `)} except ${sql.join(staying, sql` except `)}`;
 }
 
-function unreadIds({ kind }: Thing, { orgId, readPosition }: Cutoff): Ids {
-  return sql`select "entityId" as id from "feedEvents" where "orgId" = ${orgId}
-    and position > ${readPosition} and type in (${kind}, 'conflict', 'refused')`;
+export async function list(db: Queries, ids: Ids): Promise<string[]> {
+  return (await ids.execute(db)).rows.map(({ id }) => id);
 }
 
 function idsIn({ table, idColumn }: Part, { orgId }: Cutoff, among?: string[]): Ids {
