@@ -69,6 +69,19 @@ it('does not call a visit moved that slipped past midnight', async () => {
   expect(await flagsByThing()).toEqual({ a1: [] });
 });
 
+it.each([
+  ['three weeks ahead', '2027-01-27', '21:00', ['moved'], ['assignments.0.plannedStart']],
+  ['on the evening before', '2027-01-05', '21:00', ['moved'], ['assignments.0.plannedStart']],
+  ['on the next evening', TOMORROW, '21:00', ['moved'], []],
+  ['later in the night', TOMORROW, '02:00', [], []],
+])('judges a visit that keeps its tour, with times %s', async (_when, day, time, flags, paths) => {
+  const window = { plannedStart: at(time, day), plannedEnd: at('21:30', day) };
+  const { warnings } = await plan({ assignments: [assignment('a1', window)] });
+  await sendAll(signedVisit('a1', { ...COPY, ...during('21:00', '21:25') }));
+  expect(await flagsByThing()).toEqual({ a1: flags });
+  expect(warnings.map(({ path }) => path)).toEqual(paths);
+});
+
 it('clears a mismatch once the catalogue fits, and raises none later', async () => {
   await sendAll(signedVisit('a1', { services: [service('a1', 'wash', 2)] }));
   for (const maxQuantity of [2, 1])

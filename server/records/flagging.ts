@@ -70,15 +70,17 @@ function againstPlan({ visit: { plan }, record }: VisitAndRecord, timeZone: stri
 
 /** A night's visit that is a little early or late crosses midnight without having been moved. */
 const ON_TIME = 3 * HOUR;
+/** Nor has one been moved that is done earlier in its own tour. */
+const LONGEST_TOUR = 12 * HOUR;
 
 function isMoved(record: VisitRecord, plan: AssignmentRow, timeZone: string): boolean {
   const { day, tourDay } = record;
   const { actualStart: start, planned } = record.payload;
   if (!start) return planned?.start !== plan.plannedStart;
-  if (plan.day === day && plan.day === tourDay) return false;
   const apart = (a: string, b: string): number => Math.abs(toMillis(a) - toMillis(b));
   if (apart(plan.day, day) > DAY) return true;
-  return day !== dayOf(plan.plannedStart, timeZone) && apart(start, plan.plannedStart) > ON_TIME;
+  const leeway = plan.day === day && plan.day === tourDay ? LONGEST_TOUR : ON_TIME;
+  return day !== dayOf(plan.plannedStart, timeZone) && apart(start, plan.plannedStart) > leeway;
 }
 
 function doubtsAboutWork(

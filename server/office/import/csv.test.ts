@@ -1,4 +1,5 @@
 import { PASSWORD, refusal, startGateway } from '../../testing';
+import { takeover } from '../../testing/takeover';
 import { remarkLines } from './remarkLines';
 
 const LISTS = {
@@ -175,4 +176,28 @@ it('asks what a file holds if its name does not say', async () => {
   expect(await post({ 'week9.csv': HEADER })).toMatchObject(
     refusal(400, 'invalid_request', { message: expect.stringContaining('--list') }),
   );
+});
+
+it('names each unknown column', async () => {
+  const { body } = await postLines(`${HEADER};Wochentag;Bezirk`, `${line()};Mo;Nord`);
+  expect(remarkLines(body.warnings)).toEqual([
+    expect.stringContaining('"Wochentag"'),
+    expect.stringContaining('"Bezirk"'),
+  ]);
+});
+
+it.each([
+  ['ja', 'yes', '0042'],
+  ['yes', 'no', 'M7'],
+  ['', 'yes', 'M7'],
+])('with reassign "%s" and "%s", a tour that M7 took over goes to %s', async (one, two, owner) => {
+  gateway.clock.now = Date.parse('2027-03-01T05:00Z');
+  await postLines(HEADER, line(), line({ id: '2' }));
+  await gateway.office.post('/office/employees/M7/password', { password: PASSWORD });
+  const request = takeover('tour', (await visit('1')).tourId, { fromEmployeeId: '0042' });
+  await (await gateway.signIn('mo')).send('/takeovers', request);
+
+  await postLines(`${HEADER};reassign`, line({ reassign: one }), line({ id: '2', reassign: two }));
+  await postLines(HEADER, line({ id: '3' }));
+  expect(await visit('3')).toMatchObject({ ownerEmployeeId: owner });
 });

@@ -60,7 +60,9 @@ describe('a plan as back offices really write it', () => {
 
   it('has local times where it names no offset, and is told of an unknown field', async () => {
     const local = { plannedStart: '03.07.2027 7:15', plannedEnd: '2027-07-03T07:40', note: 'Key' };
-    const { body } = await post({ assignments: ['b', 'c'].map((id) => assignment(id, local)) });
+    const { body } = await post({
+      assignments: ['b', 'c'].map((id) => assignment(id, { ...local, tourId: null })),
+    });
     expect(body.warnings).toEqual([
       {
         path: 'assignments.0.note',

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
-import { ApiError } from '../../http/apiError';
+import { ApiError, type Detail } from '../../http/apiError';
 import { check, validate } from '../../http/input';
 import { paced } from '../../paced';
 import { readCsvFile } from './csvFile';
@@ -69,17 +69,22 @@ async function collectRows(body: unknown, remarks: Remarks): Promise<Record<List
     ...unknownFields([whole], Object.keys(bodySchema.shape)),
     ...Object.values(unknown).flat(),
   );
-  // A misspelt name must not pass for "no carer", which would withdraw every visit.
-  const namesCarers = lists.assignments.some((item) => 'ownerEmployeeId' in Object(item));
-  if (!namesCarers && unknown.assignments.length > 0) {
-    for (const row of rows.assignments)
-      row.faults = [{ path: 'ownerEmployeeId', message: 'This is required.' }];
-  }
+  remarks.faults.push(...misspeltCarer(rows.assignments, unknown.assignments));
   for (const file of csv) {
     const added = await readCsvFile(file, remarks);
     for (const list of LISTS) rows[list] = rows[list].concat(added[list] ?? []);
   }
   return rows;
+}
+
+/** A misspelt name must not pass for "no carer", which would withdraw every visit. */
+function misspeltCarer(rows: Row[], unknown: Detail[]): Detail[] {
+  const field = 'ownerEmployeeId';
+  if (unknown.length === 0 || rows.some(({ value }) => field in Object(value))) return [];
+  const visit = rows.find(({ value }) => !cancellationSchema.safeParse(value).success);
+  const suspects = unknown.map(({ path }) => path).join(', ');
+  const message = `No assignment has this field, and an unknown one may stand for it: ${suspects}. Correct its name, or send "${field}": null for a visit without a carer.`;
+  return visit ? [remark(visit, field, message)] : [];
 }
 
 function assertWithinLimits(lists: unknown[][], csv: string): void {

@@ -6,7 +6,9 @@ const NAMED_PER_LINE = 10;
 export function remarkLines(remarks: Detail[]): string[] {
   const kinds = new Map<string, [Detail, ...Detail[]]>();
   for (const remark of remarks) {
-    const kind = remark.path.replace(/\d+/g, '') + remark.message.replace(/"[^"]*"/g, '');
+    // A folded remark is named by its item's id. One about a column or field has only what it quotes.
+    const wording = remark.id ? remark.message.replace(/"[^"]*"/g, '') : remark.message;
+    const kind = remark.path.replace(/\d+/g, '') + wording;
     const alike = kinds.get(kind);
     if (alike) alike.push(remark);
     else kinds.set(kind, [remark]);

@@ -1,9 +1,10 @@
-import { dayOf } from '../../days';
+import { dayOf, dayPlus } from '../../days';
 import { byId } from '../../db/batches';
 import { rowsWith } from '../../db/lookups';
 import { toBit, type AssignmentRow, type TourRow } from '../../db/tables';
 import { paced } from '../../paced';
 import { movesWithTour, withOwner } from '../../plan/ownership';
+import { remark } from './rows';
 import { differs, saveChanged, type Import } from './save';
 import type { Item } from './schema';
 import { addAssignments } from './stored';
@@ -31,6 +32,7 @@ export async function saveSchedule(
   for await (const row of paced([...cancelled, ...(await loadCarriedAlong(job, tours))])) {
     rows.push(withOwnerAndDay(job, tours, row, inheritedOwner(job, tours, row)));
   }
+  await warnOfStrayTimes(job, rows);
 
   const regrouped = regroupedTourIds(job, rows);
   const tourRows = [...tours.values()].map((tour) =>
@@ -144,6 +146,18 @@ function loadCarriedAlong(job: Import, tours: Tours): Promise<AssignmentRow[]> {
     differs(tour, tours.get(id)) ? id : [],
   );
   return addAssignments(job, 'tourId', changedIds);
+}
+
+/** A visit is shown on its tour's day, whatever its times say. A night reaches into the next. */
+async function warnOfStrayTimes(job: Import, rows: AssignmentRow[]): Promise<void> {
+  const named = byId(job.plan.assignments);
+  for await (const { id, day, plannedStart, cancelled } of paced(rows)) {
+    const startsOn = dayOf(plannedStart, job.timeZone);
+    if (cancelled || startsOn === day || startsOn === dayPlus(day, 1)) continue;
+    const item = named.get(id) ?? { id, locate: () => 'assignments' };
+    const message = `This visit starts on "${startsOn}", but the carer finds it under its tour's day, "${day}".`;
+    job.warnings.push(remark(item, 'plannedStart', message));
+  }
 }
 
 /** The tours that gain or lose an assignment. */

@@ -64,6 +64,16 @@ it('withdraws a visit that lost its carer, until it has one again', async () => 
   expect(await onTour()).toEqual(['a1', 'a2']);
 });
 
+it('names the unknown field that might be the carer, and how to say that there is none', async () => {
+  const visit = (ownerEmployeeId) => assignment('a1', { ownerEmployeeId, colour: 'red' });
+  const { body } = await gateway.office.post('/office/import', { assignments: [visit(undefined)] });
+  expect(body.error.message).toMatch(/colour.*"ownerEmployeeId": null/);
+  expect(await send([visit(null)])).toMatchObject({ withdrawn: 1 });
+  expect(await send([{ id: 'a2', cancelled: true, colour: 'red' }])).toMatchObject({
+    withdrawn: 1,
+  });
+});
+
 it.each([
   ['a misspelt carer field', '', [assignment('a1', { ownerEmployeeId: undefined, owner: 'anna' })]],
   ['a misspelt option', `${REPLACE}&dry-run=true`, [assignment('a1')]],
