@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { remarkLines } from '../office/import/remarkLines';
@@ -5,8 +6,6 @@ import type { ImportReply } from '../office/import/reply';
 import { office } from './officeClient';
 import { jsonLine, tell } from './terminal';
 
-/** What cannot be decoded, and what an umlaut in UTF-8 becomes in a Windows encoding. */
-const GARBLED = /\uFFFD|\0|Ã[¤¶¼Ÿ„–œ©]/;
 const NAMED_CHANGES = 20;
 
 interface Options {
@@ -47,15 +46,14 @@ async function readLists(name: string, { list, encoding }: Options): Promise<obj
 }
 
 async function readText(file: string, encoding: string): Promise<string> {
-  const text = legacyHookDecode(await readFile(file), encoding);
-  const garbled = text.search(GARBLED);
-  if (garbled < 0) return text;
-  const line = text.slice(0, garbled).split('\n').length;
-  const advice = /^utf/i.test(encoding)
-    ? 'If Excel or Notepad saved it, add --encoding windows-1252. Or save it as UTF-8.'
-    : 'Import it apart from the others, without --encoding.';
+  const bytes = await readFile(file);
+  const text = legacyHookDecode(bytes, encoding);
+  // The decoder marks what it cannot read. In valid UTF-8, the mark was in the text before.
+  const unreadable = isUtf8(bytes) ? -1 : text.indexOf('\uFFFD');
+  if (unreadable < 0) return text;
+  const line = text.slice(0, unreadable).split('\n').length;
   throw new Error(
-    `${file}, line ${line}: the encoding is not ${encoding.toUpperCase()}. ${advice}`,
+    `${file}, line ${line}: the encoding is not ${encoding.toUpperCase()}. If Excel or Notepad saved it, add --encoding windows-1252. Or save it as UTF-8.`,
   );
 }
 

@@ -81,16 +81,20 @@ describe('import', () => {
     expect(await office.read('/office/assignments/b')).toMatchObject({ client });
   });
 
-  test('reads Windows-1252 when told to, and never garbles an umlaut', async () => {
+  test('reads a file in the encoding that it is told, and refuses one that is not in it', async () => {
     const { cli, folder, office } = await asOffice();
-    const importAs = (saved: BufferEncoding, ...options: string[]) => {
-      writeFileSync(join(folder, 'clients.csv'), 'id;displayName;addressText\nc1;Müßig;Weg', saved);
-      return cli.run(['office', 'import', 'clients.csv', ...options]);
+    const importAs = async (name: string, saved: BufferEncoding, ...options: string[]) => {
+      const text = `${saved === 'latin1' ? '' : '\ufeff'}id;displayName;addressText\nc1;${name};Weg`;
+      writeFileSync(join(folder, 'clients.csv'), text, saved);
+      const { stderr } = await cli.run(['office', 'import', 'clients.csv', ...options]);
+      return stderr || (await office.read('/office/assignments/a1')).client.displayName;
     };
-    expect((await importAs('latin1')).stderr).toMatch(/line 2: .*--encoding windows-1252/);
-    expect((await importAs('utf8', '--encoding', 'windows-1252')).stderr).toMatch(/without --enc/);
-    await importAs('latin1', '--encoding', 'windows-1252');
-    expect((await office.read('/office/assignments/a1')).client.displayName).toBe('Müßig');
+    expect(await importAs('SchlÃ¼ssel, T\ufffdr', 'utf8')).toBe('SchlÃ¼ssel, T\ufffdr');
+    expect(await importAs('Müßig', 'latin1')).toMatch(
+      /^error: clients.csv, line 2: .*UTF-8.*--encoding windows-1252/,
+    );
+    expect(await importAs('Müßig', 'latin1', '--encoding', 'windows-1252')).toBe('Müßig');
+    expect(await importAs('Jürgen', 'utf8', '--encoding', 'windows-1252')).toBe('Jürgen');
   });
 
   test('counts a plan that is too large for the proxy as refused, not as an outage', async () => {
