@@ -10,6 +10,7 @@ export interface Wording extends Texts {
   shortDateOf: (instant: Instant) => string;
   clockOf: (instant: Instant) => string;
   momentOf: (instant: Instant) => string;
+  shortDayOf: (day: Day) => string;
   monthOf: (day: Day) => string;
   numberOf: (value: number) => string;
   minutesOf: (minutes: number) => string;
@@ -31,6 +32,7 @@ export function wordingIn(language: Language, timeZone: string): Wording {
     shortDateOf: formatWith({ dateStyle: 'medium' }),
     clockOf: formatWith({ timeStyle: 'short' }),
     momentOf: formatWith({ dateStyle: 'medium', timeStyle: 'short' }),
+    shortDayOf: formatWith({ dateStyle: 'medium', timeZone: 'UTC' }),
     monthOf: formatWith({ month: 'long', year: 'numeric', timeZone: 'UTC' }),
     numberOf: (value) => numbers.format(value),
     minutesOf: (minutes) => `${minutes} ${texts.unit.minutes}`,

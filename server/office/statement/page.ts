@@ -1,4 +1,4 @@
-import { isUnfinished, totalMinutes, type Signature } from '@social-care-shift/core';
+import { compareText, isUnfinished, totalMinutes, type Signature } from '@social-care-shift/core';
 import { fact, strokesOf, tableHead, verifies, type Paper, type Printing } from '../print/document';
 import { html, type Markup } from '../print/html';
 import type { Wording } from '../print/wording';
@@ -9,7 +9,7 @@ import { servicesByDay } from './servicesByDay';
 /** `all` are one client's records of the month. It counts the billable ones, as `services` does. */
 export function statementPaper(month: Month, all: RecordedVisit[], printing: Printing): Paper {
   const { t, now } = printing;
-  const visits = all.filter(({ billable }) => billable);
+  const visits = all.filter(({ billable }) => billable).sort((a, b) => compareText(a.day, b.day));
   const id = visits[0]?.record.client?.id;
   const clientNo = id && `${t.clientNo} ${id}`;
   // A client who was renamed within the month has signed under both names.
@@ -45,12 +45,8 @@ function stillToBill(all: RecordedVisit[]): RecordedVisit[] {
 }
 
 function alertAbout(visits: RecordedVisit[], alert: string, t: Wording): string[] {
-  const named = visits.map((visit) => `${dateOf(visit, t)} (${visit.assignmentId})`);
+  const named = visits.map((visit) => `${t.shortDayOf(visit.day)} (${visit.assignmentId})`);
   return named.length > 0 ? [`${alert} ${named.join(', ')}`] : [];
-}
-
-function dateOf({ record, receivedAt }: RecordedVisit, t: Wording): string {
-  return t.shortDateOf(record.actualStart ?? receivedAt);
 }
 
 function visitsTable(visits: RecordedVisit[], printing: Printing): Markup {
@@ -72,8 +68,9 @@ function visitRow(visit: RecordedVisit, { t, now }: Printing): Markup {
   const amounts = services.map(
     (service) => html`<small>${service.code}: ${t.amountOf(service)}</small>`,
   );
+  const doubt = visit.flags.includes('wrong_date') && html`<small>${t.flag.wrong_date}</small>`;
   return html`<tr>
-    <td>${dateOf(visit, t)}<small>${visit.assignmentId}</small></td>
+    <td>${t.shortDayOf(visit.day)}<small>${visit.assignmentId}</small>${doubt}</td>
     <td>${spans}<small>${timeEntries.some(({ edited }) => edited) && t.edited}</small></td>
     <td>${t.minutesOf(totalMinutes(timeEntries, now))}</td>
     <td>${amounts}</td>

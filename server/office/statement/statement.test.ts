@@ -147,3 +147,11 @@ test.each([
   const { office } = await startGateway();
   expect(await office.get(`/office/${request}`)).toMatchObject(expected);
 });
+
+test('shows a visit with a wrong date under its billing day, and says why', async () => {
+  const { anna, visit, read } = await atTheMonthsEnd();
+  await visit('earlier', at('07:00', '2027-01-04'));
+  const times = { actualStart: at('07:00', '1970-01-02'), actualEnd: at('07:25', '1970-01-02') };
+  await anna.send('/outbox', signedVisit('a1', times));
+  expect(await read()).toMatch(/4 Jan 2027 earlier 07:00.* 6 Jan 2027 a1 The device.*been wrong/);
+});
