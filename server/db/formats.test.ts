@@ -86,6 +86,24 @@ it('flags a stored time entry with a wrong date', async () => {
   ]);
 });
 
+const REFUSED = `from "feedEvents" where type = 'refused'`;
+const RECEIPT = `insert into receipts select "orgId", "employeeId", "itemId", '', day ${REFUSED}`;
+const stateAt = (time, employeeId = 'anna') =>
+  `insert into "feedEvents" select "orgId", 7, nonce, day, 'task', '${at(time)}', 'another',
+    '${employeeId}', "entityId", "clientId", billable, flags, '{}' ${REFUSED}`;
+
+it.each([
+  ['drops a refusal whose item was accepted later', [RECEIPT], 0],
+  ['drops a refusal whose thing got a later state', [stateAt('10:00')], 0],
+  ['keeps a refusal whose thing has only an earlier state', [stateAt('08:00')], 1],
+  ['keeps a refusal whose thing a colleague has recorded', [stateAt('10:00', 'ben')], 1],
+  ['keeps the refusal of a reused id', [RECEIPT, `update refusals set code = 'id_reused'`], 1],
+])('%s', async (_what, statements, left) => {
+  await alter(...statements);
+  await migrate(engine);
+  expect(await rowsOf('refusals')).toHaveLength(left);
+});
+
 it('brings over many pages of records, also those whose events were purged', async () => {
   await alter(
     `with recursive numbers (n) as (select 1 union all select n + 1 from numbers where n < 449)

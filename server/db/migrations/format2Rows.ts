@@ -27,6 +27,7 @@ export async function convertRows(tx: Queries): Promise<void> {
       );
       for (const event of events) await noteArrival(scope, event);
     }
+    await dropSettledRefusals(scope);
     for await (const records of pagesOf<FormerRecord>(scope, 'formerRecords', RECORD_KEY)) {
       await convertWithoutEvent(scope, records);
     }
@@ -95,4 +96,18 @@ async function noteArrival({ tx, orgId }: WriteScope, event: FeedEventRow): Prom
       .where((eb) => eb.and({ orgId, employeeId, fingerprint }))
       .execute();
   }
+}
+
+/** Format 1 kept a refusal also after that item, or a later state of its thing, had got through. */
+async function dropSettledRefusals({ tx, orgId }: WriteScope): Promise<void> {
+  // With these two codes, a receipt under the item's id is that of other content.
+  const wasAccepted = sql`code not in ('id_reused', 'invalid_request') and exists (
+    select 1 from receipts
+    where "orgId" = ${orgId} and "employeeId" = refusals."employeeId" and "itemId" = refusals."itemId")`;
+  const wasOvertaken = sql`("employeeId", fingerprint) in (
+    select "employeeId", fingerprint
+    from "feedEvents" join refusals using ("orgId", "entityId", "employeeId")
+    where "orgId" = ${orgId} and type = entity and "receivedAt" <> '' and at > "receivedAt")`;
+  await sql`delete from refusals
+    where "orgId" = ${orgId} and (${wasAccepted} or ${wasOvertaken})`.execute(tx);
 }
