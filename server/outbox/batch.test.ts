@@ -121,3 +121,15 @@ describe('an item that the gateway cannot process', () => {
     expect(await open()).not.toContain('internal_error');
   });
 });
+
+it('refuses an item that is too large to be sent alone, and no other', async () => {
+  const reply = await batch(
+    { ...signedVisit('a1'), filler: 'ü'.repeat(128 * 1024) },
+    doneTask('k1'),
+  );
+  expect(reply.results).toMatchObject([
+    { status: 413, error: { code: 'too_large', message: expect.stringContaining('256 KB') } },
+    { status: 200 },
+  ]);
+  expect((await gateway.feed()).map(({ type }) => type)).toEqual(['refused', 'task']);
+});

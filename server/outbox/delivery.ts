@@ -1,8 +1,14 @@
-import { findFaults, type Entity, type Fault, type Snapshot } from '@social-care-shift/core';
+import {
+  findFaults,
+  LIMITS,
+  type Entity,
+  type Fault,
+  type Snapshot,
+} from '@social-care-shift/core';
 import { idSchema, instantSchema, snapshotSchema } from '@social-care-shift/core/wire';
 import { z } from 'zod';
 import { sha256 } from '../hashing';
-import { faulty, type ApiError } from '../http/apiError';
+import { ApiError, faulty } from '../http/apiError';
 import { check } from '../http/input';
 
 export type SnapshotOf<Kind> = Extract<Snapshot, { entity: Kind }>;
@@ -38,11 +44,18 @@ export type Delivery = Arrival | Refused;
 
 /** Does all that needs no table, so that it holds up no transaction. */
 export function readDelivery(sender: Sender, item: unknown): Delivery {
-  const { data: snapshot, details } = check(snapshotSchema, item);
-  if (details) {
-    const error = faulty(400, 'invalid_request', details);
-    return { ...labelSchema.parse(item), ...sender, item: item ?? null, error };
+  const refused = (error: ApiError): Refused => ({
+    ...labelSchema.parse(item),
+    ...sender,
+    item: item ?? null,
+    error,
+  });
+  if (Buffer.byteLength(JSON.stringify(item ?? null)) > LIMITS.outboxBodyBytes) {
+    const message = `The item is larger than the limit of ${LIMITS.outboxBodyBytes / 1024} KB.`;
+    return refused(new ApiError(413, 'too_large', message));
   }
+  const { data: snapshot, details } = check(snapshotSchema, item);
+  if (details) return refused(faulty(400, 'invalid_request', details));
   const faults = findFaults(snapshot, { employeeId: sender.employeeId, sha256 });
   return { ...snapshot, ...sender, item, faults, fingerprint: sha256(JSON.stringify(snapshot)) };
 }
