@@ -1,5 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { blocksSignOut, isKeptByOffice, isUnanswered } from '../sync/state/outbox';
+import {
+  blocksSignOut,
+  isKeptByOffice,
+  isRefusedForGood,
+  isUnanswered,
+} from '../sync/state/outbox';
 import type { RootState } from './store';
 
 /** All that the app may say about where the carer's work is. Every count and claim comes from here. */
@@ -10,6 +15,8 @@ export interface SyncStatus {
   pending: number;
   /** The gateway said no to these. */
   refused: number;
+  /** Those of them that signing out removes. The others wait for the next sign-in. */
+  refusedForGood: number;
   /** Refused, or still pending after the last of their attempts. */
   rejected: number;
   /** Pending, and without a copy at the office. */
@@ -35,6 +42,7 @@ export const selectSyncStatus: (state: RootState) => SyncStatus = createSelector
       unsent: outbox.length,
       pending: pending.length,
       refused: outbox.length - pending.length,
+      refusedForGood: outbox.filter(isRefusedForGood).length,
       rejected: outbox.filter(({ state }) => state === 'rejected').length,
       blockingSignOut: outbox.filter(blocksSignOut).length,
       unprocessed: pending.filter(isKeptByOffice).length,

@@ -100,7 +100,8 @@ export const settings = bilingual(
     storageFailed: 'Signing out failed, because this phone’s storage cannot be written. Try again.',
     titles: {
       unconfirmedMessages: 'Sign out with unconfirmed messages?',
-      refused: 'Sign out with rejected records?',
+      refusedForGood: 'Sign out with rejected records?',
+      refusedForNow: 'Sign out with rejected records?',
       unprocessed: 'Sign out with pending records?',
       hasNoSignal: 'Sign out without signal?',
       isAtWork: 'Sign out with unfinished work?',
@@ -110,10 +111,14 @@ export const settings = bilingual(
         '{{count}} chat message may not have arrived. Signing out deletes it.',
       unconfirmedMessages_other:
         '{{count}} chat messages may not have arrived. Signing out deletes them.',
-      refused_one:
-        'The server rejected {{count}} record. If the office has no copy, or can still put it under your name, it waits on this phone for your next sign-in.',
-      refused_other:
-        'The server rejected {{count}} records. Those that the office has no copy of, or can still put under your name, wait on this phone for your next sign-in.',
+      refusedForGood_one:
+        'The server rejected {{count}} record. The office has a copy, and signing out removes it from this phone.',
+      refusedForGood_other:
+        'The server rejected {{count}} records. The office has copies, and signing out removes them from this phone.',
+      refusedForNow_one:
+        '{{count}} rejected record stays on this phone, and is tried again at your next sign-in.',
+      refusedForNow_other:
+        '{{count}} rejected records stay on this phone, and are tried again at your next sign-in.',
       unprocessed_one:
         'The server cannot process {{count}} record, but the office has a copy. It is tried again at your next sign-in.',
       unprocessed_other:
@@ -137,7 +142,8 @@ export const settings = bilingual(
       'Das Abmelden ist fehlgeschlagen, weil der Speicher nicht beschreibbar ist. Versuchen Sie es erneut.',
     titles: {
       unconfirmedMessages: 'Trotz unbestätigter Nachrichten abmelden?',
-      refused: 'Trotz abgelehnter Einträge abmelden?',
+      refusedForGood: 'Trotz abgelehnter Einträge abmelden?',
+      refusedForNow: 'Trotz abgelehnter Einträge abmelden?',
       unprocessed: 'Trotz ausstehender Einträge abmelden?',
       hasNoSignal: 'Ohne Empfang abmelden?',
       isAtWork: 'Trotz offener Arbeit abmelden?',
@@ -147,10 +153,14 @@ export const settings = bilingual(
         '{{count}} Chat-Nachricht ist vielleicht nicht angekommen. Abmelden löscht sie.',
       unconfirmedMessages_other:
         '{{count}} Chat-Nachrichten sind vielleicht nicht angekommen. Abmelden löscht sie.',
-      refused_one:
-        'Der Server hat {{count}} Eintrag abgelehnt. Hat das Büro keine Kopie oder kann es ihn Ihnen noch zuordnen, wartet er auf diesem Handy auf Ihre nächste Anmeldung.',
-      refused_other:
-        'Der Server hat {{count}} Einträge abgelehnt. Was das Büro nicht als Kopie hat oder Ihnen noch zuordnen kann, wartet auf diesem Handy auf Ihre nächste Anmeldung.',
+      refusedForGood_one:
+        'Der Server hat {{count}} Eintrag abgelehnt. Das Büro hat eine Kopie, und Abmelden löscht ihn vom Handy.',
+      refusedForGood_other:
+        'Der Server hat {{count}} Einträge abgelehnt. Das Büro hat Kopien, und Abmelden löscht sie vom Handy.',
+      refusedForNow_one:
+        '{{count}} abgelehnter Eintrag bleibt auf dem Handy und wird bei Ihrer nächsten Anmeldung erneut gesendet.',
+      refusedForNow_other:
+        '{{count}} abgelehnte Einträge bleiben auf dem Handy und werden bei Ihrer nächsten Anmeldung erneut gesendet.',
       unprocessed_one:
         'Der Server kann {{count}} Eintrag nicht verarbeiten, aber das Büro hat eine Kopie. Bei Ihrer nächsten Anmeldung wird er erneut gesendet.',
       unprocessed_other:

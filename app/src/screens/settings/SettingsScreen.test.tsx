@@ -27,9 +27,20 @@ test('a refused record brings a warning, and does not block', async () => {
   await tap('Done');
   await tap('Settings');
   await tap('Sign out');
-  expect(screen.getByText(/The server rejected 1 record/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/The server rejected 1 record.*removes it from this phone/),
+  ).toBeOnTheScreen();
   await tap('Sign out anyway');
   expect(screen.getByLabelText('Organisation code')).toBeOnTheScreen();
+});
+
+test('signing out says that a refused record stays, if a plan can still cure it', async () => {
+  const { session } = await renderApp();
+  const reply = { status: 404, code: 'not_found', message: 'Unknown', kept: true };
+  jest.spyOn(session.api, 'send').mockRejectedValue(new GatewayError('refused', reply));
+  for (const button of ['Start shift', 'Settings', 'Sign out']) await tap(button);
+  expect(screen.getByText(/1 rejected record stays on this phone/)).toBeOnTheScreen();
+  expect(screen.queryByText(/removes it/)).toBeNull();
 });
 
 test('a record that the gateway keeps but cannot process does not block', async () => {

@@ -6,7 +6,8 @@ import type { SyncStatus } from '../../store/status.selectors';
 /** The gravest first, which gives the question its title. */
 const SIGN_OUT_WARNINGS = [
   'unconfirmedMessages',
-  'refused',
+  'refusedForGood',
+  'refusedForNow',
   'unprocessed',
   'hasNoSignal',
   'isAtWork',
@@ -26,7 +27,8 @@ export function signOutQuestion(
   const isAtWork =
     Object.values(work.entries).some(({ end }) => !end) ||
     Object.values(work.records).some(isUnfinished);
-  const facts = { ...status, isAtWork, hasNoSignal: !hasSignal };
+  const refusedForNow = status.refused - status.refusedForGood;
+  const facts = { ...status, refusedForNow, isAtWork, hasNoSignal: !hasSignal };
   const warnings = SIGN_OUT_WARNINGS.filter((warning) => facts[warning]);
   if (!warnings[0] || status.blockingSignOut > 0) return undefined;
   return {

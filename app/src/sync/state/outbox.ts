@@ -80,3 +80,8 @@ export function isDismissible(item: OutboxItem): boolean {
 export function isCurableByPlan({ error }: OutboxItem): boolean {
   return error?.cause === 'refused' && ['not_found', 'forbidden'].includes(error.code);
 }
+
+/** The office has a copy, and no later plan can get it accepted. */
+export function isRefusedForGood(item: OutboxItem): boolean {
+  return isDismissible(item) && !isCurableByPlan(item);
+}

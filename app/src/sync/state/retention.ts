@@ -18,7 +18,7 @@ import { dayOf, dayPlus, startOfDay } from '../../utils/calendar';
 import { keepWhere } from '../../utils/tables';
 import type { Journal } from './journal';
 import { openWorkIn } from './openWork';
-import { isCurableByPlan, isDismissible, keyOf, keysOf, type SentItem } from './outbox';
+import { isRefusedForGood, keyOf, keysOf, type SentItem } from './outbox';
 
 const KEEP_SENT_FOR = 48 * HOUR;
 
@@ -92,7 +92,7 @@ function inWorkDaySince(work: Work, day: Day): (entry: TimeEntry) => boolean {
 
 /** What waits on the phone after signing out: what exists nowhere else, or may yet be accepted. */
 export function leftAfterSignOut(journal: Journal): Journal {
-  const outbox = journal.outbox.filter((item) => !isDismissible(item) || isCurableByPlan(item));
+  const outbox = journal.outbox.filter((item) => !isRefusedForGood(item));
   const unsent = keysOf(outbox);
   return keepOnly({ ...journal, outbox, sent: [] }, (thing) => unsent.has(keyOf(thing)));
 }
