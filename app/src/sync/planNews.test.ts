@@ -202,3 +202,10 @@ test('the client of a withdrawn visit can have an extra one, with her care notes
   await session.recorder.apply(startAssignment('extra', { client: { id, displayName } }));
   expect(shown(session, 'extra')).toMatchObject(AT_GISELAS);
 });
+
+test('the mark on a visit with a new day and client keeps only the former name', async () => {
+  const { replan, plan, visit } = await setUp();
+  await replan({ client: HANS, date: TOMORROW });
+  expect(visit().changes).toEqual([{ kind: 'client', name: 'Gisela Muster' }]);
+  expect(JSON.stringify(plan().unseen)).not.toMatch(/Gartenstraße|Hard of hearing/);
+});

@@ -2,6 +2,7 @@ import {
   isUnfinished,
   lookUp,
   recordOf,
+  type Assignment,
   type Day,
   type DayPlan,
   type Work,
@@ -104,7 +105,14 @@ function unseenChanges(old: PlanCache, days: Days): PlanCache['unseen'] {
     const { date } = assignment;
     const { before = assignmentsById(old.days).get(id) ?? null } = lookUp(old.unseen, id) ?? {};
     const isNews = before ? changesBetween(before, assignment).length > 0 : date in old.days;
-    return isNews ? [[id, { date, before }] as const] : [];
+    return isNews ? [[id, { date, before: before && toCompare(before, assignment) }] as const] : [];
   });
   return Object.fromEntries(unseen);
+}
+
+/** A mark that moves to another day must not take a former client's address and notes there. */
+function toCompare(before: Assignment, now: Assignment): Assignment {
+  const { id, displayName } = before.client;
+  if (before.date === now.date || id === now.client.id) return before;
+  return { ...before, client: { id, displayName, addressText: '' } };
 }
