@@ -1,5 +1,5 @@
 import { LIMITS } from './limits';
-import { changeUnsigned, withEntry, type Rule, type Violation } from './work';
+import { changeUnsigned, isViolation, withEntry, type Rule, type Violation } from './work';
 
 export function noteAssignment(assignmentId: string, text: string): Rule {
   return changeUnsigned(assignmentId, (record) => withNote(record, text));
@@ -10,7 +10,7 @@ export function noteEntry(entryId: string, text: string): Rule {
     const entry = work.entries[entryId];
     if (!entry) return { violation: 'no_such_time' };
     const noted = withNote(entry, text);
-    if ('violation' in noted) return noted;
+    if (isViolation(noted)) return noted;
     return noted === entry ? work : withEntry(work, noted);
   };
 }

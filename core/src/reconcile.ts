@@ -1,4 +1,5 @@
 import { isSameClient } from './assignment/copy';
+import { isBlank } from './assignment/record';
 import type { AssignmentRecord, Origin, Signature, Snapshot, TimeEntry } from './wire';
 
 /** The state of one thing, with its origin. */
@@ -53,11 +54,11 @@ export function isSecondSignature(incoming: State, stored: State): boolean {
 
 function prevails(incoming: State, stored: State): boolean {
   if (signatureOf(stored)) return false;
-  const [ahead, behind] = [progressOf(incoming), progressOf(stored)];
-  if ((ahead === FINAL) !== (behind === FINAL)) return ahead === FINAL;
+  const [ofIncoming, ofStored] = [progressOf(incoming), progressOf(stored)];
+  if ((ofIncoming === FINAL) !== (ofStored === FINAL)) return ofIncoming === FINAL;
   if (comesAfter(incoming, stored)) return true;
   if (comesAfter(stored, incoming)) return false;
-  if (ahead !== behind) return ahead > behind;
+  if (ofIncoming !== ofStored) return ofIncoming > ofStored;
   return holdsAll(incoming, stored) && !holdsAll(stored, incoming);
 }
 
@@ -90,7 +91,7 @@ function mayUndo(holder: State, other: State): boolean {
 
 /** A blank record is always an undo. A sender that does not mark it so tells no history. */
 function isUndoOfUnknownStart(state: State): boolean {
-  return 'services' in state && state.status === 'planned' && !state.missed && !state.tookBack;
+  return 'services' in state && isBlank(state) && !state.tookBack;
 }
 
 function isOtherClient(a: State, b: State): boolean {

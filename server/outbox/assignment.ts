@@ -1,4 +1,4 @@
-import { isSecondSignature, type StoredRecord } from '@social-care-shift/core';
+import { isBlank, isSecondSignature, type StoredRecord } from '@social-care-shift/core';
 import { byId } from '../db/batches';
 import { rowsWith } from '../db/lookups';
 import { toBit, type CatalogueRow, type EmployeeRow } from '../db/tables';
@@ -113,10 +113,9 @@ function replacementBy(arrival: Item, round: Round, known: Known): Replacement |
 function objectionTo(arrival: Item, visit: Visit, { purged }: Known): ApiError | undefined {
   const { employeeId, payload, faults } = arrival;
   const own = recordBy(visit, employeeId);
-  const isBlank = payload.status === 'planned' && !payload.missed;
   const mayRecord = visit.plan
     ? isOrWasOwner(visit.plan, employeeId)
-    : payload.client || isBlank || purged.has(visit.id);
+    : payload.client || isBlank(payload) || purged.has(visit.id);
   if (!mayRecord && !(own && stillCounts(own))) return notFound('assignment');
   if (!own || faults.length > 0 || !isSecondSignature(payload, own.payload)) return undefined;
   return new ApiError(409, 'already_signed', 'This assignment already has another signature.');

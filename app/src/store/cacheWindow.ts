@@ -1,4 +1,4 @@
-import { HOUR, isStillDue, type Day } from '@social-care-shift/core';
+import { isStillDue, STILL_DUE_FOR, type Day } from '@social-care-shift/core';
 import { dayOf, dayPlus, workingDay } from '../utils/calendar';
 import { isSettled, selectAssignmentsOn, type CarerAssignment } from './assignments.selectors';
 import type { RootState } from './store';
@@ -20,5 +20,5 @@ export function isOutstanding(visit: CarerAssignment, now: number): boolean {
 
 /** Until six, yesterday: whoever signs in or is given a night tour then must find it. Else today. */
 export function dayOfNightTours(now: number): Day {
-  return dayOf(now - 6 * HOUR);
+  return dayOf(now - STILL_DUE_FOR);
 }

@@ -1,4 +1,11 @@
-import { HOUR, MINUTE, SECOND, startAssignment, startShift } from '@social-care-shift/core';
+import {
+  completeTask,
+  HOUR,
+  MINUTE,
+  SECOND,
+  startAssignment,
+  startShift,
+} from '@social-care-shift/core';
 import { selectAssignmentsOn, selectUnfinishedAssignments } from '../store/assignments.selectors';
 import { selectTasks } from '../store/tasks.selectors';
 import { plannedAssignment } from '../testing/fixtures';
@@ -108,7 +115,7 @@ test.each([
 
 test('a task marked done stays done while the cached list still has it open', async () => {
   const { session, gateway } = await signedInPhone();
-  await session.recorder.completeTask(gateway.fixtures.tasks[0], ' In the letterbox ');
+  await session.recorder.apply(completeTask(gateway.fixtures.tasks[0], ' In the letterbox '));
   await session.refreshPlan();
   expect(selectTasks(session.store.getState())).toMatchObject([
     { status: 'done', comment: 'In the letterbox' },

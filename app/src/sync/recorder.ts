@@ -1,5 +1,4 @@
 import {
-  completeTask,
   isViolation,
   recordOf,
   signAssignment,
@@ -7,7 +6,6 @@ import {
   type Rule,
   type Signing,
   type Stamp,
-  type Task,
   type ViolationCode,
   type Work,
 } from '@social-care-shift/core';
@@ -22,7 +20,6 @@ export interface Recorder {
   /** Applies a rule of `core`, and queues all that it changes. */
   apply(rule: Rule): Promise<TapResult>;
   sign(assignmentId: string, signing: Signing): Promise<TapResult>;
-  completeTask(task: Task, comment: string): Promise<TapResult>;
 }
 
 export function stampNow(device: Device, employeeId: string): Stamp {
@@ -60,6 +57,5 @@ export function createRecorder(
           : () => ({ violation: 'changed_meanwhile' }),
       );
     },
-    completeTask: (task, comment) => record(() => completeTask(task, comment)),
   };
 }

@@ -3,6 +3,11 @@ import type { AssignmentRecord, Instant, TimeEntry } from '../wire';
 
 export const BLANK_RECORD: AssignmentRecord = { status: 'planned', timeEntries: [], services: [] };
 
+/** Nothing is recorded, or all of it was taken back. */
+export function isBlank({ status, missed }: AssignmentRecord): boolean {
+  return status === 'planned' && !missed;
+}
+
 /** Started, and not yet signed. */
 export function isUnfinished(record: Pick<AssignmentRecord, 'status'>): boolean {
   return record.status !== 'planned' && record.status !== 'signed';

@@ -29,7 +29,7 @@ export function billingDayOf(
 }
 
 /** A visit that nobody has done stays part of its tour, past midnight too, for this long. */
-const STILL_DUE_FOR = 6 * HOUR;
+export const STILL_DUE_FOR = 6 * HOUR;
 
 /** It is still ahead, or was due less than six hours ago. */
 export function isStillDue({ plannedStart }: { plannedStart: Instant }, now: number): boolean {

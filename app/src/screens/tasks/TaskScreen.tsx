@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { LIMITS, type Task } from '@social-care-shift/core';
+import { completeTask, LIMITS, type Task } from '@social-care-shift/core';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListX from 'lucide-react-native/icons/list-x';
@@ -19,7 +19,7 @@ import {
 } from '../../components';
 import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
 import { useRecording } from '../../components/recording/useRecording';
-import { useAppSelector, useSession } from '../../hooks/useSession';
+import { useAppSelector } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { selectTasks } from '../../store/tasks.selectors';
 import type { ScreenProps } from '../routes';
@@ -37,8 +37,7 @@ export function TaskScreen({ route }: ScreenProps<'Task'>): ReactNode {
 
 function TaskDetail({ task }: { task: Task }): ReactNode {
   const notify = useNotify();
-  const { recorder } = useSession();
-  const { report } = useRecording();
+  const { record } = useRecording();
   const max = LIMITS.textLength;
   const schema = object({
     comment: string().trim().defined().max(max, t('tasks.commentTooLong', { max })),
@@ -58,7 +57,7 @@ function TaskDetail({ task }: { task: Task }): ReactNode {
   });
 
   const markDone = handleSubmit(async ({ comment }) => {
-    if (!(await report(recorder.completeTask(task, comment)))) return;
+    if (!(await record(completeTask(task, comment)))) return;
     notify(t('tasks.markedDone'));
     leave();
   });

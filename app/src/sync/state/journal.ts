@@ -23,7 +23,7 @@ export interface Journal {
   deviceId: string;
   revision: number;
   work: Work;
-  /** By `keyOf`, where each state in `work` comes from. One that the gateway refused has none. */
+  /** By `keyOf`, where each state in `work` comes from. One whose refusal was dismissed has none. */
   origins: Record<string, Origin>;
   /** Oldest first, and at most one item for each thing. */
   outbox: OutboxItem[];

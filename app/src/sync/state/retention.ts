@@ -2,6 +2,7 @@ import {
   changedThings,
   entriesOfKind,
   HOUR,
+  isBlank,
   isStillDue,
   isUnfinished,
   keepThings,
@@ -44,7 +45,7 @@ export function withoutOldWork(
       const { planned, signature, missed } = record;
       if (isUnfinished(record) || (planned?.date ?? '') >= firstDay) return true;
       // A new start must be known to come after the undone one.
-      if (record.status === 'planned' && !missed) return justSent.has(keyOf(thing));
+      if (isBlank(record)) return justSent.has(keyOf(thing));
       // Without its record, a visit that is still due would look undone in a plan fetched earlier.
       if (planned && isStillDue({ plannedStart: planned.start }, now)) return true;
       return (signature?.signedAt ?? missed?.at ?? '') >= windowStart;
