@@ -22,10 +22,11 @@ export async function readDayPlan(
   db: Queries,
   carer: Carer,
   date: Day,
+  now: number,
 ): Promise<Required<DayPlan>> {
   const { current, left } = await visitsOfDay(db, carer, date);
   const listed = current.filter((visit) => isListedOn(date, carer, visit));
-  const assignments = (await asSeenBy(db, carer, listed)).sort(
+  const assignments = (await asSeenBy(db, carer, listed, now)).sort(
     (a, b) => compareText(a.plannedStart, b.plannedStart) || compareText(a.id, b.id),
   );
   const ownRecords = (visits: Visit[]): VisitRecord[] =>
@@ -49,10 +50,15 @@ export async function readDayPlan(
   };
 }
 
-export async function readAssignment(db: Queries, carer: Carer, id: string): Promise<Assignment> {
+export async function readAssignment(
+  db: Queries,
+  carer: Carer,
+  id: string,
+  now: number,
+): Promise<Assignment> {
   const visits = await loadVisits(db, carer.orgId, [id]);
   const listed = visits.filter((visit) => isListedFor(carer, visit));
-  const [assignment] = await asSeenBy(db, carer, listed);
+  const [assignment] = await asSeenBy(db, carer, listed, now);
   if (!assignment) throw notFound('assignment');
   return assignment;
 }

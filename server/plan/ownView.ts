@@ -5,6 +5,7 @@ import {
   type Day,
 } from '@social-care-shift/core';
 import type { Carer } from '../auth/sessions';
+import { daysOnPhones } from '../days';
 import type { CatalogueRow, Queries } from '../db/tables';
 import { stillCounts, recordBy, type VisitRecord, type Visit } from '../records/visit';
 import { catalogueFor } from './catalogue';
@@ -24,10 +25,23 @@ export function isListedOn(date: Day, carer: Carer, visit: Visit): boolean {
 }
 
 /** Visits that are listed for the carer, with no more than they may read. */
-export async function asSeenBy(db: Queries, carer: Carer, listed: Visit[]): Promise<Assignment[]> {
+export async function asSeenBy(
+  db: Queries,
+  carer: Carer,
+  listed: Visit[],
+  now: number,
+): Promise<Assignment[]> {
   const services = listed.flatMap(({ plan }) => plannedServicesOf(plan));
   const catalogue = await catalogueFor(db, carer.orgId, services);
-  return listed.flatMap((visit) => toOwnAssignment(carer, visit, catalogue) ?? []);
+  const cachedDays = daysOnPhones(now, carer.timeZone);
+  return listed
+    .flatMap((visit) => toOwnAssignment(carer, visit, catalogue) ?? [])
+    .map((each) => (cachedDays.every((day) => each.date < day) ? withoutDetails(each) : each));
+}
+
+/** Address and care notes are always today's, and a past visit gives no right to those. */
+function withoutDetails({ notes: _notes, client, ...assignment }: Assignment): Assignment {
+  return { ...assignment, client: { ...client, addressText: '', careNotes: '' } };
 }
 
 export function toOwnRecord({

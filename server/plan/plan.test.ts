@@ -96,6 +96,39 @@ describe("a carer's day", () => {
     );
   });
 
+  it.each(['before', 'after'])(
+    "stays to be done when a colleague's record of another client arrives %s the change",
+    async (when) => {
+      const sign = () => anna.send('/outbox', signedVisit('a1', COPY));
+      if (when === 'before') await sign();
+      await gateway.office.send('/office/import', {
+        clients: [{ id: 'c2', displayName: 'Otto', addressText: 'Am Markt 1' }],
+        assignments: [assignment('a1', { ownerEmployeeId: 'ben', clientId: 'c2' })],
+      });
+      if (when === 'after') await sign();
+      const ben = await gateway.signIn('ben');
+      const bens = await ben.read('/assignments/a1');
+      expect([bens.clientId, bens.status, bens.actualStart]).toEqual(['c2', 'planned', undefined]);
+      expect((await anna.read('/assignments/a1')).status).toBe('transmitted');
+
+      await replan(assignment('a1', { ownerEmployeeId: 'ben' }));
+      expect((await ben.read('/assignments/a1')).status).toBe('transmitted');
+    },
+  );
+
+  it.each([
+    [at('23:59', TOMORROW), ['Lindenweg 3', 'Diabetic', 'Key with the neighbour']],
+    [at('00:00', '2027-01-08'), ['', '', undefined]],
+  ])('has address and notes only while a phone may cache it: %s', async (now, expected) => {
+    gateway.clock.now = Date.parse(now);
+    anna = await gateway.signIn('anna');
+    const both = [(await day()).assignments[0], await anna.read('/assignments/a1')];
+    for (const { client, notes } of both) {
+      expect(client.displayName).toBe('Erna Müller');
+      expect([client.addressText, client.careNotes, notes]).toEqual(expected);
+    }
+  });
+
   it('loses an assignment that they only started by mistake before it was reassigned', async () => {
     await anna.send('/outbox', undoneVisit('a1'));
     await replan(assignment('a1', { ownerEmployeeId: 'ben' }));
@@ -140,7 +173,7 @@ describe("a carer's day", () => {
     const read = await readAtOneMoment(gateway.db.query, async (tx) => {
       await tx.selectFrom('tours').selectAll().execute();
       await gateway.db.write('north', (other) => other.deleteFrom('assignments').execute());
-      return readDayPlan(tx, carer, TODAY);
+      return readDayPlan(tx, carer, TODAY, gateway.clock.now);
     });
     expect([read, await idsOf()]).toEqual([before, []]);
   });

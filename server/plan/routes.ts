@@ -13,7 +13,7 @@ import { isIssued, lostRecords, shownCursor } from '../office/feed/cursors';
 import { activeCatalogue } from './catalogue';
 import { readAssignment, readDayPlan } from './dayPlan';
 
-export function planRoutes(app: Server, { db }: Context): void {
+export function planRoutes(app: Server, { db, now }: Context): void {
   app.get(
     '/tours',
     {
@@ -27,7 +27,7 @@ export function planRoutes(app: Server, { db }: Context): void {
       readAtOneMoment(db.query, async (tx) => {
         // A phone must not adopt a state that is older than what it was told had arrived.
         if (!(await isIssued(tx, request.carer.orgId, shownCursor(request)))) throw lostRecords();
-        return readDayPlan(tx, request.carer, request.query.date);
+        return readDayPlan(tx, request.carer, request.query.date, now());
       }),
   );
 
@@ -40,7 +40,7 @@ export function planRoutes(app: Server, { db }: Context): void {
         response: { 200: assignmentSchema },
       },
     },
-    ({ carer, params }) => readAssignment(db.query, carer, params.id),
+    ({ carer, params }) => readAssignment(db.query, carer, params.id, now()),
   );
 
   app.get(

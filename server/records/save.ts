@@ -3,7 +3,7 @@ import type { WriteScope } from '../db/scope';
 import type { AssignmentRow } from '../db/tables';
 import type { NewEvent } from '../office/feed/events';
 import type { VisitAndRecord } from './flagging';
-import { putRecord, recordBy, type Visit } from './visit';
+import { putRecord, recordBy, type Visit, type VisitRecord } from './visit';
 
 const PROGRESS = ['status', 'actualStart', 'actualEnd', 'missed', 'version'] as const;
 
@@ -49,7 +49,7 @@ export async function saveRecords(
 function withProgress(visit: Visit): AssignmentRow | [] {
   if (!visit.plan) return [];
   const { displayName: _name, addressText: _address, careNotes: _notes, ...before } = visit.plan;
-  const billed = visit.records.find(({ billable }) => billable);
+  const billed = visit.records.find((record) => record.billable && !isOfAnotherVisit(record));
   const {
     status = 'planned',
     missed = 0,
@@ -65,4 +65,9 @@ function withProgress(visit: Visit): AssignmentRow | [] {
     version: starts ? before.version + 1 : before.version,
   };
   return PROGRESS.some((column) => after[column] !== before[column]) ? after : [];
+}
+
+/** What another carer did for another client leaves the plan's client still to be cared for. */
+function isOfAnotherVisit({ flags }: VisitRecord): boolean {
+  return flags.includes('reassigned') && flags.includes('client_changed');
 }
