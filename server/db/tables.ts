@@ -237,6 +237,9 @@ export interface RefusalRow extends Received {
   itemId: string;
   entity: string;
   entityId: string;
+  /** The visit that it records or corrects. */
+  assignmentId: string;
+  clientName: string;
   code: string;
   message: string;
 }

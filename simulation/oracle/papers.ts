@@ -59,7 +59,11 @@ export async function paperFaults(
 
     const screen = oracle.shown.get(thing + describeSigning(record.signature));
     checks.push(...signedChecks(event, screen));
-    if (!billedThings.has(thing)) continue;
+    if (!billedThings.has(thing)) {
+      const isTold = rowsIn(open).some(({ detail }) => detail?.includes('NOT in services'));
+      checks.push([`open says that ${thing} is not billed`, isTold, true]);
+      continue;
+    }
     const page = await office.page(entityId);
     checks.push(
       [`${thing} in services.csv`, summaryInCsv(rowsIn(services)), screen?.summary],

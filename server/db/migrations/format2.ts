@@ -69,6 +69,8 @@ const reshape = script(
 
     alter table refusals add column "itemId" ${text} not null default '';
     alter table refusals add column "receivedAt" ${text} not null default '';
+    alter table refusals add column "assignmentId" ${text} not null default '';
+    alter table refusals add column "clientName" text not null default '';
     create index "refusalsByEntity" on refusals ("orgId", "entityId");
 
     create table corrections (
@@ -128,6 +130,7 @@ const reshape = script(
 const finish = script(
   () => `
     update refusals set "receivedAt" = day || 'T12:00:00.000Z' where "receivedAt" = '';
+    update refusals set "assignmentId" = "entityId" where entity = 'assignment';
     drop table "formerRecords"`,
 );
 

@@ -5,8 +5,9 @@ import type {
   TimeEntryPayload,
 } from '@social-care-shift/core';
 import { sql } from 'kysely';
+import { byId } from '../../../db/batches';
 import type { ConflictRow } from '../../../db/tables';
-import { IS_DISCARDED } from '../../../records/visit';
+import { IS_DISCARDED, loadVisits, recordBy, type Visit } from '../../../records/visit';
 import { visitsWhere } from '../../visits';
 import { onPage, type Page } from '../pages';
 import { joined, spanOf, type Finding } from './finding';
@@ -123,11 +124,18 @@ export async function refusals(page: Page): Promise<Finding[]> {
     .where(onPage(page, 'refusals'))
     .orderBy('receivedAt')
     .execute();
-  return rows.map(({ employeeId, entity, entityId, code, message, receivedAt }) => ({
+  const visitIds = new Set(rows.map(({ assignmentId }) => assignmentId));
+  const visits = byId(await loadVisits(page.query, page.organisation.id, [...visitIds]));
+  return rows.map(({ employeeId, assignmentId, clientName, code, message, receivedAt }) => ({
     employeeId,
     reason: 'refused',
-    assignment: entity === 'assignment' ? entityId : undefined,
+    assignment: assignmentId || undefined,
+    client: clientName || storedClientName(visits.get(assignmentId), employeeId),
     detail: `${code}: ${message}`,
     raisedAt: receivedAt,
   }));
+}
+
+function storedClientName(visit: Visit | undefined, employeeId: string): string | undefined {
+  return visit && (recordBy(visit, employeeId)?.payload.client ?? visit.plan)?.displayName;
 }

@@ -4,6 +4,8 @@ import { localTime, onPage, type Page } from '../pages';
 import { flagsCell } from '../table';
 import { editOf, findingsAbout, joined, type Finding, type Reason } from './finding';
 
+const NOT_BILLED = 'signed, but NOT in services, because an assignment is billed only once';
+
 /** Having no record, these alone are told from the plan. */
 export async function neverStarted(page: Page): Promise<Finding[]> {
   const rows = await page.query
@@ -48,6 +50,7 @@ export function inVisit(page: Page, visit: RecordedVisit): Finding[] {
     ]);
   }
   const lacksStrokes = signature && signature.status !== 'signed';
+  const isUnbilled = status === 'signed' && !visit.billable;
   return [
     ...findingsAbout(about, [
       ['unsigned', isUnfinished(record) && status],
@@ -57,7 +60,7 @@ export function inVisit(page: Page, visit: RecordedVisit): Finding[] {
       ['edited', joined(', ', ...record.timeEntries.map((stretch) => editOf(page, stretch)))],
     ]),
     ...findingsAbout({ ...about, raisedAt: visit.flaggedAt }, [
-      ['flagged', flagsCell(visit.flags)],
+      ['flagged', joined(': ', flagsCell(visit.flags), isUnbilled && NOT_BILLED)],
     ]),
   ];
 }

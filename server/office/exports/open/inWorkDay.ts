@@ -1,4 +1,12 @@
-import { breakWarnings, workTotals } from '@social-care-shift/core';
+import {
+  breakWarnings,
+  isForgotten,
+  MINUTE,
+  toInstant,
+  toMillis,
+  workTotals,
+  type Instant,
+} from '@social-care-shift/core';
 import { outsideShifts } from '../days';
 import type { Page } from '../pages';
 import { lastArrival, type Entry } from '../recorded';
@@ -19,12 +27,32 @@ export function inWorkDay(page: Page, entries: Entry[]): Finding[] {
 export function inEntry(page: Page, entry: Entry): Finding[] {
   const { employeeId, receivedAt: raisedAt, kind, end, note, flags } = entry;
   const name = nameOf(page, entry);
-  return findingsAbout({ employeeId, raisedAt }, [
-    ['shift_open', kind === 'shift' && !end && name],
-    ['note', note && `${name}: ${note}`],
-    ['edited', editOf(page, entry)],
-    ['flagged', flags.length > 0 && `${flagsCell(flags)}: ${name}`],
-  ]);
+  return [
+    ...(kind === 'shift' && !end ? [openShift(page, entry)] : []),
+    ...findingsAbout({ employeeId, raisedAt }, [
+      ['note', note && `${name}: ${note}`],
+      ['edited', editOf(page, entry)],
+      ['flagged', flags.length > 0 && `${flagsCell(flags)}: ${name}`],
+    ]),
+  ];
+}
+
+/** Every shift is open at first, so one is raised again when it turns out to be forgotten. */
+function openShift(page: Page, shift: Entry): Finding {
+  const raisedAt = isForgotten(shift, page.now) ? knownAsForgottenAt(shift) : shift.receivedAt;
+  return {
+    employeeId: shift.employeeId,
+    reason: 'shift_open',
+    detail: nameOf(page, shift),
+    raisedAt,
+  };
+}
+
+/** Its arrival, or the first full minute after that at which it counts as forgotten. */
+function knownAsForgottenAt(shift: Entry): Instant {
+  let moment = toMillis(shift.receivedAt);
+  while (!isForgotten(shift, moment)) moment += MINUTE - (moment % MINUTE);
+  return toInstant(moment);
 }
 
 function shortBreak(page: Page, shift: Entry, breaks: Entry[]): Finding[] {

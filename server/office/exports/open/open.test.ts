@@ -53,7 +53,7 @@ test('lists what the office must look at, and nothing that is still to come', as
     '2027-01-06;unsigned;a1;Erna Müller;P-anna;in_progress',
     '2027-01-06;flagged;a4;Erna Müller;P-anna;cancelled',
     '2027-01-06;shift_open;;;P-anna;shift from 2027-01-06 07:00',
-    expect.stringContaining('2027-01-06;refused;a3;;P-anna;hash_mismatch: '),
+    expect.stringContaining('2027-01-06;refused;a3;Erna Müller;P-anna;hash_mismatch: '),
   ]);
 });
 
@@ -291,4 +291,66 @@ test("last_contact is the last request of that carer's phone, also one that only
   await db.write('north', async () => {});
 
   expect(await cells(office, 7, 8)).toEqual(['2027-01-06 09:07', '']);
+});
+
+test('a shift is raised again once it is forgotten, but not before it arrived', async () => {
+  const { office, record, clock } = await withAnna({ ...PLAN, assignments: [] });
+  await record(
+    entry('shift', { start: at('07:00', '2027-01-04') }),
+    entry('shift', { start: at('07:00:40') }),
+  );
+  clock.now = Date.parse(at('19:00:59'));
+  expect(await cells(office, 6, 7)).toEqual(['2027-01-06 09:00', '2027-01-06 09:00']);
+  clock.now = Date.parse(at('09:00', TOMORROW));
+  expect(await cells(office, 6, 7)).toEqual(['2027-01-06 09:00', '2027-01-06 19:01']);
+  expect(await reasons(office, '?since=2027-01-06T10:00')).toEqual(['shift_open']);
+});
+
+const OTTO_FOR_BEN = {
+  clients: [{ id: 'c2', displayName: 'Otto', addressText: 'Am Markt 1' }],
+  assignments: [assignment('a1', { ownerEmployeeId: 'ben', clientId: 'c2' })],
+};
+
+test('a signed visit that is not billable says that it is not in services', async () => {
+  const { office, anna, signIn } = await withAnna(ONE_VISIT);
+  await office.send('/office/import', OTTO_FOR_BEN);
+  await anna.send('/outbox', signedVisit('a1', COPY));
+  expect(await reasons(office)).toContain('never_started');
+
+  await (await signIn('ben')).send('/outbox', signedVisit('a1', { employeeId: 'ben' }));
+  expect((await findings(office)).filter((row) => row.includes('services'))).toEqual([
+    'flagged;a1;Otto;P-ben;duplicate: signed, but NOT in services, because an assignment is billed only once',
+  ]);
+  expect(await rows(office, 'services')).toEqual([expect.stringContaining(';P-anna;')]);
+});
+
+test("a refusal names the item's client, or else the record's, or else the plan's", async () => {
+  const { office, anna, signIn, clock } = await withAnna(ONE_VISIT);
+  await anna.send('/outbox', startedVisit('a1'));
+  await office.send('/office/import', OTTO_FOR_BEN);
+  const signature = { contentHash: '0'.repeat(64) };
+  for (const item of [
+    signedVisit('a1', { signature, client: { displayName: 'As sent' } }),
+    signedVisit('a1', { signature }),
+    signedVisit('extra', { signature, client: { displayName: 7 } }),
+    correction({ start: 'soon' }),
+  ]) {
+    clock.now += 1;
+    await anna.post('/outbox', item);
+  }
+  await (await signIn('ben')).post('/outbox', signedVisit('a1', { signature, employeeId: 'ben' }));
+  expect((await cells(office, 1, 4)).filter((row) => row.startsWith('refused'))).toEqual([
+    'refused;a1;As sent',
+    'refused;a1;Erna Müller',
+    'refused;extra;',
+    'refused;a1;Erna Müller',
+    'refused;a1;Otto',
+  ]);
+});
+
+test('a refusal is kept although no database could store the name in it', async () => {
+  const { office, anna } = await withAnna({ ...PLAN, assignments: [] });
+  const signature = { contentHash: '0'.repeat(64) };
+  await anna.post('/outbox', signedVisit('extra', { signature, client: { displayName: 'A\0' } }));
+  expect(await reasons(office)).toEqual(['refused']);
 });
