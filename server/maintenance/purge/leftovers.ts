@@ -1,7 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { FeedEventRow, Tables } from '../../db/tables';
 import type { Cutoff } from './cutoff';
-import type { Ids } from './things';
 import { isFinished } from './unfinished';
 import { unreadIds } from './unread';
 
@@ -12,10 +11,11 @@ export interface Leftover {
   /** The primary key, less the organisation. */
   key: string[];
   isOld: RawBuilder<unknown>;
+  /** However old, a row stays while an assignment has its id in this column. */
+  plannedAs?: 'tourId' | 'clientId';
 }
 
-/** `goingVisits` count as deleted already. */
-export function leftoversOf(cutoff: Cutoff, goingVisits?: Ids): Leftover[] {
+export function leftoversOf(cutoff: Cutoff): Leftover[] {
   const isOld = sql`day < ${cutoff.day}`;
   const cameEarlier = sql`"receivedAt" < ${cutoff.instant}`;
   // A correction, a conflict or a refused item may hold what unfinished work lacks.
@@ -27,13 +27,15 @@ export function leftoversOf(cutoff: Cutoff, goingVisits?: Ids): Leftover[] {
       label: 'tours',
       table: 'tours',
       key: ['id'],
-      isOld: sql`${isOld} and ${isUnplanned('tours', cutoff, goingVisits)}`,
+      isOld,
+      plannedAs: 'tourId',
     },
     {
       label: 'clients without a later assignment',
       table: 'clients',
       key: ['id'],
-      isOld: sql`"lastSentOn" < ${cutoff.clientsSentOn} and ${isUnplanned('clients', cutoff, goingVisits)}`,
+      isOld: sql`"lastSentOn" < ${cutoff.clientsSentOn}`,
+      plannedAs: 'clientId',
     },
     { label: 'messages', table: 'messages', key: ['threadId', 'position'], isOld },
     { label: 'takeovers', table: 'takeovers', key: ['id'], isOld },
@@ -64,15 +66,8 @@ export function leftoversOf(cutoff: Cutoff, goingVisits?: Ids): Leftover[] {
   ];
 }
 
-export function isUnplanned(
-  table: 'tours' | 'clients',
-  { orgId }: Cutoff,
-  goingVisits?: Ids,
-): RawBuilder<unknown> {
-  const reference = sql.ref(table === 'tours' ? 'tourId' : 'clientId');
-  const planned = sql`from assignments where assignments."orgId" = ${orgId}`;
-  return goingVisits
-    ? sql`id not in (select distinct ${reference} ${planned} and ${reference} is not null
-        and id in (select id ${planned} except select id from (${goingVisits}) going))`
-    : sql`not exists (select 1 ${planned} and ${reference} = ${sql.ref(`${table}.id`)})`;
+export function isUnplanned({ table, plannedAs }: Leftover, orgId: string): RawBuilder<unknown> {
+  if (!plannedAs) return sql`true`;
+  return sql`not exists (select 1 from assignments
+    where assignments."orgId" = ${orgId} and ${sql.ref(plannedAs)} = ${sql.ref(`${table}.id`)})`;
 }

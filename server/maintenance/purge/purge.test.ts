@@ -134,6 +134,11 @@ const idsIn = async (db, table, column = 'id') =>
     (row) => row[column],
   );
 
+const during = (start, end, day = TODAY) => ({
+  actualStart: at(start, day),
+  actualEnd: at(end, day),
+});
+
 async function afterSending(...items) {
   const gateway = await startGateway();
   const anna = await gateway.signIn('anna');
@@ -178,7 +183,7 @@ describe('keeps, and names,', () => {
 
   test('what the reader of the feed has not reached', async () => {
     const { db, office } = await afterSending(
-      signedVisit('a1'),
+      signedVisit('a1', during('07:00', '07:25', '2027-01-05')),
       signedVisit('a2', { actualStart: at('08:00'), actualEnd: at('08:25') }),
       doneTask('k1'),
     );
@@ -300,6 +305,67 @@ test('keeps the shift around an unfinished visit, which would otherwise look unp
   );
   await purgeBefore(db, SCOPE);
   expect(await rows(office, 'days')).toEqual([expect.stringMatching(/;90;0;90;;20;0$/)]);
+});
+
+describe('a work day stays whole', () => {
+  const YESTERDAY = '2027-01-05';
+  const extra = (id, fields) => signedVisit(id, { client: COPY.client, ...fields });
+
+  test.each([
+    ['a night', entryItem(entry('shift', { end: at('06:00', TOMORROW) }))],
+    ['an unsigned visit', startedVisit('extra', { ...COPY, actualStart: at('08:00') })],
+  ])('for %s, with the tour and client of its visits', async (_cause, item) => {
+    const { db, office } = await afterSending(signedVisit('a1'), item);
+    const before = await rows(office, 'days');
+    expect(await surveyPurge(db.query, SCOPE)).toMatchObject({
+      counts: {
+        'assignments, with their records': 1,
+        tours: 0,
+        'clients without a later assignment': 0,
+      },
+      kept: { 'visits of a work day that stays': ['a1'] },
+    });
+    await purgeBefore(db, SCOPE);
+    expect(await rows(office, 'days')).toEqual(before);
+    expect(await idsIn(db, 'assignments')).toEqual(['a1']);
+  });
+
+  test('for an unread visit', async () => {
+    const { db, office } = await afterSending(
+      signedVisit('a1'),
+      signedVisit('a2', during('08:00', '08:25')),
+    );
+    const { cursor } = await office.read('/office/feed?limit=1');
+    await office.read(`/office/feed?after=${cursor}`);
+    await purgeBefore(db, SCOPE);
+    expect(await rows(office, 'days')).toEqual([expect.stringMatching(/;50;0$/)]);
+  });
+
+  test('and so does every other on which one of its visits was worked on', async () => {
+    const days = ['2027-01-02', '2027-01-04', TODAY];
+    const timeEntries = days.map((day) => period('assignment', '06:00', '06:10', day));
+    const { db } = await afterSending(
+      startedVisit('a1'),
+      extra('resumed', { timeEntries, actualStart: at('06:00', days[0]), actualEnd: at('06:10') }),
+      extra('beside', during('07:00', '07:25', days[1])),
+      extra('between', during('07:00', '07:25', YESTERDAY)),
+    );
+    await purgeBefore(db, SCOPE);
+    expect(await idsIn(db, 'assignmentRecords', 'assignmentId')).toEqual([
+      'a1',
+      'beside',
+      'resumed',
+    ]);
+  });
+
+  test('without the day before, whose last visit only ended after midnight', async () => {
+    const { db } = await afterSending(
+      startedVisit('a1'),
+      extra('late', { actualStart: at('23:50', YESTERDAY), actualEnd: at('00:15') }),
+    );
+    await purgeBefore(db, SCOPE);
+    expect(await idsIn(db, 'assignmentRecords', 'assignmentId')).toEqual(['a1']);
+  });
 });
 
 test('keeps the visits of a night tour that lie in the named day', async () => {

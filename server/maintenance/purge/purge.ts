@@ -4,7 +4,7 @@ import { inBatches } from '../../db/batches';
 import type { Database } from '../../db/database';
 import type { Queries } from '../../db/tables';
 import { cutoffOf, type Cutoff, type PurgeScope } from './cutoff';
-import { leftoversOf, type Leftover } from './leftovers';
+import { isUnplanned, leftoversOf, type Leftover } from './leftovers';
 import { dueIds, goingIds, list, THINGS, type Thing } from './things';
 import { asIfRead } from './unread';
 
@@ -68,15 +68,12 @@ async function markBilled(tx: Queries, orgId: string, ids: string[]): Promise<vo
     .execute();
 }
 
-async function deleteBatch(
-  db: Database,
-  { table, key, isOld }: Leftover,
-  { orgId }: Cutoff,
-): Promise<number> {
+async function deleteBatch(db: Database, leftover: Leftover, { orgId }: Cutoff): Promise<number> {
+  const { table, key, isOld } = leftover;
   const columns = sql.join(['orgId', ...key].map((column) => sql.ref(column)));
   const deletion = sql`delete from ${sql.table(table)} where (${columns}) in (
     select ${columns} from ${sql.table(table)}
-    where "orgId" = ${orgId} and ${isOld} limit ${BATCH_ROWS})`;
+    where "orgId" = ${orgId} and ${isOld} and ${isUnplanned(leftover, orgId)} limit ${BATCH_ROWS})`;
   const { numAffectedRows } = await db.write(orgId, (tx) => deletion.execute(tx));
   return Number(numAffectedRows);
 }

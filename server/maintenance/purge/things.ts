@@ -81,10 +81,13 @@ export const THINGS = [VISIT, TIME_ENTRY, TASK];
 
 /** Those that the purge takes. */
 export async function goingIds(db: Queries, thing: Thing, cutoff: Cutoff): Promise<string[]> {
-  const due = await list(db, dueIds(thing, cutoff));
-  if (thing !== TIME_ENTRY) return due;
-  const visits = await goingIds(db, VISIT, cutoff);
-  return ofWholeWorkDays(db, cutoff, { entries: new Set(due), visits: new Set(visits) });
+  const due = (each: Thing): Promise<string[]> => list(db, dueIds(each, cutoff));
+  if (thing.kind === 'task') return due(thing);
+  const going = await ofWholeWorkDays(db, cutoff, {
+    assignment: new Set(await due(VISIT)),
+    timeEntry: new Set(await due(TIME_ENTRY)),
+  });
+  return [...going[thing.kind]];
 }
 
 /** Those that are over and read, each judged by itself. */

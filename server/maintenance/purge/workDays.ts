@@ -1,29 +1,57 @@
 import { workDayOf, type Day, type Instant } from '@social-care-shift/core';
 import { dayOf } from '../../days';
 import type { Queries } from '../../db/tables';
+import { loadVisits, recordBy } from '../../records/visit';
 import type { Cutoff } from './cutoff';
 
-type Due = Record<'entries' | 'visits', Set<string>>;
+type Kind = 'assignment' | 'timeEntry';
+type IdsByKind = Record<Kind, Set<string>>;
+
+/** The visits and time entries of one carer's work day. */
+type WorkDay = { kind: Kind; id: string }[];
 
 /**
- * The due time entries of whose work day no entry and no visit stays. A day goes whole: without its
- * shift or its breaks, the rest would count wrongly.
+ * What is `due`, less all that shares a work day with something that stays. A day goes whole,
+ * because any part of it would count wrongly without the rest.
  */
-export async function ofWholeWorkDays(db: Queries, cutoff: Cutoff, due: Due): Promise<string[]> {
-  const going = new Set(due.entries);
+export async function ofWholeWorkDays(
+  db: Queries,
+  cutoff: Cutoff,
+  due: IdsByKind,
+): Promise<IdsByKind> {
+  const days: WorkDay[] = [];
   const carers = db.selectFrom('employees').select('id').where('orgId', '=', cutoff.orgId);
-  for (const carer of await carers.execute()) {
-    for (const id of await ofStayingDays(db, cutoff, carer.id, due)) going.delete(id);
+  for (const carer of await carers.execute())
+    days.push(...(await workDaysOf(db, cutoff, carer.id)));
+
+  const going = { assignment: new Set(due.assignment), timeEntry: new Set(due.timeEntry) };
+  const daysOfVisit = byVisit(days);
+  const staying = new Set(days.filter((day) => day.some(({ kind, id }) => !due[kind].has(id))));
+  for (const day of staying) {
+    for (const { kind, id } of day) {
+      going[kind].delete(id);
+      // A resumed or shared visit keeps its other days too, which this loop then also reaches.
+      for (const other of daysOfVisit.get(id) ?? []) staying.add(other);
+    }
   }
-  return [...going];
+  return going;
 }
 
-async function ofStayingDays(
+function byVisit(days: WorkDay[]): Map<string, WorkDay[]> {
+  const found = new Map<string, WorkDay[]>();
+  for (const day of days) {
+    for (const { kind, id } of day) {
+      if (kind === 'assignment') found.set(id, [...(found.get(id) ?? []), day]);
+    }
+  }
+  return found;
+}
+
+async function workDaysOf(
   db: Queries,
   { orgId, day: firstToStay, timeZone }: Cutoff,
   employeeId: string,
-  due: Due,
-): Promise<string[]> {
+): Promise<WorkDay[]> {
   const entries = await db
     .selectFrom('timeEntries')
     .select(['id', 'kind', 'start', 'end', 'flags'])
@@ -31,7 +59,7 @@ async function ofStayingDays(
     .execute();
   const visits = await db
     .selectFrom('assignmentRecords')
-    .select(['assignmentId as id', 'day', 'start', 'end'])
+    .select(['assignmentId as id', 'day', 'status', 'start', 'end'])
     .where((eb) => eb.and({ orgId, employeeId }).and('day', '<', firstToStay))
     .where('status', '!=', 'planned')
     .execute();
@@ -41,11 +69,24 @@ async function ofStayingDays(
     .map(({ start, end }) => ({ start, end: end ?? undefined }));
   const workDayAt = (start: Instant): Day =>
     workDayOf({ start }, shifts, (time) => dayOf(time, timeZone));
-  const days = new Set([
-    ...entries.filter(({ id }) => !due.entries.has(id)).map(({ start }) => workDayAt(start)),
-    ...visits
-      .filter(({ id }) => !due.visits.has(id))
-      .flatMap(({ day, start, end }) => (start ? [start, end ?? start].map(workDayAt) : day)),
-  ]);
-  return entries.filter(({ start }) => days.has(workDayAt(start))).map(({ id }) => id);
+  const days = new Map<Day, WorkDay>();
+  const file = (day: Day, kind: Kind, id: string): void => {
+    if (!days.has(day)) days.set(day, []);
+    days.get(day)?.push({ kind, id });
+  };
+
+  for (const { id, start } of entries) file(workDayAt(start), 'timeEntry', id);
+  // Only of the few visits that may span work days are the stretches read.
+  const spanning: string[] = [];
+  for (const { id, day, status, start, end } of visits) {
+    const first = start ? workDayAt(start) : day;
+    file(first, 'assignment', id);
+    const maySpan = status === 'in_progress' || (end && workDayAt(end) !== first);
+    if (start && maySpan) spanning.push(id);
+  }
+  for (const visit of await loadVisits(db, orgId, spanning)) {
+    const stretches = recordBy(visit, employeeId)?.payload.timeEntries ?? [];
+    for (const { start } of stretches) file(workDayAt(start), 'assignment', visit.id);
+  }
+  return [...days.values()];
 }
