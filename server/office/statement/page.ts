@@ -1,4 +1,10 @@
-import { compareText, isUnfinished, totalMinutes, type Signature } from '@social-care-shift/core';
+import {
+  compareText,
+  isUnfinished,
+  totalMinutes,
+  type Instant,
+  type Signature,
+} from '@social-care-shift/core';
 import { fact, strokesOf, tableHead, verifies, type Paper, type Printing } from '../print/document';
 import { html, type Markup } from '../print/html';
 import type { Wording } from '../print/wording';
@@ -61,10 +67,11 @@ function visitsTable(visits: RecordedVisit[], printing: Printing): Markup {
 }
 
 function visitRow(visit: RecordedVisit, { t, now }: Printing): Markup {
-  const { timeEntries, services, carer, signature } = visit.record;
-  const spans = timeEntries.map(
-    ({ start, end }) => html`<div>${t.clockOf(start)} – ${end && t.clockOf(end)}</div>`,
-  );
+  const { actualStart, timeEntries, services, carer, signature } = visit.record;
+  const spans = timeEntries.map(({ start, end }) => {
+    const from = timeAfter(actualStart ?? start, start, t);
+    return html`<div>${from} – ${end && timeAfter(start, end, t)}</div>`;
+  });
   const amounts = services.map(
     (service) => html`<small>${service.code}: ${t.amountOf(service)}</small>`,
   );
@@ -77,6 +84,11 @@ function visitRow(visit: RecordedVisit, { t, now }: Printing): Markup {
     <td>${carer.displayName}<small>${carer.personnelNo}</small></td>
     <td>${signature && signatureCell(signature, t)}</td>
   </tr>`;
+}
+
+/** With its day, if that is not the day of the `earlier` time. */
+function timeAfter(earlier: Instant, time: Instant, t: Wording): string {
+  return t.shortDateOf(time) === t.shortDateOf(earlier) ? t.clockOf(time) : t.momentOf(time);
 }
 
 function signatureCell(signature: Signature, t: Wording): Markup {

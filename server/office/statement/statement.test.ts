@@ -8,7 +8,7 @@ import {
   startedVisit,
   startGateway,
 } from '../../testing';
-import { visibleText } from '../../testing/exports';
+import { period, visibleText } from '../../testing/exports';
 
 const ERNAS = '/office/clients/c1/statement?month=2027-01&lang=en';
 
@@ -71,7 +71,7 @@ test("has the month's services by day, their totals, and each visit with its sig
     'care Betreuung Total: 0.3 min',
     'wash Ganzwaschung Total: 3 × flat',
     '1 Jan 2027 v1 00:10 – 00:35 25 min wash: 1 × flat care: 0.1 min ANNA P-anna Erna Müller, Client',
-    '31 Jan 2027 v3 23:50 – 00:15 25 min wash: 1 × flat ANNA P-anna Signature refused Representative',
+    '31 Jan 2027 v3 23:50 – 1 Feb 2027, 00:15 25 min wash: 1 × flat ANNA P-anna Signature refused Representative',
     'Verified',
   ]) {
     expect(text).toContain(expected);
@@ -154,4 +154,14 @@ test('shows a visit with a wrong date under its billing day, and says why', asyn
   const times = { actualStart: at('07:00', '1970-01-02'), actualEnd: at('07:25', '1970-01-02') };
   await anna.send('/outbox', signedVisit('a1', times));
   expect(await read()).toMatch(/4 Jan 2027 earlier 07:00.* 6 Jan 2027 a1 The device.*been wrong/);
+});
+
+test('gives the day of a stretch that was resumed on another', async () => {
+  const { visit, read } = await atTheMonthsEnd();
+  const timeEntries = [
+    period('assignment', '06:00', '06:10'),
+    period('assignment', '06:15', '06:25', '2027-01-07'),
+  ];
+  await visit('v1', at('06:00'), { timeEntries, actualEnd: timeEntries[1].end });
+  expect(await read()).toContain('6 Jan 2027 v1 06:00 – 06:10 7 Jan 2027, 06:15 – 06:25 20 min');
 });
