@@ -30,21 +30,23 @@ test('a changed visit is marked until it is opened, and says what changed', asyn
 });
 
 const WITHDRAWALS = [
-  ['Cancelled by the office', 'cancelled', { cancelled: true }],
+  ['Cancelled by the office', 'Cancelled', 'cancelled', { cancelled: true }],
   [
     'Given to a colleague',
+    'Given away',
     'reassigned',
     { tourId: 'south', ownerEmployeeId: 'ben', clientId: 'hans' },
   ],
   [
     'Moved to',
+    'Moved',
     'moved',
     { tourId: undefined, plannedStart: tomorrowAt('12:00'), plannedEnd: tomorrowAt('12:30') },
   ],
-  ['Now planned for another client', 'client_changed', { clientId: 'hans' }],
+  ['Now planned for another client', 'Other client', 'client_changed', { clientId: 'hans' }],
 ] as const;
 
-for (const [notice, flag, change] of WITHDRAWALS) {
+for (const [notice, mark, flag, change] of WITHDRAWALS) {
   test(`a started visit says "${notice}", keeps its client, and is billed`, async ({
     anna,
     office,
@@ -52,7 +54,7 @@ for (const [notice, flag, change] of WITHDRAWALS) {
     await anna.tap('Start', 'All as planned', 'Back');
     await office.import({ assignments: [{ ...gisela, ...change }] });
     await anna.tap('Refresh');
-    await anna.row('Gisela Muster', 'Changed, In progress').waitFor();
+    await anna.row('Gisela Muster', `${mark}, In progress`).waitFor();
     await anna.page.reload();
     await anna.tap('Open');
 

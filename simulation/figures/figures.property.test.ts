@@ -22,6 +22,8 @@ import { drawnDay, workThrough } from './drawnDay';
 
 const clock = (time: string) => new Date(time).toTimeString().slice(0, 5);
 const calendarDay = (time: string) => new Date(time).toLocaleDateString('sv');
+const printedDay = (time: string) =>
+  new Date(time).toLocaleDateString('en-GB', { dateStyle: 'medium' });
 const inWords = (minutes: number) =>
   minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 
@@ -72,9 +74,9 @@ async function checkVisits({ work }: Carer, office: Client) {
     const minutes = byEye(...record.timeEntries);
     const page = visibleText((await office.get(`/office/assignments/${id}/record?lang=en`)).text);
     expect(describeDuration(record)).toBe(inWords(minutes));
-    expect(page).toContain(
-      `${clock(record.actualStart!)} – ${clock(record.actualEnd!)} ${minutes} min`,
-    );
+    const [start, end] = [record.actualStart!, record.actualEnd!];
+    const endDay = calendarDay(end) === calendarDay(start) ? '' : `${printedDay(end)}, `;
+    expect(page).toContain(`${clock(start)} – ${endDay}${clock(end)} ${minutes} min`);
   }
 }
 

@@ -32,16 +32,19 @@ export function summaryOnPage(html: string): SigningSummary {
   const rows = read(/<table class="services">(.*?)<\/table>/).matchAll(
     /<td>(.*?)<\/td><td>(.*?)(?: \(unplanned\))?<\/td><td>(\S+) (.*?)<\/td>/g,
   );
+  // The screen gives the end's day without its year.
+  const span = read(/Whole assignment: (.*?)</).replace(/(\d+ \w{3})\w* \d{4},/, '$1,');
   return {
     clientName: read(/<dt>Client<\/dt><dd><b>(.*?)</),
-    when: `${read(/day,? (\d+ \w{3})/)} · ${read(/Whole assignment: (.*?)</)}`,
+    when: `${read(/day,? (\d+ \w{3})/)} · ${span}`,
     services: [...rows].map(([, code, label, quantity, unit]) => line(code, label, quantity, unit)),
   };
 }
 
 function when(day?: string, start?: string, end?: string): string {
   const clock = (time?: string): string => moment(time).format('HH:mm');
-  return `${moment(day).format('D MMM')} · ${clock(start)} – ${clock(end)}`;
+  const endDay = moment(end).isSame(start, 'day') ? '' : moment(end).format('D MMM, ');
+  return `${moment(day).format('D MMM')} · ${clock(start)} – ${endDay}${clock(end)}`;
 }
 
 function line(code = '', label = '', amount = '', unit = ''): SigningSummary['services'][number] {

@@ -5,6 +5,7 @@ import {
   entriesOfKind,
   HOUR,
   isUnfinished,
+  lastEnd,
   lookUp,
   recordOf,
   runningAssignmentId,
@@ -28,7 +29,10 @@ export type { CarerAssignment };
 /** A planned visit, or an extra one that is about to start. */
 export type Startable = Pick<CarerAssignment, 'id' | 'date' | 'copy'>;
 
-export type StartQuestion = 'other_day' | 'end_break' | 'pause_running';
+export type StartQuestion = 'other_day' | 'earlier_day' | 'end_break' | 'pause_running';
+
+/** Around midnight, another day may be a few minutes away. */
+const FAR_OFF = 6 * HOUR;
 
 /** Nothing is left for the carer to do. */
 export function isSettled({ status }: Pick<CarerAssignment, 'status'>): boolean {
@@ -111,6 +115,14 @@ export function selectCopyToStart(
     : copy;
 }
 
+/** Begun on a work day before `day`, and idle for longer than a night tour's wait across midnight. */
+export function isLeftBehind(work: Work, id: string, day: Day, now: number): boolean {
+  const { status, actualStart: start, timeEntries } = recordOf(work, id);
+  const stoppedAt = status !== 'in_progress' && lastEnd(timeEntries);
+  if (!start || !stoppedAt || now - toMillis(stoppedAt) < FAR_OFF) return false;
+  return workDayOf({ start }, entriesOfKind(work, 'shift'), dayOf) < day;
+}
+
 /** What to confirm before starting or resuming. Starting then does all of it. */
 export function selectStartQuestions(
   { journal: { work }, runtime }: RootState,
@@ -118,12 +130,13 @@ export function selectStartQuestions(
   now: number,
 ): StartQuestion[] {
   const questions: StartQuestion[] = [];
-  const isCurrentDay = date === runtime.today || date === workingDay(work, runtime.today, now);
-  // Around midnight, another day may be a few minutes away.
-  const isFarOff = copy.planned && Math.abs(toMillis(copy.planned.start) - now) >= 6 * HOUR;
+  const workDay = workingDay(work, runtime.today, now);
+  const isCurrentDay = date === runtime.today || date === workDay;
+  const isFarOff = copy.planned && Math.abs(toMillis(copy.planned.start) - now) >= FAR_OFF;
   if (isFarOff && !isCurrentDay && recordOf(work, id).status === 'planned') {
     questions.push('other_day');
   }
+  if (isLeftBehind(work, id, workDay, now)) questions.push('earlier_day');
   if (runningEntry(work, 'break')) questions.push('end_break');
   if ((runningAssignmentId(work) ?? id) !== id) questions.push('pause_running');
   return questions;

@@ -1,5 +1,8 @@
 import {
+  canEndNow,
+  endAssignment,
   endAssignmentNow,
+  endShift,
   hasWorkedOnInPause,
   pauseAssignment,
   setService,
@@ -9,7 +12,7 @@ import {
   stopActivity,
   totalMinutes,
 } from '..';
-import { Carer, instant, start, WASH } from '../testing/carer';
+import { Carer, instant, INSULIN, start, WASH } from '../testing/carer';
 
 const wash = setService('A', WASH, 1);
 const paused = () => new Carer().at('08:00', start('A')).at('08:10', pauseAssignment('A'));
@@ -45,4 +48,29 @@ test.each([
   carer.at('08:25', wash, endAssignmentNow('A'));
   expect(others()).toEqual(before);
   expect(carer.record('A').actualEnd).toBe(instant('08:10'));
+});
+
+const onShift = () => new Carer().at('07:00', startShift).at('08:00', start('A'));
+
+test.each([
+  ['across the end of a shift', onShift().at('08:10', endShift), '08:30'],
+  ['where that makes it overlong', paused(), '10:01'],
+  ['in a shift of a later day', paused().at('2027-01-08T06:00', startShift), '2027-01-08T06:10'],
+])('a paused visit does not end now %s', (_, carer, time) => {
+  carer.at(time, wash);
+  expect(canEndNow(carer.work, 'A', carer.now)).toBe(false);
+  expect(carer.at(time, endAssignmentNow('A')).record('A').actualEnd).toBe(instant('08:10'));
+});
+
+test('hours of other work in the pause do not make the visit overlong', () => {
+  const carer = paused().at('08:10', startActivity('other')).at('11:00', stopActivity);
+  const { timeEntries } = carer.at('11:20', wash, endAssignmentNow('A')).record('A');
+  expect(totalMinutes(timeEntries, carer.now)).toBe(30);
+});
+
+test('ending at the pause dates later ticks at the end, and leaves earlier ones', () => {
+  const carer = onShift().at('08:05', wash).at('08:10', pauseAssignment('A'));
+  carer.at('2027-02-01T06:00', setService('A', INSULIN, 1), endAssignment('A'));
+  const times = carer.record('A').services.map(({ performedAt }) => performedAt);
+  expect(times).toEqual([instant('08:05'), instant('08:10')]);
 });

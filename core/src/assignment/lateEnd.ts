@@ -1,7 +1,8 @@
+import { isOverlongVisit, isUnusuallyLong } from '../time/doubts';
 import { SHORTEST_ENTRY } from '../time/entries';
-import { MINUTE, toMillis } from '../time/instant';
+import { MINUTE, toInstant, toMillis } from '../time/instant';
 import { stopCurrentOccupation } from '../time/running';
-import type { AssignmentRecord } from '../wire';
+import type { AssignmentRecord, TimeEntry } from '../wire';
 import {
   entriesOfKind,
   isViolation,
@@ -26,26 +27,45 @@ export function hasWorkedOnInPause({ status, timeEntries, services }: Assignment
   );
 }
 
-/** A carer who is on a break or at another visit is no longer at a paused one. */
-export function canEndNow(work: Work): boolean {
-  return !runningEntry(work, 'break') && runningAssignmentId(work) === undefined;
+/** Whether the carer can still be at this paused visit. */
+export function canEndNow(work: Work, assignmentId: string, now: number): boolean {
+  const { status, timeEntries, planned } = recordOf(work, assignmentId);
+  const last = timeEntries[timeEntries.length - 1];
+  const isElsewhere = runningEntry(work, 'break') ?? runningAssignmentId(work);
+  if (status !== 'paused' || !last || isElsewhere || isShiftOver(work, last, now)) return false;
+  const start = toInstant(lastStop(work, now).at);
+  const plan = { plannedStart: planned?.start ?? start, plannedEnd: planned?.end ?? start };
+  return !isOverlongVisit([...timeEntries, { start }], plan, now);
 }
 
 /** Ends a paused visit now, as if resumed when the carer last stopped: no minute counts twice. */
 export function endAssignmentNow(assignmentId: string): Rule {
   return (work, stamp) => {
-    const { status, client, planned } = recordOf(work, assignmentId);
-    if (status !== 'paused' || !client || !canEndNow(work)) {
+    const { client, planned } = recordOf(work, assignmentId);
+    if (!client || !canEndNow(work, assignmentId, stamp.now)) {
       return endAssignment(assignmentId)(work, stamp);
     }
-    const latest = stamp.now - SHORTEST_ENTRY;
-    const idle = stopCurrentOccupation(work, latest);
-    const stops = [...Object.values(idle.entries), ...entriesOfKind(idle, 'assignment')]
-      .map(({ start, end }) => toMillis(end ?? start))
-      .filter((time) => time <= latest);
-    const now = stops.length > 0 ? Math.max(...stops) : latest;
+    const { idle, at: now } = lastStop(work, stamp.now);
     const resumed = startAssignment(assignmentId, { client, planned })(idle, { ...stamp, now });
     if (isViolation(resumed)) return resumed;
     return endWithStretches(assignmentId, ({ timeEntries }) => timeEntries)(resumed, stamp);
   };
+}
+
+/** A pause that is longer than a shift counts too, since the phone keeps no old shifts. */
+function isShiftOver(work: Work, stretch: TimeEntry, now: number): boolean {
+  return (
+    entriesOfKind(work, 'shift').some(({ end }) => end && end > stretch.start) ||
+    isUnusuallyLong({ kind: 'shift', start: stretch.end ?? stretch.start }, now)
+  );
+}
+
+/** The work with nothing running, and since when the carer has been free in it. */
+function lastStop(work: Work, now: number): { idle: Work; at: number } {
+  const latest = now - SHORTEST_ENTRY;
+  const idle = stopCurrentOccupation(work, latest);
+  const stops = [...Object.values(idle.entries), ...entriesOfKind(idle, 'assignment')]
+    .map(({ start, end }) => toMillis(end ?? start))
+    .filter((time) => time <= latest);
+  return { idle, at: stops.length > 0 ? Math.max(...stops) : latest };
 }

@@ -55,9 +55,18 @@ export function endWithStretches(
   const end = changeUnsigned(assignmentId, (record, { now }) => {
     if (record.services.length === 0) return { violation: 'no_service' };
     if (record.status === 'ended') return record;
-    return withOmissions(withStretches(record, 'ended', keep(record, now)));
+    return withOmissions(withTicksUpToEnd(withStretches(record, 'ended', keep(record, now))));
   });
   return (work, stamp) => end(pauseIfRunning(work, assignmentId, stamp.now), stamp);
+}
+
+/** What was ticked after the visit's last minute was still done within it. */
+function withTicksUpToEnd(record: AssignmentRecord): AssignmentRecord {
+  const { actualEnd } = record;
+  const services = record.services.map((service) =>
+    actualEnd && service.performedAt > actualEnd ? { ...service, performedAt: actualEnd } : service,
+  );
+  return { ...record, services };
 }
 
 /** A slip is a last, resumed stretch of under a minute, since whose start no service was ticked. */

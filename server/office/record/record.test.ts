@@ -82,6 +82,11 @@ test('marks an edited time with what the clock captured, and counts the minutes 
   expect(text).toMatch(/10 min .* 6 min Whole assignment: 07:00 – 07:25 16 min/);
 });
 
+test('names the day of an end after midnight', async () => {
+  const { read } = await afterSigning({ actualEnd: at('00:10', '2027-01-07') });
+  expect(await read('?lang=en')).toContain('Whole assignment: 07:00 – 7 Jan 2027, 00:10');
+});
+
 test.each([
   ['refused', 'Unterschrift verweigert'],
   ['unable', 'Unterschrift nicht möglich'],

@@ -11,8 +11,6 @@ import { html, type Markup } from '../print/html';
 import type { Wording } from '../print/wording';
 
 export function timesTable(record: AssignmentRecord, t: Wording, now: number): Markup {
-  // The hash covers these two, not the stretches.
-  const span = [record.actualStart, record.actualEnd].map((time) => time && t.clockOf(time));
   const closed = record.timeEntries.filter(({ end }) => end);
   return html`<h2>${t.times}</h2>
     <table>
@@ -22,11 +20,18 @@ export function timesTable(record: AssignmentRecord, t: Wording, now: number): M
       </tbody>
       <tfoot>
         <tr>
-          <td colspan="2">${t.total}: ${span.join(' – ')}</td>
+          <td colspan="2">${t.total}: ${spanOf(record, t)}</td>
           <td>${t.minutesOf(totalMinutes(closed, now))}</td>
         </tr>
       </tfoot>
     </table>`;
+}
+
+/** The hash covers these two times, not the stretches. */
+function spanOf({ actualStart: start, actualEnd: end }: AssignmentRecord, t: Wording): string {
+  const endsOnOtherDay = start && end && t.shortDateOf(start) !== t.shortDateOf(end);
+  const endOf = endsOnOtherDay ? t.momentOf : t.clockOf;
+  return [start && t.clockOf(start), end && endOf(end)].join(' – ');
 }
 
 function stretchRow(stretch: TimeEntry, t: Wording, now: number): Markup {

@@ -1,4 +1,4 @@
-import { runningAssignmentId, runningEntry } from '@social-care-shift/core';
+import { recordOf, runningAssignmentId, runningEntry } from '@social-care-shift/core';
 import { t } from '../../i18n';
 import { formatDay, formatTimeOfDay } from '../../i18n/format';
 import {
@@ -23,6 +23,7 @@ export function endBreakQuestion({ journal }: RootState): Question | undefined {
 
 export function startQuestions(state: RootState, assignment: Startable, now: number): Question[] {
   const running = selectAssignment(state, runningAssignmentId(state.journal.work) ?? '');
+  const began = recordOf(state.journal.work, assignment.id).actualStart ?? now;
   const worded = {
     other_day: {
       title: t('workTime.ask.dayTitle'),
@@ -30,6 +31,14 @@ export function startQuestions(state: RootState, assignment: Startable, now: num
         day: formatDay(assignment.copy.planned?.start ?? assignment.date),
       }),
       confirm: t('workTime.ask.dayConfirm'),
+    },
+    earlier_day: {
+      title: t('workTime.ask.resumeTitle'),
+      message: t('workTime.ask.resumeMessage', {
+        day: formatDay(began),
+        time: formatTimeOfDay(began),
+      }),
+      confirm: t('workTime.ask.resumeConfirm'),
     },
     end_break: endBreakQuestion(state),
     pause_running: running && {

@@ -43,8 +43,12 @@ export const outcome = bilingual(
       message: 'It has been paused since {{time}}, but you recorded services after that.',
       atPause: 'At the pause, {{time}}',
       now: 'Now, {{time}}',
-      notNow:
-        'A break or another visit is running now. If the time is wrong, correct the end afterwards.',
+    },
+    endAtPause: {
+      title: 'End the visit',
+      message:
+        'The visit has been paused since {{time}} and ends there. You can correct the time afterwards.',
+      confirm: 'End at {{time}}',
     },
     extra: {
       title: 'Extra visit',
@@ -99,8 +103,12 @@ export const outcome = bilingual(
       message: 'Er ist seit {{time}} pausiert, aber Sie haben danach noch Leistungen erfasst.',
       atPause: 'Beim Unterbrechen, {{time}}',
       now: 'Jetzt, {{time}}',
-      notNow:
-        'Jetzt läuft eine Pause oder ein anderer Einsatz. Falls die Uhrzeit nicht stimmt, korrigieren Sie das Ende danach.',
+    },
+    endAtPause: {
+      title: 'Einsatz beenden',
+      message:
+        'Der Einsatz ist seit {{time}} unterbrochen und endet dort. Die Uhrzeit können Sie danach korrigieren.',
+      confirm: 'Um {{time}} beenden',
     },
     extra: {
       title: 'Zusätzlicher Einsatz',

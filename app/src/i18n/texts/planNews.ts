@@ -3,7 +3,16 @@ import { bilingual } from '../bilingual';
 /** What the office, or a colleague, has done to the carer's plan. */
 export const planNews = bilingual(
   {
-    mark: { new: 'New', changed: 'Changed' },
+    mark: {
+      new: 'New',
+      changed: 'Changed',
+      cancelled: 'Cancelled',
+      moved: 'Moved',
+      reassigned: 'Given away',
+      taken_over: 'Taken over',
+      other_client: 'Other client',
+      unknown: 'Not in your plan',
+    },
     title: 'Changed by the office',
     change: {
       new: 'This assignment is new in your plan.',
@@ -27,7 +36,16 @@ export const planNews = bilingual(
     stillYours: 'You can still finish this visit, or undo its start.',
   },
   {
-    mark: { new: 'Neu', changed: 'Geändert' },
+    mark: {
+      new: 'Neu',
+      changed: 'Geändert',
+      cancelled: 'Abgesagt',
+      moved: 'Verlegt',
+      reassigned: 'Anders vergeben',
+      taken_over: 'Übernommen',
+      other_client: 'Anderer Klient',
+      unknown: 'Nicht im Plan',
+    },
     title: 'Vom Büro geändert',
     change: {
       new: 'Dieser Einsatz ist neu in Ihrem Plan.',

@@ -39,6 +39,9 @@ export const workTime = bilingual(
       dayTitle: 'Planned for another day',
       dayMessage: 'This assignment is planned for {{day}}. Start it now all the same?',
       dayConfirm: 'Start now',
+      resumeTitle: 'From an earlier work day',
+      resumeMessage: 'This assignment began on {{day}} at {{time}}. Resume it now all the same?',
+      resumeConfirm: 'Resume now',
     },
     summary: {
       title: 'Shift ended',
@@ -100,6 +103,9 @@ export const workTime = bilingual(
       dayTitle: 'Für einen anderen Tag geplant',
       dayMessage: 'Dieser Einsatz ist für {{day}} geplant. Trotzdem jetzt beginnen?',
       dayConfirm: 'Jetzt beginnen',
+      resumeTitle: 'Von einem früheren Arbeitstag',
+      resumeMessage: 'Dieser Einsatz begann am {{day}} um {{time}}. Trotzdem jetzt fortsetzen?',
+      resumeConfirm: 'Jetzt fortsetzen',
     },
     summary: {
       title: 'Dienst beendet',

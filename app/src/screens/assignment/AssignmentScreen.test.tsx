@@ -106,7 +106,7 @@ test('while another visit runs, a paused one cannot end now, and the other runs 
   await tap('End');
   expect(screen.queryByText(/^Now, /)).toBeNull();
 
-  await tap('At the pause, 07:15');
+  await tap('End at 07:15');
   await tap('Back');
   expect(screen.getByLabelText(/^Otto Normal.*In progress$/)).toBeOnTheScreen();
 });

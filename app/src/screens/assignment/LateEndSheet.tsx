@@ -25,8 +25,23 @@ interface Props {
 /** A sheet and not a yes-or-no question, so that backing out ends nothing. */
 export function LateEndSheet({ assignment: { id, record }, onEnd, onClose }: Props): ReactNode {
   const now = useNow(SECOND);
-  const offersNow = useAppSelector(({ journal }) => canEndNow(journal.work));
-  const time = formatTimeOrDay(lastEnd(record.timeEntries) ?? now, now);
+  const offersNow = useAppSelector(({ journal }) => canEndNow(journal.work, id, now));
+  const pausedAt = lastEnd(record.timeEntries) ?? now;
+  const time = formatTimeOrDay(pausedAt, now);
+  const endAtPause = () => onEnd(endAssignment(id));
+  if (!offersNow) {
+    return (
+      <Sheet title={t('outcome.endAtPause.title')} onClose={onClose}>
+        <Text color="muted">{t('outcome.endAtPause.message', { time })}</Text>
+        <Button
+          large
+          icon={Square}
+          label={t('outcome.endAtPause.confirm', { time: formatTimeOfDay(pausedAt) })}
+          onPress={endAtPause}
+        />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={t('outcome.lateEnd.title')} onClose={onClose}>
       <Text color="muted">{t('outcome.lateEnd.message', { time })}</Text>
@@ -35,19 +50,15 @@ export function LateEndSheet({ assignment: { id, record }, onEnd, onClose }: Pro
         kind="outlined"
         icon={Pause}
         label={t('outcome.lateEnd.atPause', { time })}
-        onPress={() => onEnd(endAssignment(id))}
+        onPress={endAtPause}
       />
-      {offersNow ? (
-        <Button
-          large
-          kind="outlined"
-          icon={Square}
-          label={t('outcome.lateEnd.now', { time: formatTimeOfDay(now) })}
-          onPress={() => onEnd(endAssignmentNow(id))}
-        />
-      ) : (
-        <Text color="muted">{t('outcome.lateEnd.notNow')}</Text>
-      )}
+      <Button
+        large
+        kind="outlined"
+        icon={Square}
+        label={t('outcome.lateEnd.now', { time: formatTimeOfDay(now) })}
+        onPress={() => onEnd(endAssignmentNow(id))}
+      />
     </Sheet>
   );
 }

@@ -8,8 +8,9 @@ import { describeQuantity } from './services.view';
 
 /** The word on a visit's row, if the carer should open it. */
 export function markOf({ changes, withdrawal }: CarerAssignment): string | undefined {
-  if (!changes && !withdrawal) return undefined;
-  return t(changes?.[0]?.kind === 'new' ? 'planNews.mark.new' : 'planNews.mark.changed');
+  if (withdrawal) return t(`planNews.mark.${withdrawal.reason}`);
+  if (!changes) return undefined;
+  return t(changes[0]?.kind === 'new' ? 'planNews.mark.new' : 'planNews.mark.changed');
 }
 
 /** Several get bullets, since lines that wrap would run into each other. */

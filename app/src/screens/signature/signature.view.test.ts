@@ -21,3 +21,9 @@ test('the signer sees the times and what was recorded, and no note', () => {
     ],
   });
 });
+
+test('an end on another day names that day', () => {
+  const [actualStart, actualEnd] = ['2027-01-11T05:00:00.000Z', '2027-01-12T05:25:00.000Z'];
+  const record = { actualStart, actualEnd, services: [] };
+  expect(signingSummary({ clientName: '', record }).when).toBe('11 Jan · 06:00 – 12 Jan, 06:25');
+});

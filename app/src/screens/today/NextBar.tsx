@@ -21,14 +21,16 @@ export function NextBar({ assignment }: { assignment: NextAssignment }): ReactNo
   const styles = useStyles(stylesFor);
   const start = useStartAssignment();
   const today = useAppSelector((state) => state.runtime.today);
-  const { id: assignmentId, date, status, record } = assignment;
+  const { id: assignmentId, date, status, record, withdrawal } = assignment;
+  // One that has left the plan only opens, like a running one, so that the carer reads why.
+  const step = withdrawal ? 'in_progress' : status;
 
   async function proceed() {
-    const needsStart = status === 'planned' || status === 'paused';
+    const needsStart = step === 'planned' || step === 'paused';
     if (needsStart && !(await start(assignment))) return;
     navigation.navigate('Assignment', { assignmentId, date });
     // On top of its assignment, so that a client who confirms never sees the tour.
-    if (status === 'ended') navigation.navigate('Signature', { assignmentId, date });
+    if (step === 'ended') navigation.navigate('Signature', { assignmentId, date });
   }
 
   return (
@@ -47,9 +49,9 @@ export function NextBar({ assignment }: { assignment: NextAssignment }): ReactNo
         </Text>
       </View>
       <Button
-        icon={ICONS[status]}
-        trailingIcon={status === 'in_progress' ? ChevronRight : undefined}
-        label={t(`today.bar.action.${status}`)}
+        icon={ICONS[step]}
+        trailingIcon={step === 'in_progress' ? ChevronRight : undefined}
+        label={t(`today.bar.action.${step}`)}
         onPress={proceed}
         style={styles.button}
       />

@@ -72,6 +72,55 @@ test('yesterday’s unfinished visit stays on Today', async () => {
   expect(screen.getByLabelText(/^Gisela Muster.*Wed, 6 January/)).toBeOnTheScreen();
 });
 
+describe('an ended, unsigned visit', () => {
+  async function leftUntil(morning: string) {
+    const { device } = await renderApp();
+    jest.setSystemTime(new Date('2027-01-06T23:30'));
+    for (const label of ['Start', 'All as planned', 'End', 'Back']) await tap(label);
+    jest.setSystemTime(new Date(`2027-01-07T${morning}`));
+    act(() => device.bringToForeground());
+    await pass(MINUTE);
+    await tap(/^Gisela Muster/);
+  }
+
+  test('asks before it is resumed on the next day', async () => {
+    await leftUntil('06:00');
+    await tap('Resume');
+    expect(screen.getByText(/began on Wed, 6 January at 23:30/)).toBeOnTheScreen();
+    await tap('Resume now');
+    expect(screen.getByText('End')).toBeOnTheScreen();
+  });
+
+  test('is resumed without a question just after midnight', async () => {
+    await leftUntil('00:05');
+    await tap('Resume');
+    expect(screen.getByText('End')).toBeOnTheScreen();
+  });
+
+  test('says that it has left the plan, and the bar stops at its banner', async () => {
+    const { gateway } = await renderApp();
+    for (const label of ['Start', 'All as planned', 'End', 'Back']) await tap(label);
+    gateway.fixtures.assignments.shift();
+    await pullToRefresh();
+    expect(screen.getByLabelText(/^Gisela Muster.*Not in your plan, Ended$/)).toBeOnTheScreen();
+    await tap('Open');
+    expect(screen.getByText(/^You can still finish this visit/)).toBeOnTheScreen();
+    expect(screen.queryByText('Confirm')).toBeNull();
+  });
+});
+
+test('tomorrow’s visit that was done today stays on Today once it is signed', async () => {
+  const assignments = [plannedAssignment('a-1', 'Gisela Muster', '09:00', '2027-01-07')];
+  await renderApp({ ...todaysFixtures(), assignments });
+  await tap(/^Thursday/, 'radio');
+  for (const label of ['Start', 'Start now', 'All as planned', 'End', 'Sign']) await tap(label);
+  draw([10, 50], [200, 80]);
+  await tap('Confirm');
+  await tap('Back');
+  await tap(/^Wednesday/, 'radio');
+  expect(screen.getByLabelText(/^Gisela Muster.*Thu, 7 January/)).toBeOnTheScreen();
+});
+
 describe('the last visit of a night tour without a shift', () => {
   beforeEach(async () => {
     const visit = plannedAssignment('a-1', 'Gisela Muster', '02:00', '2027-01-07');

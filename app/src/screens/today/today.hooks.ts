@@ -1,5 +1,5 @@
 import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
-import { workStatus, type Tour } from '@social-care-shift/core';
+import { billingDayOf, workStatus, type Tour } from '@social-care-shift/core';
 import { useCallback, useDeferredValue, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { CarerDay, PlanRefresh } from '../../hooks/usePlan';
@@ -7,12 +7,14 @@ import { useReveal, type Reveal } from '../../hooks/useReveal';
 import { useAppSelector, useSession } from '../../hooks/useSession';
 import {
   byPlan,
+  isLeftBehind,
+  isSettled,
   selectAssignmentsOn,
   selectDay,
   selectUnfinishedAssignments,
   type CarerAssignment,
 } from '../../store/assignments.selectors';
-import { dayPlus } from '../../utils/calendar';
+import { dayOf, dayPlus } from '../../utils/calendar';
 import { followingOn, stillRunning } from './acrossMidnight';
 import { nextAssignment, type NextAssignment } from './today.view';
 import type { ShownDay } from './useShownDay';
@@ -27,26 +29,33 @@ interface ListedTour {
 /** Deferred, because most changes come from a screen on top, which must not wait for this list. */
 export function useListedTour(shown: ShownDay, ownDay: CarerDay, now: number): ListedTour {
   const unfinished = useAppSelector(selectUnfinishedAssignments, shallowEqual);
+  const leftBehind = useAppSelector(
+    ({ journal }) => unfinished.filter(({ id }) => isLeftBehind(journal.work, id, shown.date, now)),
+    shallowEqual,
+  );
   const day = useWholeNight(shown, ownDay, now);
   const listed = new Set(day.assignments.map(({ id }) => id));
   return useDeferredValue({
     day,
     listedDate: shown.date,
     leftOver: shown.isHome ? unfinished.filter(({ id }) => !listed.has(id)) : [],
-    next: nextAssignment(day.assignments, unfinished),
+    next: nextAssignment(day.assignments, unfinished, leftBehind),
   });
 }
 
-/** The working day, with what is due on the other side of either midnight. */
+/** The working day, with what is due on the other side of either midnight or was done ahead. */
 function useWholeNight({ home, isHome }: ShownDay, day: CarerDay, now: number): CarerDay {
   const isOnShift = useAppSelector((state) => workStatus(state.journal.work) !== 'off');
   const before = useDayAtHand(dayPlus(home, -1));
   const after = useDayAtHand(dayPlus(home, 1));
-  const due = [
+  const due = new Set([
     ...stillRunning(before.assignments, now),
     ...followingOn(day.assignments, after.assignments, isOnShift, now),
-  ];
-  if (!isHome || due.length === 0) return day;
+    ...after.assignments.filter(
+      (one) => isSettled(one) && billingDayOf(one.record, dayOf) === home,
+    ),
+  ]);
+  if (!isHome || due.size === 0) return day;
   return {
     ...day,
     tours: [before, day, after].flatMap(({ tours }) => tours ?? []),

@@ -39,6 +39,7 @@ describe('the bottom bar offers', () => {
     return nextAssignment(
       visits.filter(({ date }) => date === DAY),
       unfinished,
+      unfinished.filter(({ date }) => date < DAY),
     )?.id;
   };
 
@@ -57,8 +58,20 @@ describe('the bottom bar offers', () => {
     expect(offered(visit('a', 'in_progress', '06:00'), visit('b', 'paused', '07:00'))).toBe('a');
   });
 
-  test('an unsigned one before the next planned one, also from yesterday', () => {
-    expect(offered(visit('old', 'ended', '18:00', '2027-01-05'), visit('a'))).toBe('old');
+  test('an unsigned one before the next planned one', () => {
+    expect(offered(visit('a'), visit('b', 'ended', '06:00'), visit('c'))).toBe('b');
+  });
+
+  test('yesterday’s unfinished one after the day’s own, unless it is running', () => {
+    const old = visit('old', 'ended', '18:00', '2027-01-05');
+    expect(offered(old, visit('a'))).toBe('a');
+    expect(offered(old, visit('a', 'signed', '06:00'))).toBe('old');
+    expect(offered({ ...old, status: 'in_progress' }, visit('a'))).toBe('old');
+  });
+
+  test('the first one, when the third was done the day before', () => {
+    const ahead = { ...visit('c', 'signed', '12:00', '2027-01-05'), date: DAY };
+    expect(offered(visit('a'), visit('b'), ahead, visit('d'))).toBe('a');
   });
 
   test('the one after the last one worked, and a skipped one only at the end', () => {

@@ -50,23 +50,33 @@ export type NextAssignment = CarerAssignment & {
 
 /**
  * What the bottom bar offers: the running assignment, else the latest unfinished one, else the
- * first planned one after the last one worked. A skipped one comes round again at the end.
+ * first planned one after the last one worked. A skipped one comes round again at the end, and
+ * after it those unfinished ones that were `leftBehind` on earlier work days.
  */
 export function nextAssignment(
   ofTheDay: CarerAssignment[],
   unfinished: CarerAssignment[],
+  leftBehind: CarerAssignment[],
 ): NextAssignment | undefined {
-  // An extra visit, or one that is called off ahead of time, is no place in the tour.
-  const onTour = ofTheDay.filter(({ copy, status }) => copy.planned && status !== 'missed');
+  // An extra visit, or one that is called off or done ahead of time, is no place in the tour.
+  const onTour = ofTheDay.filter(
+    (one) => one.copy.planned && one.status !== 'missed' && !wasBroughtForward(one),
+  );
   const lastWorked = latestStarted(onTour) ?? onTour.filter(isSettled).pop();
   const later = ofTheDay.slice(lastWorked ? ofTheDay.indexOf(lastWorked) + 1 : 0);
+  const isCurrent = ({ id }: CarerAssignment) => !leftBehind.some((one) => one.id === id);
   const candidates = [
     unfinished.find(({ status }) => status === 'in_progress'),
-    latestStarted(unfinished),
-    ...later,
-    ...ofTheDay,
+    latestStarted(unfinished.filter(isCurrent)),
+    ...[...later, ...ofTheDay].filter(isCurrent),
+    latestStarted(leftBehind),
   ];
   return candidates.find((one): one is NextAssignment => one !== undefined && !isSettled(one));
+}
+
+/** Started before the day for which it is planned. */
+function wasBroughtForward({ date, record }: CarerAssignment): boolean {
+  return !!record.actualStart && dayOf(record.actualStart) < date;
 }
 
 function latestStarted(assignments: CarerAssignment[]): CarerAssignment | undefined {
