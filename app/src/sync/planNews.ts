@@ -114,5 +114,5 @@ function unseenChanges(old: PlanCache, days: Days): PlanCache['unseen'] {
 function toCompare(before: Assignment, now: Assignment): Assignment {
   const { id, displayName } = before.client;
   if (before.date === now.date || id === now.client.id) return before;
-  return { ...before, client: { id, displayName, addressText: '' } };
+  return { ...before, client: { id, displayName, addressText: '', careNotes: '' } };
 }
