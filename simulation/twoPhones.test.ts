@@ -197,6 +197,37 @@ test(
 );
 
 test.each([
+  ['tick', 'before', setService('visit-1', CATALOGUE[3], 1)],
+  ['tick', 'after', setService('visit-1', CATALOGUE[3], 1)],
+  ['undo', 'after', undoStart('visit-1')],
+])(
+  'a %s that arrives %s the same one from a phone that then forgets it becomes a conflict',
+  withRig(async (rig, _name, order, rule) => {
+    const [forgetful, other] = await twoPhones(rig, 2);
+    forgetful.handset.disk.capacity = 0;
+    for (const carer of order === 'after' ? [forgetful, other] : [other, forgetful]) {
+      await carer.tap(rule);
+      if (carer === forgetful) await carer.tap(noteAssignment('visit-1', 'In memory only'));
+      await carer.waitUntilSent();
+    }
+    expect(await conflicts(rig)).toEqual([]);
+    expect((await rig.office.export('open')).map(({ reason }) => reason)).not.toContain('conflict');
+
+    forgetful.handset.kill();
+    forgetful.handset.disk.capacity = Infinity;
+    forgetful.handset.setSignal(false);
+    await forgetful.handset.launch();
+    await forgetful.tap(endAssignment('visit-1'));
+    forgetful.handset.setSignal(true);
+    await forgetful.waitUntilSent();
+    await forgetful.sign('visit-1');
+    await forgetful.waitUntilSent();
+    expect(await conflicts(rig)).toHaveLength(1);
+    expect(await rig.audit()).toEqual(NOTHING_AMISS);
+  }),
+);
+
+test.each([
   ['service', 'before', removeService('visit-1', 'LK2')],
   ['service', 'after', removeService('visit-1', 'LK2')],
   ['start', 'before', undoStart('visit-1')],

@@ -175,6 +175,8 @@ export interface ConflictRow extends Received {
   revision: number;
   /** The day of the state that was stored. */
   day: Day;
+  /** The standing state holds all of it, so the office is not told. */
+  held: Bit;
   /** The payload that lost. An assignment's is a `StoredRecord`. */
   payload: Json;
 }

@@ -85,6 +85,7 @@ describe('a signed visit', () => {
     expect((await gateway.feed()).map((event) => [event.type, event.billable])).toEqual([
       ['assignment', undefined],
       ['assignment', true],
+      ['conflict', undefined],
       ['refused', undefined],
     ]);
   });

@@ -1,4 +1,4 @@
-import { reconcile, toInstant, type Day, type Snapshot } from '@social-care-shift/core';
+import { comesAfter, reconcile, toInstant, type Day, type Snapshot } from '@social-care-shift/core';
 import { dayOf } from '../days';
 import type { WriteScope } from '../db/scope';
 import type { Received } from '../db/tables';
@@ -9,17 +9,21 @@ import type { Arrival, Delivery } from './delivery';
 
 type State = Snapshot['payload'];
 
-interface Conflict {
+export interface Conflict {
   arrival: Arrival;
   overruled: State;
   day: Day;
+  /** The standing state holds all of it, so the office need not see it for now. */
+  isHeld?: boolean;
 }
 
 /** Items about different things, which can be applied side by side, and what becomes of them. */
 export class Round {
   readonly refusals = new Map<Delivery, ApiError>();
-  /** The items whose state now stands, each with whether it replaced another. */
-  readonly standing = new Map<Arrival, boolean>();
+  /** The items whose state now stands. */
+  readonly standing = new Set<Arrival>();
+  /** By the thing's id, each state that the office gets after an earlier one. */
+  readonly successors = new Map<string, { arrival: Arrival; state: State }>();
   readonly conflicts: Conflict[] = [];
   /** Stored visits in these times, or with these ids, may gain or lose a flag. */
   readonly changedTimes: Span[] = [];
@@ -53,17 +57,24 @@ export class Round {
   ): boolean {
     if (stored) {
       const { stands, conflict } = reconcile(incoming, stored.payload);
-      const overruled = stands === 'stored' ? incoming : stored.payload;
-      if (conflict) this.conflicts.push({ arrival, overruled, day: stored.day });
+      const [standing, overruled] =
+        stands === 'stored' ? [stored.payload, incoming] : [incoming, stored.payload];
+      if (conflict || !comesAfter(standing, overruled)) {
+        this.conflicts.push({ arrival, overruled, day: stored.day, isHeld: !conflict });
+      }
+      if (conflict || stands === 'incoming') {
+        this.successors.set(arrival.entityId, { arrival, state: incoming });
+      }
       if (stands === 'stored') return false;
     }
-    this.standing.set(arrival, !!stored);
+    this.standing.add(arrival);
     return true;
   }
 
   /** What is purged stays finished. The item may hold more than that did, so it is a conflict. */
   losesToPurged(arrival: Arrival, overruled: State = arrival.payload): void {
     this.conflicts.push({ arrival, overruled, day: dayOf(this.scope.now, this.scope.timeZone) });
+    this.successors.set(arrival.entityId, { arrival, state: overruled });
   }
 
   /** The columns that every row made from an item has. */

@@ -94,6 +94,7 @@ const reshape = script(
       revision double precision not null,
       day ${text} not null,
       "receivedAt" ${text} not null,
+      held integer not null,
       payload text not null,
       primary key ("orgId", "entityId", entity, "employeeId", "deviceId", revision)
     );

@@ -76,6 +76,7 @@ export async function conflicts(page: Page): Promise<Finding[]> {
     .selectFrom('conflicts')
     .selectAll()
     .where(onPage(page, 'conflicts'))
+    .where('held', '=', 0)
     .orderBy('receivedAt')
     .execute();
   return rows.map((row) => {
