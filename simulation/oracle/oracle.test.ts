@@ -12,6 +12,7 @@ import {
   undoStart,
 } from '@social-care-shift/core';
 import { sql } from 'kysely';
+import type { Carer } from '../rig/carer';
 import { LONGEST_DETOUR } from '../rig/link';
 import { CATALOGUE } from '../rig/plan';
 import type { Rig } from '../rig/rig';
@@ -53,7 +54,7 @@ async function visitsGoDifferently(rig: Rig) {
   await sleep(2 * MINUTE);
 }
 
-async function twoPhones(rig: Rig, meanwhile = async () => {}) {
+async function twoPhones(rig: Rig, meanwhile = async (first: Carer) => first.handset.kill()) {
   const [first, second] = [await rig.carerWithVisits('anna', 2), rig.carer('anna')];
   await second.signIn();
   second.handset.setSignal(false);
@@ -63,15 +64,20 @@ async function twoPhones(rig: Rig, meanwhile = async () => {}) {
     await phone.tap(noteAssignment('visit-2', `From phone ${index}`));
   }
   await first.waitUntilSent();
-  first.handset.kill();
-  await meanwhile();
+  await meanwhile(first);
   second.handset.link.fateOf = () => 'duplicated';
   second.handset.setSignal(true);
   await sleep(LONGEST_DETOUR + MINUTE);
 }
 
 function purge(rig: Rig) {
-  return twoPhones(rig, () => sleep(4 * HOUR).then(() => rig.purge()));
+  return twoPhones(rig, async (first) => {
+    // An unfinished visit would keep its whole day.
+    await first.visit('visit-2');
+    first.handset.kill();
+    await sleep(4 * HOUR);
+    await rig.purge();
+  });
 }
 
 async function restore(rig: Rig, closedFor = HOUR) {
