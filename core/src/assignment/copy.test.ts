@@ -3,6 +3,7 @@ import {
   catalogueItemFor,
   copyOf,
   endAssignment,
+  explainOmission,
   followingPlan,
   pauseAssignment,
   setService,
@@ -79,6 +80,16 @@ test.each([
   expect(followingPlan(record, changed, CATALOGUE)).toBe(record);
   carer.at('07:25', startAssignment('A', copyOf(changed, CATALOGUE)));
   expect(carer.record('A')).toMatchObject({ client: record.client, planned: record.planned });
+});
+
+test('a resumed visit keeps a reason for an omission that the plan has since dropped', () => {
+  const carer = ticked()
+    .at('07:20', pauseAssignment('A'), startAssignment('A', copyOf(planFor('A'), CATALOGUE)))
+    .at('07:40', endAssignment('A'), explainOmission('A', 'LK2', 'client_declined'))
+    .at('07:45', startAssignment('A', copyOf(plan, CATALOGUE)));
+  expect(followingPlan(carer.record('A'), plan, CATALOGUE).omitted).toEqual([
+    { code: 'LK2', reason: 'client_declined' },
+  ]);
 });
 
 test('from End on, the plan is not followed', () => {

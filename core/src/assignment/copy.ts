@@ -83,6 +83,8 @@ export function withPlanned(
 ): AssignmentRecord {
   if (!record.client || !isSameClient(record.client, client)) return record;
   if (!planned || planned.date !== record.planned?.date) return record;
+  // Resumed after End, it may have reasons for omissions, which need the plan that they were given for.
+  if (record.omitted) return record;
   if (JSON.stringify(planned) === JSON.stringify(record.planned)) return record;
   const services = record.services.map((service) => {
     const asPlanned = planned.services.find(({ code }) => code === service.code);
