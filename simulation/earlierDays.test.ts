@@ -4,7 +4,9 @@ import {
   endShift,
   HOUR,
   MINUTE,
+  pauseAssignment,
   SECOND,
+  setService,
   startAssignment,
   startShift,
   undoStart,
@@ -13,7 +15,7 @@ import {
 import { selectUnfinishedAssignments } from '../app/src/store/assignments.selectors';
 import { wronglyShownOpen } from './oracle/shownOpen';
 import type { Carer } from './rig/carer';
-import { plannedVisit } from './rig/plan';
+import { CATALOGUE, plannedVisit } from './rig/plan';
 import type { Rig } from './rig/rig';
 import { sleep } from './rig/time';
 import { billableVisits, NOTHING_AMISS, withRig } from './testing/withRig';
@@ -95,7 +97,24 @@ describe('work that another phone finished on an earlier day', () => {
       anna.handset.clockOffset = 0;
       anna.handset.link.log.length = 0;
       await openAfter(MINUTE, anna);
-      expect([status(anna), anna.handset.link.callsTo('/tours').length]).toEqual(['off', 3]);
+      const lookups = anna.handset.link.log.filter(({ path }) => path.startsWith('/states'));
+      expect([status(anna), lookups.length]).toEqual(['off', 1]);
+    }),
+  );
+
+  test(
+    'is over although a wrong clock has filed it under another day',
+    withRig(async (rig) => {
+      const anna = await rig.carerWithVisits('anna', 0);
+      await anna.tap(startAssignment('extra', { client: { displayName: 'A neighbour' } }));
+      await anna.tap(setService('extra', CATALOGUE[0], 1));
+      await anna.tap(pauseAssignment('extra'));
+      await meanwhileElsewhere(rig, anna, async (spare) => {
+        spare.handset.clockOffset = -7 * DAY;
+        await spare.visit('extra');
+      });
+      await openAfter(MINUTE, anna);
+      expect([await billableVisits(rig), unfinished(anna)]).toEqual([['extra'], []]);
     }),
   );
 
@@ -180,3 +199,24 @@ describe.each([
     }),
   );
 });
+
+test(
+  "yesterday's signed visit is not reopened by a plan that crossed it on the way",
+  withRig(async (rig) => {
+    const anna = await rig.carerWithVisits('anna', 1);
+    anna.handset.setSignal(false);
+    await anna.visit('visit-1');
+    await meanwhileElsewhere(rig, anna, (spare) => spare.visit('visit-1', 1));
+
+    const { link } = anna.handset;
+    link.fateOf = ({ path }) => {
+      link.roundTrip = () => (path === '/outbox' ? SECOND : 100);
+      return path === '/catalogue' ? 'slow_reply' : 'delivered';
+    };
+    anna.handset.clockOffset = DAY;
+    anna.handset.setSignal(true);
+    await openAfter(0, anna);
+    await sleep(30 * SECOND);
+    expect([await billableVisits(rig), unfinished(anna)]).toEqual([['visit-1'], []]);
+  }),
+);

@@ -199,3 +199,19 @@ it('finds an assignment whose id has a slash, spaces and umlauts', async () => {
   expect((await anna.read(`/assignments/${encodeURIComponent(id)}`)).id).toBe(id);
   expect((await anna.get('/assignments/%00')).status).toBe(404);
 });
+
+it('gives the state of a record or time entry to its own carer alone, without strokes', async () => {
+  const shift = entry('shift');
+  await record(shift);
+  await anna.send('/outbox', signedVisit('a1'));
+  const paths = ['/states/assignment/a1', `/states/timeEntry/${shift.id}`];
+  const statesFor = (carer) => Promise.all(paths.map((path) => carer.read(path)));
+
+  const own = await statesFor(anna);
+  expect(own).toMatchObject([{ payload: { status: 'signed' } }, { payload: { entry: shift } }]);
+  expect(JSON.stringify(own)).not.toContain('<svg');
+  expect(await statesFor(await gateway.signIn('ben'))).toEqual([
+    { payload: null },
+    { payload: null },
+  ]);
+});

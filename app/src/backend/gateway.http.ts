@@ -1,4 +1,10 @@
-import type { Employee, Instant, LoginReply, OpenTakeovers } from '@social-care-shift/core';
+import type {
+  Employee,
+  Instant,
+  LoginReply,
+  OpenTakeovers,
+  StoredState,
+} from '@social-care-shift/core';
 import type { AxiosAdapter } from 'axios';
 import type { Gateway, GatewayApi } from './gateway';
 import { cursorHeader, sendItems } from './httpOutbox';
@@ -37,6 +43,13 @@ function createApi(baseUrl: string, anonymous: Request, session: HttpSession): G
         signal,
         tagged,
         accepts: (day) => day.date === date,
+      }),
+    getState: ({ entity, entityId }, cursor, signal) =>
+      request<StoredState>({
+        url: `/states/${entity}/${encodeURIComponent(entityId)}`,
+        headers: cursorHeader(cursor),
+        signal,
+        accepts: has('payload'),
       }),
     getCatalogue: (signal) =>
       request({ url: '/catalogue', signal, tagged, accepts: Array.isArray }),

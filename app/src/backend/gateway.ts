@@ -10,9 +10,11 @@ import type {
   OpenTakeovers,
   ServiceCatalogItem,
   Snapshot,
+  StoredState,
   Takeover,
   TakeoverRequest,
   Task,
+  Thing,
   Tokens,
 } from '@social-care-shift/core';
 import type { GatewayError } from './gatewayError';
@@ -43,8 +45,9 @@ export interface GatewayApi {
   checkHealth(): Promise<void>;
   getEmployee(): Promise<Employee>;
   getTime(): Promise<Instant>;
-  /** Like `send`, it fails as `restored` if the gateway never issued `cursor`. */
+  /** Like `send`, these two fail as `restored` if the gateway never issued `cursor`. */
   getDay(date: Day, cursor?: string, signal?: AbortSignal): Promise<DayPlan>;
+  getState(thing: Thing, cursor?: string, signal?: AbortSignal): Promise<StoredState>;
   getCatalogue(signal?: AbortSignal): Promise<ServiceCatalogItem[]>;
   getTasks(signal?: AbortSignal): Promise<Task[]>;
   /** Rejects unless the gateway has answered for each of these very items. */

@@ -23,8 +23,8 @@ export interface FetchedDays {
   cached: readonly DayPlan[];
   /** Days outside the cache window, which a screen is showing. */
   other: readonly DayPlan[];
-  /** Days that only tell what has become of work that is open on this phone. */
-  lookedUp: readonly DayPlan[];
+  /** What has become of work that is open on this phone, and on none of these days. */
+  lookedUp: readonly ThingState[];
 }
 
 /**
@@ -62,7 +62,7 @@ function statesIn(
   { cached, other, lookedUp }: FetchedDays,
   { work, deviceId }: Journal,
 ): ThingState[] {
-  return [...cached, ...other, ...lookedUp].flatMap((day) => {
+  const listed = [...cached, ...other].flatMap((day) => {
     const isCached = cached.includes(day);
     const states: ThingState[] = [];
     const take = (state: ThingState, isWanted: boolean): void => {
@@ -82,6 +82,7 @@ function statesIn(
     }
     return states;
   });
+  return [...listed, ...lookedUp];
 }
 
 function isNewsTo(journal: Journal, asked: Journal): (state: ThingState) => boolean {
@@ -90,15 +91,15 @@ function isNewsTo(journal: Journal, asked: Journal): (state: ThingState) => bool
   return (state) => {
     const key = keyOf(state);
     if (unsent.has(key)) return false;
-    if (!hasThing(journal.work, state)) {
-      const purged = asked.origins[key] ?? sentOrigins[key];
-      return !purged || !comesAfter(purged, state.payload);
-    }
     const own = journal.origins[key];
-    if (!own) return true;
-    if (isSameOrigin(own, state.payload)) return false;
     // A reply that crossed this phone's item on the way does not know of it yet.
     const hasCrossed = unsentWhenAsked.has(key) || own !== asked.origins[key];
+    if (!hasThing(journal.work, state)) {
+      const sent = sentOrigins[key];
+      return !hasCrossed && !(sent && comesAfter(sent, state.payload));
+    }
+    if (!own) return true;
+    if (isSameOrigin(own, state.payload)) return false;
     if (!hasCrossed && !comesAfter(own, state.payload)) return true;
     return reconcile(payloadOf(journal.work, state, own), state.payload).stands === 'stored';
   };

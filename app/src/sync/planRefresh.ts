@@ -1,4 +1,4 @@
-import { isClockSkewed, toMillis, type Day } from '@social-care-shift/core';
+import { isClockSkewed, toMillis, type Day, type ThingState } from '@social-care-shift/core';
 import type { QueryClient } from '@tanstack/react-query';
 import type { GatewayApi } from '../backend/gateway';
 import { asGatewayError } from '../backend/gatewayError';
@@ -10,10 +10,10 @@ import type { LocalStore } from './localStore';
 import { hasRivalState } from './merge';
 import { stampNow } from './recorder';
 import { afterRestore } from './state/delivery';
-import { daysToLookUp } from './state/openWork';
+import { thingsToLookUp } from './state/openWork';
 import { takePlan } from './takePlan';
 
-/** The plan's one way in: the cached days, others on a screen or with open work, catalogue and tasks. */
+/** The plan's one way in: the cached days, any other day on a screen, catalogue and tasks. */
 export class PlanRefresher {
   /** A day is listed once for each screen that shows it. */
   private readonly shownDays: Day[] = [];
@@ -114,7 +114,11 @@ export class PlanRefresher {
       api.getTasks(signal),
       this.checkClock(),
     ]);
-    const lookedUp = await getDays(daysToLookUp(asked.work, [...cached, ...other]));
+    const lookups = thingsToLookUp(asked.work, [...cached, ...other]).map(async (thing) => {
+      const { payload } = await api.getState(thing, asked.cursor, signal);
+      return payload ? [{ ...thing, payload } as ThingState] : [];
+    });
+    const lookedUp = (await Promise.all(lookups)).flat();
     const days = { cached, other, lookedUp };
     this.hasSeenRival = hasRivalState(localStore.store.getState().journal, days);
     const stamp = stampNow(this.device, this.employeeId);

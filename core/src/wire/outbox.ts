@@ -43,6 +43,11 @@ export type StoredRecord = z.infer<typeof storedRecordSchema>;
 export const timeEntryPayloadSchema = z.object({ entry: timeEntrySchema, ...origin });
 export type TimeEntryPayload = z.infer<typeof timeEntryPayloadSchema>;
 
+export const storedStateSchema = z.object({
+  payload: z.union([assignmentPayloadSchema, timeEntryPayloadSchema]).nullable(),
+});
+export type StoredState = z.infer<typeof storedStateSchema>;
+
 export const taskPayloadSchema = z.object({
   status: z.literal('done'),
   comment: textSchema.optional(),
