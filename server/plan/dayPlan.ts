@@ -5,14 +5,7 @@ import { dayPlus } from '../days';
 import { byId } from '../db/batches';
 import type { Queries, TourRow } from '../db/tables';
 import { notFound } from '../http/apiError';
-import {
-  stillCounts,
-  IS_UNFINISHED,
-  loadVisits,
-  recordBy,
-  type Visit,
-  type VisitRecord,
-} from '../records/visit';
+import { stillCounts, IS_UNFINISHED, loadVisits, recordBy, type Visit } from '../records/visit';
 import { asSeenBy, isListedFor, isListedOn, toOwnRecord } from './ownView';
 import { toTour } from './present';
 import { timeEntriesOfDay } from './timeEntriesOfDay';
@@ -29,9 +22,9 @@ export async function readDayPlan(
   const assignments = (await asSeenBy(db, carer, listed, now)).sort(
     (a, b) => compareText(a.plannedStart, b.plannedStart) || compareText(a.id, b.id),
   );
-  const ownRecords = (visits: Visit[]): VisitRecord[] =>
-    visits.flatMap((visit) => recordBy(visit, carer.employeeId) ?? []);
-  const unlisted = ownRecords(current.filter((visit) => !listed.includes(visit)));
+  const unlisted = current
+    .filter((visit) => !listed.includes(visit))
+    .flatMap((visit) => recordBy(visit, carer.employeeId) ?? []);
   const tours = await toursOfDay(db, carer, date, assignments);
   return {
     date,
@@ -42,11 +35,7 @@ export async function readDayPlan(
       .filter((record) => record.tourDay < date && stillCounts(record))
       .map(({ assignmentId }) => assignmentId),
     withdrawals: await withdrawalsOf(db, carer, date, [...current, ...left]),
-    // A phone that was off may still have a visit under the day that it has left.
-    unlistedRecords: [...unlisted, ...ownRecords(left)].map((own) => ({
-      id: own.assignmentId,
-      record: toOwnRecord(own),
-    })),
+    unlistedRecords: unlisted.map((own) => ({ id: own.assignmentId, record: toOwnRecord(own) })),
   };
 }
 
