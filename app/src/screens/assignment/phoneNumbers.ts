@@ -19,7 +19,7 @@ const PHONE_NUMBER = new RegExp(
 const UNCLEAR_ENDS = [
   { end: /\d$/, after: /^(?:\w|[.:]\d| ?\/ ?[1-9])/ }, // 23125/123
   { end: new RegExp(` ${HOUR.source}$`), after: /^ (?:am\b(?! [A-Z])|(?:bis|to|-) ?\d)/ }, // 12 bis 18 Uhr
-  { end: /\d{7} \d\d?$/, after: /^\.? ?[a-zäöü]/i }, // 3920012 3. Stock
+  { end: /(?!^)\d{6}-? [\d -]+$/, after: /^\.? ?[a-zäöü]/i }, // 0231 123456 - 3. Stock
 ];
 const DATE = /^\d\d[/-]\d\d[/-]\d\d/;
 const DIALLABLE = /^\+?\d{8,15}$/;
