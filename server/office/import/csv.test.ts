@@ -186,18 +186,41 @@ it('names each unknown column', async () => {
   ]);
 });
 
-it.each([
-  ['ja', 'yes', '0042'],
-  ['yes', 'no', 'M7'],
-  ['', 'yes', 'M7'],
-])('with reassign "%s" and "%s", a tour that M7 took over goes to %s', async (one, two, owner) => {
-  gateway.clock.now = Date.parse('2027-03-01T05:00Z');
-  await postLines(HEADER, line(), line({ id: '2' }));
-  await gateway.office.post('/office/employees/M7/password', { password: PASSWORD });
-  const request = takeover('tour', (await visit('1')).tourId, { fromEmployeeId: '0042' });
-  await (await gateway.signIn('mo')).send('/takeovers', request);
+describe('a tour that M7 took over', () => {
+  beforeEach(async () => {
+    gateway.clock.now = Date.parse('2027-03-01T05:00Z');
+    await postLines(HEADER, line(), line({ id: '2' }));
+    await gateway.office.post('/office/employees/M7/password', { password: PASSWORD });
+    const request = takeover('tour', (await visit('1')).tourId, { fromEmployeeId: '0042' });
+    await (await gateway.signIn('mo')).send('/takeovers', request);
+  });
 
-  await postLines(`${HEADER};reassign`, line({ reassign: one }), line({ id: '2', reassign: two }));
-  await postLines(HEADER, line({ id: '3' }));
-  expect(await visit('3')).toMatchObject({ ownerEmployeeId: owner });
+  it.each([
+    ['ja', 'yes', '0042'],
+    ['yes', 'no', 'M7'],
+    ['', 'yes', 'M7'],
+  ])('with reassign "%s" and "%s" goes to %s', async (one, two, owner) => {
+    await postLines(
+      `${HEADER};reassign`,
+      line({ reassign: one }),
+      line({ id: '2', reassign: two }),
+    );
+    await postLines(HEADER, line({ id: '3' }));
+    expect(await visit('3')).toMatchObject({ ownerEmployeeId: owner });
+  });
+
+  it('loses only the visit whose line is sent alone with reassign', async () => {
+    await postLines(`${HEADER};reassign`, line({ reassign: 'yes' }));
+    await postLines(HEADER, line({ id: '3' }));
+    const visits = await Promise.all(['1', '2', '3'].map(visit));
+    expect(visits.map(({ ownerEmployeeId }) => ownerEmployeeId)).toEqual(['0042', 'M7', 'M7']);
+  });
+
+  it('goes back although M7 still has a cancelled visit in it', async () => {
+    await gateway.office.send('/office/import', { assignments: [{ id: '2', cancelled: true }] });
+    const { body } = await postLines(`${HEADER};reassign`, line({ reassign: 'yes' }));
+    expect(body.tours).toEqual({ created: 0, changed: 1, unchanged: 0 });
+    await postLines(HEADER, line({ id: '3' }));
+    expect(await visit('3')).toMatchObject({ ownerEmployeeId: '0042' });
+  });
 });

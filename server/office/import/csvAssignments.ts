@@ -3,7 +3,6 @@ import { dayPlus } from '../../days';
 import { sha256 } from '../../hashing';
 import { check } from '../../http/input';
 import { paced } from '../../paced';
-import { yesOrNo } from './fields';
 import type { Locate, Row } from './rows';
 import type { Clock } from './spelling';
 import { clock, day } from './times';
@@ -39,7 +38,7 @@ export async function toSchedule(lines: Cells[]): Promise<Record<'tours' | 'assi
   const isDayFirst = lines.some(
     ({ value }) => Number(DAY_AND_MONTH.exec(value.date ?? '')?.[1]) > 12,
   );
-  const tours = new Map<string, Row & { value: { reassign: boolean } }>();
+  const tours = new Map<string, Row>();
   const assignments: Row[] = [];
 
   for await (const line of paced(lines)) {
@@ -52,12 +51,9 @@ export async function toSchedule(lines: Cells[]): Promise<Record<'tours' | 'assi
       continue;
     }
     const tourId = tour && carer && tourIdFor(window.date, carer, tour);
-    if (tourId) {
+    if (tourId && !tours.has(tourId)) {
       const value = { id: tourId, date: window.date, name: tour, ownerEmployeeId: carer };
-      const row = tours.get(tourId) ?? { value: { ...value, reassign: true }, locate };
-      // A tour has no line of its own, so it is handed back when all of its lines say so.
-      row.value.reassign &&= yesOrNo.safeParse(sameNames.reassign).data ?? false;
-      tours.set(tourId, row);
+      tours.set(tourId, { value, locate });
     }
     const lastDay = isBefore(window.end, window.start) ? dayPlus(window.date, 1) : window.date;
     const value = {

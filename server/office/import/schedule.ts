@@ -176,10 +176,15 @@ function regroupedTourIds({ stored }: Import, assignments: AssignmentRow[]): Set
 async function endTakeoversOfEmptyTours(job: Import, tours: TourRow[]): Promise<void> {
   const taken = byId(tours.filter((tour) => tour.ownerEmployeeId !== tour.importedOwnerId));
   const members = await rowsWith(job.tx, job.orgId, 'assignments', 'tourId', taken.keys());
-  for (const { tourId } of members) taken.delete(tourId ?? '');
-  const handedBack = [...taken.values()].map((tour) => ({
-    ...tour,
-    ownerEmployeeId: tour.importedOwnerId,
-  }));
+  const reassigned = new Set(job.plan.assignments.map((item) => item.reassign && item.tourId));
+  for (const { tourId, ownerEmployeeId, cancelled } of members) {
+    const tour = taken.get(tourId ?? '');
+    // After `reassign`, a tour counts as empty once the colleague has nothing left in it.
+    const isTheirs = ownerEmployeeId === tour?.ownerEmployeeId && !cancelled;
+    if (tour && (isTheirs || !reassigned.has(tour.id))) taken.delete(tour.id);
+  }
+  const handedBack = [...taken.values()].map((tour) =>
+    withVersion({ ...tour, ownerEmployeeId: tour.importedOwnerId }, job.stored.tours.get(tour.id)),
+  );
   await saveChanged(job, 'tours', handedBack);
 }
