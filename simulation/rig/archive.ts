@@ -1,4 +1,4 @@
-import type { Day } from '@social-care-shift/core';
+import type { Correction, Day } from '@social-care-shift/core';
 import { dayOf } from '../../app/src/utils/calendar';
 import type { FeedEvent } from '../../server/office/feed/schema';
 import type { GatewayProcess } from './gateway';
@@ -59,10 +59,24 @@ export class Archive {
     const visits = feed.filter(({ type }) => type === 'assignment');
     const gone = new Set(visits.map(({ entityId }) => entityId));
     for (const id of gone) if ((await this.office.records(id)).length > 0) gone.delete(id);
+    const staying = await this.storedWork();
+    const corrections = feed.filter(({ type, at }) => type === 'correction' && dayOf(at) < before);
     const purged = [
       ...visits.filter(({ entityId }) => gone.has(entityId)),
-      ...feed.filter(({ type, at }) => type === 'correction' && dayOf(at) < before),
+      ...corrections.filter(({ data }) => !staying.has((data as Correction).targetId ?? '')),
     ];
     for (const event of purged) event.purgedAt = Date.now();
+  }
+
+  /** The ids of all visits and time entries, which no route of the office lists. */
+  private async storedWork(): Promise<Set<string>> {
+    const { query } = this.gateway.db;
+    const rows = await query
+      .selectFrom('assignments')
+      .select('id')
+      .union(query.selectFrom('assignmentRecords').select('assignmentId as id'))
+      .union(query.selectFrom('timeEntries').select('id'))
+      .execute();
+    return new Set(rows.map(({ id }) => id));
   }
 }

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { FeedEventRow, Tables } from '../../db/tables';
 import type { Cutoff } from './cutoff';
+import { THINGS, type Thing } from './things';
 import { isFinished } from './unfinished';
 import { unreadIds } from './unread';
 
@@ -13,13 +14,15 @@ export interface Leftover {
   isOld: RawBuilder<unknown>;
   /** However old, a row stays while an assignment has its id in this column. */
   plannedAs?: 'tourId' | 'clientId';
+  /** The id of the thing of that kind that a row is about. It stays as long as that thing does. */
+  about?: (kind: Thing['kind']) => RawBuilder<unknown>;
 }
 
 export function leftoversOf(cutoff: Cutoff): Leftover[] {
   const isOld = sql`day < ${cutoff.day}`;
   const cameEarlier = sql`"receivedAt" < ${cutoff.instant}`;
-  // A correction, a conflict or a refused item may hold what unfinished work lacks.
-  const isSettled = isFinished('entityId', cutoff);
+  const entityOf = (kind: Thing['kind']): RawBuilder<unknown> =>
+    sql`case when leftover.entity = ${kind} then leftover."entityId" end`;
   const isRead = (column: string, type: FeedEventRow['type']): RawBuilder<unknown> =>
     sql`${sql.ref(column)} not in (${unreadIds(cutoff, type)})`;
   return [
@@ -43,31 +46,50 @@ export function leftoversOf(cutoff: Cutoff): Leftover[] {
       label: 'corrections',
       table: 'corrections',
       key: ['id', 'employeeId'],
-      isOld: sql`${cameEarlier} and ${isFinished('targetId', cutoff)} and ${isRead('id', 'correction')}`,
+      isOld: sql`${cameEarlier} and ${isRead('id', 'correction')}`,
+      about: (kind) => (kind === 'task' ? sql`null` : sql`leftover."targetId"`),
     },
     {
       label: 'conflicts',
       table: 'conflicts',
       key: ['entityId', 'entity', 'employeeId', 'deviceId', 'revision'],
-      isOld: sql`${cameEarlier} and ${isSettled} and ${isRead('entityId', 'conflict')}`,
+      isOld: sql`${cameEarlier} and ${isRead('entityId', 'conflict')}`,
+      about: entityOf,
     },
     {
       label: 'refused items',
       table: 'refusals',
       key: ['employeeId', 'fingerprint'],
-      isOld: sql`${isOld} and ${isSettled} and ${isRead('entityId', 'refused')}`,
+      isOld: sql`${isOld} and ${isRead('entityId', 'refused')}`,
+      about: (kind) => (kind === 'assignment' ? sql`leftover."assignmentId"` : entityOf(kind)),
     },
     {
       label: 'feed events',
       table: 'feedEvents',
       key: ['position'],
-      isOld: sql`${isOld} and position <= ${cutoff.readPosition} and ${isSettled}`,
+      isOld: sql`${isOld} and position <= ${cutoff.readPosition} and ${isFinished('entityId', cutoff)}`,
     },
   ];
 }
 
-export function isUnplanned({ table, plannedAs }: Leftover, orgId: string): RawBuilder<unknown> {
-  if (!plannedAs) return sql`true`;
-  return sql`not exists (select 1 from assignments
-    where assignments."orgId" = ${orgId} and ${sql.ref(plannedAs)} = ${sql.ref(`${table}.id`)})`;
+/** Stands behind a query's `from`, and calls each row `leftover`. */
+export function oldRows({ table, isOld }: Leftover, orgId: string): RawBuilder<unknown> {
+  return sql`${sql.table(table)} as leftover where "orgId" = ${orgId} and ${isOld}`;
+}
+
+/** Whether nothing is stored that keeps one of the `oldRows`. */
+export function isUnneeded({ plannedAs, about }: Leftover, orgId: string): RawBuilder<unknown> {
+  const lacks = (
+    table: keyof Tables,
+    column: string,
+    id: RawBuilder<unknown>,
+  ): RawBuilder<unknown> =>
+    sql`not exists (select 1 from ${sql.table(table)}
+      where "orgId" = ${orgId} and ${sql.ref(column)} = ${id})`;
+  if (plannedAs) return lacks('assignments', plannedAs, sql`leftover.id`);
+  if (!about) return sql`true`;
+  const gone = THINGS.flatMap(({ kind, parts }) =>
+    parts.map(({ table, idColumn }) => lacks(table, idColumn, about(kind))),
+  );
+  return sql.join(gone, sql` and `);
 }

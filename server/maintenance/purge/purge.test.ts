@@ -330,6 +330,28 @@ describe('a work day stays whole', () => {
     expect(await idsIn(db, 'assignments')).toEqual(['a1']);
   });
 
+  test('with the corrections, conflicts and refused items of what stays', async () => {
+    const pause = entry('break', { start: at('08:00'), end: at('08:20') });
+    const { db, office, anna } = await afterSending(
+      signedVisit('a1'),
+      entryItem(entry('shift')),
+      entryItem(pause),
+      correction({ note: 'No wash' }),
+      correction({ kind: 'break', targetId: pause.id, note: 'Shorter' }),
+      startedVisit('a1', { deviceId: randomUUID(), note: 'Asleep' }),
+      correction({ targetId: 'a2', note: 'Goes with its visit' }),
+    );
+    await anna.post('/outbox', signedVisit('a1'));
+    const staying = (await rows(office, 'open')).filter((row) => !row.includes(';a2;'));
+    for (const reason of ['correction', 'conflict', 'refused']) {
+      expect(staying.join()).toContain(`;${reason};a1;`);
+    }
+    const { counts } = await surveyPurge(db.query, SCOPE);
+    expect(counts).toMatchObject({ corrections: 1, conflicts: 0, 'refused items': 0 });
+    await purgeBefore(db, SCOPE);
+    expect(await rows(office, 'open')).toEqual(staying);
+  });
+
   test('for an unread visit', async () => {
     const { db, office } = await afterSending(
       signedVisit('a1'),

@@ -4,9 +4,10 @@ import { inBatches } from '../../db/batches';
 import type { Database } from '../../db/database';
 import type { Queries } from '../../db/tables';
 import { cutoffOf, type Cutoff, type PurgeScope } from './cutoff';
-import { isUnplanned, leftoversOf, type Leftover } from './leftovers';
+import { isUnneeded, leftoversOf, oldRows, type Leftover } from './leftovers';
 import { dueIds, goingIds, list, THINGS, type Thing } from './things';
 import { asIfRead } from './unread';
+import { loadWorkDays } from './workDays';
 
 const BATCH_ROWS = 1000;
 /** A gateway that waits for SQLite's write lock looks again at least this often. */
@@ -15,7 +16,8 @@ const BREATHER_MILLIS = 100;
 /** Deletes in short transactions, so carers can go on. If it is interrupted, run it again. */
 export async function purgeBefore(db: Database, scope: PurgeScope): Promise<void> {
   const cutoff = await cutoffOf(db.query, scope);
-  for (const thing of THINGS) await purgeThings(db, thing, cutoff);
+  const going = await goingIds(db.query, await loadWorkDays(db.query, cutoff), cutoff);
+  for (const thing of THINGS) await purgeThings(db, thing, [...going[thing.kind]], cutoff);
   for (const leftover of leftoversOf(cutoff)) {
     while ((await deleteBatch(db, leftover, cutoff)) === BATCH_ROWS) await sleep(BREATHER_MILLIS);
   }
@@ -23,7 +25,12 @@ export async function purgeBefore(db: Database, scope: PurgeScope): Promise<void
   if (db.dialect === 'sqlite') await sql`pragma wal_checkpoint(truncate)`.execute(db.query);
 }
 
-async function purgeThings(db: Database, thing: Thing, cutoff: Cutoff): Promise<void> {
+async function purgeThings(
+  db: Database,
+  thing: Thing,
+  going: string[],
+  cutoff: Cutoff,
+): Promise<void> {
   const purgeBatch = async (batch: string[]): Promise<[]> => {
     await db.write(cutoff.orgId, async (tx) => {
       // What a carer or the office has touched since the purge began is judged anew.
@@ -33,7 +40,7 @@ async function purgeThings(db: Database, thing: Thing, cutoff: Cutoff): Promise<
     if (batch.length === BATCH_ROWS) await sleep(BREATHER_MILLIS);
     return [];
   };
-  await inBatches(await goingIds(db.query, thing, cutoff), purgeBatch, BATCH_ROWS);
+  await inBatches(going, purgeBatch, BATCH_ROWS);
 }
 
 async function replaceWithTombstones(
@@ -69,11 +76,11 @@ async function markBilled(tx: Queries, orgId: string, ids: string[]): Promise<vo
 }
 
 async function deleteBatch(db: Database, leftover: Leftover, { orgId }: Cutoff): Promise<number> {
-  const { table, key, isOld } = leftover;
+  const { table, key } = leftover;
   const columns = sql.join(['orgId', ...key].map((column) => sql.ref(column)));
   const deletion = sql`delete from ${sql.table(table)} where (${columns}) in (
-    select ${columns} from ${sql.table(table)}
-    where "orgId" = ${orgId} and ${isOld} and ${isUnplanned(leftover, orgId)} limit ${BATCH_ROWS})`;
+    select ${columns} from ${oldRows(leftover, orgId)}
+    and ${isUnneeded(leftover, orgId)} limit ${BATCH_ROWS})`;
   const { numAffectedRows } = await db.write(orgId, (tx) => deletion.execute(tx));
   return Number(numAffectedRows);
 }

@@ -1,10 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Queries } from '../../db/tables';
 import { cutoffOf, type Cutoff, type PurgeScope } from './cutoff';
-import { leftoversOf } from './leftovers';
-import { dueIds, goingIds, list, THINGS, VISIT, type Ids } from './things';
+import { leftoversOf, oldRows, type Leftover } from './leftovers';
+import { dueIds, goingIds, list, storedIds, THINGS, VISIT, type Ids, type Thing } from './things';
 import { openEntries, unfinishedVisits } from './unfinished';
 import { asIfRead } from './unread';
+import { loadWorkDays } from './workDays';
 
 /** What a purge would do. */
 export interface Survey {
@@ -14,6 +15,8 @@ export interface Survey {
   kept: Record<string, string[]>;
   unreadEvents: number;
 }
+
+type Staying = Map<Thing['kind'], Set<string | null>>;
 
 export async function surveyPurge(db: Queries, scope: PurgeScope): Promise<Survey> {
   const cutoff = await cutoffOf(db, scope);
@@ -31,29 +34,32 @@ export async function surveyPurge(db: Queries, scope: PurgeScope): Promise<Surve
     if (ids.length > 0) kept[reason] = ids.sort();
   };
   for (const [reason, ids] of keptIds(cutoff)) keep(reason, await list(db, ids));
-  let goingVisits = new Set<string>();
+  const days = await loadWorkDays(db, cutoff);
+  const going = await goingIds(db, days, cutoff);
+  const onceRead = await goingIds(db, days, asIfRead(cutoff));
+  const staying: Staying = new Map();
   for (const thing of THINGS) {
-    const going = new Set(await goingIds(db, thing, cutoff));
-    const onceRead = await goingIds(db, thing, asIfRead(cutoff));
-    counts[thing.label] = going.size;
-    keep(`unread ${thing.label}`, without(onceRead, going));
-    if (thing !== VISIT) continue;
-    goingVisits = going;
-    const over = await list(db, dueIds(VISIT, asIfRead(cutoff)));
-    keep('visits of a work day that stays', without(over, new Set(onceRead)));
+    const { kind, label } = thing;
+    counts[label] = going[kind].size;
+    keep(`unread ${label}`, without([...onceRead[kind]], going[kind]));
+    staying.set(kind, new Set(without(await list(db, storedIds(thing, cutoff)), going[kind])));
   }
+  const over = await list(db, dueIds(VISIT, asIfRead(cutoff)));
+  keep('visits of a work day that stays', without(over, onceRead.assignment));
 
-  const planned = await stillPlanned(db, orgId, goingVisits);
+  const planned = await stillPlanned(db, orgId, going.assignment);
   const sent = await list(
     db,
     sql`select id from clients where "orgId" = ${orgId} and "lastSentOn" >= ${clientsSentOn}`,
   );
   keep('clients that the office still sends', without(sent, planned.clientId));
-  for (const { label, table, isOld, plannedAs } of leftoversOf(cutoff)) {
-    const old = sql`${sql.table(table)} where "orgId" = ${orgId} and ${isOld}`;
-    counts[label] = plannedAs
-      ? without(await list(db, sql`select id from ${old}`), planned[plannedAs]).length
-      : await count(old);
+  for (const leftover of leftoversOf(cutoff)) {
+    const { label, plannedAs, about } = leftover;
+    const old = oldRows(leftover, orgId);
+    if (plannedAs) {
+      const ids = await list(db, sql`select id from ${old}`);
+      counts[label] = without(ids, planned[plannedAs]).length;
+    } else counts[label] = await (about ? countOrphans(db, old, about, staying) : count(old));
   }
   const unreadEvents = await count(
     sql`"feedEvents" where "orgId" = ${orgId} and position > ${readPosition} and day < ${day}`,
@@ -72,6 +78,19 @@ function* keptIds(cutoff: Cutoff): Generator<[string, Ids]> {
     sql`select kind || ' of ' || "employeeId" || ' on ' || day as id
       from ${openEntries(cutoff)} and day < ${day}`,
   ];
+}
+
+/** How many of the `old` rows are about nothing that stays. */
+async function countOrphans(
+  db: Queries,
+  old: RawBuilder<unknown>,
+  about: NonNullable<Leftover['about']>,
+  staying: Staying,
+): Promise<number> {
+  type Subjects = Record<Thing['kind'], string | null>;
+  const columns = THINGS.map(({ kind }) => sql`${about(kind)} as ${sql.ref(kind)}`);
+  const { rows } = await sql<Subjects>`select ${sql.join(columns)} from ${old}`.execute(db);
+  return rows.filter((row) => !THINGS.some(({ kind }) => staying.get(kind)?.has(row[kind]))).length;
 }
 
 /** The tours and clients of the assignments that stay. */

@@ -4,7 +4,7 @@ import { IS_DISCARDED } from '../../records/visit';
 import type { Cutoff } from './cutoff';
 import { isFinished } from './unfinished';
 import { targetsOfUnreadCorrections, unreadIds } from './unread';
-import { ofWholeWorkDays } from './workDays';
+import { ofWholeWorkDays, type WorkDay } from './workDays';
 
 /** A query with the one column `id`. */
 export type Ids = RawBuilder<{ id: string }>;
@@ -24,6 +24,8 @@ interface Part {
   idColumn: string;
   isOver: (cutoff: Cutoff) => RawBuilder<unknown>;
 }
+
+export type IdsByKind = Record<Thing['kind'], Set<string>>;
 
 export const VISIT: Thing = {
   label: 'assignments, with their records',
@@ -80,25 +82,27 @@ const TASK: Thing = {
 export const THINGS = [VISIT, TIME_ENTRY, TASK];
 
 /** Those that the purge takes. */
-export async function goingIds(db: Queries, thing: Thing, cutoff: Cutoff): Promise<string[]> {
-  const due = (each: Thing): Promise<string[]> => list(db, dueIds(each, cutoff));
-  if (thing.kind === 'task') return due(thing);
-  const going = await ofWholeWorkDays(db, cutoff, {
-    assignment: new Set(await due(VISIT)),
-    timeEntry: new Set(await due(TIME_ENTRY)),
-  });
-  return [...going[thing.kind]];
+export async function goingIds(db: Queries, days: WorkDay[], cutoff: Cutoff): Promise<IdsByKind> {
+  const due = async (thing: Thing): Promise<Set<string>> =>
+    new Set(await list(db, dueIds(thing, cutoff)));
+  const work = { assignment: await due(VISIT), timeEntry: await due(TIME_ENTRY) };
+  return { ...ofWholeWorkDays(days, work), task: await due(TASK) };
+}
+
+export function storedIds({ parts }: Thing, cutoff: Cutoff, among?: string[]): Ids {
+  const all = parts.map((part) => idsIn(part, cutoff, among));
+  return sql`${sql.join(all, sql` union `)}`;
 }
 
 /** Those that are over and read, each judged by itself. */
-export function dueIds({ kind, parts }: Thing, cutoff: Cutoff, among?: string[]): Ids {
-  const all = parts.map((part) => idsIn(part, cutoff, among));
+export function dueIds(thing: Thing, cutoff: Cutoff, among?: string[]): Ids {
+  const { kind, parts } = thing;
   const staying = [
     ...parts.map((part) => sql`${idsIn(part, cutoff, among)} and not (${part.isOver(cutoff)})`),
     unreadIds(cutoff, kind, 'conflict', 'refused'),
     targetsOfUnreadCorrections(cutoff),
   ];
-  return sql`${sql.join(all, sql` union `)} except ${sql.join(staying, sql` except `)}`;
+  return sql`${storedIds(thing, cutoff, among)} except ${sql.join(staying, sql` except `)}`;
 }
 
 export async function list(db: Queries, ids: Ids): Promise<string[]> {

@@ -1,5 +1,5 @@
-import { workDayOf, type Day, type Instant } from '@social-care-shift/core';
-import { dayOf } from '../../days';
+import { workDayOf, type Day, type Instant, type Period } from '@social-care-shift/core';
+import { dayOf, dayPlus } from '../../days';
 import type { Queries } from '../../db/tables';
 import { loadVisits, recordBy } from '../../records/visit';
 import type { Cutoff } from './cutoff';
@@ -8,22 +8,20 @@ type Kind = 'assignment' | 'timeEntry';
 type IdsByKind = Record<Kind, Set<string>>;
 
 /** The visits and time entries of one carer's work day. */
-type WorkDay = { kind: Kind; id: string }[];
+export type WorkDay = { kind: Kind; id: string }[];
+
+export async function loadWorkDays(db: Queries, cutoff: Cutoff): Promise<WorkDay[]> {
+  const days: WorkDay[] = [];
+  const carers = db.selectFrom('employees').select('id').where('orgId', '=', cutoff.orgId);
+  for (const { id } of await carers.execute()) days.push(...(await workDaysOf(db, cutoff, id)));
+  return days;
+}
 
 /**
  * What is `due`, less all that shares a work day with something that stays. A day goes whole,
  * because any part of it would count wrongly without the rest.
  */
-export async function ofWholeWorkDays(
-  db: Queries,
-  cutoff: Cutoff,
-  due: IdsByKind,
-): Promise<IdsByKind> {
-  const days: WorkDay[] = [];
-  const carers = db.selectFrom('employees').select('id').where('orgId', '=', cutoff.orgId);
-  for (const carer of await carers.execute())
-    days.push(...(await workDaysOf(db, cutoff, carer.id)));
-
+export function ofWholeWorkDays(days: WorkDay[], due: IdsByKind): IdsByKind {
   const going = { assignment: new Set(due.assignment), timeEntry: new Set(due.timeEntry) };
   const daysOfVisit = byVisit(days);
   const staying = new Set(days.filter((day) => day.some(({ kind, id }) => !due[kind].has(id))));
@@ -67,8 +65,9 @@ async function workDaysOf(
   const shifts = entries
     .filter(({ kind, flags }) => kind === 'shift' && !flags.includes('wrong_date'))
     .map(({ start, end }) => ({ start, end: end ?? undefined }));
+  const shiftsNear = indexByDate(shifts, firstToStay);
   const workDayAt = (start: Instant): Day =>
-    workDayOf({ start }, shifts, (time) => dayOf(time, timeZone));
+    workDayOf({ start }, shiftsNear(start), (time) => dayOf(time, timeZone));
   const days = new Map<Day, WorkDay>();
   const file = (day: Day, kind: Kind, id: string): void => {
     if (!days.has(day)) days.set(day, []);
@@ -89,4 +88,22 @@ async function workDaysOf(
     for (const { start } of stretches) file(workDayAt(start), 'assignment', visit.id);
   }
   return [...days.values()];
+}
+
+/** Finds the few shifts that can hold a time, without going through a carer's whole history. */
+function indexByDate(shifts: Period[], lastDate: Day): (time: Instant) => Period[] {
+  const dateOf = (time: Instant): Day => time.slice(0, 'YYYY-MM-DD'.length);
+  const open = shifts.filter(({ end }) => !end);
+  const closed = new Map<Day, Period[]>();
+  for (const { start, end } of shifts) {
+    if (!end) continue;
+    for (
+      let date = dateOf(start);
+      date <= dateOf(end) && date <= lastDate;
+      date = dayPlus(date, 1)
+    ) {
+      closed.set(date, [...(closed.get(date) ?? []), { start, end }]);
+    }
+  }
+  return (time) => [...open, ...(closed.get(dateOf(time)) ?? [])];
 }
