@@ -296,3 +296,27 @@ test.each([0, 1])(
     expect(await rig.audit()).toEqual(NOTHING_AMISS);
   }),
 );
+
+test(
+  'a phone does not overwrite its own overruled state unseen once a restore has let that stand',
+  withRig(async (rig) => {
+    const [first, second] = await twoPhones(rig, 0);
+    const [shiftId] = Object.keys(first.state.journal.work.entries);
+    await rig.archive.backUp();
+    for (const carer of [second, first]) {
+      await carer.tap(endShift);
+      await sleep(MINUTE);
+    }
+    await first.refresh();
+    second.handset.kill();
+    first.handset.link.fateOf = ({ path }) => (path === '/tasks' ? 'unavailable' : 'delivered');
+    await rig.archive.restore();
+    await first.tap(startShift);
+    await first.waitUntilSent();
+
+    await first.tap(noteEntry(shiftId, 'Jam'));
+    await first.waitUntilSent();
+    expect(await conflicts(rig)).toHaveLength(1);
+    expect(await rig.audit()).toEqual(NOTHING_AMISS);
+  }),
+);

@@ -95,7 +95,7 @@ export class PlanRefresher {
       await this.fetch(signal);
     } catch (error) {
       if (asGatewayError(error).kind !== 'restored' || signal.aborted) throw error;
-      await this.localStore.commit((journal) => afterRestore(journal, cursor));
+      await this.localStore.commit((journal) => afterRestore(journal, cursor, this.device.newId()));
       await this.fetchAcrossRestore(signal);
     }
   }

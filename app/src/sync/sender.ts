@@ -144,7 +144,7 @@ export class Sender {
       if (this.ignoresOffline) this.report({ online: true });
       await this.settle(batch, outcome);
     } else if (outcome.kind === 'restored') {
-      await this.localStore.commit((journal) => afterRestore(journal, cursor));
+      await this.localStore.commit((journal) => afterRestore(journal, cursor, this.device.newId()));
     } else if (outcome.kind === 'signed_out') {
       this.stop();
     } else {

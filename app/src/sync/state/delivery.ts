@@ -64,8 +64,14 @@ export function withDismissed(journal: Journal, itemId: string, at: Instant): Jo
 /**
  * The gateway never issued `cursor`, so it runs on a restored backup. All that it may have lost is
  * sent again under the same ids, refusals too, since the office's copies of those may be gone.
+ * A state that had given way to another phone's may then stand, and under the old `deviceId`
+ * later ones would seem to have built on it.
  */
-export function afterRestore(journal: Journal, cursor: string | undefined): Journal {
+export function afterRestore(
+  journal: Journal,
+  cursor: string | undefined,
+  deviceId: string,
+): Journal {
   if (cursor !== journal.cursor) return journal;
   const unsent = keysOf(journal.outbox);
   const lost = journal.sent.filter((item) => !unsent.has(keyOf(item)));
@@ -75,7 +81,7 @@ export function afterRestore(journal: Journal, cursor: string | undefined): Jour
   const purged = shown.filter((item) => !hasThing(journal.work, item));
   const work = withStates(journal.work, purged);
   const origins = { ...originsOf(shown), ...journal.origins };
-  return { ...journal, work, origins, outbox, sent: [], cursor: undefined };
+  return { ...journal, deviceId, work, origins, outbox, sent: [], cursor: undefined };
 }
 
 function withSent(journal: Journal, items: OutboxItem[], sentAt: Instant): Journal {

@@ -82,7 +82,7 @@ const CHANGES = {
   refuse: failing('refused'),
   requeue: (journal, { id }) => withRequeued(journal, id),
   dismiss: (journal, { id }) => withDismissed(journal, id, toInstant(NOW)),
-  restore: (journal) => afterRestore(journal, journal.cursor),
+  restore: (journal) => afterRestore(journal, journal.cursor, `${journal.deviceId}+`),
 };
 
 test('a crash between any two writes leaves the work and its items as they were before or after', async () => {
