@@ -43,10 +43,12 @@ async function entriesWhere({ query }: Scope, condition: RawBuilder<boolean>): P
     .where(condition)
     .execute();
   return rows
-    .map(({ entry, flags, ...row }) => ({
-      ...(JSON.parse(entry) as TimeEntry),
-      ...row,
+    .map(({ entry, flags, day, receivedAt }) => ({
+      // Behind the spread, Node 20 would give each row a class of its own, and keep those for long.
+      day,
+      receivedAt,
       flags: JSON.parse(flags) as Flag[],
+      ...(JSON.parse(entry) as TimeEntry),
     }))
     .sort(byStart);
 }

@@ -1,7 +1,16 @@
 import { byStart, hasOverlap, workDayOf, type Day, type TimeEntry } from '@social-care-shift/core';
 import { dayOf, dayPlus } from '../../days';
+import type { Flag } from '../../outbox/flags';
 import { visitsWhere, type RecordedVisit } from '../visits';
-import { END_OF_TIME, pagesOf, perCarer, type DatedTable, type Page, type Scope } from './pages';
+import {
+  carersOf,
+  END_OF_TIME,
+  pagesOf,
+  perCarer,
+  type DatedTable,
+  type Page,
+  type Scope,
+} from './pages';
 import { entriesOn, lastArrival, stretchesOf, visitsOn, type Entry } from './recorded';
 
 // Rows are stored under their calendar day. Their work day is found here, when they are read,
@@ -23,7 +32,9 @@ export async function* workDaysOf(
   furtherTables: DatedTable[] = [],
 ): AsyncGenerator<WorkDay> {
   const { timeZone } = scope.organisation;
-  const nightShifts = await shiftsPastMidnight(scope);
+  const nightShifts = new Map<string, Shift[]>();
+  for (const { id } of await carersOf(scope))
+    nightShifts.set(id, await shiftsPastMidnight(scope, id));
   const resumed = await stretchesPastMidnight(scope);
   const tables: DatedTable[] = ['timeEntries', 'assignmentRecords', ...furtherTables];
   const resumedDays = resumed.map(({ start }) => dayOf(start, timeZone));
@@ -85,26 +96,20 @@ async function restOfTheShifts(page: Page, shifts: Shift[]): Promise<Entry[]> {
   return found.flat();
 }
 
-/** By carer, the shifts that are open or end on a later day than they began. */
-async function shiftsPastMidnight(scope: Scope): Promise<Map<string, Shift[]>> {
+/** A carer's shifts that are open or end on a later day than they began. */
+async function shiftsPastMidnight(scope: Scope, employeeId: string): Promise<Shift[]> {
   const { query, organisation, from, to = END_OF_TIME } = scope;
   const rows = await query
     .selectFrom('timeEntries')
     .select(['employeeId', 'day', 'kind', 'start', 'end', 'flags'])
-    .where('orgId', '=', organisation.id)
+    .where((eb) => eb.and({ orgId: organisation.id, employeeId, kind: 'shift' }))
     .where('day', '<=', to)
-    .where('kind', '=', 'shift')
     .where((eb) => eb('end', 'is', null).or('end', '>=', from ? dayPlus(from, -1) : ''))
     .execute();
-  const byCarer = new Map<string, Shift[]>();
-  for (const { day, end, flags, ...row } of rows) {
-    if (end && dayOf(end, organisation.timeZone) === day) continue;
-    const shift = { ...row, end: end ?? undefined, flags: JSON.parse(flags) as Entry['flags'] };
-    const shifts = byCarer.get(shift.employeeId) ?? [];
-    if (holdsEntries(shift)) shifts.push(shift);
-    byCarer.set(shift.employeeId, shifts);
-  }
-  return byCarer;
+  return rows
+    .filter(({ day, end }) => !end || dayOf(end, organisation.timeZone) !== day)
+    .map((row) => ({ ...row, end: row.end ?? undefined, flags: JSON.parse(row.flags) as Flag[] }))
+    .filter(holdsEntries);
 }
 
 /** The stretches of the few visits that were resumed on a later day than they began. */
