@@ -26,6 +26,7 @@ const TAKEOVER = takeover('tour', 't1');
 const CALLS = {
   'GET /tours': [`/tours?date=${TODAY}`],
   'GET /assignments/:id': ['/assignments/a1'],
+  'GET /states/:entity/:id': ['/states/assignment/a1'],
   'GET /catalogue': ['/catalogue'],
   'GET /tasks': ['/tasks'],
   'POST /outbox': ['/outbox', signedVisit('a2'), doneTask('k1'), entryItem(entry('shift'))],

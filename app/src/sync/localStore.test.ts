@@ -229,8 +229,13 @@ test('after a long weekend, a shift that a restore has reopened is closed again'
   device.bringToForeground();
   await pass();
 
-  gateway.fixtures.timeEntries = [opened.payload.entry];
-  jest.spyOn(session.api, 'getDay').mockRejectedValueOnce(new GatewayError('restored'));
+  const { entry, ...origin } = opened.payload;
+  const reopened = { timeEntries: [entry], timeEntryOrigins: { [entry.id]: origin } };
+  const { getDay } = session.api;
+  jest
+    .spyOn(session.api, 'getDay')
+    .mockImplementation(async (date) => ({ ...(await getDay(date)), ...reopened }))
+    .mockRejectedValueOnce(new GatewayError('restored'));
   device.setOnline(true);
   await pass(SECOND);
   expect([statusOf(sessionManager), gateway.received]).toEqual(['off', [closed]]);
