@@ -8,7 +8,7 @@ import { changeUnsigned, recordOf, withRecord, type Rule } from '../work';
 import { withPlanned, type RecordCopy } from './copy';
 import { isStillMissed } from './missed';
 import { withOmissions } from './omissions';
-import { BLANK_RECORD, withStretches } from './record';
+import { BLANK_RECORD, isBlank, withStretches } from './record';
 
 /**
  * Starts, or resumes a paused or ended visit, and stops whatever else was running. Each stretch is
@@ -86,8 +86,8 @@ function withoutSlip({ timeEntries, services }: AssignmentRecord, now: number): 
  */
 export function undoStart(assignmentId: string): Rule {
   return (work) => {
-    const { status, missed } = recordOf(work, assignmentId);
-    if (status === 'signed') return { violation: 'read_only' };
-    return status === 'planned' && !missed ? work : withRecord(work, assignmentId, BLANK_RECORD);
+    const record = recordOf(work, assignmentId);
+    if (record.status === 'signed') return { violation: 'read_only' };
+    return isBlank(record) ? work : withRecord(work, assignmentId, BLANK_RECORD);
   };
 }

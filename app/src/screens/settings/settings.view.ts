@@ -1,7 +1,8 @@
-import { isUnfinished, type Work } from '@social-care-shift/core';
+import type { Work } from '@social-care-shift/core';
 import type { Question } from '../../components/overlays/questions';
 import { t } from '../../i18n';
 import type { SyncStatus } from '../../store/status.selectors';
+import { openWorkIn } from '../../sync/state/openWork';
 
 /** The gravest first, which gives the question its title. */
 const SIGN_OUT_WARNINGS = [
@@ -24,9 +25,7 @@ export function signOutQuestion(
   work: Work,
   hasSignal: boolean,
 ): Question | undefined {
-  const isAtWork =
-    Object.values(work.entries).some(({ end }) => !end) ||
-    Object.values(work.records).some(isUnfinished);
+  const isAtWork = openWorkIn(work).length > 0;
   const refusedForNow = status.refused - status.refusedForGood;
   const facts = { ...status, refusedForNow, isAtWork, hasNoSignal: !hasSignal };
   const warnings = SIGN_OUT_WARNINGS.filter((warning) => facts[warning]);
